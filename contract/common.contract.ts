@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+import { defineEndpoint } from './endpoint';
+
+/** Catalogue rows are numbered by the database; records that people make have UUIDs, so that a device can mint them. */
+export const catalogueId = z.string().regex(/^[1-9]\d{0,17}$/, 'Not a catalogue id');
+export const recordId = z.uuid();
+export const catalogueIdParams = z.object({ id: catalogueId });
+export const recordIdParams = z.object({ id: recordId });
+
+export const timestamp = z.iso.datetime({ offset: true });
+
+/** Trimmed text that PostgreSQL can store. */
+export function text(maxLength: number): z.ZodString {
+    return z
+        .string()
+        .trim()
+        .max(maxLength, `Use ${maxLength} characters or fewer`)
+        .refine((value) => !value.includes('\0'), 'Remove the null character');
+}
+
+export interface Collection<Item> {
+    items: Item[];
+    /** The value to send as `page=` for more, or null at the end. */
+    nextPage: number | string | null;
+}
+
+const nextPage = z.union([z.number(), z.string()]).nullable();
+
+export function collectionOf<Item extends z.ZodType>(
+    item: Item
+): z.ZodObject<{ items: z.ZodArray<Item>; nextPage: typeof nextPage }> {
+    return z.object({ items: z.array(item), nextPage });
+}
+
+export const problemSchema = z
+    .object({
+        code: z.string(),
+        message: z.string(),
+        fields: z.record(z.string(), z.string()).optional(),
+        traceId: z.string()
+    })
+    .meta({ id: 'Problem' });
+export type Problem = z.infer<typeof problemSchema>;
+
+export const IDEMPOTENCY_HEADER = 'Idempotency-Key';
+
+export const getHealth = defineEndpoint({
+    method: 'get',
+    path: '/health',
+    summary: 'Answers 204 when the database does',
+    access: 'public'
+});

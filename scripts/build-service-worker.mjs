@@ -1,0 +1,1 @@
+// Adds the service worker to dist/web.

@@ -1,0 +1,39 @@
+import compression from 'compression';
+import express, { type Express } from 'express';
+
+import { notFound } from './errors';
+import { answerProblems } from './middleware/problems.middleware';
+import { limitRate } from './middleware/rateLimit.middleware';
+import { dataHeaders, pageHeaders } from './middleware/security.middleware';
+import { traceRequests } from './middleware/trace.middleware';
+import { allRoutes } from './routes';
+import { docsRouter } from './routes/docs.routes';
+import type { ServerContext } from './routes/route';
+import { webAppRouter } from './routes/webApp.routes';
+
+const MAX_JSON_SIZE = '100kb';
+
+export function createApp(context: ServerContext): Express {
+    const { settings, logger, publicDir } = context;
+    const app = express();
+    app.set('trust proxy', settings.TRUSTED_PROXIES);
+    app.use(traceRequests(logger), compression());
+
+    app.get('/', (_request, response) => response.redirect('/app/'));
+    app.use('/app', pageHeaders(), webAppRouter());
+    app.use('/docs', pageHeaders(), docsRouter());
+
+    app.use(dataHeaders());
+    app.use(
+        '/files',
+        limitRate(context, { name: 'files', limit: 20_000, windowMinutes: 1 }),
+        express.static(publicDir, { immutable: true, maxAge: '1y', index: false, redirect: false })
+    );
+    app.use(limitRate(context, { name: 'api', limit: 3_000, windowMinutes: 1 }));
+    app.use(express.json({ limit: MAX_JSON_SIZE }));
+    for (const { endpoint, handlers } of allRoutes) app[endpoint.method](endpoint.path, handlers(context));
+
+    app.use((_request, _response, next) => next(notFound('address')));
+    app.use(answerProblems(logger));
+    return app;
+}

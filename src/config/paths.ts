@@ -1,0 +1,6 @@
+import path from 'node:path';
+
+// The package names itself, so this holds for the source, the build and an installed copy alike.
+export const PACKAGE_ROOT = path.dirname(require.resolve('spare-parts-catalog/package.json'));
+export const MIGRATIONS_DIR = path.join(PACKAGE_ROOT, 'migrations');
+export const WEB_APP_DIR = path.join(PACKAGE_ROOT, 'dist', 'web');

@@ -1,0 +1,84 @@
+import { EventEmitter } from 'node:events';
+
+import { Client, escapeIdentifier, Pool, type PoolConfig } from 'pg';
+import type { Logger } from 'pino';
+
+import { columnParsers } from './columnParsers';
+import type { Store } from './store';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+const RECONNECT_DELAY_MS = 500;
+
+function openPool(config: PoolConfig, logger: Logger): Pool {
+    // JIT compiling costs more than any query of ours takes.
+    const options = '-c timezone=UTC -c jit=off -c random_page_cost=1.1';
+    const pool = new Pool({ ...config, options, types: columnParsers, idleTimeoutMillis: 300_000 });
+    // Without a handler on both, a dropped connection ends the process.
+    pool.on('error', (err) => logger.warn({ err }, 'A database connection was lost'));
+    pool.on('connect', (client) => client.on('error', () => undefined));
+    return pool;
+}
+
+function openListener(connectionString: string): Pick<Store, 'listen' | 'close'> {
+    const channels = new EventEmitter();
+    let connection: Promise<Client> | undefined;
+    let retry: NodeJS.Timeout | undefined;
+    let closed = false;
+
+    async function connect(): Promise<Client> {
+        const client = new Client({ connectionString, keepAlive: true });
+        client.on('error', () => undefined);
+        client.on('notification', ({ channel, payload }) => channels.emit(channel, payload ?? ''));
+        client.once('end', () => {
+            if (!closed) retry = setTimeout(() => void reconnect().catch(() => undefined), RECONNECT_DELAY_MS);
+        });
+        await client.connect();
+        return client;
+    }
+
+    async function subscribe(channel: string): Promise<void> {
+        await (await (connection ??= connect())).query(`listen ${escapeIdentifier(channel)}`);
+    }
+
+    async function reconnect(): Promise<void> {
+        connection = undefined;
+        for (const channel of channels.eventNames()) {
+            await subscribe(String(channel));
+            channels.emit(channel, null);
+        }
+    }
+
+    return {
+        listen(channel, handler) {
+            channels.on(channel, handler);
+            return subscribe(channel);
+        },
+        async close() {
+            closed = true;
+            clearTimeout(retry);
+            await connection?.then((client) => client.end()).catch(() => undefined);
+        }
+    };
+}
+
+export function openPostgresStore(connectionString: string, logger: Logger): Store {
+    const ownerPool = openPool({ connectionString, max: 10 }, logger);
+    const requestPool = openPool(
+        {
+            connectionString,
+            max: 20,
+            statement_timeout: REQUEST_TIMEOUT_MS,
+            connectionTimeoutMillis: REQUEST_TIMEOUT_MS
+        },
+        logger
+    );
+    const listener = openListener(connectionString);
+    return {
+        ownerPool,
+        requestPool,
+        listen: listener.listen,
+        async close() {
+            await Promise.all([listener.close(), ownerPool.end(), requestPool.end()]);
+        }
+    };
+}

@@ -1,0 +1,26 @@
+import type { Kysely } from 'kysely';
+
+import type { AccountsTables } from '../services/accounts/accounts.tables';
+import type { CatalogueTables } from '../services/catalogue/catalogue.tables';
+import type { ChatTables } from '../services/chat/chat.tables';
+import type { IdempotencyTables } from '../services/idempotency/idempotency.tables';
+import type { ListsTables } from '../services/lists/lists.tables';
+import type { ManualsTables } from '../services/manuals/manuals.tables';
+import type { PushTables } from '../services/push/push.tables';
+import type { RequestsTables } from '../services/requests/requests.tables';
+import type { SearchTables } from '../services/search/search.tables';
+import type { UploadsTables } from '../services/uploads/uploads.tables';
+
+/** Names are camelCase here and snake_case in SQL. */
+export type Schema = AccountsTables &
+    CatalogueTables &
+    ChatTables &
+    IdempotencyTables &
+    ListsTables &
+    ManualsTables &
+    PushTables &
+    RequestsTables &
+    SearchTables &
+    UploadsTables;
+
+export type Db = Kysely<Schema>;

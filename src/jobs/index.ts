@@ -1,0 +1,7 @@
+import { dropFolderJobs } from './dropFolder.job';
+import type { Job } from './job';
+import { manualsJobs } from './manuals.job';
+import { pushJobs } from './push.job';
+import { uploadsJobs } from './uploads.job';
+
+export const allJobs: Job[] = [...dropFolderJobs, ...manualsJobs, ...pushJobs, ...uploadsJobs];

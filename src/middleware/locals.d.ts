@@ -1,0 +1,10 @@
+import type { Caller } from '../services/accounts/sessions.service';
+
+declare global {
+    namespace Express {
+        interface Locals {
+            traceId: string;
+            caller?: Caller;
+        }
+    }
+}

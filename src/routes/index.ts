@@ -1,0 +1,31 @@
+import { getHealth } from '../../contract/common.contract';
+import { checkDatabase } from '../services/health/health.service';
+import { accountsRoutes } from './accounts.routes';
+import { catalogueRoutes } from './catalogue.routes';
+import { chatRoutes } from './chat.routes';
+import { listsRoutes } from './lists.routes';
+import { manualsRoutes } from './manuals.routes';
+import { pushRoutes } from './push.routes';
+import { requestsRoutes } from './requests.routes';
+import { route, type Route } from './route';
+import { searchRoutes } from './search.routes';
+import { spinsRoutes } from './spins.routes';
+import { supplierRoutes } from './supplier.routes';
+import { uploadsRoutes } from './uploads.routes';
+import { viewerRoutes } from './viewer.routes';
+
+/** Every route, by the heading that it has at /docs. */
+export const routesBySubject: Record<string, Route[]> = {
+    Search: searchRoutes,
+    Catalogue: [...catalogueRoutes, ...spinsRoutes],
+    Manuals: [...manualsRoutes, ...viewerRoutes],
+    Accounts: accountsRoutes,
+    Chat: chatRoutes,
+    Lists: listsRoutes,
+    Requests: requestsRoutes,
+    Uploads: uploadsRoutes,
+    Push: pushRoutes,
+    Server: [route(getHealth, ({ db }) => checkDatabase(db)), ...supplierRoutes]
+};
+
+export const allRoutes: Route[] = Object.values(routesBySubject).flat();

@@ -1,0 +1,137 @@
+import get from 'lodash/get';
+import type { Request, RequestHandler, Response } from 'express';
+import type { Server } from 'socket.io';
+import { z } from 'zod';
+
+import { IDEMPOTENCY_HEADER } from '../../contract/common.contract';
+import type { Endpoint, ParsedInputOf, ResponseOf } from '../../contract/endpoint';
+import type { Db } from '../database/schema';
+import { notFound, parseOrRefuse, Refusal } from '../errors';
+import { limitRate, type RateRule } from '../middleware/rateLimit.middleware';
+import type { Runtime } from '../runtime';
+import { type Caller, identifyCaller } from '../services/accounts/sessions.service';
+import { applyOnce } from '../services/idempotency/idempotency.service';
+
+export interface ServerContext extends Runtime {
+    io: Server;
+}
+
+/** The answer of an endpoint that `produces` a file. Ranges and revalidation are handled for it. */
+export interface FileReply {
+    file: string;
+    cacheControl: string;
+}
+
+export type Reply<E extends Endpoint> = E extends { produces: string } ? FileReply : ResponseOf<E>;
+
+export type Call<E extends Endpoint> = ParsedInputOf<E> & {
+    /** For a public endpoint, the guest's view. Otherwise one transaction as the caller. */
+    db: Db;
+    caller: E['access'] extends 'public' ? undefined : Caller;
+    context: ServerContext;
+    request: Request;
+    /** For effects outside the database, such as broadcasts, which must not happen if the write rolls back. */
+    afterCommit(effect: () => void): void;
+};
+
+export interface RouteOptions<E extends Endpoint> {
+    rateRules?: RateRule[];
+    /** Runs after sign-in is checked and before the transaction opens: the place for slow work. */
+    prepare?(context: ServerContext): RequestHandler[];
+    /** Answers a repeated Idempotency-Key, given the `id` of the first answer. Needed when a write answers with a body. */
+    replay?(call: Call<E>, recordId: string): Promise<Reply<E>>;
+    /** What tells one write from another, when that is not its path and body. */
+    fingerprint?(call: Call<E>): unknown;
+    /** For the rare route that manages its own transactions. It ignores Idempotency-Key, and its `db` is the guest's. */
+    ownTransactions?: boolean;
+}
+
+export interface Route {
+    endpoint: Endpoint;
+    handlers(context: ServerContext): RequestHandler[];
+}
+
+const idempotencyKey = z.object({ [IDEMPOTENCY_HEADER]: z.string().min(1).max(200).optional() });
+
+function parseInput({ params, query, body }: Endpoint, request: Request): object {
+    const parsedParams = params?.safeParse(request.params);
+    if (parsedParams?.success === false) throw notFound('record');
+    return {
+        params: parsedParams?.data,
+        query: query && parseOrRefuse(query, request.query),
+        body: body && parseOrRefuse(body, request.body)
+    };
+}
+
+function requireAccess({ access }: Endpoint, { database }: ServerContext): RequestHandler {
+    return async (request, response, next) => {
+        const caller = await identifyCaller(database.guest, request.get('Authorization')?.replace(/^Bearer /i, ''));
+        if (access === 'agent' && caller.role !== 'agent') {
+            throw new Refusal(403, 'agents_only', "Only the supplier's team can do that.");
+        }
+        response.locals.caller = caller;
+        next();
+    };
+}
+
+function send(endpoint: Endpoint, response: Response, reply: unknown): void {
+    if (endpoint.produces) {
+        const { file, cacheControl } = reply as FileReply;
+        const headers = { 'Content-Type': endpoint.produces, 'Cache-Control': cacheControl };
+        response.sendFile(file, { dotfiles: 'allow', headers });
+        return;
+    }
+    response.set('Cache-Control', endpoint.access === 'public' && endpoint.method === 'get' ? 'no-cache' : 'no-store');
+    if (endpoint.response) response.status(endpoint.status ?? 200).json(reply);
+    else response.status(204).end();
+}
+
+/** Binds an endpoint of the contract to its handler, with validation, access, row-level security and idempotency. */
+export function route<E extends Endpoint>(
+    endpoint: E,
+    handle: (call: Call<E>) => Promise<Reply<E>>,
+    { rateRules = [], prepare, replay, fingerprint, ownTransactions }: RouteOptions<E> = {}
+): Route {
+    const isKeyed = endpoint.method !== 'get' && endpoint.access !== 'public' && !ownTransactions;
+    if (isKeyed && endpoint.response && !replay) throw new Error(`${endpoint.method} ${endpoint.path} needs a replay`);
+
+    function handleOnce(call: Call<E>, userId: string): Promise<Reply<E>> {
+        const { request, db } = call;
+        const headers = { [IDEMPOTENCY_HEADER]: request.get(IDEMPOTENCY_HEADER) };
+        const key = isKeyed && parseOrRefuse(idempotencyKey, headers)[IDEMPOTENCY_HEADER];
+        if (!key) return handle(call);
+        return applyOnce<Reply<E>>(db, {
+            userId,
+            key,
+            request: [request.method, request.path, fingerprint?.(call) ?? get(call, 'body')],
+            apply: () => handle(call),
+            recordIdOf: (reply) => get(reply, 'id', null),
+            replay: async (recordId) => (await replay?.(call, recordId ?? '')) as Reply<E>
+        });
+    }
+
+    function answer(context: ServerContext): RequestHandler {
+        return async (request, response) => {
+            const { caller } = response.locals;
+            const effects: (() => void)[] = [];
+            const afterCommit = (effect: () => void): void => void effects.push(effect);
+            const call = { ...parseInput(endpoint, request), caller, context, request, afterCommit } as Call<E>;
+            const reply =
+                caller && !ownTransactions
+                    ? await context.database.asCaller(caller.id, (db) => handleOnce({ ...call, db }, caller.id))
+                    : await handle({ ...call, db: context.database.guest });
+            effects.forEach((effect) => effect());
+            send(endpoint, response, reply);
+        };
+    }
+
+    return {
+        endpoint,
+        handlers: (context) => [
+            ...(endpoint.access === 'public' ? [] : [requireAccess(endpoint, context)]),
+            ...rateRules.map((rule) => limitRate(context, rule)),
+            ...(prepare?.(context) ?? []),
+            answer(context)
+        ]
+    };
+}

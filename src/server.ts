@@ -1,0 +1,50 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import { Server } from 'socket.io';
+
+import { createApp } from './app';
+import { OperatorError } from './errors';
+import { allJobs } from './jobs';
+import { startJobs } from './jobs/job';
+import { serveChat, socketOptions } from './routes/chat.socket';
+import type { ServerContext } from './routes/route';
+import type { Runtime } from './runtime';
+
+const SHUTDOWN_GRACE_MS = 5_000;
+
+// Longer than a proxy's idle limit, and it spares a phone on a weak link a new handshake between taps.
+const KEEP_ALIVE_MS = 65_000;
+
+export interface RunningServer {
+    url: string;
+    /** Lets requests under way finish. The runtime stays open. */
+    stop(): Promise<void>;
+}
+
+export async function startServer(runtime: Runtime): Promise<RunningServer> {
+    const { HOST, PORT } = runtime.settings;
+    const io = new Server(socketOptions);
+    const context: ServerContext = { ...runtime, io };
+    const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(context));
+    io.attach(http);
+    await serveChat(context);
+
+    await once(http.listen(PORT, HOST), 'listening').catch(async (error: Error) => {
+        await io.close();
+        throw new OperatorError(`Cannot listen on ${HOST}:${PORT}. Set PORT or HOST. (${error.message})`);
+    });
+    const stopJobs = await startJobs(context, allJobs);
+
+    return {
+        url: `http://${HOST.includes(':') ? `[${HOST}]` : HOST}:${(http.address() as AddressInfo).port}`,
+        async stop() {
+            const sweep = setInterval(() => http.closeIdleConnections(), 50);
+            const deadline = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE_MS);
+            await Promise.all([io.close(), stopJobs()]);
+            clearInterval(sweep);
+            clearTimeout(deadline);
+        }
+    };
+}

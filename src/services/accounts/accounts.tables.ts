@@ -1,0 +1,20 @@
+import type { Generated } from 'kysely';
+
+import type { Role } from '../../../contract/accounts.contract';
+
+export interface AccountsTables {
+    users: {
+        id: Generated<string>;
+        role: Role;
+        email: string;
+        displayName: string;
+        companyName: string;
+        phone: string | null;
+        contactEmail: string;
+        pushEnabled: Generated<boolean>;
+        createdAt: Generated<string>;
+        removedAt: string | null;
+    };
+    credentials: { userId: string; passwordHash: string };
+    sessions: { id: Generated<string>; userId: string; tokenHash: Buffer; lastUsedAt: Generated<string> };
+}

@@ -1,0 +1,38 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+import { sql } from 'kysely';
+
+import type { Role } from '../../../contract/accounts.contract';
+import type { Db } from '../../database/schema';
+import { Refusal } from '../../errors';
+
+export interface Caller {
+    id: string;
+    role: Role;
+    sessionId: string;
+}
+
+export function hashToken(token: string): Buffer {
+    return createHash('sha256').update(token).digest();
+}
+
+export async function startSession(system: Db, userId: string): Promise<string> {
+    const token = randomBytes(32).toString('base64url');
+    await system
+        .insertInto('sessions')
+        .values({ userId, tokenHash: hashToken(token) })
+        .execute();
+    return token;
+}
+
+export async function identifyCaller(db: Db, token: unknown): Promise<Caller> {
+    if (typeof token === 'string') {
+        const { rows } = await sql<Caller>`select * from session_caller(${hashToken(token)})`.execute(db);
+        if (rows[0]) return rows[0];
+    }
+    throw new Refusal(401, 'signed_out', 'Sign in to carry on.');
+}
+
+export async function endSession(db: Db, sessionId: string): Promise<void> {
+    await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}

@@ -1,0 +1,3 @@
+export interface IdempotencyTables {
+    idempotencyKeys: { userId: string; key: string; requestHash: Buffer; recordId: string | null };
+}

@@ -1,0 +1,50 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { text } from 'node:stream/consumers';
+
+import { PACKAGE_ROOT } from '../../src/config/paths';
+
+/** `spares` from the source, in its own process, with only the given settings. */
+export function spawnSpares(args: string[], environment: NodeJS.ProcessEnv, preload: string[] = []) {
+    const main = path.join(PACKAGE_ROOT, 'src', 'cli', 'main.ts');
+    const env = { PATH: process.env.PATH, ...environment };
+    const loaders = ['tsx/cjs', ...preload].flatMap((module) => ['--require', module]);
+    return spawn(process.execPath, [...loaders, main, ...args], { cwd: PACKAGE_ROOT, env });
+}
+
+export async function runSpares(args: string[], environment: NodeJS.ProcessEnv, input = '') {
+    const child = spawnSpares(args, environment);
+    child.stdin.end(input);
+    const [stdout, stderr, [exitCode]] = await Promise.all([
+        text(child.stdout),
+        text(child.stderr),
+        once(child, 'exit')
+    ]);
+    return { stdout, stderr, exitCode };
+}
+
+/** `spares serve` in its own process, to kill or measure. A preloaded module can add a baseline to `allRoutes`. */
+export async function spawnServer(environment: NodeJS.ProcessEnv, preload: string[] = []) {
+    const args = environment.DATABASE_URL ? ['serve'] : ['serve', '--embedded'];
+    const child = spawnSpares(args, { PORT: '0', ...environment }, preload);
+    const exited = once(child, 'exit');
+    const errors = text(child.stderr);
+    const url = await new Promise<string>((resolve, reject) => {
+        child.stdout.on('data', function findUrl(chunk) {
+            const found = /"url":"(.+?)"/.exec(String(chunk));
+            if (!found) return;
+            child.stdout.off('data', findUrl);
+            resolve(found[1]);
+        });
+        void exited.then(async () => reject(new Error(`The server stopped: ${await errors}`)));
+    });
+    return {
+        url,
+        pid: child.pid as number,
+        async stop(signal: NodeJS.Signals = 'SIGTERM') {
+            child.kill(signal);
+            return (await exited)[0] as number | null;
+        }
+    };
+}

@@ -1,0 +1,62 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { existsSync, mkdirSync, mkdtempSync, readdirSync, readFileSync } from 'node:fs';
+import { cp, rename, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { withRuntime } from '../../src/cli/lifecycle';
+import { MIGRATIONS_DIR, PACKAGE_ROOT } from '../../src/config/paths';
+import { readSettings } from '../../src/config/settings';
+import { databaseUrl, withClient } from './postgresCluster';
+
+export const schemaVersion = createHash('sha256')
+    .update(
+        readdirSync(MIGRATIONS_DIR)
+            .map((file) => readFileSync(path.join(MIGRATIONS_DIR, file)))
+            .join()
+    )
+    .digest('hex')
+    .slice(0, 16);
+
+const migrateAt = (environment: NodeJS.ProcessEnv) => withRuntime(async () => undefined, readSettings(environment));
+
+async function copyEmbeddedTemplate(dataDir: string) {
+    const cache = path.join(PACKAGE_ROOT, 'node_modules', '.cache', 'spares');
+    const template = path.join(cache, `database-${schemaVersion}`);
+    if (!existsSync(template)) {
+        mkdirSync(cache, { recursive: true });
+        const draft = mkdtempSync(`${template}-`);
+        await migrateAt({ DATA_DIR: draft });
+        // Another worker may have got there first.
+        await rename(draft, template).catch(() => rm(draft, { recursive: true }));
+    }
+    await cp(template, dataDir, { recursive: true });
+}
+
+function copyPostgresTemplate(adminUrl: string, name: string) {
+    const template = `template_${schemaVersion}`;
+    return withClient(adminUrl, async (admin) => {
+        await admin.query('select pg_advisory_lock(hashtext($1))', [template]);
+        if (!(await admin.query('select from pg_database where datname = $1', [template])).rowCount) {
+            await admin.query(`create database ${name} owner spares_owner`);
+            await migrateAt({ DATABASE_URL: databaseUrl(adminUrl, name) });
+            await admin.query(`alter database ${name} rename to ${template}`);
+        }
+        await admin.query(`create database ${name} owner spares_owner template ${template}`);
+    });
+}
+
+/** An empty, migrated database and a data folder: on PostgreSQL when given an administrator's URL, else embedded. */
+export async function createTestDatabase(adminUrl = process.env.TEST_POSTGRES_URL) {
+    const dataDir = mkdtempSync(path.join(tmpdir(), 'spares-test-'));
+    const name = `test_${randomBytes(8).toString('hex')}`;
+    await (adminUrl ? copyPostgresTemplate(adminUrl, name) : copyEmbeddedTemplate(dataDir));
+    return {
+        /** Settings that point a server or a command at it. */
+        environment: { DATA_DIR: dataDir, DATABASE_URL: adminUrl ? databaseUrl(adminUrl, name) : '' },
+        async remove() {
+            if (adminUrl) await withClient(adminUrl, (admin) => admin.query(`drop database ${name} with (force)`));
+            await rm(dataDir, { recursive: true, force: true });
+        }
+    };
+}
