@@ -8,6 +8,7 @@ export interface CatalogueTables {
         name: string;
         sector: Generated<Sector>;
         logoUrl: string | null;
+        nameKey: GeneratedAlways<string>;
         modelCount: GeneratedAlways<number>;
         manualCount: GeneratedAlways<number>;
     };
@@ -17,6 +18,8 @@ export interface CatalogueTables {
         name: string;
         code: string | null;
         equipmentType: string | null;
+        nameKey: GeneratedAlways<string>;
+        codeKey: GeneratedAlways<string>;
         partCount: GeneratedAlways<number>;
         manualCount: GeneratedAlways<number>;
     };
