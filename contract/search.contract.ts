@@ -1,0 +1,79 @@
+import { z } from 'zod';
+
+import { catalogueId, text } from './common.contract';
+import { defineEndpoint } from './endpoint';
+import { partSummarySchema } from './parts.contract';
+import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from './searchQuery';
+
+export const SEARCH_PAGE_SIZE = 20;
+export const MAX_SEARCH_PAGES = 50;
+export const MAX_SCAN_LENGTH = 1000;
+
+/** Why a part is among the results, best first. */
+export const MATCH_KINDS = [
+    'number',
+    'old_number',
+    'number_prefix',
+    'barcode',
+    'name',
+    'name_prefix',
+    'fragment',
+    'maker',
+    'model',
+    'spelling',
+    'look_alike',
+    'near_number'
+] as const;
+export type MatchKind = (typeof MATCH_KINDS)[number];
+
+export const foundPartSchema = partSummarySchema
+    .extend({
+        match: z.object({
+            kind: z.enum(MATCH_KINDS),
+            detail: z.string().nullable().describe('The old number, the model, or the words as this part spells them')
+        }),
+        replacedBy: z
+            .array(z.object({ id: catalogueId, partNumber: z.string() }))
+            .describe('What is sold in its place, when it is no longer supplied')
+    })
+    .meta({ id: 'FoundPart' });
+export type FoundPart = z.infer<typeof foundPartSchema>;
+
+const foundPartsSchema = z.object({ items: z.array(foundPartSchema), nextPage: z.int().nullable() });
+export type FoundParts = z.infer<typeof foundPartsSchema>;
+
+const page = z.coerce
+    .number<number>()
+    .int()
+    .min(1)
+    .max(MAX_SEARCH_PAGES, `Results end at page ${MAX_SEARCH_PAGES}. Narrow the search instead`)
+    .default(1);
+
+export const searchParts = defineEndpoint({
+    method: 'get',
+    path: '/search',
+    summary: 'Parts by number, old number, barcode or words, best match first',
+    access: 'public',
+    query: z.object({
+        q: text(MAX_QUERY_LENGTH).min(MIN_QUERY_LENGTH, `Type at least ${MIN_QUERY_LENGTH} characters`),
+        page,
+        manufacturerId: catalogueId.optional(),
+        inStock: z.stringbool().optional()
+    }),
+    response: foundPartsSchema.extend({
+        correctedQuery: z.string().nullable().describe('The words that were found, when those typed were not')
+    })
+});
+export type SearchRequest = z.output<typeof searchParts.query>;
+export type SearchResults = z.infer<typeof searchParts.response>;
+
+export const scannedCode = text(MAX_SCAN_LENGTH).min(1, 'Enter the code');
+
+export const findPartsByCode = defineEndpoint({
+    method: 'get',
+    path: '/parts',
+    summary: 'Parts with a barcode; failing that, those whose number or old number it is',
+    access: 'public',
+    query: z.object({ barcode: scannedCode.describe('Whatever a scanner read'), page }),
+    response: foundPartsSchema
+});

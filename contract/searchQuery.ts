@@ -1,0 +1,81 @@
+import { foldText, searchKey } from './searchKey';
+
+export const MIN_QUERY_LENGTH = 2;
+export const MAX_QUERY_LENGTH = 200;
+export const MIN_FRAGMENT_LENGTH = 4;
+
+const MAX_WORDS = 10;
+const FILLER_WORDS = new Set(['and', 'for', 'of', 'the', 'with']);
+const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
+const DIGITS = '0123456789';
+const LOOK_ALIKES: Record<string, string> = { o: '0', i: '1', l: '1', s: '5', b: '8' };
+
+/** The database's `words_of` gives the same, joined by spaces. */
+export function wordsOf(text: string): string[] {
+    return foldText(text).match(/[a-z0-9]+/g) ?? [];
+}
+
+/** The words that a result must have. "Gasket for Hobart" asks for two. */
+export function queryWordsOf(query: string): string[] {
+    const words = wordsOf(query);
+    const telling = words.filter((word) => !FILLER_WORDS.has(word));
+    return (telling.length > 0 ? telling : words).slice(0, MAX_WORDS);
+}
+
+/** A search key in which characters that pass for each other on a worn label are equal. Mirrors `look_alike_key`. */
+export function lookAlikeKey(key: string): string {
+    return key.replace(/[oilsb]/g, (letter) => LOOK_ALIKES[letter] ?? letter);
+}
+
+/** What the word would be in the singular or plural. Forms that are not words match nothing, so they do no harm. */
+export function pluralFormsOf(word: string): string[] {
+    if (!/^[a-z]{3,}$/.test(word)) return [];
+    const singulars = [/s$/, /es$/].map((ending) => word.replace(ending, ''));
+    const irregular = [
+        word.replace(/ies$/, 'y'),
+        word.replace(/y$/, 'ies'),
+        word.replace(/ves$/, 'f'),
+        word.replace(/ves$/, 'fe'),
+        word.replace(/fe?$/, 'ves'),
+        word.replace(/feet$/, 'foot'),
+        word.replace(/foot$/, 'feet')
+    ];
+    const forms = new Set([`${word}s`, `${word}es`, ...singulars, ...irregular]);
+    return [...forms].filter((form) => form !== word && form.length >= 3);
+}
+
+/** Everything one slip away: a character missed, added, changed, or swapped with the next. */
+function slipsOf(text: string, alphabet: string): string[] {
+    const slips = new Set<string>();
+    for (let at = 0; at <= text.length; at++) {
+        const [before, after] = [text.slice(0, at), text.slice(at)];
+        slips.add(before + after.slice(1));
+        slips.add(before + after.slice(1, 2) + after.slice(0, 1) + after.slice(2));
+        for (const character of alphabet)
+            slips.add(before + character + after).add(before + character + after.slice(1));
+    }
+    slips.delete(text);
+    return [...slips];
+}
+
+/** What a mistyped word may have been. Short words are left alone: one slip turns them into too many others. */
+export function typoFormsOf(word: string): string[] {
+    return /^[a-z]{4,24}$/.test(word) ? slipsOf(word, LETTERS) : [];
+}
+
+/** What a part number with one wrong character may have been, as search keys. */
+export function nearNumbersOf(query: string): string[] {
+    const key = searchKey(query);
+    return /^(?=.*\d).{5,20}$/.test(key) ? slipsOf(key, LETTERS + DIGITS) : [];
+}
+
+/** The query's words as `text` spells them, or null when it spells them all as they were typed. */
+export function respelledIn(text: string, query: string): string | null {
+    const present = wordsOf(text);
+    const typed = queryWordsOf(query);
+    const respelled = typed.map((word) => {
+        if (present.some((other) => other.startsWith(word))) return word;
+        return [...pluralFormsOf(word), ...typoFormsOf(word)].find((form) => present.includes(form)) ?? word;
+    });
+    return respelled.some((word, index) => word !== typed[index]) ? respelled.join(' ') : null;
+}
