@@ -1,0 +1,33 @@
+import { DECIMAL_MARKS, type DecimalMark } from '../import.types';
+import { CellError, type CellType, quoted } from './column';
+
+const MAX_QUANTITY = 2 ** 31 - 1;
+
+const NOTATIONS: Record<DecimalMark, RegExp> = {
+    point: /^\+?(\d+|[1-9]\d{0,2}(?:[,\s'’]\d{3})+)(?:\.(\d+))?$/,
+    comma: /^\+?(\d+|[1-9]\d{0,2}(?:[.\s'’]\d{3})+)(?:,(\d+))?$/
+};
+
+function readingsOf(text: string, marks: readonly DecimalMark[]): number[] {
+    if (/^\d+$/.test(text)) return [Number(text)];
+    const readings = marks.flatMap((mark) => {
+        const [, whole, fraction = '0'] = NOTATIONS[mark].exec(text) ?? [];
+        return whole ? Number(`${whole.replace(/\D/g, '')}.${fraction}`) : [];
+    });
+    return [...new Set(readings)];
+}
+
+export const quantity: CellType = {
+    sqlType: 'integer',
+    read(text, { decimal }) {
+        const [value = NaN, other] = readingsOf(text, decimal ? [decimal] : DECIMAL_MARKS);
+        if (other !== undefined) {
+            throw new CellError(
+                `${quoted(text)} could be ${value} or ${other}. Say which with --decimal point or --decimal comma`
+            );
+        }
+        if (!Number.isInteger(value)) throw new CellError(`${quoted(text)} is not a whole number of 0 or more`);
+        if (value > MAX_QUANTITY) throw new CellError(`${quoted(text)} is too large`);
+        return value;
+    }
+};

@@ -1,0 +1,85 @@
+import { searchKey } from '../../../../contract/searchKey';
+import { CellError, type CellType, quoted } from './column';
+
+const PLAIN_ASCII = /^[\x20-\x7e]*$/;
+const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]|(?![\t\n\r])\p{Cc}/gu;
+const TEXT_FORMULA = /^="(.*)"$/;
+const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|#{2,})$/;
+const EXPONENT = /^\d([.,]\d+)?e\+\d+$/i;
+const PLACEHOLDER = /^(-+|–|—|n\/?a|none|null|nan|\\N|tb[acd]|unknown)$/i;
+const MAX_LIST_VALUES = 500;
+
+/** A cell without the invisible characters and wrapping that spreadsheets and web pages add. */
+export function tidy(cell: string): string {
+    const visible = PLAIN_ASCII.test(cell) ? cell : cell.replace(INVISIBLE, '').normalize();
+    const text = visible.trim().replace(TEXT_FORMULA, '$1').trim();
+    if (SPREADSHEET_ERROR.test(text)) throw new CellError(`holds the spreadsheet error ${text}`);
+    return text;
+}
+
+export function isPlaceholder(text: string): boolean {
+    return PLACEHOLDER.test(text);
+}
+
+function limited(text: string, maxLength: number): string {
+    if (text.length > maxLength) throw new CellError(`is longer than ${maxLength} characters`);
+    return text;
+}
+
+export function readLabel(text: string, maxLength: number): string {
+    return limited(text.replace(/\s{2,}|[^\S ]/g, ' '), maxLength);
+}
+
+/** Codes stay as written. One that a spreadsheet has taken for a number has lost digits, so it is refused. */
+export function readCode(text: string, maxLength: number): string {
+    if (EXPONENT.test(text)) {
+        throw new CellError(
+            `${quoted(text)} was turned into an exponent by a spreadsheet. Format the column as text and enter it again`
+        );
+    }
+    return readLabel(text, maxLength);
+}
+
+export const prose = (maxLength: number): CellType => ({
+    sqlType: 'text',
+    read: (text) => limited(text.replace(/\r\n?/g, '\n'), maxLength)
+});
+
+export const label = (maxLength: number): CellType => ({ sqlType: 'text', read: (text) => readLabel(text, maxLength) });
+
+export const code = (maxLength: number): CellType => ({ sqlType: 'text', read: (text) => readCode(text, maxLength) });
+
+export const filePath: CellType = { sqlType: 'text', read: (text) => (isPlaceholder(text) ? undefined : text) };
+
+export function listOf(readValue: (text: string) => string | string[]): CellType {
+    return {
+        sqlType: 'text[]',
+        read(text) {
+            const given = text.split(/[|\r\n]/).map((value) => value.trim());
+            if (given.length > MAX_LIST_VALUES) throw new CellError(`has more than ${MAX_LIST_VALUES} values`);
+            return [...new Set(given.filter((value) => value && !isPlaceholder(value)).flatMap(readValue))];
+        }
+    };
+}
+
+/** Takes each value by its own name or any of its other spellings, whatever the case and punctuation. */
+export function oneOf(spellings: Record<string, string[]>): CellType {
+    const values = new Map(
+        Object.entries(spellings).flatMap(([value, others]) => [value, ...others].map((it) => [searchKey(it), value]))
+    );
+    return {
+        sqlType: 'text',
+        read(text) {
+            const value = values.get(searchKey(text));
+            if (!value) throw new CellError(`${quoted(text)} is not one of ${Object.keys(spellings).join(', ')}`);
+            return value;
+        }
+    };
+}
+
+const yesOrNoWord = oneOf({ yes: ['y', 'true', 't', '1', 'active'], no: ['n', 'false', 'f', '0', 'inactive'] });
+
+export const yesOrNo: CellType = {
+    sqlType: 'boolean',
+    read: (text, options) => yesOrNoWord.read(text, options) === 'yes'
+};

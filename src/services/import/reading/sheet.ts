@@ -1,0 +1,18 @@
+export interface SheetRow {
+    /** Where the row starts, as an editor or a spreadsheet numbers it. */
+    line: number;
+    cells: string[];
+}
+
+export interface RowBatch {
+    rows: SheetRow[];
+    /** The share of the sheet that has been read. */
+    share: number;
+}
+
+/** One way to read a file as a table: a sheet of a workbook, or text split at one separator. */
+export interface Sheet {
+    /** Only a workbook's sheets have names. */
+    name?: string;
+    read(): AsyncGenerator<RowBatch>;
+}
