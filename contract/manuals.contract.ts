@@ -11,6 +11,9 @@ export const MANUALS_PER_PAGE = 20;
 export const MAX_MANUAL_QUERY_LENGTH = 100;
 export const MAX_REVISION_IDS = 100;
 
+/** A file is checked block by block, so that a phone never holds all of it in memory. */
+export const CHECKSUM_BLOCK_BYTES = 1024 * 1024;
+
 export const manualSchema = z
     .object({
         id: catalogueId,
@@ -129,4 +132,13 @@ export const getManualText = defineEndpoint({
     access: 'public',
     params: catalogueIdParams,
     response: z.object({ sha256: z.string(), pages: z.array(z.string()) })
+});
+
+export const getManualChecksums = defineEndpoint({
+    method: 'get',
+    path: '/manuals/:id/checksums',
+    summary: 'The SHA-256 of each mebibyte of the file, for verifying a download',
+    access: 'public',
+    params: catalogueIdParams,
+    response: z.object({ sha256: z.string(), blocks: z.array(z.string()) })
 });

@@ -1,16 +1,10 @@
+import type { TextSpan } from './pageText';
 import { searchKey } from './searchKey';
 
 /** Something on a page that may be a part number. */
-export interface PrintedNumber {
+export interface PrintedNumber extends TextSpan {
     /** Its `searchKey`. One printed in groups keeps its spaces, and matches only a number catalogued with them. */
     key: string;
-    start: number;
-    end: number;
-}
-
-/** A page's text from pdf.js's text items. Server and viewer both use it, so that they see the same numbers. */
-export function pageTextOf(items: readonly { str: string; hasEOL: boolean }[]): string {
-    return items.map(({ str, hasEOL }) => (hasEOL ? `${str}\n` : str)).join('');
 }
 
 const MIN_KEY_LENGTH = 4;

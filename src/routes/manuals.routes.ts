@@ -1,3 +1,36 @@
-import type { Route } from './route';
+import {
+    getManual,
+    getManualChecksums,
+    getManualLinks,
+    getManualText,
+    listManualRevisions,
+    listManuals,
+    searchManualPages
+} from '../../contract/manuals.contract';
+import type { RateRule } from '../middleware/rateLimit.middleware';
+import {
+    checksumsOfManual,
+    findManuals,
+    manualById,
+    manualsWithIds,
+    textOfManual
+} from '../services/manuals/manuals.service';
+import { findInManuals } from '../services/manuals/pageSearch.service';
+import { linksOfManual } from '../services/manuals/partLinks.service';
+import { type Route, route } from './route';
 
-export const manualsRoutes: Route[] = [];
+// Each of these answers can run to megabytes.
+const wholeManual: RateRule = { name: 'whole manual', limit: 300, windowMinutes: 1 };
+
+export const manualsRoutes: Route[] = [
+    route(listManuals, ({ db, query }) => findManuals(db, query)),
+    route(searchManualPages, ({ db, query }) => findInManuals(db, query)),
+    route(listManualRevisions, async ({ db, query }) => ({
+        items: await manualsWithIds(db, query.ids),
+        nextPage: null
+    })),
+    route(getManual, ({ db, params }) => manualById(db, params.id)),
+    route(getManualLinks, ({ db, params }) => linksOfManual(db, params.id), { rateRules: [wholeManual] }),
+    route(getManualText, ({ db, params }) => textOfManual(db, params.id), { rateRules: [wholeManual] }),
+    route(getManualChecksums, ({ db, params }) => checksumsOfManual(db, params.id))
+];

@@ -1,1 +1,32 @@
-export type ManualsTables = object;
+import type { Generated, GeneratedAlways } from 'kysely';
+
+import type { Manual, ManualType } from '../../../contract/manuals.contract';
+
+export interface ManualsTables {
+    manuals: {
+        id: Generated<string>;
+        manufacturerId: string;
+        title: string;
+        type: ManualType;
+        active: Generated<boolean>;
+        sourceFile: string | null;
+        status: Generated<'waiting' | 'reading' | 'ready' | 'failed'>;
+        problem: string | null;
+        readingSince: string | null;
+        sha256: string | null;
+        blockHashes: string[] | null;
+        sizeBytes: number | null;
+        pages: number | null;
+        coverUrl: string | null;
+        hasText: boolean | null;
+        createdAt: Generated<string>;
+        updatedAt: Generated<string>;
+        listed: GeneratedAlways<boolean>;
+    };
+    manualModels: { manualId: string; modelId: string };
+    manualPages: { manualId: string; page: number; text: string };
+    manualTerms: { term: string; manualId: string; pages: number[] };
+    manualNumbers: { manualId: string; key: string; pages: number[] };
+    manualNames: { manualId: string; names: string };
+    manualSummaries: Manual;
+}
