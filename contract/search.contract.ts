@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { nameMatchesSchema } from './catalogue.contract';
 import { catalogueId, text } from './common.contract';
 import { defineEndpoint } from './endpoint';
 import { partSummarySchema } from './parts.contract';
@@ -42,6 +43,8 @@ export type FoundPart = z.infer<typeof foundPartSchema>;
 const foundPartsSchema = z.object({ items: z.array(foundPartSchema), nextPage: z.int().nullable() });
 export type FoundParts = z.infer<typeof foundPartsSchema>;
 
+const q = text(MAX_QUERY_LENGTH).describe(`Fewer than ${MIN_QUERY_LENGTH} characters find nothing`);
+
 const page = z.coerce
     .number<number>()
     .int()
@@ -55,7 +58,7 @@ export const searchParts = defineEndpoint({
     summary: 'Parts by number, old number, barcode or words, best match first',
     access: 'public',
     query: z.object({
-        q: text(MAX_QUERY_LENGTH).min(MIN_QUERY_LENGTH, `Type at least ${MIN_QUERY_LENGTH} characters`),
+        q,
         page,
         manufacturerId: catalogueId.optional(),
         inStock: z.stringbool().optional()
@@ -66,6 +69,15 @@ export const searchParts = defineEndpoint({
 });
 export type SearchRequest = z.output<typeof searchParts.query>;
 export type SearchResults = z.infer<typeof searchParts.response>;
+
+export const searchNames = defineEndpoint({
+    method: 'get',
+    path: '/search/names',
+    summary: 'The few manufacturers and models whose names best match',
+    access: 'public',
+    query: z.object({ q }),
+    response: nameMatchesSchema
+});
 
 export const scannedCode = text(MAX_SCAN_LENGTH).min(1, 'Enter the code');
 

@@ -10,6 +10,10 @@ const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
 const DIGITS = '0123456789';
 const LOOK_ALIKES: Record<string, string> = { o: '0', i: '1', l: '1', s: '5', b: '8' };
 
+export function isSearchable(query: string): boolean {
+    return query.trim().length >= MIN_QUERY_LENGTH && searchKey(query) !== '';
+}
+
 /** The database's `words_of` gives the same, joined by spaces. */
 export function wordsOf(text: string): string[] {
     return foldText(text).match(/[a-z0-9]+/g) ?? [];
@@ -67,15 +71,4 @@ export function typoFormsOf(word: string): string[] {
 export function nearNumbersOf(query: string): string[] {
     const key = searchKey(query);
     return /^(?=.*\d).{5,20}$/.test(key) ? slipsOf(key, LETTERS + DIGITS) : [];
-}
-
-/** The query's words as `text` spells them, or null when it spells them all as they were typed. */
-export function respelledIn(text: string, query: string): string | null {
-    const present = wordsOf(text);
-    const typed = queryWordsOf(query);
-    const respelled = typed.map((word) => {
-        if (present.some((other) => other.startsWith(word))) return word;
-        return [...pluralFormsOf(word), ...typoFormsOf(word)].find((form) => present.includes(form)) ?? word;
-    });
-    return respelled.some((word, index) => word !== typed[index]) ? respelled.join(' ') : null;
 }

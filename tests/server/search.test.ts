@@ -1,0 +1,190 @@
+import { type FoundPart, searchParts, type SearchResults } from '../../contract/search.contract';
+import { type PartSeed, seedManufacturer, seedPart } from '../support/catalogue';
+import { serverForFile } from '../support/serverForFile';
+
+const server = serverForFile();
+
+const CATALOGUE: PartSeed[] = [
+    { partNumber: 'AB-12345', name: 'Hinge pin' },
+    { partNumber: 'AB-1234', name: 'Hinge', barcodes: ['5012345678900'] },
+    { partNumber: '40.00.091P', name: 'Fan wheel', manufacturer: 'Rational', fits: ['SCC 61', 'Combi Master 101'] },
+    { partNumber: 'HAF-QIN/EXP', name: 'Water filter' },
+    { partNumber: '00-917676', name: 'Door gasket', manufacturer: 'Hobart', fits: ['Ecomax 500'] },
+    { partNumber: 'G-1', name: 'Retaining clip for door gasket', quantity: 0 },
+    { partNumber: 'G-2', name: 'Gasket door', quantity: null },
+    { partNumber: '10O45', name: 'Spring' },
+    { partNumber: 'T-1', name: 'Thermostat' },
+    { partNumber: 'P-2', name: 'Pressostat Größe 2' },
+    { partNumber: 'S-1', name: 'Wire shelves' },
+    { partNumber: 'NEW-3', name: 'Drain pump', replaces: ['MID-2'] },
+    { partNumber: 'MID-2', name: 'Drain pump', replaces: ['OLD-1'], active: false, barcodes: ['96385074'] },
+    { partNumber: 'LOOP-A', name: 'Relay', replaces: ['LOOP-B'] },
+    { partNumber: 'LOOP-B', name: 'Relay', replaces: ['LOOP-A', 'LOOP-B'] },
+    { partNumber: 'LIVE-7', name: 'Knob' },
+    { partNumber: 'KIT-1', name: 'Left kit', replaces: ['LIVE-7'] },
+    { partNumber: 'KIT-2', name: 'Right kit', replaces: ['live7'] },
+    { partNumber: 'ZX1-00', name: 'Lamp' },
+    { partNumber: 'ZX-100', name: 'Lens' }
+];
+
+beforeAll(async () => {
+    for (const seed of CATALOGUE) await seedPart(server.db, seed);
+});
+
+async function search(q: string, options = {}): Promise<SearchResults> {
+    const { body } = await server.guest
+        .get('/search')
+        .query({ q, ...options })
+        .expect(200);
+    return searchParts.response.parse(body);
+}
+
+const described = ({ partNumber, match }: FoundPart) =>
+    [partNumber, match.kind, match.detail].filter(Boolean).join(' ');
+const found = async (q: string, options = {}) => (await search(q, options)).items.map(described);
+
+describe('numbers', () => {
+    it.each(['ab1234', 'AB 1234', 'ab–1234', ' ab-1234 '])('puts AB-1234 first for "%s"', async (query) => {
+        expect(await found(query)).toEqual(['AB-1234 number', 'AB-12345 number_prefix']);
+    });
+
+    it.each([
+        ['4000091p', '40.00.091P number'],
+        ['hafqinexp', 'HAF-QIN/EXP number'],
+        ['917676', '00-917676 fragment'],
+        ['qinexp', 'HAF-QIN/EXP fragment'],
+        ['hobart 917676', '00-917676 fragment'],
+        ['10045', '10O45 look_alike'],
+        ['9I7676', '00-917676 look_alike'],
+        ['00-917976', '00-917676 near_number'],
+        ['5012345678900', 'AB-1234 barcode'],
+        ['(01)05012345678900(10)L7', 'AB-1234 barcode']
+    ])('finds "%s" as %s', async (query, expected) => {
+        expect(await found(query)).toEqual([expected]);
+    });
+
+    it('needs four characters for a fragment', async () => {
+        expect(await found('767')).toEqual([]);
+    });
+
+    it('puts the literal match first when two numbers differ only in punctuation', async () => {
+        expect(await found('zx-100')).toEqual(['ZX-100 number', 'ZX1-00 number']);
+        expect(await found('zx1-00')).toEqual(['ZX1-00 number', 'ZX-100 number']);
+    });
+
+    it('reaches a number and its 30 variants by paging, each once', async () => {
+        for (let variant = 1; variant <= 30; variant++) {
+            await seedPart(server.db, { partNumber: `TX40-${variant}`, name: 'Nozzle' });
+        }
+        await seedPart(server.db, { partNumber: 'TX40', name: 'Nozzle' });
+        const [first, second] = [await search('tx40'), await search('tx40', { page: 2 })];
+        expect([first.items[0].partNumber, first.items.length, first.nextPage]).toEqual(['TX40', 20, 2]);
+        expect([second.items.length, second.nextPage]).toEqual([11, null]);
+        expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(31);
+    });
+});
+
+describe('replacements', () => {
+    it('follows a chain to the current part', async () => {
+        expect(await found('old1')).toEqual(['NEW-3 old_number OLD-1']);
+    });
+
+    it('ends a loop', async () => {
+        expect(await found('loopa')).toEqual(['LOOP-A number', 'LOOP-B old_number LOOP-A']);
+    });
+
+    it("shows every successor of a number that is also a live part's", async () => {
+        expect((await search('live-7')).items.map(({ partNumber }) => partNumber)).toEqual([
+            'LIVE-7',
+            'KIT-1',
+            'KIT-2'
+        ]);
+    });
+
+    it.each(['mid2', '96385074'])('shows a withdrawn part with its replacement for "%s"', async (query) => {
+        expect((await search(query)).items[0]).toMatchObject({
+            partNumber: 'MID-2',
+            active: false,
+            replacedBy: [{ partNumber: 'NEW-3' }]
+        });
+    });
+
+    it.each(['mid', 'drain pump', 'm1d2'])('leaves a withdrawn part out for "%s"', async (query) => {
+        expect((await search(query)).items.filter(({ active }) => !active)).toEqual([]);
+    });
+});
+
+describe('words', () => {
+    it('ranks the name that is the query, then other short names, then longer ones', async () => {
+        expect(await found('door gasket')).toEqual(['00-917676 name', 'G-2 name', 'G-1 name']);
+    });
+
+    it.each([
+        ['thermo', 'T-1 name_prefix'],
+        ['grosse', 'P-2 name'],
+        ['gasket hobart ', '00-917676 maker'],
+        ['gasket for hob', '00-917676 maker'],
+        ['gasket ecomax', '00-917676 model Ecomax 500'],
+        ['scc61', '40.00.091P model SCC 61'],
+        ['rational scc 61 fan', '40.00.091P model SCC 61'],
+        ['fan master 101', '40.00.091P model Combi Master 101']
+    ])('finds "%s" as %s', async (query, expected) => {
+        expect(await found(query)).toEqual([expected]);
+        expect((await search(query)).correctedQuery).toBeNull();
+    });
+
+    it.each([
+        ['thermostst', 'T-1', 'thermostat'],
+        ['thermostats', 'T-1', 'thermostat'],
+        ['wire shelf', 'S-1', 'wire shelves'],
+        ['hobbart gakset', '00-917676', 'hobart gasket'],
+        ['ecomax gaskit', '00-917676', 'ecomax gasket']
+    ])('corrects "%s"', async (query, partNumber, correctedQuery) => {
+        expect(await search(query)).toMatchObject({ items: [{ partNumber }], correctedQuery });
+    });
+
+    it('needs every word', async () => {
+        expect(await found('gasket rational')).toEqual([]);
+    });
+});
+
+it('filters by manufacturer and stock', async () => {
+    const { id } = await seedManufacturer(server.db, 'Norvale');
+    expect(await found('gasket', { manufacturerId: id })).toEqual(['G-2 name', 'G-1 name']);
+    expect(await found('gasket', { inStock: true })).toEqual(['00-917676 name']);
+    expect(await found('917676', { manufacturerId: id })).toEqual([]);
+});
+
+it('follows edits made straight to the tables', async () => {
+    const seed = { partNumber: 'ED-1', name: 'Baffle', manufacturer: 'Quillon', fits: ['Alpha'] };
+    const { id, manufacturerId } = await seedPart(server.db, seed);
+    const edit = { partNumber: 'RE-7788', name: 'Impeller', barcodes: ['712345678904'] };
+    await server.db.updateTable('parts').set(edit).where('id', '=', id).execute();
+    await server.db.updateTable('manufacturers').set({ name: 'Zephyr' }).where('id', '=', manufacturerId).execute();
+    await server.db.updateTable('models').set({ name: 'Omega' }).where('name', '=', 'Alpha').execute();
+
+    for (const query of ['re7788', '7788', '0712345678904', 'impeller zephyr', 'impeller omega']) {
+        expect((await search(query)).items).toMatchObject([{ id }]);
+    }
+    for (const query of ['ed1', 'baffle', 'quillon', 'alpha']) expect(await found(query)).toEqual([]);
+});
+
+it.each(['%', 'a', '__', "'; --", '--', '🔧', 'a%', '\\\\', 'x:* | !y', '{"q"}', '#@1'])(
+    'takes %s as text',
+    async (query) => {
+        expect(await search(query)).toEqual({ items: [], nextPage: null, correctedQuery: null });
+    }
+);
+
+it.each([{ q: 'x'.repeat(201) }, { q: 'a\0b' }, { q: 'ab', page: 0 }, { q: 'ab', page: 51 }, {}])(
+    'refuses %j',
+    async (query) => {
+        const { body } = await server.guest.get('/search').query(query).expect(400);
+        expect(body.error.code).toBe('invalid');
+    }
+);
+
+it('names the manufacturers and models that match', async () => {
+    const { body } = await server.guest.get('/search/names').query({ q: 'ecom' }).expect(200);
+    expect(body).toMatchObject({ manufacturers: [], models: [{ name: 'Ecomax 500' }] });
+});
