@@ -1,3 +1,14 @@
-import type { Route } from './route';
+import { getManualPageImage } from '../../contract/viewer.contract';
+import { pageImage } from '../services/viewer/pageImages.service';
+import { route, type Route } from './route';
 
-export const viewerRoutes: Route[] = [];
+export const viewerRoutes: Route[] = [
+    route(
+        getManualPageImage,
+        async ({ db, context, params, query }) => ({
+            file: await pageImage(db, context.publicDir, { ...params, ...query }),
+            cacheControl: 'public, max-age=31536000, immutable'
+        }),
+        { rateRules: [{ name: 'page-images', limit: 600, windowMinutes: 1 }] }
+    )
+];

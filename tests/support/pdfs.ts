@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 
-import PDFDocument from 'pdfkit';
+// Jest's own `require` cannot load the ES modules that pdfkit depends on; Node's can.
+const PDFDocument: PDFKit.PDFDocument = process.getBuiltinModule('module').createRequire(__filename)('pdfkit');
 
 export interface TestPage {
     text?: string;

@@ -20,13 +20,11 @@ class PdfLane {
     private child?: ChildProcess;
     private idleTimer?: NodeJS.Timeout;
     private lastTask: Promise<unknown> = Promise.resolve();
-    waiting = 0;
 
     constructor(private readonly timeLimitMs: number) {}
 
     run<Value>(task: PdfTask): Promise<Value> {
-        this.waiting++;
-        const result = this.lastTask.then(() => this.perform(task)).finally(() => this.waiting--);
+        const result = this.lastTask.then(() => this.perform(task));
         this.lastTask = result.catch(() => undefined);
         return result as Promise<Value>;
     }
@@ -86,8 +84,4 @@ export function readPdfText(file: string): Promise<string[]> {
 /** A page, counted from 1, as WebP of the given width in pixels. The file must be one that never changes. */
 export async function renderPdfPage(file: string, page: number, width: number): Promise<Buffer> {
     return Buffer.from(await imageLane.run<Uint8Array>({ kind: 'image', file, page, width }));
-}
-
-export function pagesWaitingToRender(): number {
-    return imageLane.waiting;
 }
