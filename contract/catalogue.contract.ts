@@ -68,8 +68,8 @@ const modelCopySchema = modelDetailSchema.extend({ parts: z.array(partRecordSche
 export type ModelCopy = z.infer<typeof modelCopySchema>;
 
 const modelPageSchema = collectionOf(modelSummarySchema).extend({
-    manufacturer: manufacturerSchema,
-    equipmentTypes: z.array(z.string()).describe("Of all the manufacturer's models, whatever the filter"),
+    manufacturer: manufacturerSchema.optional().describe('Sent with the unfiltered first page'),
+    equipmentTypes: z.array(z.string()).optional().describe('Sent with the unfiltered first page'),
     nearest: z.boolean().describe('True when no model contains `q`, and the items are the closest to it instead')
 });
 export type ModelPage = z.infer<typeof modelPageSchema>;

@@ -132,7 +132,7 @@ test('counts follow plain SQL edits', async () => {
     await seedPart(db, { manufacturer: 'Counted', partNumber: 'C-2', fits: ['One'] });
     const counts = async () => {
         const { manufacturer, items } = await pageOf(first.manufacturerId);
-        return [manufacturer.modelCount, map(items, 'partCount')];
+        return [manufacturer?.modelCount, map(items, 'partCount')];
     };
     expect(await counts()).toEqual([2, [2, 1]]);
 
@@ -144,5 +144,5 @@ test('counts follow plain SQL edits', async () => {
     await db.updateTable('models').set({ manufacturerId: makers.ovens }).where('id', '=', two.id).execute();
     await db.deleteFrom('models').where('id', '=', three.id).execute();
     expect(await counts()).toEqual([1, [1]]);
-    expect((await pageOf(makers.ovens)).manufacturer.modelCount).toBe(6);
+    expect((await pageOf(makers.ovens)).manufacturer?.modelCount).toBe(6);
 });

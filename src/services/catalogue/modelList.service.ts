@@ -14,14 +14,14 @@ type Condition = RawBuilder<unknown>;
 
 const CURSOR_PREFIX = 'after-';
 const TRIGRAM_LENGTH = 3;
-const ROWS_WORTH_WALKING = 1_000;
+const ROWS_PER_TRY = 1_000;
 const MAX_PLATE_WORDS = 8;
 
 // One row more than a page tells whether another follows.
 const pageAndOne = sql`order by ${modelOrder} limit ${MODELS_PER_PAGE + 1}`;
 
 /** A maker's model names are unique, so the last one shown marks the place. */
-function cursorAfter({ name }: ModelSummary): string {
+export function cursorAfter({ name }: Pick<ModelSummary, 'name'>): string {
     return CURSOR_PREFIX + Buffer.from(name).toString('base64url');
 }
 
@@ -32,24 +32,24 @@ function pastCursor(page: string): Condition {
 }
 
 /**
- * A common fragment fills a page after a short walk in order; a rare one needs the trigram index. The planner cannot
- * tell which it has, and a wrong guess reads every model, so a bounded walk finds out.
+ * A rare fragment is best found by the trigram index and then sorted; a common one fills a page after a short walk in
+ * order. The planner cannot tell which it has, and a wrong guess reads every model, so each way gets a bounded try.
  */
-async function matchingModels(db: Db, scope: Condition, filter: string, modelCount: number): Promise<ModelSummary[]> {
+async function matchingModels(db: Db, scope: Condition, filter: string): Promise<ModelSummary[]> {
     const contains = modelContains(filter);
     const inScope = sql`select * from models mo where ${scope}`;
-    if (searchKey(filter).length < TRIGRAM_LENGTH) {
-        return modelSummaries(db, sql`${inScope} and ${contains} ${pageAndOne}`);
-    }
+    const pageFrom = (rows: RawBuilder<unknown>): Promise<ModelSummary[]> =>
+        modelSummaries(db, sql`${rows} ${pageAndOne}`);
+    if (searchKey(filter).length < TRIGRAM_LENGTH) return pageFrom(sql`${inScope} and ${contains}`);
 
-    const next = sql`${inScope} order by ${modelOrder} limit ${ROWS_WORTH_WALKING}`;
-    const walked = await modelSummaries(db, sql`select * from (${next}) mo where ${contains} ${pageAndOne}`);
-    if (walked.length > MODELS_PER_PAGE || modelCount <= ROWS_WORTH_WALKING) return walked;
+    const matches = sql`with matches as materialized (${inScope} and ${contains}) select * from matches mo`;
+    const areFew = sql`not exists (select from matches offset ${ROWS_PER_TRY})`;
+    const few = await pageFrom(sql`${matches} where ${areFew}`);
+    if (few.length > 0) return few;
 
-    return modelSummaries(
-        db,
-        sql`with matches as materialized (${inScope} and ${contains}) select * from matches mo ${pageAndOne}`
-    );
+    const next = sql`${inScope} order by ${modelOrder} limit ${ROWS_PER_TRY}`;
+    const walked = await pageFrom(sql`select * from (${next}) mo where ${contains}`);
+    return walked.length > MODELS_PER_PAGE ? walked : pageFrom(matches);
 }
 
 /** The models whose key the plate spells out, and those filed on either side of it, for the contract to rank. */
@@ -86,23 +86,26 @@ async function equipmentTypesOf(db: Db, manufacturerId: string): Promise<string[
     return rows.map(({ name }) => name);
 }
 
+async function headingOf(db: Db, id: string): Promise<Pick<ModelPage, 'manufacturer' | 'equipmentTypes'>> {
+    const [manufacturer, equipmentTypes] = await Promise.all([findManufacturer(db, id), equipmentTypesOf(db, id)]);
+    return { manufacturer, equipmentTypes };
+}
+
 export async function pageOfModels(db: Db, manufacturerId: string, query: ModelQuery): Promise<ModelPage> {
     const { q, equipmentType, page } = query;
-    const [manufacturer, equipmentTypes] = await Promise.all([
-        findManufacturer(db, manufacturerId),
-        equipmentTypesOf(db, manufacturerId)
-    ]);
     const ofType = equipmentType ? sql`mo.equipment_type = ${equipmentType}` : sql`true`;
     const scope = sql`mo.manufacturer_id = ${manufacturerId} and ${ofType}`;
-
-    const found = await matchingModels(db, sql`${scope} and ${pastCursor(page)}`, q, manufacturer.modelCount);
-    const nearest = found.length === 0 && page === '1' ? await modelsNear(db, scope, q) : [];
-    const lastShown = found.length > MODELS_PER_PAGE ? found[MODELS_PER_PAGE - 1] : undefined;
-    return {
-        manufacturer,
-        equipmentTypes,
-        nearest: nearest.length > 0,
-        items: nearest.length > 0 ? nearest : found.slice(0, MODELS_PER_PAGE),
-        nextPage: lastShown ? cursorAfter(lastShown) : null
-    };
+    const isOpeningPage = q === '' && !equipmentType && page === '1';
+    const [found, heading] = await Promise.all([
+        matchingModels(db, sql`${scope} and ${pastCursor(page)}`, q),
+        isOpeningPage ? headingOf(db, manufacturerId) : undefined
+    ]);
+    if (found.length === 0) {
+        const manufacturer = await findManufacturer(db, manufacturerId);
+        const items = page === '1' ? await modelsNear(db, scope, q) : [];
+        return { manufacturer, ...heading, items, nearest: items.length > 0, nextPage: null };
+    }
+    const items = found.slice(0, MODELS_PER_PAGE);
+    const lastShown = found.length > items.length ? items.at(-1) : undefined;
+    return { ...heading, items, nearest: false, nextPage: lastShown ? cursorAfter(lastShown) : null };
 }
