@@ -9,7 +9,7 @@ create table devices (
 create index on devices (user_id);
 
 create table push_outbox (
-    id uuid primary key default gen_random_uuid(),
+    id bigint generated always as identity primary key,
     device_id uuid not null references devices on delete cascade,
     -- The customer whom it concerns. A push to an agent may quote them, so it is erased with them.
     customer_id uuid not null references users on delete cascade,
@@ -18,11 +18,11 @@ create table push_outbox (
     link text not null,
     badge integer,
     attempts integer not null default 0,
-    due_at timestamptz not null default clock_timestamp(),
+    due_at timestamptz not null default now(),
     expires_at timestamptz(3) not null default now() + interval '1 day'
 );
 create index on push_outbox (due_at);
-create index on push_outbox (device_id);
+create index on push_outbox (device_id, id);
 create index on push_outbox (customer_id);
 
 -- A token follows the account last signed in on that phone. Pushes still waiting for the former account go.
