@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { catalogueId, catalogueIdParams, collectionOf, text } from './common.contract';
 import { defineEndpoint } from './endpoint';
+import { manualMentionSchema, manualSchema } from './manuals.contract';
 import { namedRefSchema, partSummarySchema, SECTORS, stockSchema } from './parts.contract';
 
 export const MAX_FILTER_LENGTH = 100;
@@ -54,13 +55,15 @@ export type PartRecord = z.infer<typeof partRecordSchema>;
 
 const partDetailSchema = partRecordSchema.extend({
     modelCount: z.int(),
-    models: z.array(fittedModelSchema).describe('The first page of /parts/{id}/models')
+    models: z.array(fittedModelSchema).describe('The first page of /parts/{id}/models'),
+    manualMentions: z.array(manualMentionSchema)
 });
 export type PartDetail = z.infer<typeof partDetailSchema>;
 
 const modelDetailSchema = modelSummarySchema.extend({
     manufacturer: manufacturerSchema,
-    parts: z.array(fittedPartSchema)
+    parts: z.array(fittedPartSchema),
+    manuals: z.array(manualSchema)
 });
 export type ModelDetail = z.infer<typeof modelDetailSchema>;
 
@@ -133,7 +136,7 @@ export const getModelCopy = defineEndpoint({
 export const getPart = defineEndpoint({
     method: 'get',
     path: '/parts/:id',
-    summary: 'A part with its stock, replacements and compatible models',
+    summary: 'A part with its stock, replacements, compatible models and manual pages',
     access: 'public',
     params: catalogueIdParams,
     response: partDetailSchema

@@ -3,6 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { FittedPart, ModelCopy, ModelDetail } from '../../../contract/catalogue.contract';
 import type { Db } from '../../database/schema';
 import { notFound } from '../../errors';
+import { manualsOfModel } from '../manuals/manuals.service';
 import { findManufacturer } from './manufacturers.service';
 import { modelSummaries } from './modelSummary';
 import { partRecordColumns } from './partRecord';
@@ -12,8 +13,9 @@ async function modelWithParts<Part extends FittedPart>(
     id: string,
     partColumns: RawBuilder<unknown>
 ): Promise<Omit<ModelDetail, 'parts'> & { parts: Part[] }> {
-    const [[model], parts] = await Promise.all([
+    const [[model], manuals, parts] = await Promise.all([
         modelSummaries(db, sql`select * from models where id = ${id}`),
+        manualsOfModel(db, id),
         sql<Part>`
             select ${partColumns}, fit.note
             from part_models fit join part_summaries ps on ps.id = fit.part_id left join parts p on p.id = fit.part_id
@@ -22,7 +24,7 @@ async function modelWithParts<Part extends FittedPart>(
                 ps.name collate natural_order, ps.id`.execute(db)
     ]);
     if (!model) throw notFound('model');
-    return { ...model, manufacturer: await findManufacturer(db, model.manufacturerId), parts: parts.rows };
+    return { ...model, manufacturer: await findManufacturer(db, model.manufacturerId), manuals, parts: parts.rows };
 }
 
 export function findModel(db: Db, id: string): Promise<ModelDetail> {

@@ -5,6 +5,7 @@ import type { Collection } from '../../../contract/common.contract';
 import { searchKey } from '../../../contract/searchKey';
 import type { Db } from '../../database/schema';
 import { notFound } from '../../errors';
+import { manualMentionsOf } from '../manuals/partLinks.service';
 import { modelContains, modelOrder, MODELS_PER_PAGE, modelSummaryColumns } from './modelSummary';
 import { partRecordColumns } from './partRecord';
 
@@ -32,13 +33,14 @@ export async function compatibleModels(
 }
 
 export async function findPart(db: Db, id: string): Promise<PartDetail> {
-    const [{ rows }, models] = await Promise.all([
+    const [{ rows }, models, manualMentions] = await Promise.all([
         sql<PartRecord & { modelCount: number }>`
             select ${partRecordColumns}, (select count(*)::int from part_models where part_id = p.id) as model_count
             from part_summaries ps join parts p on p.id = ps.id
             where ps.id = ${id}`.execute(db),
-        compatibleModels(db, id, { q: '', page: 1 })
+        compatibleModels(db, id, { q: '', page: 1 }),
+        manualMentionsOf(db, id)
     ]);
     if (!rows[0]) throw notFound('part');
-    return { ...rows[0], models: models.items };
+    return { ...rows[0], models: models.items, manualMentions };
 }
