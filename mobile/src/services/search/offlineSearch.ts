@@ -1,0 +1,163 @@
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
+
+import { barcodeKeysOf, contentOf } from '../../../../contract/barcode';
+import {
+    type FoundPart,
+    MATCH_KINDS,
+    type MatchKind,
+    MAX_SEARCH_PAGES,
+    SEARCH_PAGE_SIZE,
+    type SearchRequest,
+    type SearchResults
+} from '../../../../contract/search.contract';
+import { searchKey } from '../../../../contract/searchKey';
+import {
+    isSearchable,
+    lookAlikeKey,
+    MIN_FRAGMENT_LENGTH,
+    nearNumbersOf,
+    pluralFormsOf,
+    queryWordsOf,
+    typoFormsOf
+} from '../../../../contract/searchQuery';
+import { withSpellings } from '../../../../contract/searchSpelling';
+import { type IndexedPart, type PartIndex, successorsOf } from './partIndex';
+
+interface Hit {
+    entry: IndexedPart;
+    kind: MatchKind;
+    detail?: string;
+}
+
+type Matcher = (entry: IndexedPart) => MatchKind | undefined;
+
+const RANKS = Object.fromEntries(MATCH_KINDS.map((kind, rank) => [kind, rank])) as Record<MatchKind, number>;
+
+const withdrawnLast = [({ part }: IndexedPart) => !part.active, ({ part }: IndexedPart) => Number(part.id)];
+
+function exactNumberHits(index: PartIndex, typed: string): Hit[] {
+    const key = searchKey(typed);
+    const isLoose = ({ part }: IndexedPart): boolean => part.partNumber.toLowerCase() !== typed.toLowerCase();
+    const detail = index.byOldNumber.get(key)?.[0]?.oldNumber;
+    return [
+        ...sortBy(index.byNumber.get(key), isLoose, ...withdrawnLast).map((entry): Hit => ({ entry, kind: 'number' })),
+        ...successorsOf(index, key).map((entry): Hit => ({ entry, kind: 'old_number', detail }))
+    ];
+}
+
+function barcodeHits(index: PartIndex, scanned: string): Hit[] {
+    const entries = barcodeKeysOf(scanned).flatMap((key) => index.byBarcode.get(key) ?? []);
+    return sortBy(entries, withdrawnLast).map((entry) => ({ entry, kind: 'barcode' }));
+}
+
+function numberMatcher(query: string): Matcher {
+    const key = searchKey(query);
+    const shape = lookAlikeKey(key);
+    const hasDigit = /\d/.test(key);
+    return (entry) => {
+        if (key.length < 2 || !entry.shape.includes(shape)) return undefined;
+        if (entry.key.startsWith(key)) return 'number_prefix';
+        if (key.length < MIN_FRAGMENT_LENGTH) return undefined;
+        if (entry.key.includes(key)) return 'fragment';
+        return hasDigit || entry.key.length === key.length ? 'look_alike' : undefined;
+    };
+}
+
+function wordMatcher(word: string, isLast: boolean, spellings: string[]): Matcher {
+    const whole = ` ${word} `;
+    const begun = isLast && word.length > 1 ? ` ${word}` : whole;
+    const respelled = spellings.map((spelling) => ` ${spelling} `);
+    const isFragment = word.length >= MIN_FRAGMENT_LENGTH && /\d/.test(word);
+    return ({ key, nameWords, makerWords, modelWords }) => {
+        if (nameWords.includes(begun)) return nameWords.includes(whole) ? 'name' : 'name_prefix';
+        if (makerWords.includes(begun)) return 'maker';
+        if (modelWords.includes(begun)) return 'model';
+        if (isFragment && key.includes(word)) return 'fragment';
+        return respelled.some((form) => nameWords.includes(form) || makerWords.includes(form)) ? 'spelling' : undefined;
+    };
+}
+
+/** A part matches as loosely as its loosest word does. */
+function wordsMatcher({ vocabulary }: PartIndex, query: string, withTypos: boolean): Matcher {
+    const words = queryWordsOf(query);
+    const matchers = words.map((word, place) => {
+        const forms = [...pluralFormsOf(word), ...(withTypos ? typoFormsOf(word) : [])];
+        return wordMatcher(
+            word,
+            place === words.length - 1,
+            forms.filter((form) => vocabulary.has(form))
+        );
+    });
+    return (entry) => {
+        let loosest: MatchKind = 'name';
+        for (const matcher of matchers) {
+            const kind = matcher(entry);
+            if (!kind) return undefined;
+            if (RANKS[kind] > RANKS[loosest]) loosest = kind;
+        }
+        return loosest;
+    };
+}
+
+function hitsOf({ entries }: PartIndex, matcher: Matcher): Hit[] {
+    const hits: Hit[] = [];
+    for (const entry of entries) {
+        const kind = entry.part.active && matcher(entry);
+        if (kind) hits.push({ entry, kind });
+    }
+    return hits;
+}
+
+function hitsAsTyped(index: PartIndex, query: string): Hit[] {
+    const byNumber = hitsOf(index, numberMatcher(query)).sort((a, b) => (a.entry.key < b.entry.key ? -1 : 1));
+    const byWords = hitsOf(index, wordsMatcher(index, query, false));
+    return [...exactNumberHits(index, query), ...byNumber, ...barcodeHits(index, query), ...byWords];
+}
+
+function guessedHits(index: PartIndex, query: string): Hit[] {
+    const nearNumbers = nearNumbersOf(query)
+        .flatMap((key) => index.byNumber.get(key) ?? [])
+        .filter(({ part }) => part.active)
+        .map((entry): Hit => ({ entry, kind: 'near_number' }));
+    return [...hitsOf(index, wordsMatcher(index, query, true)), ...nearNumbers];
+}
+
+function modelNamedIn(query: string, { part }: IndexedPart): string | undefined {
+    const words = queryWordsOf(query);
+    return sortBy(part.modelNames, (name) => -words.filter((word) => searchKey(name).includes(word)).length)[0];
+}
+
+function foundParts(index: PartIndex, hits: Hit[], query: string, limit: number): FoundPart[] {
+    const ranked = hits.sort((a, b) => RANKS[a.kind] - RANKS[b.kind]);
+    return uniqBy(ranked, 'entry')
+        .slice(0, limit)
+        .map(({ entry, kind, detail }) => ({
+            ...entry.part,
+            match: { kind, detail: (kind === 'model' ? modelNamedIn(query, entry) : detail) ?? null },
+            replacedBy: entry.part.active
+                ? []
+                : successorsOf(index, entry.key, entry.part.manufacturer.id).map(({ part }) => part)
+        }));
+}
+
+/** The server's search, over the parts on the device. Every page comes at once. */
+export function searchOffline(index: PartIndex, request: Omit<SearchRequest, 'page'>): SearchResults {
+    const { manufacturerId, inStock } = request;
+    const query = request.q.trim();
+    const isWanted = ({ entry: { part } }: Hit): boolean =>
+        (!manufacturerId || part.manufacturer.id === manufacturerId) && (!inStock || part.stock.quantity > 0);
+    if (!isSearchable(query)) return { items: [], nextPage: null, correctedQuery: null };
+
+    const asTyped = hitsAsTyped(index, query).filter(isWanted);
+    const hits = asTyped.length > 0 ? asTyped : guessedHits(index, query).filter(isWanted);
+    const items = foundParts(index, hits, query, SEARCH_PAGE_SIZE * MAX_SEARCH_PAGES);
+    return withSpellings({ items, nextPage: null }, query);
+}
+
+export function lookUpCodeOffline(index: PartIndex, scanned: string): FoundPart[] {
+    const content = contentOf(scanned);
+    if (!searchKey(content)) return [];
+    const byBarcode = barcodeHits(index, scanned);
+    return foundParts(index, byBarcode.length > 0 ? byBarcode : exactNumberHits(index, content), content, Infinity);
+}
