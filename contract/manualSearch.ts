@@ -22,6 +22,7 @@ const SNIPPET = { before: 40, after: 110 };
 const COMPOUND = /(?:[A-Za-z] (?=\d))?[\p{L}\p{M}\p{N}]+(?:(?:-\n|[-‐‑–./_])[\p{L}\p{M}\p{N}]+)*/gu;
 const WORD = /[\p{L}\p{M}\p{N}]+/gu;
 const NOT_WORD = /[^\p{L}\p{M}\p{N}]+/gu;
+const PLURAL = /^[a-z]{2,}[a-rt-z]s$/;
 const PLAIN_WORD = /^[A-Za-z0-9]+$/;
 
 function foldWord(word: string): string {
@@ -29,8 +30,9 @@ function foldWord(word: string): string {
 }
 
 function termOf(word: string): string {
-    const singular = foldWord(word).replace(/^([a-z]{2,}[a-rt-z])s$/, '$1');
-    return Array.from(singular).slice(0, MAX_TERM_LENGTH).join('');
+    const folded = foldWord(word);
+    if (folded.length > MAX_TERM_LENGTH) return Array.from(folded).slice(0, MAX_TERM_LENGTH).join('');
+    return folded.endsWith('s') && PLURAL.test(folded) ? folded.slice(0, -1) : folded;
 }
 
 // "AB-1234" is also "ab1234", but "2.5" is not "25" and "on/off" is two words.

@@ -13,6 +13,7 @@ const MAX_GROUPS = 4;
 const CONTEXT_LENGTH = 24;
 
 const TOKEN = /[\p{L}\p{N}]+(?:[-‐‑–./_+#][\p{L}\p{N}]+)*/gu;
+const HAS_DIGIT_OR_CAPITAL = /[\dA-Z]/;
 const HAS_DIGIT = /\d/;
 const CAPITALS_WITH_PUNCTUATION = /^[A-Z]+(?:[-./][A-Z]+)+$/;
 const GROUP = /^(?:[A-Z]{1,4}|[A-Z]{0,3}\d{1,6}[A-Z]?)$/;
@@ -47,13 +48,13 @@ function couldBePart(text: string, { key, start, end }: PrintedNumber, page: num
     if (PART_LABEL_BEFORE.test(before)) return true;
     if (key.length < MIN_KEY_LENGTH || printed === String(page) || OTHER_LABEL_BEFORE.test(before)) return false;
     if (BARE_AMOUNT.test(printed) && UNIT_AFTER.test(text.slice(end, end + CONTEXT_LENGTH))) return false;
-    return !NEVER_PARTS.some((pattern) => pattern.test(printed));
+    return !NEVER_PARTS.some((pattern) => pattern.test(printed.replace(' ', '')));
 }
 
 /** In page order, the longest first where several start together. Page numbers, dates and ratings are left out. */
 export function printedNumbersIn(text: string, page: number): PrintedNumber[] {
     const tokens = Array.from(text.matchAll(TOKEN), ({ 0: printed, index }) => ({
-        key: searchKey(printed),
+        key: HAS_DIGIT_OR_CAPITAL.test(printed) ? searchKey(printed) : '',
         start: index,
         end: index + printed.length,
         isGroup: GROUP.test(printed)

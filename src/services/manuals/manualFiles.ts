@@ -3,13 +3,14 @@ import { chmod, copyFile, mkdir, open, rename, rm, stat } from 'node:fs/promises
 import path from 'node:path';
 
 import { CHECKSUM_BLOCK_BYTES } from '../../../contract/manuals.contract';
+import { PAGE_IMAGE_WIDTHS } from '../../../contract/viewer.contract';
 import { OperatorError } from '../../errors';
-import { storeImage } from '../media/images.service';
+import { storeImage, writeWholeFile } from '../media/images.service';
+import { pageImageFileOf } from '../viewer/pageImageFiles';
 import { readPdfText, renderPdfPage, UnreadablePdf } from './pdfEngine';
 
 const MAX_MEGABYTES = 500;
 const MAX_PAGES = 10_000;
-const COVER_WIDTH = 400;
 
 /** A file that cannot become a manual. The message names the file and says why. */
 export class ManualRefused extends OperatorError {
@@ -76,7 +77,10 @@ export async function storePdf(publicDir: string, source: string): Promise<Store
         await chmod(copy, 0o644);
         const checksums = await checksumsOf(copy);
         const texts = await textsOf(copy, source);
-        const cover = await storeImage(publicDir, await renderPdfPage(copy, 1, COVER_WIDTH).catch(refusing(source)));
+        const firstPage = await renderPdfPage(copy, 1, PAGE_IMAGE_WIDTHS.small).catch(refusing(source));
+        const cover = await storeImage(publicDir, firstPage);
+        // Kept for the viewer too, so that the first reader does not wait for it.
+        await writeWholeFile(pageImageFileOf(publicDir, checksums.sha256, 1, 'small'), firstPage);
         await rename(copy, manualFileOf(publicDir, checksums.sha256));
         return { ...checksums, texts, coverUrl: cover.thumb };
     } finally {
