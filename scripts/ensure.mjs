@@ -1,4 +1,4 @@
-// Installs and builds what is out of date: `node scripts/ensure.mjs [server] [viewer] [web]`.
+// Installs and builds what is out of date: `node scripts/ensure.mjs [server] [console] [viewer] [web]`.
 // It runs before anything is installed, so it uses only Node's own modules.
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
@@ -22,6 +22,12 @@ const steps = {
         inputs: [LOCKFILE, 'tsconfig.json', 'contract', 'src'],
         outputs: ['dist/src', 'dist/contract'],
         commands: ['npx tsc --noCheck']
+    },
+    console: {
+        title: 'Building the admin console',
+        inputs: [LOCKFILE, 'scripts/build-console.mjs', 'console'],
+        outputs: ['dist/console'],
+        commands: ['node scripts/build-console.mjs']
     },
     viewer: {
         title: 'Building the manual viewer',
@@ -67,7 +73,7 @@ function ensure(name) {
     // Progress goes to standard error, so that `spares` keeps standard output to itself.
     console.error(`${title}…`);
     for (const stale of [stamp, ...outputs]) rmSync(stale, { recursive: true, force: true });
-    const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+    const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', WEB_BASE_URL: '/app' };
     for (const command of commands) {
         const { status } = spawnSync(command, { shell: true, env, stdio: ['ignore', 2, 2] });
         if (status !== 0) process.exit(status ?? 1);

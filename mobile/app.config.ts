@@ -1,0 +1,53 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BRAND = '#8D1B3D';
+const APP_ID = process.env.APP_ID ?? 'com.example.spareparts';
+const cameraPermission = 'Scan part barcodes and photograph parts for the support team.';
+
+const config: ExpoConfig = {
+    name: 'Spare Parts',
+    slug: 'spare-parts-catalog',
+    version: '1.0.0',
+    scheme: 'spareparts',
+    icon: './assets/icon.png',
+    userInterfaceStyle: 'automatic',
+    ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+    android: {
+        package: APP_ID,
+        adaptiveIcon: {
+            foregroundImage: './assets/mark.png',
+            monochromeImage: './assets/mark.png',
+            backgroundColor: BRAND
+        },
+        googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+        // Queued messages and cached records are private, and belong to this phone alone.
+        allowBackup: false,
+        blockedPermissions: [
+            'RECORD_AUDIO',
+            'SYSTEM_ALERT_WINDOW',
+            'READ_EXTERNAL_STORAGE',
+            'WRITE_EXTERNAL_STORAGE'
+        ].map((name) => `android.permission.${name}`)
+    },
+    web: { favicon: './assets/icon.png', themeColor: BRAND, lang: 'en-GB' },
+    experiments: { baseUrl: process.env.WEB_BASE_URL },
+    plugins: [
+        // The manual viewer's pdf.js needs Safari 18.
+        ['expo-build-properties', { ios: { deploymentTarget: '18.0' } }],
+        ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
+        [
+            'expo-image-picker',
+            {
+                cameraPermission,
+                microphonePermission: false,
+                photosPermission: 'Choose photos of parts and barcodes to look up or send to the support team.'
+            }
+        ],
+        ['expo-notifications', { icon: './assets/mark.png', color: BRAND, defaultChannel: 'messages' }],
+        ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
+        ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+        ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND }]
+    ]
+};
+
+export default config;

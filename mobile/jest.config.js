@@ -1,0 +1,13 @@
+const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const UNTRANSPILED = 'uuid|standard-navigation|@shopify/flash-list|@sentry|@noble|react-error-boundary';
+
+module.exports = {
+    preset: 'jest-expo',
+    roots: ['<rootDir>/tests'],
+    moduleNameMapper: { '^@contract/(.*)$': '<rootDir>/../contract/$1' },
+    transform: { ...transform, '\\.(txt|wasm)$': 'jest-expo/src/preset/assetFileTransformer.js' },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', `(?!(${UNTRANSPILED}|`)),
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/setup.ts'],
+    testTimeout: 60_000
+};

@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CONTENT_WIDTH, space } from '../constants/theme';
+import { themedStyles } from '../hooks/usePalette';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import type { Read } from '../hooks/useRead';
+import { common } from '../i18n/common';
+import { host } from '../platform/host';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { OfflineLabel } from './ReadView';
+import { Column, Row } from './Stack';
+
+export interface ScreenProps {
+    title: string;
+    subtitle?: string;
+    /** A tab has a large title and no back button. */
+    tab?: boolean;
+    /** Icon buttons at the end of the header. */
+    actions?: ReactNode;
+    /** In place of the title, such as a search box. */
+    headerContent?: ReactNode;
+    /** Gives the offline label, and refreshing. */
+    read?: Pick<Read<unknown>, 'isUnconfirmed' | 'fetchedAt' | 'refresh'>;
+    /** Pads and scrolls the content, clear of the keyboard. Leave it out around a list. */
+    scroll?: boolean;
+    /** The whole window on a desk, not one column. */
+    wide?: boolean;
+    /** Stays at the bottom. */
+    footer?: ReactNode;
+    children?: ReactNode;
+}
+
+function ScreenHeader({ title, subtitle, tab, actions, headerContent, read }: ScreenProps): ReactElement {
+    const styles = useStyles();
+    const navigation = useNavigation();
+    return (
+        <Row gap="xs" style={[styles.header, tab && styles.tabHeader]}>
+            {!tab && <IconButton icon="arrow-back" label={common.back} onPress={navigation.goBack} />}
+            <Column gap="none" grow style={styles.titles}>
+                {headerContent ?? (
+                    <AppText variant={tab ? 'title' : 'subheading'} role="heading" aria-level={1} numberOfLines={2}>
+                        {title}
+                    </AppText>
+                )}
+                {Boolean(subtitle) && (
+                    <AppText variant={tab ? 'small' : 'caption'} ink="quiet" numberOfLines={2}>
+                        {subtitle}
+                    </AppText>
+                )}
+            </Column>
+            {read && !host.canPullToRefresh && !headerContent && (
+                <IconButton icon="refresh" label={common.refresh} onPress={() => void read.refresh()} />
+            )}
+            {actions}
+        </Row>
+    );
+}
+
+export function Screen(props: ScreenProps): ReactElement {
+    const { tab, read, scroll, wide, footer, children } = props;
+    const styles = useStyles();
+    const { top, bottom, left, right } = useSafeAreaInsets();
+    const refreshControl = usePullToRefresh(read?.refresh);
+    return (
+        <View
+            style={[
+                styles.page,
+                { paddingTop: top, paddingBottom: tab ? 0 : bottom, paddingLeft: left, paddingRight: right }
+            ]}
+        >
+            <View style={[styles.column, !wide && styles.narrow]}>
+                <ScreenHeader {...props} />
+                {read?.isUnconfirmed && (
+                    <View style={styles.offlineLabel}>
+                        <OfflineLabel read={read} />
+                    </View>
+                )}
+                {scroll ? (
+                    <KeyboardAwareScrollView
+                        bottomOffset={space.xxl}
+                        keyboardShouldPersistTaps="handled"
+                        refreshControl={refreshControl}
+                        contentContainerStyle={styles.content}
+                        tabIndex={0}
+                    >
+                        {children}
+                    </KeyboardAwareScrollView>
+                ) : (
+                    <View style={styles.fill}>{children}</View>
+                )}
+                {footer && <Column style={styles.footer}>{footer}</Column>}
+            </View>
+        </View>
+    );
+}
+
+const useStyles = themedStyles((palette) => ({
+    page: { flex: 1, alignItems: 'center', backgroundColor: palette.page },
+    column: { flex: 1, width: '100%' },
+    narrow: { maxWidth: CONTENT_WIDTH },
+    fill: { flex: 1 },
+    header: { minHeight: 60, paddingHorizontal: space.md - space.xs, paddingVertical: space.xs },
+    tabHeader: { paddingTop: space.md, paddingBottom: space.sm },
+    titles: { paddingHorizontal: space.xs },
+    offlineLabel: { paddingHorizontal: space.md, paddingBottom: space.sm },
+    content: { padding: space.md, paddingTop: space.sm, paddingBottom: space.xl, gap: space.md },
+    footer: { padding: space.md, paddingVertical: space.md - space.xs, borderTopWidth: 1, borderColor: palette.border }
+}));

@@ -1,0 +1,36 @@
+import times from 'lodash/times';
+import type { ReactElement } from 'react';
+import { type DimensionValue, StyleSheet, View } from 'react-native';
+
+import { radius, space } from '../constants/theme';
+import { usePalette } from '../hooks/usePalette';
+import { common } from '../i18n/common';
+import { Card } from './Card';
+import { Column, Row } from './Stack';
+
+export function Bone({ width = '100%', height = 14 }: { width?: DimensionValue; height?: number }): ReactElement {
+    return <View style={{ width, height, borderRadius: radius.sm, backgroundColor: usePalette().sunken }} />;
+}
+
+/** Cards with a picture of the given size, where a list is about to be. */
+export function SkeletonCards({ count = 6, picture = 64 }: { count?: number; picture?: number }): ReactElement {
+    return (
+        <Column role="progressbar" aria-label={common.loading} style={styles.list}>
+            {times(count, (index) => (
+                <Card key={index}>
+                    <Row gap="md">
+                        <Bone width={picture} height={picture} />
+                        <Column grow>
+                            <Bone width="45%" />
+                            <Bone width="80%" />
+                        </Column>
+                    </Row>
+                </Card>
+            ))}
+        </Column>
+    );
+}
+
+const styles = StyleSheet.create({
+    list: { paddingHorizontal: space.md, paddingTop: space.sm, overflow: 'hidden', flexShrink: 1 }
+});

@@ -1,0 +1,63 @@
+import type { PartSummary } from '@contract/parts.contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { space } from '../../constants/theme';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Picture } from '../Picture';
+import { Column, Row } from '../Stack';
+import { Tag } from '../Tag';
+import { StockChip } from './StockChip';
+
+export interface PartLineProps {
+    part: PartSummary;
+    /** Draws the number and the name, to mark what a search matched. */
+    renderText?(text: string): ReactNode;
+    /** Beneath the name: a fitment note, or why a search found it. */
+    children?: ReactNode;
+}
+
+/** A part as every listing shows it. */
+export function PartLine({ part, renderText = (text) => text, children }: PartLineProps): ReactElement {
+    const ink = part.active ? 'text' : 'quiet';
+    return (
+        <Row gap="md">
+            <Picture url={part.thumbnailUrl} size={64} style={!part.active && styles.faded} />
+            <Column gap="xs" grow>
+                <Column gap="none">
+                    <AppText variant="strong" ink={ink} tabular>
+                        {renderText(part.partNumber)}
+                    </AppText>
+                    <AppText variant="small" ink={ink} numberOfLines={2}>
+                        {renderText(part.name)}
+                    </AppText>
+                    <AppText variant="caption" ink="quiet" numberOfLines={1}>
+                        {renderText(part.manufacturer.name)}
+                    </AppText>
+                </Column>
+                {children}
+                <Row gap="xs" wrap>
+                    <StockChip part={part} />
+                    {part.spinSetId && <Tag icon="sync" tone="brand" text="360°" />}
+                </Row>
+            </Column>
+        </Row>
+    );
+}
+
+/** Opens Part Detail, unless given another `onPress`. */
+export function PartCard({ onPress, ...line }: PartLineProps & { onPress?(): void }): ReactElement {
+    const navigation = useNavigation();
+    return (
+        <Card style={styles.card} onPress={onPress ?? (() => navigation.navigate('Part', { id: line.part.id }))}>
+            <PartLine {...line} />
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { padding: space.md - space.xs },
+    faded: { opacity: 0.5 }
+});

@@ -1,0 +1,35 @@
+export const common = {
+    appName: 'Spare Parts',
+    back: 'Back',
+    cancel: 'Cancel',
+    clear: 'Clear',
+    close: 'Close',
+    loading: 'Loading',
+    refresh: 'Refresh',
+    retry: 'Try again',
+    save: 'Save',
+    justNow: 'just now',
+    minutesAgo: (minutes: number): string => `${minutes} min ago`,
+    hoursAgo: (hours: number): string => `${hours} h ago`,
+    daysAgo: (days: number): string => `${days} ${days === 1 ? 'day' : 'days'} ago`,
+    offlineStrip: 'Offline. Showing what is on this device.',
+    offlineLabel: 'Offline copy',
+    offlineLabelFrom: (age: string): string => `Offline copy, saved ${age}`,
+    notOnDevice: 'Not on this device',
+    notOnDeviceHint: 'This will load as soon as you have signal.',
+    restNotOnDevice: 'The rest is not on this device.',
+    couldNotLoad: 'That did not load',
+    unreachable: 'No connection. Check your signal and try again.',
+    serverError: 'Something went wrong on our side. Try again.',
+    crashed: 'This screen hit a problem',
+    crashedHint: 'Nothing that you saved has been lost.',
+    showPassword: 'Show password',
+    hidePassword: 'Hide password',
+    tabs: { Home: 'Home', Lists: 'Lists', Manuals: 'Manuals', Chat: 'Chat' },
+    unread: (count: number): string => `${count} unread`
+};
+
+/** "1 part", "3,000 parts". */
+export function countOf(count: number, noun: string): string {
+    return `${count.toLocaleString('en-GB')} ${noun}${count === 1 ? '' : 's'}`;
+}

@@ -1,0 +1,17 @@
+import { useSignInWhenExpired } from '../hooks/useSignInFlow';
+import { accounts } from '../i18n/accounts';
+import { AccountScreen } from '../screens/accounts/AccountScreen';
+import { RegisterScreen } from '../screens/accounts/RegisterScreen';
+import { SignInScreen } from '../screens/accounts/SignInScreen';
+import type { Feature } from './feature';
+
+export type AccountsParams = { SignIn: undefined; Register: undefined; Account: undefined };
+
+export const accountsFeature: Feature = {
+    screens: {
+        SignIn: { component: SignInScreen, path: 'sign-in', title: accounts.signIn },
+        Register: { component: RegisterScreen, path: 'register', title: accounts.register },
+        Account: { component: AccountScreen, path: 'account', title: accounts.account, access: 'account' }
+    },
+    useBackgroundWork: useSignInWhenExpired
+};

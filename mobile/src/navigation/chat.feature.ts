@@ -1,0 +1,7 @@
+import type { Feature } from './feature';
+
+export type ChatParams = {
+    Conversation: { channelId: string };
+};
+
+export const chatFeature: Feature = { screens: {} };

@@ -1,0 +1,45 @@
+import type { IconName } from '../components/Icon';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { accountsFeature } from './accounts.feature';
+import { catalogueFeature } from './catalogue.feature';
+import { chatFeature } from './chat.feature';
+import type { StackScreen, TabScreen } from './feature';
+import { listsFeature } from './lists.feature';
+import { manualsFeature } from './manuals.feature';
+import type { StackParams, TabParams } from './params';
+import { requestsFeature } from './requests.feature';
+import { searchFeature } from './search.feature';
+import { spinsFeature } from './spins.feature';
+import { viewerFeature } from './viewer.feature';
+
+export const features = [
+    accountsFeature,
+    catalogueFeature,
+    chatFeature,
+    listsFeature,
+    manualsFeature,
+    requestsFeature,
+    searchFeature,
+    spinsFeature,
+    viewerFeature
+];
+
+type Name = keyof StackParams;
+
+export const stackScreens = features.flatMap(({ screens }) => Object.entries(screens) as [Name, StackScreen<Name>][]);
+
+interface Tab {
+    name: keyof TabParams;
+    path: string;
+    icon: IconName;
+    screen: TabScreen;
+}
+
+const allTabs: (Omit<Tab, 'screen'> & Partial<Tab>)[] = [
+    { name: 'Home', path: '', icon: 'home-outline', screen: { component: HomeScreen } },
+    { name: 'Lists', path: 'lists', icon: 'list-outline', screen: listsFeature.tab },
+    { name: 'Manuals', path: 'manuals', icon: 'book-outline', screen: manualsFeature.tab },
+    { name: 'Chat', path: 'chat', icon: 'chatbubbles-outline', screen: chatFeature.tab }
+];
+
+export const tabs = allTabs.filter((tab): tab is Tab => tab.screen !== undefined);

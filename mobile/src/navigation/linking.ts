@@ -1,0 +1,19 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+
+import { host } from '../platform/host';
+import { stackScreens, tabs } from './features';
+import type { RootParams } from './params';
+
+/** `spareparts://parts/12` on a phone, `/app/parts/12` on the web. Back from a link leads Home. */
+export const linking: LinkingOptions<RootParams> = {
+    prefixes: [createURL('/'), 'spareparts://'],
+    config: {
+        path: host.linkBase,
+        initialRouteName: 'Tabs',
+        screens: {
+            Tabs: { screens: Object.fromEntries(tabs.map(({ name, path }) => [name, path])) },
+            ...Object.fromEntries(stackScreens.map(([name, { path, parse }]) => [name, { path, parse }]))
+        }
+    }
+};

@@ -1,0 +1,7 @@
+import type { Feature } from './feature';
+
+export type ListsParams = {
+    List: { id: string };
+};
+
+export const listsFeature: Feature = { screens: {} };

@@ -1,0 +1,7 @@
+import type { Feature } from './feature';
+
+export type ManualsParams = {
+    Storage: undefined;
+};
+
+export const manualsFeature: Feature = { screens: {} };

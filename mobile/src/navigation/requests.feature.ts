@@ -1,0 +1,9 @@
+import type { Feature } from './feature';
+
+export type RequestsParams = {
+    PartsId: { manufacturer?: string; model?: string; description?: string } | undefined;
+    MyRequests: undefined;
+    RequestQueue: undefined;
+};
+
+export const requestsFeature: Feature = { screens: {} };

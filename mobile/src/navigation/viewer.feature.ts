@@ -1,0 +1,7 @@
+import type { Feature } from './feature';
+
+export type ViewerParams = {
+    Manual: { id: string; page?: number; find?: string };
+};
+
+export const viewerFeature: Feature = { screens: {} };

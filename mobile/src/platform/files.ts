@@ -1,0 +1,44 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+/** Paths are relative, such as `models/12/parts.json`, because iOS moves the document folder at each update. */
+export interface DeviceFiles {
+    /** Makes its folders, and replaces the file whole or not at all. */
+    write(path: string, content: string | Uint8Array<ArrayBuffer>): Promise<void>;
+    readText(path: string): Promise<string | null>;
+    /** An address that an image can show until the app closes. Never store it. */
+    uriOf(path: string): Promise<string | null>;
+    list(folder: string): Promise<string[]>;
+    /** A file, or a folder and all in it. One that is not there is no error. */
+    remove(path: string): Promise<void>;
+    freeBytes(): Promise<number>;
+}
+
+export function fileAt(path: string): File {
+    return new File(Paths.document, path);
+}
+
+export const deviceFiles: DeviceFiles = {
+    async write(path, content) {
+        const draft = fileAt(`${path}.draft`);
+        draft.create({ intermediates: true, overwrite: true });
+        draft.write(content);
+        draft.moveSync(fileAt(path), { overwrite: true });
+    },
+    async readText(path) {
+        const file = fileAt(path);
+        return file.exists ? file.text() : null;
+    },
+    async uriOf(path) {
+        const file = fileAt(path);
+        return file.exists ? file.uri : null;
+    },
+    async list(path) {
+        const folder = new Directory(Paths.document, path);
+        return folder.exists ? folder.list().map((entry) => entry.name) : [];
+    },
+    async remove(path) {
+        const entries = [new Directory(Paths.document, path), fileAt(path)];
+        entries.find((entry) => entry.exists)?.delete();
+    },
+    freeBytes: async () => Paths.availableDiskSpace
+};

@@ -1,0 +1,12 @@
+import * as ScreenOrientation from 'expo-screen-orientation';
+
+export const host = {
+    /** The phone scales text by itself. */
+    textScale: 1,
+    canPullToRefresh: true,
+    /** What comes before a screen's path in a link. */
+    linkBase: undefined as string | undefined,
+    prepare(): void {
+        void ScreenOrientation.lockAsync(ScreenOrientation.OrientationLock.PORTRAIT_UP).catch(() => undefined);
+    }
+};

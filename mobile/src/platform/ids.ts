@@ -1,0 +1,7 @@
+import { getRandomBytes } from 'expo-crypto';
+import { v4 } from 'uuid';
+
+/** Hermes has no global `crypto` for uuid to draw on. */
+export function newId(): string {
+    return v4({ random: getRandomBytes(16) });
+}

@@ -1,0 +1,12 @@
+import * as SecureStore from 'expo-secure-store';
+
+const KEY = 'token';
+
+// Readable while the phone is locked in a pocket, and never restored to another phone.
+const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const tokenVault = {
+    read: (): Promise<string | null> => SecureStore.getItemAsync(KEY, options),
+    write: (token: string): Promise<void> => SecureStore.setItemAsync(KEY, token, options),
+    clear: (): Promise<void> => SecureStore.deleteItemAsync(KEY, options)
+};

@@ -1,0 +1,92 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { type DehydratedState, QueryClient } from '@tanstack/react-query';
+import {
+    type PersistedClient,
+    persistQueryClientRestore,
+    persistQueryClientSave,
+    persistQueryClientSubscribe
+} from '@tanstack/react-query-persist-client';
+import sortBy from 'lodash/sortBy';
+
+import { fitToBudget } from '../utils/fitToBudget';
+import { RequestFailure } from './apiClient';
+
+// Android's AsyncStorage cannot read a value of more than about 2 MB.
+const STORED_BYTES = 1_500_000;
+const IDLE_READS_IN_MEMORY = 300;
+const MAX_RETRIES = 4;
+
+/** `pinned` reads are never dropped to make room; `never` reads are not stored at all. */
+export type Keeping = 'pinned' | 'never';
+
+export const queryClient = new QueryClient({
+    defaultOptions: {
+        queries: {
+            gcTime: Infinity,
+            staleTime: 30_000,
+            networkMode: 'offlineFirst',
+            retry: (failures, error) => error instanceof RequestFailure && error.isTransient && failures < MAX_RETRIES
+        }
+    }
+});
+
+type StoredRead = DehydratedState['queries'][number];
+
+// Measured once for each answer, as the cache is saved after every change.
+const answerSizes = new WeakMap<object, number>();
+
+function storedSizeOf({ queryHash, state }: StoredRead): number {
+    const answer = Object(state.data) as object;
+    const size = answerSizes.get(answer) ?? new TextEncoder().encode(JSON.stringify(state.data)).length;
+    answerSizes.set(answer, size);
+    return size + 2 * queryHash.length + 400;
+}
+
+function serialize(client: PersistedClient): string {
+    const entries = client.clientState.queries.map((read) => ({
+        read,
+        bytes: storedSizeOf(read),
+        updatedAt: read.state.dataUpdatedAt,
+        pinned: read.meta?.keep === 'pinned'
+    }));
+    // A failed refetch leaves the last answer good.
+    const settled = {
+        status: 'success',
+        fetchStatus: 'idle',
+        error: null,
+        fetchFailureCount: 0,
+        fetchFailureReason: null
+    };
+    const queries = fitToBudget(entries, STORED_BYTES).map(({ read }) => ({
+        ...read,
+        state: { ...read.state, ...settled }
+    }));
+    return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+const persistence: Parameters<typeof persistQueryClientSave>[0] = {
+    queryClient,
+    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'reads', serialize }),
+    dehydrateOptions: { shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.keep !== 'never' }
+};
+
+function dropOldestIdleReads(): void {
+    const cache = queryClient.getQueryCache();
+    const idle = cache.getAll().filter((read) => read.getObserversCount() === 0 && read.meta?.keep !== 'pinned');
+    sortBy(idle, (read) => (read.state.fetchStatus === 'idle' ? -read.state.dataUpdatedAt : -Infinity))
+        .slice(IDLE_READS_IN_MEMORY)
+        .forEach((read) => cache.remove(read));
+}
+
+export async function restoreReads(): Promise<void> {
+    // The library discards a cache that it cannot read; the app then starts with an empty one.
+    await persistQueryClientRestore({ ...persistence, maxAge: Infinity }).catch(() => undefined);
+    persistQueryClientSubscribe(persistence);
+    setInterval(dropOldestIdleReads, 60_000);
+}
+
+export async function forgetReadsOf(userId: string): Promise<void> {
+    queryClient.removeQueries({ queryKey: [userId] });
+    await persistQueryClientSave(persistence);
+}

@@ -1,0 +1,16 @@
+import type { Session } from '@contract/accounts.contract';
+import { create } from 'zustand';
+
+interface SessionState {
+    session: Session | null;
+    /** The server refused the token, and the user has not signed in since. */
+    hasExpired: boolean;
+    /** What a guest was doing when asked to sign in. */
+    afterSignIn?: () => void;
+}
+
+export const useSessionStore = create<SessionState>(() => ({ session: null, hasExpired: false }));
+
+export function currentSession(): Session | null {
+    return useSessionStore.getState().session;
+}
