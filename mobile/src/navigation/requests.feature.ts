@@ -1,3 +1,6 @@
+import noop from 'lodash/noop';
+
+import { usePushes } from '../hooks/usePushes';
 import type { Feature } from './feature';
 
 export type RequestsParams = {
@@ -6,4 +9,4 @@ export type RequestsParams = {
     RequestQueue: undefined;
 };
 
-export const requestsFeature: Feature = { screens: {} };
+export const requestsFeature: Feature = { screens: {}, useBackgroundWork: () => usePushes(noop) };
