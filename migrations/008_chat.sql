@@ -62,6 +62,9 @@ create unlogged table socket_io_attachments (
     payload bytea
 );
 
+create table socket_io_secret (secret uuid primary key);
+insert into socket_io_secret values (gen_random_uuid());
+
 create index active_agents on users (id) where role = 'agent' and removed_at is null;
 
 -- One line for a push or the inbox.

@@ -5,6 +5,7 @@ import type { ServerOptions } from 'socket.io';
 
 import { findUser } from '../services/accounts/accounts.service';
 import { identifyCaller } from '../services/accounts/sessions.service';
+import { findAdapterSecret } from '../services/chat/adapterSecret.service';
 import { allowancePerMinute } from './chat/allowance';
 import { closeIfEnded, relayAnnouncements } from './chat/announcements';
 import { answerEvents, eventProblem } from './chat/events';
@@ -35,7 +36,8 @@ export async function serveChat(context: ServerContext): Promise<void> {
     // Typing and read marks cross nodes by the adapter. Messages are announced by their own transaction.
     if (database.pool) {
         const errorHandler = (err: Error): void => logger.warn({ err }, 'An event did not reach the other nodes');
-        io.adapter(createAdapter(database.pool, { errorHandler }));
+        const channelPrefix = await findAdapterSecret(database.system);
+        io.adapter(createAdapter(database.pool, { channelPrefix, errorHandler }));
     }
     await relayAnnouncements(context, nodeId);
 

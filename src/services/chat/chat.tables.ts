@@ -26,5 +26,6 @@ export interface ChatTables {
         text: string;
         createdAt: Generated<string>;
     };
+    socketIoSecret: { secret: string };
     savedReplies: { id: Generated<string>; title: string; text: string };
 }
