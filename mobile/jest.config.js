@@ -1,6 +1,6 @@
 const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const UNTRANSPILED = 'uuid|standard-navigation|@shopify/flash-list|@sentry|@noble|react-error-boundary';
+const UNTRANSPILED = 'uuid|standard-navigation|@shopify/flash-list|@sentry|react-error-boundary';
 
 module.exports = {
     preset: 'jest-expo',
