@@ -7,6 +7,19 @@ import type { Box } from './layout';
 /** The layer is laid out once at this width, and scaled to the page by CSS. */
 export const TEXT_LAYER_WIDTH = 1000;
 
+type TextContent = Awaited<ReturnType<PDFPageProxy['getTextContent']>>;
+
+/** pdf.js's own `getTextContent` iterates a stream with `for await`, which iOS 18 cannot do. */
+async function readTextContent(page: PDFPageProxy): Promise<TextContent> {
+    const reader = (page.streamTextContent() as ReadableStream<TextContent>).getReader();
+    const content: TextContent = { items: [], styles: {}, lang: null };
+    for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+        content.items.push(...chunk.value.items);
+        Object.assign(content.styles, chunk.value.styles);
+    }
+    return content;
+}
+
 /** A page's text, invisible over its picture: for selecting, for screen readers, and for finding where words lie. */
 export class PageText {
     readonly text: string;
@@ -20,7 +33,7 @@ export class PageText {
     }
 
     static async of(page: PDFPageProxy): Promise<PageText> {
-        const content = await page.getTextContent();
+        const content = await readTextContent(page);
         const viewport = page.getViewport({ scale: TEXT_LAYER_WIDTH / page.getViewport({ scale: 1 }).width });
         const container = document.createElement('div');
         container.style.setProperty('--total-scale-factor', String(viewport.scale * viewport.userUnit));

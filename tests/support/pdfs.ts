@@ -1,7 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 
-// Jest's own `require` cannot load the ES modules that pdfkit depends on; Node's can.
-const PDFDocument: PDFKit.PDFDocument = process.getBuiltinModule('module').createRequire(__filename)('pdfkit');
+import PDFDocument from 'pdfkit';
 
 export interface TestPage {
     text?: string;

@@ -1,0 +1,133 @@
+import type { OutlineEntry } from '@contract/viewerMessages';
+import { FlashList } from '@shopify/flash-list';
+import maxBy from 'lodash/maxBy';
+import { type ReactElement, useState } from 'react';
+import { ActivityIndicator, ScrollView } from 'react-native';
+
+import { radius, space, TOUCH_TARGET } from '../../constants/theme';
+import type { ManualReader } from '../../hooks/useManualReader';
+import { themedStyles, usePalette } from '../../hooks/usePalette';
+import { common } from '../../i18n/common';
+import { viewer } from '../../i18n/viewer';
+import { AppText } from '../AppText';
+import { Chip, ChipRow } from '../Chip';
+import { IconButton } from '../IconButton';
+import { ListRow } from '../ListRow';
+import { Sheet } from '../Sheet';
+import { Row } from '../Stack';
+import { StateMessage } from '../StateMessage';
+import { Touchable } from '../Touchable';
+
+const MAX_INDENTS = 4;
+
+/** Entries that fit above the fold on any phone. The list is scrolled only to reach one further down. */
+const ENTRIES_IN_VIEW = 6;
+
+interface ListProps {
+    reader: ManualReader;
+    onPick(page: number): void;
+}
+
+function sectionAt(outline: OutlineEntry[] | undefined, page: number): OutlineEntry | undefined {
+    return maxBy(outline?.filter((entry) => entry.page <= page).reverse(), 'page');
+}
+
+function OutlineList({ reader: { outline, page }, onPick }: ListProps): ReactElement {
+    const styles = useStyles();
+    const { brand } = usePalette();
+    if (!outline) return <ActivityIndicator aria-label={common.loading} color={brand} style={styles.loading} />;
+    if (outline.length === 0) {
+        return (
+            <ScrollView>
+                <StateMessage icon="list-outline" title={viewer.noContents} hint={viewer.noContentsHint} />
+            </ScrollView>
+        );
+    }
+    const current = sectionAt(outline, page);
+    const currentIndex = current ? outline.indexOf(current) : 0;
+    return (
+        <FlashList
+            data={outline}
+            initialScrollIndex={currentIndex > ENTRIES_IN_VIEW ? currentIndex - 2 : undefined}
+            contentContainerStyle={styles.list}
+            renderItem={({ item }) => (
+                <Touchable
+                    label={`${item.title}, ${viewer.page(item.page)}`}
+                    onPress={() => onPick(item.page)}
+                    style={[styles.entry, item === current && styles.current]}
+                >
+                    <AppText
+                        variant={item.depth === 0 ? 'strong' : 'body'}
+                        ink={item === current ? 'brand' : 'text'}
+                        numberOfLines={3}
+                        style={[styles.grow, { marginLeft: Math.min(item.depth, MAX_INDENTS) * space.md }]}
+                    >
+                        {item.title}
+                    </AppText>
+                    <AppText variant="small" ink={item === current ? 'brand' : 'quiet'} tabular>
+                        {item.page}
+                    </AppText>
+                </Touchable>
+            )}
+        />
+    );
+}
+
+function BookmarkList({ reader: { bookmarks, outline, toggleBookmark }, onPick }: ListProps): ReactElement {
+    const styles = useStyles();
+    return (
+        <ScrollView>
+            {bookmarks.length === 0 && (
+                <StateMessage icon="bookmark-outline" title={viewer.noBookmarks} hint={viewer.noBookmarksHint} />
+            )}
+            {bookmarks.map((page) => (
+                <Row key={page} gap="none" style={styles.bookmark}>
+                    <ListRow
+                        icon="bookmark"
+                        title={viewer.page(page)}
+                        detail={sectionAt(outline, page)?.title}
+                        trailing={false}
+                        onPress={() => onPick(page)}
+                        style={styles.grow}
+                    />
+                    <IconButton
+                        icon="trash-outline"
+                        ink="quiet"
+                        fill="transparent"
+                        label={viewer.removeBookmark(page)}
+                        onPress={() => toggleBookmark(page)}
+                    />
+                </Row>
+            ))}
+        </ScrollView>
+    );
+}
+
+export function ContentsSheet({ onClose, ...list }: ListProps & { onClose(): void }): ReactElement {
+    const [showsBookmarks, setShowsBookmarks] = useState(false);
+    return (
+        <Sheet visible tall title={showsBookmarks ? viewer.bookmarks : viewer.contents} onClose={onClose}>
+            <ChipRow>
+                <Chip text={viewer.contents} selected={!showsBookmarks} onPress={() => setShowsBookmarks(false)} />
+                <Chip text={viewer.bookmarks} selected={showsBookmarks} onPress={() => setShowsBookmarks(true)} />
+            </ChipRow>
+            {showsBookmarks ? <BookmarkList {...list} /> : <OutlineList {...list} />}
+        </Sheet>
+    );
+}
+
+const useStyles = themedStyles((palette) => ({
+    loading: { margin: space.xxl },
+    list: { padding: space.sm },
+    entry: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.md,
+        minHeight: TOUCH_TARGET,
+        padding: space.sm,
+        borderRadius: radius.md
+    },
+    current: { backgroundColor: palette.brandTint },
+    grow: { flex: 1 },
+    bookmark: { paddingRight: space.md - space.xs }
+}));

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+
+import { space } from '../../constants/theme';
+import type { ManualReader } from '../../hooks/useManualReader';
+import { themedStyles, usePalette } from '../../hooks/usePalette';
+import { common } from '../../i18n/common';
+import { viewer } from '../../i18n/viewer';
+import { ViewerFrame } from '../../platform/ViewerFrame';
+import { StateMessage } from '../StateMessage';
+import { Tag } from '../Tag';
+
+function Trouble({ reader: { status, copy, restart } }: { reader: ManualReader }): ReactElement {
+    if (status === 'unavailable') {
+        return (
+            <StateMessage
+                icon="cloud-offline-outline"
+                tone="quiet"
+                title={viewer.unavailable}
+                hint={viewer.unavailableHint}
+            />
+        );
+    }
+    return (
+        <StateMessage
+            icon="alert-circle-outline"
+            tone="danger"
+            title={viewer.failed}
+            hint={copy ? viewer.failedCopyHint : viewer.failedHint}
+            action={{ title: common.retry, onPress: restart }}
+        />
+    );
+}
+
+/** The pages, and over them whatever keeps them from showing. */
+export function ManualPages({ reader }: { reader: ManualReader }): ReactElement {
+    const styles = useStyles();
+    const { brand } = usePalette();
+    const { frame, status } = reader;
+    return (
+        <View style={styles.desk}>
+            {frame && status !== 'failed' && <ViewerFrame key={frame.id} {...frame} />}
+            {status === 'starting' && (
+                <ActivityIndicator
+                    aria-label={common.loading}
+                    size="large"
+                    color={brand}
+                    style={StyleSheet.absoluteFill}
+                />
+            )}
+            {status === 'waiting' && (
+                <View role="status" style={styles.notice}>
+                    <Tag icon="cloud-offline-outline" tone="warning" text={viewer.waiting} />
+                </View>
+            )}
+            {(status === 'unavailable' || status === 'failed') && (
+                <ScrollView style={[StyleSheet.absoluteFill, styles.cover]} tabIndex={0}>
+                    <Trouble reader={reader} />
+                </ScrollView>
+            )}
+        </View>
+    );
+}
+
+const useStyles = themedStyles((palette) => ({
+    desk: { flex: 1, backgroundColor: palette.border },
+    cover: { backgroundColor: palette.page },
+    notice: { position: 'absolute', bottom: space.md, alignSelf: 'center', maxWidth: '94%', pointerEvents: 'none' }
+}));

@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { CONTENT_WIDTH, space } from '../../constants/theme';
+import { useManualReader } from '../../hooks/useManualReader';
+import type { OpenManual } from '../../hooks/useOpenManual';
+import { themedStyles } from '../../hooks/usePalette';
+import { viewer } from '../../i18n/viewer';
+import { Callout } from '../Callout';
+import { IconButton } from '../IconButton';
+import { Screen } from '../Screen';
+import { Column, Row } from '../Stack';
+import { FindBox, FindSteps } from './FindBar';
+import { ManualPages } from './ManualPages';
+import { PageScrubber } from './PageScrubber';
+import { ReaderSheets } from './ReaderSheets';
+import { ReaderTools } from './ReaderTools';
+
+/** A phone on its side is lower than this, and has room for one bar only. */
+const ONE_BAR_BELOW_HEIGHT = 480;
+const ONE_BAR_FROM_WIDTH = 560;
+
+export interface ReaderProps {
+    opened: OpenManual;
+    page?: number;
+    find?: string;
+}
+
+export function Reader({ opened, ...start }: ReaderProps): ReactElement {
+    const styles = useStyles();
+    const reader = useManualReader(opened, start);
+    const { manual, find } = reader;
+    const { width, height } = useWindowDimensions();
+    const isOneBar = height < ONE_BAR_BELOW_HEIGHT && width >= ONE_BAR_FROM_WIDTH;
+    const isFinding = find.isOpen && manual.hasText;
+
+    const findHeader = (
+        <Row gap="md">
+            <Column grow>
+                <FindBox find={find} />
+            </Column>
+            {isOneBar && (
+                <Column grow>
+                    <FindSteps find={find} />
+                </Column>
+            )}
+        </Row>
+    );
+    const actions = <>{isOneBar && <ReaderTools reader={reader} iconsOnly />}</>;
+
+    return (
+        <Screen
+            wide
+            title={manual.title}
+            subtitle={isFinding || isOneBar ? undefined : manual.manufacturer.name}
+            headerContent={isFinding ? findHeader : isOneBar ? <PageScrubber reader={reader} /> : undefined}
+            actions={isFinding ? <IconButton icon="close" label={viewer.closeFind} onPress={find.close} /> : actions}
+        >
+            {isFinding && !isOneBar && (
+                <View style={styles.findSteps}>
+                    <FindSteps find={find} />
+                </View>
+            )}
+            {find.isOpen && !manual.hasText && (
+                <View style={styles.scanned}>
+                    <Callout tone="info" icon="scan-outline" message={viewer.scanned} />
+                </View>
+            )}
+            <ManualPages reader={reader} />
+            {!isOneBar && (
+                <View style={styles.bar}>
+                    <PageScrubber reader={reader} />
+                    <ReaderTools reader={reader} />
+                </View>
+            )}
+            <ReaderSheets reader={reader} />
+        </Screen>
+    );
+}
+
+const useStyles = themedStyles(() => ({
+    findSteps: { paddingLeft: space.md, paddingRight: space.md - space.xs },
+    scanned: { paddingHorizontal: space.md, paddingBottom: space.sm },
+    bar: {
+        alignSelf: 'center',
+        width: '100%',
+        maxWidth: CONTENT_WIDTH,
+        paddingHorizontal: space.md,
+        paddingBottom: space.xs
+    }
+}));

@@ -1,0 +1,38 @@
+import { getManualLinks, getManualText, type ManualLink } from '@contract/manuals.contract';
+import { useQuery } from '@tanstack/react-query';
+
+import type { OpenManual } from './useOpenManual';
+import { useRead } from './useRead';
+
+const NO_LINKS: ManualLink[] = [];
+
+// The files of a copy are on the device already. They are neither cached there again, nor waited on for signal.
+const FROM_COPY = { networkMode: 'always', gcTime: 0, retry: false, meta: { keep: 'never' } } as const;
+
+/** The server's links when it answers, since parts are linked as they are imported; else those downloaded. */
+export function useManualLinks({ manual, copy }: OpenManual): ManualLink[] {
+    const { id, sha256, hasText } = manual;
+    const served = useRead(getManualLinks, { params: { id } }, { keep: 'never', enabled: hasText }).data;
+    const downloaded = useQuery({
+        queryKey: ['copy', id, sha256, 'links'],
+        queryFn: () => copy?.links(),
+        enabled: copy !== undefined,
+        ...FROM_COPY
+    }).data;
+    return served?.sha256 === sha256 ? served.items : (downloaded ?? NO_LINKS);
+}
+
+export function useManualTexts({ manual, copy }: OpenManual, isWanted: boolean): string[] | 'loading' | 'unavailable' {
+    const { id, sha256, hasText } = manual;
+    const enabled = hasText && isWanted;
+    const served = useRead(getManualText, { params: { id } }, { keep: 'never', enabled: enabled && !copy });
+    const downloaded = useQuery({
+        queryKey: ['copy', id, sha256, 'texts'],
+        queryFn: () => copy?.texts(),
+        enabled: enabled && copy !== undefined,
+        ...FROM_COPY
+    });
+    if (downloaded.data) return downloaded.data;
+    if (served.data?.sha256 === sha256) return served.data.pages;
+    return (copy ? downloaded.isPending : served.status === 'loading') ? 'loading' : 'unavailable';
+}

@@ -1,0 +1,84 @@
+import type { ManualLink } from '@contract/manuals.contract';
+import type { OutlineEntry } from '@contract/viewerMessages';
+import { useFocusEffect } from '@react-navigation/native';
+import * as Linking from 'expo-linking';
+import clamp from 'lodash/clamp';
+import truncate from 'lodash/truncate';
+import { useEffect, useState } from 'react';
+
+import { viewer } from '../i18n/viewer';
+import { enterReadingMode } from '../platform/readingMode';
+import { askToConfirm, showToast } from '../stores/overlays.store';
+import { notePage, toggleBookmark, useReadingStore } from '../stores/reading.store';
+import { useManualLinks } from './useManualContent';
+import { type ManualFind, useManualFind } from './useManualFind';
+import type { OpenManual } from './useOpenManual';
+import { useViewerPage, type ViewerPage } from './useViewerPage';
+
+const MAX_SHOWN_URL_LENGTH = 200;
+
+export type ReaderSheet = 'contents' | 'jump' | { link: ManualLink };
+
+export interface ManualReader extends OpenManual, Omit<ViewerPage, 'send'> {
+    page: number;
+    goTo(page: number): void;
+    find: ManualFind;
+    /** Undefined while it is being read. */
+    outline: OutlineEntry[] | undefined;
+    bookmarks: number[];
+    toggleBookmark(page: number): void;
+    sheet: ReaderSheet | undefined;
+    showSheet(sheet: ReaderSheet | undefined): void;
+}
+
+async function followLink(url: string): Promise<void> {
+    const message = viewer.leaveMessage(truncate(url, { length: MAX_SHOWN_URL_LENGTH }));
+    if (!(await askToConfirm({ title: viewer.leaveTitle, message, confirmLabel: viewer.leaveConfirm }))) return;
+    await Linking.openURL(url).catch(() => showToast({ message: viewer.linkFailed, tone: 'danger' }));
+}
+
+/** Everything that the Manual screen shows and does. Without a start page, it opens where the reader left off. */
+export function useManualReader(opened: OpenManual, start: { page?: number; find?: string }): ManualReader {
+    const { id, sha256, pages } = opened.manual;
+    const [wantedPage, setPage] = useState(() => start.page || useReadingStore.getState().lastPages[id] || 1);
+    const page = clamp(wantedPage, 1, pages);
+    const [sheet, showSheet] = useState<ReaderSheet>();
+    const [outline, setOutline] = useState<{ sha256: string; entries: OutlineEntry[] }>();
+    const bookmarks = useReadingStore((state) => state.bookmarks[id]) ?? [];
+    const links = useManualLinks(opened);
+
+    const { send, ...viewerPage } = useViewerPage(opened, page, (event) => {
+        if (event.type === 'position') setPage(event.page);
+        if (event.type === 'outline') setOutline({ sha256, entries: event.entries });
+        if (event.type === 'linkPressed') void followLink(event.url);
+        const link = event.type === 'partPressed' && links.find(({ key }) => key === event.key);
+        if (link) showSheet({ link });
+    });
+    const find = useManualFind(opened, page, send, start.find);
+
+    useFocusEffect(enterReadingMode);
+    useEffect(() => notePage(id, page), [id, page]);
+    useEffect(() => send?.({ type: 'partKeys', keys: links.map(({ key }) => key) }), [send, links]);
+
+    const entries = outline?.sha256 === sha256 ? outline.entries : undefined;
+    const needsOutline = sheet === 'contents' && !entries;
+    useEffect(() => {
+        if (needsOutline) send?.({ type: 'readOutline' });
+    }, [send, needsOutline]);
+
+    return {
+        ...opened,
+        ...viewerPage,
+        page,
+        goTo(wanted) {
+            setPage(wanted);
+            send?.({ type: 'goTo', page: wanted });
+        },
+        find,
+        outline: entries,
+        bookmarks: bookmarks.filter((marked) => marked <= pages),
+        toggleBookmark: (marked) => toggleBookmark(id, marked),
+        sheet,
+        showSheet
+    };
+}

@@ -1,0 +1,59 @@
+export const viewer = {
+    title: 'Manual',
+    pagesOf: (title: string): string => `Pages of ${title}`,
+    pageLabels: { page: 'Page', pageFailed: 'This page could not be drawn.' },
+    page: (page: number): string => `Page ${page}`,
+    pageOf: (page: number, pages: number): string => `Page ${page} of ${pages}`,
+    scrubber: 'Position in the manual',
+    goToPage: 'Go to page',
+    pageNumber: 'Page number',
+    pageRange: (pages: number): string => `Enter a page from 1 to ${pages}`,
+    go: 'Go',
+
+    contents: 'Contents',
+    noContents: 'This manual has no contents list',
+    noContentsHint: 'Drag the slider or go to a page, then bookmark the ones you need.',
+    bookmarks: 'Bookmarks',
+    bookmark: 'Bookmark',
+    bookmarked: 'Bookmarked',
+    removeBookmark: (page: number): string => `Remove the bookmark on page ${page}`,
+    noBookmarks: 'No bookmarks yet',
+    noBookmarksHint: 'Bookmark a page to come straight back to it.',
+
+    find: 'Find',
+    findIn: 'Find in this manual',
+    closeFind: 'Close find',
+    nextMatch: 'Next match',
+    previousMatch: 'Previous match',
+    matchOf: (match: number, matches: number): string =>
+        `${match.toLocaleString('en-GB')} of ${matches.toLocaleString('en-GB')}`,
+    findStates: {
+        idle: 'Type a word, fault code or part number',
+        loading: 'Searching…',
+        unavailable: 'Find needs signal, or a downloaded copy',
+        none: 'No matches',
+        noneInText: 'Not in the text. Scanned pages cannot be searched.'
+    },
+    scanned: 'This manual is a scan, so it has no searchable text.',
+
+    share: 'Share',
+    sharingAfterDownload: 'Downloading the manual to share it',
+    readyToShare: 'The manual is ready to share',
+    shareFailed: 'The manual could not be shared.',
+
+    leaveTitle: 'Leave the app?',
+    leaveMessage: (url: string): string => `This link in the manual leads to:\n${url}`,
+    leaveConfirm: 'Open link',
+    linkFailed: 'Nothing on this device can open that link.',
+
+    partsOnPage: (count: number): string => (count === 1 ? 'Part on this page' : 'Parts with this number'),
+    replaces: (number: string): string => `Replaces ${number}`,
+    viewPart: 'View part',
+
+    waiting: 'Waiting for signal to load more pages',
+    unavailable: 'This manual is not on this device',
+    unavailableHint: 'It will open as soon as you have signal. Download it to read it anywhere.',
+    failed: 'The manual could not be read',
+    failedHint: 'Check your signal and try again.',
+    failedCopyHint: 'If this keeps happening, delete the download and download it again.'
+};

@@ -1,0 +1,140 @@
+import type { Manual } from '@contract/manuals.contract';
+import { type AppMessage, type PageMessage, pageMessageSchema, type Resource } from '@contract/viewerMessages';
+import attempt from 'lodash/attempt';
+
+import { readViewerAsset } from '../../platform/viewerAssets';
+import { RequestFailure } from '../apiClient';
+import { fetchPageImage, fetchRange } from './manualStream';
+
+/** Few enough that a page's picture, which does not queue, finds room on a weak link. */
+export const RANGES_AT_ONCE = 3;
+
+const RETRY_DELAYS_MS = [500, 1_000, 2_000];
+const LAST_RETRY_DELAY_MS = 4_000;
+
+export type BridgeStatus =
+    | 'reading'
+    /** There is no signal, and some of the manual has been shown. */
+    | 'waiting'
+    /** There is no signal, and none of it has. */
+    | 'unavailable'
+    | 'failed';
+
+export type PageEvent = Exclude<PageMessage, { type: 'request' | 'unreadable' }>;
+
+export interface BridgeEnds {
+    manual: Manual;
+    /** Asked at each read, so that a download that finishes takes over from the stream. */
+    localFile(): { readRange(begin: number, end: number): Promise<Uint8Array> } | undefined;
+    post(text: string): void;
+    onEvent(event: PageEvent): void;
+    onStatus(status: BridgeStatus): void;
+}
+
+function base64Of(bytes: Uint8Array): string {
+    // In slices, since a call takes only so many arguments.
+    const sliceLength = 8_192;
+    let binary = '';
+    for (let start = 0; start < bytes.length; start += sliceLength) {
+        binary += Reflect.apply(String.fromCharCode, null, bytes.subarray(start, start + sliceLength));
+    }
+    return btoa(binary);
+}
+
+/** The app's side of the bridge to one viewer page. It answers the page's requests, through any loss of signal. */
+export class ViewerBridge {
+    private readonly life = new AbortController();
+    private readonly queuedRanges: (() => Promise<void>)[] = [];
+    private rangesUnderWay = 0;
+    private stalledReads = 0;
+    private hasShownContent = false;
+
+    constructor(private readonly ends: BridgeEnds) {}
+
+    send(message: AppMessage): void {
+        if (!this.life.signal.aborted) this.ends.post(JSON.stringify(message));
+    }
+
+    receive(text: string): void {
+        const message = pageMessageSchema.safeParse(attempt(JSON.parse, text)).data;
+        if (!message || this.life.signal.aborted) return;
+        if (message.type === 'unreadable') this.fail();
+        else if (message.type !== 'request') this.ends.onEvent(message);
+        else if (message.resource.kind !== 'range') void this.answer(message.id, message.resource);
+        else {
+            this.queuedRanges.push(() => this.answer(message.id, message.resource));
+            void this.takeNextRange();
+        }
+    }
+
+    close(): void {
+        this.life.abort();
+        this.queuedRanges.length = 0;
+    }
+
+    private fail(): void {
+        if (!this.life.signal.aborted) this.ends.onStatus('failed');
+        this.close();
+    }
+
+    private async takeNextRange(): Promise<void> {
+        if (this.rangesUnderWay >= RANGES_AT_ONCE) return;
+        this.rangesUnderWay++;
+        while (this.queuedRanges.length > 0) await this.queuedRanges.shift()?.();
+        this.rangesUnderWay--;
+    }
+
+    private async answer(id: number, resource: Resource): Promise<void> {
+        try {
+            // A picture only stands in for the page, so it is not worth a second try.
+            const reading = resource.kind === 'image' ? this.read(resource).catch(() => null) : this.persist(resource);
+            const data = await reading;
+            if (data !== null && resource.kind !== 'bundle') this.hasShownContent = true;
+            this.send({ type: 'reply', id, data });
+        } catch {
+            this.fail();
+        }
+    }
+
+    private async persist(resource: Resource): Promise<string> {
+        for (let failures = 0; ; failures++) {
+            try {
+                const data = await this.read(resource);
+                if (failures > 0) this.countStalled(-1);
+                return data;
+            } catch (error) {
+                // On the web, bundles come by `fetch`, which reports lost signal as a TypeError.
+                const isBundleLost = resource.kind === 'bundle' && error instanceof TypeError;
+                if (!isBundleLost && !(error instanceof RequestFailure && error.isTransient)) throw error;
+                if (failures === 0) this.countStalled(1);
+            }
+            await this.pause(RETRY_DELAYS_MS[failures] ?? LAST_RETRY_DELAY_MS);
+        }
+    }
+
+    private countStalled(change: number): void {
+        this.stalledReads += change;
+        const stalled = this.hasShownContent ? 'waiting' : 'unavailable';
+        if (!this.life.signal.aborted) this.ends.onStatus(this.stalledReads > 0 ? stalled : 'reading');
+    }
+
+    private async pause(milliseconds: number): Promise<void> {
+        if (!this.life.signal.aborted) await new Promise((resolve) => setTimeout(resolve, milliseconds));
+        if (this.life.signal.aborted) throw new Error('The viewer has closed');
+    }
+
+    private async read(resource: Resource): Promise<string> {
+        const { manual, localFile } = this.ends;
+        const { signal } = this.life;
+        if (resource.kind === 'bundle') return readViewerAsset(resource.name);
+        if (resource.kind === 'image') {
+            return base64Of(await fetchPageImage(manual, resource.page, resource.size, signal));
+        }
+
+        const { begin, end } = resource;
+        if (begin >= end || end > manual.sizeBytes) throw new Error('The range is outside the file');
+        const bytes = await (localFile()?.readRange(begin, end) ?? fetchRange(manual, begin, end, signal));
+        if (bytes.length !== end - begin) throw new Error('The file on the device has been cut short');
+        return base64Of(bytes);
+    }
+}
