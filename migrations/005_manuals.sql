@@ -171,9 +171,11 @@ begin
         select array_agg(manufacturer_id) into maker_ids from old_rows;
         delete from manual_terms where manual_id in (select id from old_rows);
     else
-        select array_agg(id), array_agg(n.manufacturer_id) || array_agg(o.manufacturer_id) into ids, maker_ids
-        from new_rows n join old_rows o using (id)
-        where (n.manufacturer_id, n.title, n.type, n.listed) <> (o.manufacturer_id, o.title, o.type, o.listed);
+        -- A row that did not change in these columns appears twice.
+        select array_agg(id), array_agg(manufacturer_id) into ids, maker_ids from (
+            select id, manufacturer_id from (select * from new_rows union all select * from old_rows) versions
+            group by id, manufacturer_id, title, type, listed having count(*) = 1
+        ) changed;
     end if;
     if maker_ids is not null then
         perform refresh_manual_names(ids);
@@ -205,18 +207,19 @@ for each statement execute function after_manual_models_change();
 create trigger deleted after delete on manual_models referencing old table as old_rows
 for each statement execute function after_manual_models_change();
 
+-- EXCEPT, not a join: a join's plan is kept from a statement of one row, and is quadratic for the next of many.
 create function rename_in_manuals() returns trigger
 language plpgsql security definer set search_path = public as $$
 begin
     if tg_table_name = 'models' then
         perform refresh_manual_names(array(
-            select mm.manual_id from new_rows n join old_rows o using (id) join manual_models mm on mm.model_id = id
-            where (n.name, n.code) is distinct from (o.name, o.code)
+            select manual_id from (select id, name, code from new_rows except select id, name, code from old_rows) renamed
+            join manual_models on model_id = renamed.id
         ));
     else
         perform refresh_manual_names(array(
-            select m.id from new_rows n join old_rows o using (id) join manuals m on m.manufacturer_id = n.id
-            where n.name <> o.name
+            select m.id from (select id, name from new_rows except select id, name from old_rows) renamed
+            join manuals m on m.manufacturer_id = renamed.id
         ));
     end if;
     return null;

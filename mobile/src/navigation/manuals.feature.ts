@@ -1,7 +1,15 @@
+import { useDownloadQueue } from '../hooks/manuals/useDownloadQueue';
+import { manualsCopy } from '../i18n/manuals';
+import { ManualsScreen } from '../screens/manuals/ManualsScreen';
+import { StorageScreen } from '../screens/manuals/StorageScreen';
 import type { Feature } from './feature';
 
 export type ManualsParams = {
     Storage: undefined;
 };
 
-export const manualsFeature: Feature = { screens: {} };
+export const manualsFeature: Feature = {
+    screens: { Storage: { component: StorageScreen, path: 'downloads', title: manualsCopy.storage } },
+    tab: { component: ManualsScreen },
+    useBackgroundWork: useDownloadQueue
+};
