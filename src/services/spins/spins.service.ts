@@ -41,7 +41,7 @@ export async function findSpinFrames(folder: string): Promise<string[]> {
 }
 
 /** Frames are kept under the hash of them all, so storing a set again costs nothing and a URL never changes. */
-async function storeFrames(publicDir: string, files: string[]): Promise<string> {
+export async function storeFrames(publicDir: string, files: string[]): Promise<string> {
     const hash = createHash('sha256');
     for (const file of files) hash.update(await readFile(file));
     const folder = `spins/${hash.digest('hex').slice(0, 20)}`;
