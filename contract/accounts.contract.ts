@@ -81,3 +81,47 @@ export const getAccount = defineEndpoint({
     access: 'account',
     response: userSchema
 });
+
+export const profileSchema = z.object({
+    displayName: displayNameField,
+    companyName: companyNameField,
+    phone: phoneField.nullable(),
+    contactEmail: emailField
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+export const updateAccount = defineEndpoint({
+    method: 'patch',
+    path: '/account',
+    summary: 'Change contact details or the notification setting',
+    access: 'account',
+    body: profileSchema.extend({ pushEnabled: z.boolean() }).partial(),
+    response: userSchema
+});
+export type AccountChanges = z.infer<typeof updateAccount.body>;
+
+export const deleteAccount = defineEndpoint({
+    method: 'delete',
+    path: '/account',
+    summary: "Erase a customer's account and all that they wrote or sent, and close their open requests",
+    access: 'account'
+});
+
+export const changePassword = defineEndpoint({
+    method: 'post',
+    path: '/account/password',
+    summary: 'Change the password, and sign out every other device',
+    access: 'account',
+    body: z.object({ currentPassword: passwordField, password: newPasswordField })
+});
+export type PasswordChange = z.infer<typeof changePassword.body>;
+
+export const resetPassword = defineEndpoint({
+    method: 'post',
+    path: '/auth/reset-password',
+    summary: 'Set a new password with a code from the supplier, sign out every device, and sign in',
+    access: 'public',
+    body: z.object({ email: emailField, code: text(40).min(1, 'Enter the code'), password: newPasswordField }),
+    response: sessionSchema
+});
+export type PasswordReset = z.infer<typeof resetPassword.body>;

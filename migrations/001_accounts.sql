@@ -18,7 +18,9 @@ create table users (
 -- Apart from users, so that requests have no right to it at all.
 create table credentials (
     user_id uuid primary key references users on delete cascade,
-    password_hash text not null
+    password_hash text not null,
+    reset_code_hash bytea,
+    reset_expires_at timestamptz(3)
 );
 
 create table sessions (
@@ -35,6 +37,13 @@ create table idempotency_keys (
     request_hash bytea not null,
     record_id text,
     primary key (user_id, key)
+);
+
+-- Shared by all nodes. Losing it in a crash only resets the counts.
+create unlogged table rate_counts (
+    key_hash bytea primary key,
+    hits integer not null,
+    resets_at timestamptz(3) not null
 );
 
 -- A transaction-local setting reads '' once its transaction has ended.

@@ -20,7 +20,8 @@ export function createApp(context: ServerContext): Express {
     app.use(traceRequests(logger), compression());
 
     app.get('/', (_request, response) => response.redirect('/app/'));
-    app.use('/app', pageHeaders(), webAppRouter());
+    const crashReportOrigins = settings.EXPO_PUBLIC_SENTRY_DSN ? [new URL(settings.EXPO_PUBLIC_SENTRY_DSN).origin] : [];
+    app.use('/app', pageHeaders(crashReportOrigins), webAppRouter());
     app.use('/docs', pageHeaders(), docsRouter());
 
     app.use(dataHeaders());

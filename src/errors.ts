@@ -16,6 +16,10 @@ export function notFound(thing: string): Refusal {
     return new Refusal(404, 'not_found', `That ${thing} was not found.`);
 }
 
+export function invalidField(field: string, message: string): Refusal {
+    return new Refusal(400, 'invalid', message, { [field]: message });
+}
+
 export function parseOrRefuse<Schema extends z.ZodType>(schema: Schema, value: unknown): z.output<Schema> {
     const parsed = schema.safeParse(value);
     if (parsed.success) return parsed.data;

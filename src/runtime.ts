@@ -1,7 +1,9 @@
+import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import { type Logger, pino } from 'pino';
 
+import { mediaDirOf } from './config/paths';
 import type { Settings } from './config/settings';
 import { type Database, openDatabase } from './database/database';
 
@@ -16,6 +18,8 @@ export interface Runtime {
 
 export async function openRuntime(settings: Settings): Promise<Runtime> {
     const logger = pino({ level: settings.LOG_LEVEL });
+    const publicDir = path.join(mediaDirOf(settings.DATA_DIR), 'public');
+    await mkdir(publicDir, { recursive: true, mode: 0o700 });
     const database = await openDatabase(settings, logger);
-    return { settings, database, logger, publicDir: path.join(settings.DATA_DIR, 'media', 'public') };
+    return { settings, database, logger, publicDir };
 }

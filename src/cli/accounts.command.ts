@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { displayNameField, emailField, newPasswordField } from '../../contract/accounts.contract';
 import { UsageError } from '../errors';
 import { addAgent, removeAgent } from '../services/accounts/agents.service';
+import { issueResetCode, RESET_CODE_MINUTES } from '../services/accounts/passwords.service';
 import { withRuntime } from './lifecycle';
 
 const newAgent = z.object({ email: emailField, displayName: displayNameField, password: newPasswordField });
@@ -43,5 +44,15 @@ export function addAccountsCommands(program: Command): void {
             const email = parseArguments(emailField, given);
             await withRuntime(({ database }) => removeAgent(database.system, email));
             console.log(`${email} is no longer an agent.`);
+        });
+    program
+        .command('reset-code <email>')
+        .description('print a one-time code that "Forgot password" accepts')
+        .action(async (given: string) => {
+            const email = parseArguments(emailField, given);
+            console.log(await withRuntime(({ database }) => issueResetCode(database.system, email)));
+            console.error(
+                `Give this only to the owner of ${email}. It works once, within ${RESET_CODE_MINUTES} minutes.`
+            );
         });
 }

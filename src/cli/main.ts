@@ -3,6 +3,7 @@ import { Command, CommanderError } from 'commander';
 
 import { OperatorError, Refusal } from '../errors';
 import { addAccountsCommands } from './accounts.command';
+import { addBackupCommands } from './backup.command';
 import { addConsoleCommand } from './console.command';
 import { addDemoCommand } from './demo.command';
 import { addImportCommand } from './import.command';
@@ -15,8 +16,8 @@ function report(error: unknown): number {
 }
 
 const program = new Command('spares').description('The Spare Parts Catalog server and its tools').exitOverride();
-[addServeCommand, addDemoCommand, addImportCommand, addConsoleCommand, addAccountsCommands].forEach((add) =>
-    add(program)
+[addServeCommand, addDemoCommand, addImportCommand, addConsoleCommand, addAccountsCommands, addBackupCommands].forEach(
+    (add) => add(program)
 );
 
 program.parseAsync().catch((error: unknown) => {

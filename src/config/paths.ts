@@ -4,3 +4,8 @@ import path from 'node:path';
 export const PACKAGE_ROOT = path.dirname(require.resolve('spare-parts-catalog/package.json'));
 export const MIGRATIONS_DIR = path.join(PACKAGE_ROOT, 'migrations');
 export const WEB_APP_DIR = path.join(PACKAGE_ROOT, 'dist', 'web');
+
+/** Every stored file is under here, so that nodes can share one volume and a backup can copy one folder. */
+export function mediaDirOf(dataDir: string): string {
+    return path.join(dataDir, 'media');
+}

@@ -7,6 +7,7 @@ import type { IdempotencyTables } from '../services/idempotency/idempotency.tabl
 import type { ListsTables } from '../services/lists/lists.tables';
 import type { ManualsTables } from '../services/manuals/manuals.tables';
 import type { PushTables } from '../services/push/push.tables';
+import type { RateLimitsTables } from '../services/rateLimits/rateLimits.tables';
 import type { RequestsTables } from '../services/requests/requests.tables';
 import type { SearchTables } from '../services/search/search.tables';
 import type { UploadsTables } from '../services/uploads/uploads.tables';
@@ -19,6 +20,7 @@ export type Schema = AccountsTables &
     ListsTables &
     ManualsTables &
     PushTables &
+    RateLimitsTables &
     RequestsTables &
     SearchTables &
     UploadsTables;

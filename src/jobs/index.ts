@@ -2,6 +2,7 @@ import { dropFolderJobs } from './dropFolder.job';
 import type { Job } from './job';
 import { manualsJobs } from './manuals.job';
 import { pushJobs } from './push.job';
+import { rateLimitsJob } from './rateLimits.job';
 import { uploadsJobs } from './uploads.job';
 
-export const allJobs: Job[] = [...dropFolderJobs, ...manualsJobs, ...pushJobs, ...uploadsJobs];
+export const allJobs: Job[] = [...dropFolderJobs, ...manualsJobs, ...pushJobs, ...uploadsJobs, rateLimitsJob];

@@ -3,6 +3,12 @@ import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 
 import { Refusal } from '../errors';
 import type { Runtime } from '../runtime';
+import { addHits } from '../services/rateLimits/rateLimits.service';
+import { type AddHits, batchedStore, exactStore } from './rateStores';
+
+// Above this, a limit guards against floods rather than guessing, and need not be exact.
+const MAX_EXACT_LIMIT = 100;
+const BATCHES_PER_LIMIT = 50;
 
 export interface RateRule {
     name: string;
@@ -17,10 +23,18 @@ export function addressOf(request: Request): string {
     return ipKeyGenerator(request.ip ?? '');
 }
 
-export function limitRate({ settings }: Runtime, rule: RateRule): RequestHandler {
+export function limitRate({ settings, database }: Runtime, rule: RateRule): RequestHandler {
+    const limit = Math.ceil(rule.limit * settings.RATE_LIMIT_FACTOR);
+    const windowMs = rule.windowMinutes * 60_000;
+    const add: AddHits = (key, hits) => addHits(database.system, `${rule.name} ${key}`, hits, windowMs);
+    const batch = Math.ceil(limit / BATCHES_PER_LIMIT);
     return rateLimit({
-        limit: Math.ceil(rule.limit * settings.RATE_LIMIT_FACTOR),
-        windowMs: rule.windowMinutes * 60_000,
+        limit,
+        windowMs,
+        store:
+            rule.limit <= MAX_EXACT_LIMIT || rule.failuresOnly
+                ? exactStore(add)
+                : batchedStore(add, { limit, batch, windowMs }),
         skipSuccessfulRequests: rule.failuresOnly,
         keyGenerator: (request, response) => rule.keyOf?.(request) ?? response.locals.caller?.id ?? addressOf(request),
         standardHeaders: true,

@@ -1,8 +1,18 @@
 import get from 'lodash/get';
 
-import { getAccount, login, logout, register } from '../../contract/accounts.contract';
+import {
+    changePassword,
+    deleteAccount,
+    getAccount,
+    login,
+    logout,
+    register,
+    resetPassword,
+    updateAccount
+} from '../../contract/accounts.contract';
 import { addressOf, type RateRule } from '../middleware/rateLimit.middleware';
-import { findUser, registerCustomer, signIn } from '../services/accounts/accounts.service';
+import { deleteCustomer, findUser, registerCustomer, signIn, updateUser } from '../services/accounts/accounts.service';
+import { changeOwnPassword, redeemResetCode } from '../services/accounts/passwords.service';
 import { endSession } from '../services/accounts/sessions.service';
 import { route, type Route } from './route';
 
@@ -31,5 +41,18 @@ export const accountsRoutes: Route[] = [
     }),
     route(login, ({ context, body }) => signIn(context.database.system, body), { rateRules: signInRules }),
     route(logout, ({ db, caller }) => endSession(db, caller.sessionId)),
-    route(getAccount, ({ db, caller }) => findUser(db, caller.id))
+    route(getAccount, ({ db, caller }) => findUser(db, caller.id)),
+    route(updateAccount, ({ db, caller, body }) => updateUser(db, caller.id, body), {
+        replay: ({ db, caller }) => findUser(db, caller.id)
+    }),
+    route(deleteAccount, ({ context, caller }) => deleteCustomer(context.database.system, caller), {
+        ownTransactions: true
+    }),
+    route(changePassword, ({ context, caller, body }) => changeOwnPassword(context.database.system, caller, body), {
+        ownTransactions: true,
+        rateRules: [{ ...failedAttempts, name: 'change-password', limit: 10 }]
+    }),
+    route(resetPassword, ({ context, body }) => redeemResetCode(context.database.system, body), {
+        rateRules: [{ ...failedAttempts, name: 'reset-password', limit: 10 }]
+    })
 ];

@@ -1,8 +1,15 @@
-import { type Credentials, login, register, type Registration } from '@contract/accounts.contract';
+import {
+    type Credentials,
+    login,
+    type PasswordReset,
+    register,
+    type Registration,
+    resetPassword
+} from '@contract/accounts.contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { signIn, signUp } from '../services/account.service';
+import { signIn, signInWithResetCode, signUp } from '../services/account.service';
 import { useSessionStore } from '../stores/session.store';
 import { type ContractForm, useContractForm } from './useContractForm';
 
@@ -32,6 +39,12 @@ export function useRegisterForm(): ContractForm<Registration, Registration> {
     const carryOn = useCarryOn();
     const blank = { displayName: '', companyName: '', phone: '', email: '', password: '' };
     return useContractForm(register.body, blank, (values) => signUp(values).then(carryOn));
+}
+
+export function useResetPasswordForm(): ContractForm<PasswordReset, PasswordReset> {
+    const carryOn = useCarryOn();
+    const blank = { email: '', code: '', password: '' };
+    return useContractForm(resetPassword.body, blank, (values) => signInWithResetCode(values).then(carryOn));
 }
 
 export function useSignInWhenExpired(): void {

@@ -1,3 +1,5 @@
+import { countOf } from './common';
+
 export const accounts = {
     account: 'Account',
     signIn: 'Sign in',
@@ -13,5 +15,30 @@ export const accounts = {
     name: 'Your name',
     company: 'Company',
     phone: 'Phone (optional)',
-    signOut: 'Sign out'
+    contactEmail: 'Contact e-mail',
+    details: 'Your details',
+    detailsSaved: 'Details saved',
+    storage: 'Downloads and storage',
+    changePassword: 'Change password',
+    currentPassword: 'Current password',
+    newPassword: 'New password',
+    passwordChanged: 'Password changed. Your other devices are signed out.',
+    forgotPassword: 'Forgot password',
+    resetLead: 'Ask us for a reset code, then enter it here.',
+    resetCode: 'Reset code',
+    setPassword: 'Set password and sign in',
+    signOut: 'Sign out',
+    signOutWarning: (unsent: number): Record<'title' | 'message' | 'confirmLabel', string> => ({
+        title: `${countOf(unsent, 'change')} not sent yet`,
+        message: 'Signing out now discards the messages, list edits and requests that are still waiting.',
+        confirmLabel: 'Discard and sign out'
+    }),
+    deleteAccount: 'Delete account',
+    deletionWarning: {
+        title: 'Delete your account?',
+        message:
+            'Your lists, messages, photos and details are erased, and open requests are closed. This cannot be undone.',
+        confirmLabel: 'Delete my account'
+    },
+    deleted: 'Your account has been deleted.'
 };

@@ -23,6 +23,7 @@ export const common = {
     serverError: 'Something went wrong on our side. Try again.',
     crashed: 'This screen hit a problem',
     crashedHint: 'Nothing that you saved has been lost.',
+    discardChanges: { title: 'Discard your changes?', confirmLabel: 'Discard', cancelLabel: 'Keep editing' },
     showPassword: 'Show password',
     hidePassword: 'Hide password',
     tabs: { Home: 'Home', Lists: 'Lists', Manuals: 'Manuals', Chat: 'Chat' },

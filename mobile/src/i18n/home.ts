@@ -3,6 +3,12 @@ export const home = {
     search: 'Search parts',
     searchHint: 'Part number or name',
     scan: 'Scan',
-    browse: 'Browse manufacturers',
-    browseHint: 'Pick the make and model to see its parts'
+    browse: { title: 'Browse manufacturers', hint: 'Pick the make and model to see its parts' },
+    partsId: { title: 'Parts ID', hint: 'Send us photos' },
+    lists: { title: 'My lists', hint: 'For van and site' },
+    manuals: { title: 'Manuals', hint: 'Free, and offline' },
+    chat: { title: 'Chat', hint: 'Ask our team' },
+    requests: { title: 'My requests', hint: 'Quotes and Parts ID' },
+    inbox: { title: 'Inbox', hint: 'Customer chats' },
+    requestQueue: { title: 'Request queue', hint: 'Quotes and Parts ID' }
 };

@@ -1,9 +1,7 @@
 import type * as Native from './token';
 
-const KEY = 'token';
-
 export const tokenVault: typeof Native.tokenVault = {
-    read: async () => localStorage.getItem(KEY),
-    write: async (token) => localStorage.setItem(KEY, token),
-    clear: async () => localStorage.removeItem(KEY)
+    read: async (slot) => localStorage.getItem(slot),
+    write: async (slot, value) => localStorage.setItem(slot, value),
+    clear: async (slot) => localStorage.removeItem(slot)
 };

@@ -1,14 +1,22 @@
 import {
+    type AccountChanges,
     type Credentials,
+    deleteAccount,
+    getAccount,
     login,
-    logout,
+    type PasswordReset,
     register,
     type Registration,
-    type Session
+    resetPassword,
+    type Session,
+    updateAccount,
+    type User
 } from '@contract/accounts.contract';
 
+import { currentSession } from '../stores/session.store';
 import { callApi } from './api.service';
 import { forgetReadsOf } from './queryCache.service';
+import { revokeLater, revokeWaitingTokens } from './revocation.service';
 import { dropSession, keepSession } from './session.service';
 
 type AccountEraser = (userId: string) => Promise<unknown> | void;
@@ -25,6 +33,11 @@ async function leaveDevice({ token, user }: Session): Promise<void> {
     await Promise.all(erasers.map((erase) => erase(user.id)));
 }
 
+async function keepUser(user: User): Promise<void> {
+    const session = currentSession();
+    if (session?.user.id === user.id) await keepSession({ ...session, user });
+}
+
 export async function signIn(body: Credentials): Promise<void> {
     await keepSession(await callApi(login, { body }));
 }
@@ -33,7 +46,26 @@ export async function signUp(body: Registration): Promise<void> {
     await keepSession(await callApi(register, { body }));
 }
 
+export async function signInWithResetCode(body: PasswordReset): Promise<void> {
+    await keepSession(await callApi(resetPassword, { body }));
+}
+
+export async function changeAccount(body: AccountChanges): Promise<void> {
+    await keepUser(await callApi(updateAccount, { body }));
+}
+
+/** Picks up what another device changed, and finds out early if the token has been revoked. */
+export async function refreshAccount(): Promise<void> {
+    if (currentSession()) await keepUser(await callApi(getAccount, {}));
+}
+
 export async function signOut(session: Session): Promise<void> {
+    await revokeLater(session.token);
     await leaveDevice(session);
-    await callApi(logout, {}, { token: session.token }).catch(() => undefined);
+    await revokeWaitingTokens();
+}
+
+export async function eraseAccount(session: Session): Promise<void> {
+    await callApi(deleteAccount, {}, { token: session.token });
+    await leaveDevice(session);
 }

@@ -7,23 +7,23 @@ import { currentSession, useSessionStore } from '../stores/session.store';
 const USER_KEY = 'user';
 
 export async function restoreSession(): Promise<void> {
-    const [user, token] = await Promise.all([AsyncStorage.getItem(USER_KEY), tokenVault.read()]);
+    const [user, token] = await Promise.all([AsyncStorage.getItem(USER_KEY), tokenVault.read('token')]);
     // The iOS keychain outlives a reinstall, and AsyncStorage does not.
-    if (!user) return tokenVault.clear();
+    if (!user) return tokenVault.clear('token');
     if (token) useSessionStore.setState({ session: { token, user: JSON.parse(user) as User } });
 }
 
 export async function keepSession(session: Session): Promise<void> {
     await AsyncStorage.setItem(USER_KEY, JSON.stringify(session.user));
-    await tokenVault.write(session.token);
+    await tokenVault.write('token', session.token);
     useSessionStore.setState({ session, hasExpired: false });
 }
 
 export async function dropSession(token: string, { hasExpired = false } = {}): Promise<void> {
     // A late answer to an old token, or another browser tab's, must not end a newer session.
     if (currentSession()?.token === token) useSessionStore.setState({ session: null, hasExpired });
-    if ((await tokenVault.read()) !== token) return;
-    await tokenVault.clear();
+    if ((await tokenVault.read('token')) !== token) return;
+    await tokenVault.clear('token');
     await AsyncStorage.removeItem(USER_KEY);
 }
 

@@ -1,9 +1,16 @@
 import bcrypt from 'bcrypt';
 
-import type { Credentials, Registration, Role, Session, User } from '../../../contract/accounts.contract';
+import type {
+    AccountChanges,
+    Credentials,
+    Registration,
+    Role,
+    Session,
+    User
+} from '../../../contract/accounts.contract';
 import type { Db } from '../../database/schema';
 import { notFound, Refusal } from '../../errors';
-import { startSession } from './sessions.service';
+import { type Caller, startSession } from './sessions.service';
 
 const BCRYPT_COST = 12;
 
@@ -68,4 +75,23 @@ export function findUser(db: Db, id: string): Promise<User> {
         .select(USER_COLUMNS)
         .where('id', '=', id)
         .executeTakeFirstOrThrow(() => notFound('account'));
+}
+
+export async function updateUser(db: Db, id: string, changes: AccountChanges): Promise<User> {
+    if (Object.keys(changes).length > 0) {
+        const phone = changes.phone === '' ? null : changes.phone;
+        await db
+            .updateTable('users')
+            .set({ ...changes, phone })
+            .where('id', '=', id)
+            .execute();
+    }
+    return findUser(db, id);
+}
+
+/** Foreign keys and triggers erase the rest, close open requests and end the account's sockets. */
+export async function deleteCustomer(system: Db, { id, role }: Caller): Promise<void> {
+    if (role === 'agent')
+        throw new Refusal(403, 'agent_account', "Ask your administrator to remove an agent's account.");
+    await system.deleteFrom('users').where('id', '=', id).execute();
 }

@@ -15,6 +15,6 @@ export interface AccountsTables {
         createdAt: Generated<string>;
         removedAt: string | null;
     };
-    credentials: { userId: string; passwordHash: string };
+    credentials: { userId: string; passwordHash: string; resetCodeHash: Buffer | null; resetExpiresAt: string | null };
     sessions: { id: Generated<string>; userId: string; tokenHash: Buffer; lastUsedAt: Generated<string> };
 }

@@ -14,6 +14,12 @@ export const accountFields = {
         secureTextEntry: true,
         autoComplete: 'new-password'
     },
+    code: {
+        label: accounts.resetCode,
+        autoCapitalize: 'characters',
+        autoCorrect: false,
+        autoComplete: 'one-time-code'
+    },
     name: { label: accounts.name, autoCapitalize: 'words', autoComplete: 'name' },
     company: { label: accounts.company, autoCapitalize: 'words', autoComplete: 'organization' },
     phone: { label: accounts.phone, inputMode: 'tel', autoComplete: 'tel' }

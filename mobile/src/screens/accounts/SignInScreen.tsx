@@ -30,6 +30,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
             <Callout message={failure} />
             <Button title={accounts.signIn} busy={isSubmitting} onPress={submit} />
             <Button title={accounts.register} look="secondary" onPress={() => navigation.navigate('Register')} />
+            <Button title={accounts.forgotPassword} look="plain" onPress={() => navigation.navigate('ResetPassword')} />
         </SignInCard>
     );
 }

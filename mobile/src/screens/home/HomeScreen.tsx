@@ -1,28 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Card } from '../../components/Card';
 import { HomeHeader } from '../../components/home/HomeHeader';
-import { ListRow } from '../../components/ListRow';
+import { HomeTiles } from '../../components/home/HomeTiles';
 import { Column } from '../../components/Stack';
+import { AboutSection } from '../../components/supplier/AboutSection';
 import { CONTENT_WIDTH, space } from '../../constants/theme';
-import { home } from '../../i18n/home';
 
 export function HomeScreen(): ReactElement {
-    const navigation = useNavigation();
     return (
         <Column gap="none" grow>
             <HomeHeader />
             <ScrollView contentContainerStyle={styles.content}>
-                <Card flush>
-                    <ListRow
-                        icon="business-outline"
-                        title={home.browse}
-                        detail={home.browseHint}
-                        onPress={() => navigation.navigate('Manufacturers')}
-                    />
-                </Card>
+                <HomeTiles />
+                <AboutSection />
             </ScrollView>
         </Column>
     );

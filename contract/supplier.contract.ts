@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+import { defineEndpoint } from './endpoint';
+
+export const getSupplier = defineEndpoint({
+    method: 'get',
+    path: '/supplier',
+    summary: "The supplier's name and contact details",
+    access: 'public',
+    response: z.object({
+        name: z.string().nullable(),
+        phone: z.string().nullable(),
+        email: z.string().nullable(),
+        website: z.string().nullable()
+    })
+});

@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { space } from '../../constants/theme';
+import { useSignInGate } from '../../hooks/useSignInGate';
+import { useUser } from '../../hooks/useUser';
+import { home } from '../../i18n/home';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { CountBadge } from '../CountBadge';
+import { Icon, IconDisc, type IconName } from '../Icon';
+import { Column, Row } from '../Stack';
+
+interface TileProps {
+    icon: IconName;
+    words: { title: string; hint: string };
+    count?: number;
+    onPress(): void;
+}
+
+function Tile({ icon, words, count = 0, onPress }: TileProps): ReactElement {
+    return (
+        <Card style={styles.tile} onPress={onPress}>
+            <IconDisc name={icon} />
+            <Column gap="none">
+                <AppText variant="strong">{words.title}</AppText>
+                <AppText variant="caption" ink="quiet">
+                    {words.hint}
+                </AppText>
+            </Column>
+            <CountBadge count={count} style={styles.badge} />
+        </Card>
+    );
+}
+
+function WideTile({ icon, words, size, onPress }: TileProps & { size: number }): ReactElement {
+    return (
+        <Card style={styles.wideTile} onPress={onPress}>
+            <IconDisc name={icon} size={size} />
+            <Column gap="none" grow>
+                <AppText variant="subheading">{words.title}</AppText>
+                <AppText variant="small" ink="quiet">
+                    {words.hint}
+                </AppText>
+            </Column>
+            <Icon name="chevron-forward" size={18} ink="quiet" />
+        </Card>
+    );
+}
+
+export function HomeTiles(): ReactElement {
+    const { navigate } = useNavigation();
+    const gate = useSignInGate();
+    const user = useUser();
+    const isAgent = user?.role === 'agent';
+    const unreadCount = 0;
+    return (
+        <Row wrap style={styles.grid}>
+            <WideTile icon="business-outline" size={64} words={home.browse} onPress={() => navigate('Manufacturers')} />
+            {isAgent ? (
+                <Tile
+                    icon="file-tray-full-outline"
+                    words={home.requestQueue}
+                    onPress={() => navigate('RequestQueue')}
+                />
+            ) : (
+                <Tile icon="camera-outline" words={home.partsId} onPress={() => gate(() => navigate('PartsId'))} />
+            )}
+            <Tile icon="list-outline" words={home.lists} onPress={() => navigate('Tabs', { screen: 'Lists' })} />
+            <Tile icon="book-outline" words={home.manuals} onPress={() => navigate('Tabs', { screen: 'Manuals' })} />
+            <Tile
+                icon="chatbubbles-outline"
+                words={isAgent ? home.inbox : home.chat}
+                count={unreadCount}
+                onPress={() => navigate('Tabs', { screen: 'Chat' })}
+            />
+            {user && !isAgent && (
+                <WideTile
+                    icon="receipt-outline"
+                    size={44}
+                    words={home.requests}
+                    onPress={() => navigate('MyRequests')}
+                />
+            )}
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({
+    grid: { alignItems: 'stretch', gap: space.md - space.xs },
+    tile: { flexGrow: 1, flexBasis: '40%', gap: space.sm },
+    wideTile: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: space.md },
+    badge: { position: 'absolute', top: space.md, right: space.md }
+});

@@ -1,0 +1,3 @@
+export interface RateLimitsTables {
+    rateCounts: { keyHash: Buffer; hits: number; resetsAt: string };
+}
