@@ -1,9 +1,9 @@
 import groupBy from 'lodash/groupBy';
 
-import type { Manufacturer } from '../../../contract/catalogue.contract';
-import { matchesFilter } from '../../../contract/modelMatching';
-import type { Sector } from '../../../contract/parts.contract';
-import { searchKey } from '../../../contract/searchKey';
+import type { Manufacturer } from '@contract/catalogue.contract';
+import { matchesFilter } from '@contract/modelMatching';
+import type { Sector } from '@contract/parts.contract';
+import { searchKey } from '@contract/searchKey';
 
 export const RECENT_SECTION = 'recent';
 const NOT_A_LETTER = '#';

@@ -1,14 +1,14 @@
 import type { PartSummary } from '@contract/parts.contract';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { space } from '../../constants/theme';
+import { usePartLink } from '../../hooks/catalogue/useCatalogueLinks';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { Picture } from '../Picture';
 import { Column, Row } from '../Stack';
 import { Tag } from '../Tag';
+import { CataloguePicture } from './CataloguePicture';
 import { StockChip } from './StockChip';
 
 export interface PartLineProps {
@@ -24,7 +24,7 @@ export function PartLine({ part, renderText = (text) => text, children }: PartLi
     const ink = part.active ? 'text' : 'quiet';
     return (
         <Row gap="md">
-            <Picture url={part.thumbnailUrl} size={64} style={!part.active && styles.faded} />
+            <CataloguePicture url={part.thumbnailUrl} size={64} style={!part.active && styles.faded} />
             <Column gap="xs" grow>
                 <Column gap="none">
                     <AppText variant="strong" ink={ink} tabular>
@@ -49,9 +49,9 @@ export function PartLine({ part, renderText = (text) => text, children }: PartLi
 
 /** Opens Part Detail, unless given another `onPress`. */
 export function PartCard({ onPress, ...line }: PartLineProps & { onPress?(): void }): ReactElement {
-    const navigation = useNavigation();
+    const link = usePartLink(line.part);
     return (
-        <Card style={styles.card} onPress={onPress ?? (() => navigation.navigate('Part', { id: line.part.id }))}>
+        <Card style={styles.card} {...link} onPress={onPress ?? link.onPress}>
             <PartLine {...line} />
         </Card>
     );

@@ -1,0 +1,34 @@
+import type { ModelDetail } from '@contract/catalogue.contract';
+import compact from 'lodash/compact';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { space } from '../../constants/theme';
+import { useManufacturerLink } from '../../hooks/catalogue/useCatalogueLinks';
+import { catalogue } from '../../i18n/catalogue';
+import { Card } from '../Card';
+import { ListRow } from '../ListRow';
+import { ManufacturerLogo } from './ManufacturerLogo';
+import { SaveModelControl } from './SaveModelControl';
+
+export function ModelHeader({ model }: { model: ModelDetail }): ReactElement {
+    const { manufacturer, equipmentType, parts, manuals } = model;
+    const counts = catalogue.counts({ part: parts.length, manual: manuals.length });
+    return (
+        <Card style={styles.card}>
+            <ListRow
+                title={manufacturer.name}
+                detail={compact([equipmentType, counts]).join(' · ')}
+                leading={<ManufacturerLogo name={manufacturer.name} logoUrl={manufacturer.logoUrl} />}
+                style={styles.manufacturer}
+                {...useManufacturerLink(manufacturer)}
+            />
+            {counts !== '' && <SaveModelControl model={model} />}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: space.sm, marginHorizontal: space.md, marginVertical: space.xs, padding: space.md - space.xs },
+    manufacturer: { paddingHorizontal: 0, paddingVertical: 0 }
+});

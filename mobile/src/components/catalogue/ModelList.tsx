@@ -1,0 +1,68 @@
+import type { ModelSummary } from '@contract/catalogue.contract';
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '../../constants/theme';
+import { useListJump } from '../../hooks/catalogue/useListJump';
+import type { ModelsView } from '../../hooks/catalogue/useModels';
+import { catalogue } from '../../i18n/catalogue';
+import type { ModelFilter } from '../../utils/modelFilter';
+import { AppText } from '../AppText';
+import { Callout } from '../Callout';
+import { CardList } from '../CardList';
+import { Column } from '../Stack';
+import { StateMessage } from '../StateMessage';
+import { ModelCard } from './ModelRow';
+import { OtherWaysToFind } from './OtherWaysToFind';
+
+const idOf = ({ id }: ModelSummary): string => id;
+const renderModel = ({ item }: { item: ModelSummary }): ReactElement => <ModelCard model={item} />;
+
+export function ModelList({ view, filter }: { view: ModelsView; filter: ModelFilter }): ReactElement {
+    const { read, manufacturer, nearest } = view;
+    const { text, equipmentType } = filter;
+    const { list } = useListJump<ModelSummary>();
+    useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [list, text, equipmentType]);
+
+    const otherWays = manufacturer && <OtherWaysToFind manufacturer={manufacturer} model={text.trim()} />;
+    const aroundNearest = {
+        ListHeaderComponent: (
+            <View style={styles.notice}>
+                <Callout tone="info" icon="information-circle-outline" message={catalogue.nearest} />
+            </View>
+        ),
+        ListFooterComponent: (
+            <Column style={styles.otherWays}>
+                <AppText variant="subheading" centred>
+                    {catalogue.noneOfThese}
+                </AppText>
+                {otherWays}
+            </Column>
+        )
+    };
+
+    return (
+        <CardList
+            ref={list}
+            read={read}
+            data={read.data}
+            keyExtractor={idOf}
+            renderItem={renderModel}
+            {...(nearest && aroundNearest)}
+            ListEmptyComponent={
+                <StateMessage
+                    icon="search-outline"
+                    title={text || equipmentType ? catalogue.noModelMatch : catalogue.noModels}
+                    hint={catalogue.noModelHint}
+                >
+                    {otherWays}
+                </StateMessage>
+            }
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    notice: { paddingBottom: space.sm },
+    otherWays: { paddingTop: space.lg }
+});

@@ -1,0 +1,7 @@
+import { Share } from 'react-native';
+
+/** Says how the text was handed over, since a copy needs confirming and a share sheet does not. */
+export async function shareText(message: string): Promise<'shared' | 'copied'> {
+    await Share.share({ message });
+    return 'shared';
+}

@@ -1,0 +1,29 @@
+import compact from 'lodash/compact';
+import type { ReactElement } from 'react';
+
+import { ModelParts } from '../../components/catalogue/ModelParts';
+import { ModelManuals } from '../../components/manuals/ModelManuals';
+import { ReadView } from '../../components/ReadView';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { useModel } from '../../hooks/catalogue/useModel';
+import { catalogue } from '../../i18n/catalogue';
+import type { ScreenProps } from '../../navigation/params';
+
+export function ModelScreen({ route }: ScreenProps<'Model'>): ReactElement {
+    const { summary, read } = useModel(route.params.id);
+    const subtitle = compact([summary?.manufacturer.name, summary?.code && catalogue.code(summary.code)]).join(' · ');
+    return (
+        <Screen title={summary?.name ?? catalogue.model} subtitle={subtitle} read={read}>
+            <ReadView read={read}>
+                {(model) => (
+                    <ModelParts key={model.id} model={model} read={read}>
+                        <Section title={catalogue.manuals}>
+                            <ModelManuals manuals={model.manuals} />
+                        </Section>
+                    </ModelParts>
+                )}
+            </ReadView>
+        </Screen>
+    );
+}

@@ -1,0 +1,42 @@
+import { type ReactElement, useState } from 'react';
+
+import { FilterBar } from '../../components/catalogue/FilterBar';
+import { ModelList } from '../../components/catalogue/ModelList';
+import { Chip } from '../../components/Chip';
+import { ReadView } from '../../components/ReadView';
+import { Screen } from '../../components/Screen';
+import { SkeletonCards } from '../../components/Skeleton';
+import { useModels } from '../../hooks/catalogue/useModels';
+import { catalogue } from '../../i18n/catalogue';
+import type { ScreenProps } from '../../navigation/params';
+
+export function ModelsScreen({ route }: ScreenProps<'Models'>): ReactElement {
+    const [text, setText] = useState('');
+    const [equipmentType, setEquipmentType] = useState<string>();
+    const filter = { text, equipmentType };
+    const view = useModels(route.params.manufacturerId, filter);
+    const { manufacturer, equipmentTypes, read } = view;
+
+    return (
+        <Screen
+            title={manufacturer?.name ?? catalogue.models}
+            subtitle={catalogue.counts({ model: manufacturer?.modelCount ?? 0 })}
+            read={read}
+        >
+            <FilterBar label={catalogue.filterModels} value={text} onChangeText={setText}>
+                {equipmentTypes.length > 1 &&
+                    equipmentTypes.map((type) => (
+                        <Chip
+                            key={type}
+                            text={type}
+                            selected={type === equipmentType}
+                            onPress={() => setEquipmentType(type === equipmentType ? undefined : type)}
+                        />
+                    ))}
+            </FilterBar>
+            <ReadView read={read} skeleton={<SkeletonCards picture={0} />}>
+                {() => <ModelList view={view} filter={filter} />}
+            </ReadView>
+        </Screen>
+    );
+}

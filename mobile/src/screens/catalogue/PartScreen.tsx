@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+
+import { Callout } from '../../components/Callout';
+import { IconButton } from '../../components/IconButton';
+import { PartManualMentions } from '../../components/manuals/PartManualMentions';
+import { CompatibleModels } from '../../components/parts/CompatibleModels';
+import { PartAvailability } from '../../components/parts/PartAvailability';
+import { PartFacts } from '../../components/parts/PartFacts';
+import { PartGallery } from '../../components/parts/PartGallery';
+import { PartIdentity } from '../../components/parts/PartIdentity';
+import { PartSkeleton } from '../../components/parts/PartSkeleton';
+import { ReadView } from '../../components/ReadView';
+import { Screen } from '../../components/Screen';
+import { sharePartNumber } from '../../hooks/catalogue/sharePartNumber';
+import { usePart } from '../../hooks/catalogue/usePart';
+import { parts } from '../../i18n/parts';
+import type { ScreenProps } from '../../navigation/params';
+
+export function PartScreen({ route }: ScreenProps<'Part'>): ReactElement {
+    const { read, knowledge } = usePart(route.params.id);
+    const { data } = read;
+    const share = data && (
+        <IconButton icon="share-outline" label={parts.share} onPress={() => void sharePartNumber(data)} />
+    );
+    const awaitedDetails = read.isUnconfirmed ? (
+        <Callout tone="quiet" icon="cloud-offline-outline" message={parts.detailsNotOnDevice} />
+    ) : (
+        <PartSkeleton />
+    );
+
+    return (
+        <Screen key={route.params.id} scroll title={parts.title} read={read} actions={share}>
+            <ReadView read={read} skeleton={<PartSkeleton whole />}>
+                {(part) => (
+                    <>
+                        <PartGallery part={part} />
+                        <PartIdentity part={part} />
+                        <PartAvailability part={part} hasDetails={knowledge !== 'summary'} />
+                        {knowledge === 'summary' ? (
+                            awaitedDetails
+                        ) : (
+                            <>
+                                <PartFacts part={part} />
+                                <PartManualMentions mentions={part.manualMentions} partNumber={part.partNumber} />
+                                <CompatibleModels part={part} isSavedOnly={knowledge === 'saved'} />
+                            </>
+                        )}
+                    </>
+                )}
+            </ReadView>
+        </Screen>
+    );
+}
