@@ -54,6 +54,8 @@ describe('numbers', () => {
         ['917676', '00-917676 fragment'],
         ['qinexp', 'HAF-QIN/EXP fragment'],
         ['hobart 917676', '00-917676 fragment'],
+        ['rational 40.00.091P', '40.00.091P number'],
+        ['norvale old-1', 'NEW-3 old_number OLD-1'],
         ['10045', '10O45 look_alike'],
         ['9I7676', '00-917676 look_alike'],
         ['00-917976', '00-917676 near_number'],

@@ -43,7 +43,8 @@ const numberQuery = fc.oneof(partNumber, barcode, fc.constantFrom('a1', 'bi', '1
 const wordQuery = fc
     .tuple(word, fc.oneof(word, maker, model, fc.constantFrom('', 'gask', 'gaskit', 'pumps')))
     .map((words) => words.join(' ').trim());
-const request = fc.record({ q: fc.oneof(numberQuery, wordQuery), inStock: fc.boolean() });
+const mixedQuery = fc.tuple(maker, partNumber).map((words) => words.join(' ').replace('-', ''));
+const request = fc.record({ q: fc.oneof(numberQuery, wordQuery, mixedQuery), inStock: fc.boolean() });
 
 let index: PartIndex;
 

@@ -1,3 +1,4 @@
+import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
@@ -36,6 +37,10 @@ const RANKS = Object.fromEntries(MATCH_KINDS.map((kind, rank) => [kind, rank])) 
 
 const withdrawnLast = [({ part }: IndexedPart) => !part.active, ({ part }: IndexedPart) => Number(part.id)];
 
+function mayBeNumber(key: string): boolean {
+    return key.length >= MIN_FRAGMENT_LENGTH && /\d/.test(key);
+}
+
 function exactNumberHits(index: PartIndex, typed: string): Hit[] {
     const key = searchKey(typed);
     const isLoose = ({ part }: IndexedPart): boolean => part.partNumber.toLowerCase() !== typed.toLowerCase();
@@ -68,7 +73,7 @@ function wordMatcher(word: string, isLast: boolean, spellings: string[]): Matche
     const whole = ` ${word} `;
     const begun = isLast && word.length > 1 ? ` ${word}` : whole;
     const respelled = spellings.map((spelling) => ` ${spelling} `);
-    const isFragment = word.length >= MIN_FRAGMENT_LENGTH && /\d/.test(word);
+    const isFragment = mayBeNumber(word);
     return ({ key, nameWords, makerWords, modelWords }) => {
         if (nameWords.includes(begun)) return nameWords.includes(whole) ? 'name' : 'name_prefix';
         if (makerWords.includes(begun)) return 'maker';
@@ -109,10 +114,24 @@ function hitsOf({ entries }: PartIndex, matcher: Matcher): Hit[] {
     return hits;
 }
 
+/** A number among other words, as in "hobart 00-917676". */
+function describedNumberHits(index: PartIndex, query: string): Hit[] {
+    const words = queryWordsOf(query);
+    const runs = words.flatMap((_, start) => range(start + 1, words.length + 1).map((end) => ({ start, end })));
+    return runs.flatMap(({ start, end }) => {
+        const key = words.slice(start, end).join('');
+        const rest = [...words.slice(0, start), ...words.slice(end)].join(' ');
+        if (!rest || !mayBeNumber(key)) return [];
+        const matcher = wordsMatcher(index, rest, false);
+        return exactNumberHits(index, key).filter(({ entry }) => matcher(entry));
+    });
+}
+
 function hitsAsTyped(index: PartIndex, query: string): Hit[] {
     const byNumber = hitsOf(index, numberMatcher(query)).sort((a, b) => (a.entry.key < b.entry.key ? -1 : 1));
     const byWords = hitsOf(index, wordsMatcher(index, query, false));
-    return [...exactNumberHits(index, query), ...byNumber, ...barcodeHits(index, query), ...byWords];
+    const exact = [...exactNumberHits(index, query), ...describedNumberHits(index, query)];
+    return [...exact, ...byNumber, ...barcodeHits(index, query), ...byWords];
 }
 
 function guessedHits(index: PartIndex, query: string): Hit[] {

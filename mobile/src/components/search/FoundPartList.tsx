@@ -1,0 +1,72 @@
+import { type FoundPart, MAX_SEARCH_PAGES, SEARCH_PAGE_SIZE } from '@contract/search.contract';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { space } from '../../constants/theme';
+import type { FoundPartsRead } from '../../hooks/search/useFoundParts';
+import { search } from '../../i18n/search';
+import { AppText } from '../AppText';
+import { CardList } from '../CardList';
+import { ReadView } from '../ReadView';
+import { Column } from '../Stack';
+import { Tag } from '../Tag';
+import { FoundPartCard } from './FoundPartCard';
+
+const MAX_RESULTS = MAX_SEARCH_PAGES * SEARCH_PAGE_SIZE;
+
+export interface FoundPartListProps {
+    read: FoundPartsRead;
+    query: string;
+    correctedQuery?: string | null;
+    empty: ReactElement;
+    onPress(part: FoundPart): void;
+}
+
+export function FoundPartList({ read, query, correctedQuery, empty, onPress }: FoundPartListProps): ReactElement {
+    const list = useRef<FlashListRef<FoundPart>>(null);
+    const firstId = read.data?.[0]?.id;
+    useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query, firstId]);
+
+    const endOfResults = (
+        <AppText variant="small" ink="quiet" centred style={styles.end}>
+            {search.endOfResults(MAX_RESULTS)}
+        </AppText>
+    );
+    return (
+        <>
+            {(read.isFromDevice || Boolean(correctedQuery)) && (
+                <Column gap="xs" style={styles.notes} aria-live="polite">
+                    {read.isFromDevice && <Tag icon="cloud-offline-outline" tone="warning" text={search.fromDevice} />}
+                    {correctedQuery && <AppText variant="label">{search.corrected(correctedQuery)}</AppText>}
+                </Column>
+            )}
+            <ReadView read={read}>
+                {(parts) =>
+                    parts.length === 0 ? (
+                        <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+                            {empty}
+                        </ScrollView>
+                    ) : (
+                        <CardList
+                            ref={list}
+                            testID="found-parts"
+                            read={read}
+                            data={parts}
+                            keyExtractor={({ id }) => id}
+                            renderItem={({ item }) => (
+                                <FoundPartCard part={item} query={correctedQuery ?? query} onPress={onPress} />
+                            )}
+                            {...(parts.length >= MAX_RESULTS && { ListFooterComponent: endOfResults })}
+                        />
+                    )
+                }
+            </ReadView>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    notes: { paddingHorizontal: space.md, paddingBottom: space.xs },
+    end: { padding: space.md }
+});

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import type { Scanner } from '../../hooks/search/useScanner';
+import { scanner as copy } from '../../i18n/scanner';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { IconDisc } from '../Icon';
+import { Sheet } from '../Sheet';
+import { Column, Row } from '../Stack';
+
+/** Says why a code opened nothing, and what to do about it. */
+export function MissSheet({ scanner: { miss, closeMiss, retry } }: { scanner: Scanner }): ReactElement | null {
+    const navigation = useNavigation();
+    if (!miss) return null;
+    const isUnknown = miss.reason === 'notFound';
+
+    function askForPartsId(code: string): void {
+        closeMiss();
+        navigation.navigate('PartsId', { description: copy.partsIdDescription(code) });
+    }
+
+    return (
+        <Sheet visible title={copy[miss.reason]} onClose={closeMiss}>
+            <Card>
+                <Row gap="md">
+                    <IconDisc name={isUnknown ? 'barcode-outline' : 'cloud-offline-outline'} tone="warning" />
+                    <Column grow>
+                        <AppText variant="strong" tabular selectable numberOfLines={4}>
+                            {miss.code}
+                        </AppText>
+                    </Column>
+                </Row>
+            </Card>
+            <AppText ink="quiet">{isUnknown ? copy.notFoundHint : copy.uncheckedHint}</AppText>
+            {isUnknown ? (
+                <Column>
+                    <Button title={copy.partsId} icon="camera-outline" onPress={() => askForPartsId(miss.code)} />
+                    <Button title={copy.retry} look="secondary" icon="scan-outline" onPress={retry} />
+                </Column>
+            ) : (
+                <Button title={copy.scanAnother} icon="scan-outline" onPress={closeMiss} />
+            )}
+        </Sheet>
+    );
+}

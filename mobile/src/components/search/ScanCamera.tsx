@@ -1,0 +1,147 @@
+import { CameraView } from 'expo-camera';
+import { type ReactElement, useEffect, useState } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { radius, space } from '../../constants/theme';
+import type { Scanner } from '../../hooks/search/useScanner';
+import { themedStyles, usePalette } from '../../hooks/usePalette';
+import { scanner as copy } from '../../i18n/scanner';
+import { barcodeDecoder } from '../../platform/barcodeDecoder';
+import { BARCODE_TYPES, codeIn } from '../../services/search/decoder.service';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { Row } from '../Stack';
+
+// Shares of the lens's range. Zooming lets a phone read a small label from beyond its closest focus.
+const ZOOM_STEPS = [0, 0.2, 0.35];
+const CORNER = 36;
+const CORNER_LINE = 4;
+const SCANNER_SETTINGS = { barcodeTypes: BARCODE_TYPES };
+
+export interface ScanCameraProps {
+    /** The camera runs only while this is set. */
+    isLive: boolean;
+    scanner: Scanner;
+    onFailure(): void;
+}
+
+function Frame(): ReactElement {
+    const styles = useStyles();
+    return (
+        <View style={styles.frame}>
+            {[styles.topLeft, styles.topRight, styles.bottomLeft, styles.bottomRight].map((corner, place) => (
+                <View key={place} style={[styles.corner, corner]} />
+            ))}
+        </View>
+    );
+}
+
+function Prompt({ scanner: { isChecking, repeatedCode, lookUp } }: Pick<ScanCameraProps, 'scanner'>): ReactElement {
+    const styles = useStyles();
+    const { onBrand } = usePalette();
+    if (repeatedCode) return <Button title={copy.sameAgain} icon="refresh" onPress={() => lookUp(repeatedCode)} />;
+    return (
+        <Row style={styles.prompt} aria-live="polite">
+            {isChecking && <ActivityIndicator color={onBrand} aria-hidden />}
+            <AppText variant="label" ink="onBrand" centred style={styles.promptText}>
+                {isChecking ? copy.checking : copy.aim}
+            </AppText>
+        </Row>
+    );
+}
+
+export function ScanCamera({ isLive, scanner, onFailure }: ScanCameraProps): ReactElement {
+    const styles = useStyles();
+    const [hasTorch, setHasTorch] = useState(false);
+    const [zoomStep, setZoomStep] = useState(0);
+    const isFullyZoomed = zoomStep === ZOOM_STEPS.length - 1;
+    const control = { size: 56, ink: 'onBrand', fill: 'strip' } as const;
+    useEffect(() => barcodeDecoder.prepare(), []);
+
+    return (
+        <View style={styles.camera}>
+            {isLive && (
+                <CameraView
+                    testID="camera"
+                    style={styles.preview}
+                    facing="back"
+                    enableTorch={hasTorch}
+                    zoom={ZOOM_STEPS[zoomStep]}
+                    barcodeScannerSettings={SCANNER_SETTINGS}
+                    onBarcodeScanned={(result) => scanner.onCameraCode(codeIn(result))}
+                    onMountError={onFailure}
+                />
+            )}
+            <View style={styles.aim}>
+                <Frame />
+                <View style={styles.promptRoom}>
+                    <Prompt scanner={scanner} />
+                </View>
+            </View>
+            <Row gap="lg" style={styles.controls}>
+                <IconButton {...control} icon="image-outline" label={copy.fromPicture} onPress={scanner.scanPicture} />
+                <IconButton
+                    {...control}
+                    {...(hasTorch && { ink: 'onGold', fill: 'gold' })}
+                    size={68}
+                    icon={hasTorch ? 'flashlight' : 'flashlight-outline'}
+                    label={hasTorch ? copy.torchOff : copy.torchOn}
+                    onPress={() => setHasTorch(!hasTorch)}
+                />
+                <IconButton
+                    {...control}
+                    {...(zoomStep > 0 && { ink: 'onGold', fill: 'gold' })}
+                    icon={isFullyZoomed ? 'contract-outline' : 'expand-outline'}
+                    label={isFullyZoomed ? copy.zoomOut : copy.zoomIn}
+                    onPress={() => setZoomStep(isFullyZoomed ? 0 : zoomStep + 1)}
+                />
+            </Row>
+        </View>
+    );
+}
+
+const useStyles = themedStyles((palette) => ({
+    camera: { flex: 1, overflow: 'hidden', borderRadius: radius.xl, backgroundColor: palette.night },
+    preview: { position: 'absolute', inset: 0 },
+    aim: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.lg },
+    frame: { flex: 1, width: '100%', maxWidth: 360, maxHeight: 220, marginTop: space.xxl * 2 },
+    corner: { position: 'absolute', width: CORNER, height: CORNER, borderColor: palette.gold },
+    topLeft: {
+        top: 0,
+        left: 0,
+        borderTopWidth: CORNER_LINE,
+        borderLeftWidth: CORNER_LINE,
+        borderTopLeftRadius: radius.lg
+    },
+    topRight: {
+        top: 0,
+        right: 0,
+        borderTopWidth: CORNER_LINE,
+        borderRightWidth: CORNER_LINE,
+        borderTopRightRadius: radius.lg
+    },
+    bottomLeft: {
+        bottom: 0,
+        left: 0,
+        borderBottomWidth: CORNER_LINE,
+        borderLeftWidth: CORNER_LINE,
+        borderBottomLeftRadius: radius.lg
+    },
+    bottomRight: {
+        bottom: 0,
+        right: 0,
+        borderBottomWidth: CORNER_LINE,
+        borderRightWidth: CORNER_LINE,
+        borderBottomRightRadius: radius.lg
+    },
+    promptRoom: { minHeight: 52, justifyContent: 'center' },
+    prompt: {
+        paddingHorizontal: space.md,
+        paddingVertical: space.sm,
+        borderRadius: radius.lg,
+        backgroundColor: palette.strip
+    },
+    promptText: { flexShrink: 1 },
+    controls: { justifyContent: 'center', paddingBottom: space.md }
+}));

@@ -1,0 +1,75 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { FoundPartList } from '../../components/search/FoundPartList';
+import { NoParts } from '../../components/search/NoParts';
+import { RelatedStrip } from '../../components/search/RelatedStrip';
+import { SearchBox } from '../../components/search/SearchBox';
+import { SearchFilterRow } from '../../components/search/SearchFilterRow';
+import { SearchStart } from '../../components/search/SearchStart';
+import { type SearchFilters, usePartSearch } from '../../hooks/search/useFoundParts';
+import { useSearchHistory } from '../../hooks/search/useSearchHistory';
+import { scanner } from '../../i18n/scanner';
+import { search } from '../../i18n/search';
+import type { ScreenProps } from '../../navigation/params';
+
+export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Search'>): ReactElement {
+    const [text, setText] = useState(params?.q ?? '');
+    const [filters, setFilters] = useState<SearchFilters>({ manufacturerId: params?.manufacturerId });
+    const { keepQuery, openPart } = useSearchHistory();
+    const results = usePartSearch(text, filters);
+    const { query, correctedQuery, isFromDevice } = results;
+    const isFiltered = Boolean(filters.manufacturerId || filters.inStock);
+
+    const scanButton = text === '' && (
+        <IconButton
+            icon="barcode-outline"
+            label={scanner.title}
+            ink="brand"
+            fill="transparent"
+            onPress={() => navigation.navigate('Scanner')}
+        />
+    );
+    const box = (
+        <SearchBox
+            autoFocus={!params?.q}
+            value={text}
+            onChangeText={setText}
+            onSubmitEditing={() => keepQuery(text)}
+            trailing={scanButton}
+        />
+    );
+    const empty = (
+        <NoParts query={query} isFromDevice={isFromDevice} isFiltered={isFiltered}>
+            {isFiltered && <Button title={search.clearFilters} onPress={() => setFilters({})} />}
+            <Button
+                title={search.askToIdentify}
+                icon="camera-outline"
+                look={isFiltered ? 'secondary' : 'primary'}
+                onPress={() => navigation.navigate('PartsId', { description: query })}
+            />
+        </NoParts>
+    );
+
+    return (
+        <Screen title={search.title} headerContent={box} read={query ? results : undefined}>
+            <SearchFilterRow filters={filters} onChange={setFilters} />
+            {query ? (
+                <>
+                    <RelatedStrip query={query} />
+                    <FoundPartList
+                        read={results}
+                        query={query}
+                        correctedQuery={correctedQuery}
+                        empty={empty}
+                        onPress={(part) => openPart(part, query)}
+                    />
+                </>
+            ) : (
+                <SearchStart onQuery={setText} onPart={openPart} />
+            )}
+        </Screen>
+    );
+}

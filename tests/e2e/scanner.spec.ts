@@ -1,0 +1,153 @@
+import sharp from 'sharp';
+
+import type { BrowserApp } from '../support/browserApp';
+import { seedPart } from '../support/catalogue';
+import { drawLabel, fakeCamera } from '../support/fakeCamera';
+import { expect, test as journey } from '../support/journey';
+
+const test = journey.extend<{ camera: ReturnType<typeof fakeCamera> }>({
+    // eslint-disable-next-line no-empty-pattern
+    camera: async ({}, use) => {
+        const camera = fakeCamera();
+        await use(camera);
+        camera.remove();
+    }
+});
+
+const PUMP = { partNumber: 'AB-1234', name: 'Drain pump', barcodes: ['5012345678900'] };
+const NO_CAMERA = { args: ['--use-fake-device-for-media-stream', '--deny-permission-prompts'] };
+
+async function enterCode(app: BrowserApp, code: string) {
+    // As a Bluetooth scanner does: into whatever has the focus.
+    await expect(app.field('Barcode or part number')).toBeFocused();
+    await app.page.keyboard.type(`${code}\n`);
+}
+
+async function scanPicture(app: BrowserApp, buffer: Buffer) {
+    const chooser = app.page.waitForEvent('filechooser');
+    await app.button('Scan a picture').click();
+    await (await chooser).setFiles({ name: 'label.png', mimeType: 'image/png', buffer });
+}
+
+const expectPart = (app: BrowserApp, id: string) => expect(app.page).toHaveURL(new RegExp(`/parts/${id}$`));
+
+test('Acceptance 2: scanning a barcode opens its part, once', async ({ server, camera, launchApp }) => {
+    const { id } = await seedPart(server.db, PUMP);
+    await camera.pointAt('ean13', '5012345678900');
+    const app = await launchApp(camera.launchOptions);
+    await app.open();
+    await app.button('Scan').click();
+    await expectPart(app, id);
+    await expect(app.text('Drain pump').first()).toBeVisible();
+
+    await app.button('Back').click();
+    await expect(app.button('Look up this code again')).toBeVisible();
+    await app.button('Turn the torch on').click();
+    await app.button('Zoom in').click();
+    await expect(app.button('Turn the torch off')).toBeVisible();
+    await app.checkScreen('scanner');
+    await app.button('Look up this code again').click();
+    await expectPart(app, id);
+});
+
+test('Acceptance 3: an unknown barcode shows Not found, which opens Parts ID', async ({
+    server,
+    camera,
+    launchApp
+}) => {
+    await seedPart(server.db, PUMP);
+    await camera.pointAt('ean13', '4006381333931');
+    const app = await launchApp(camera.launchOptions);
+    await app.openAs(await server.account(), 'scan');
+    await expect(app.text('Not found')).toBeVisible();
+    await app.checkScreen('scanner-not-found');
+
+    const secondRead = app.page.waitForResponse(/barcode=4006381333931/);
+    await app.button('Retry').click();
+    await secondRead;
+    await app.button('Parts ID').click();
+    await expect(app.field(/description/i)).toHaveValue('Part with the code 4006381333931');
+});
+
+test('the camera reads every kind of code', async ({ server, camera, launchApp }) => {
+    const { id } = await seedPart(server.db, { ...PUMP, barcodes: ['5012345678900', '012345000065', '96385074'] });
+    const labels = [
+        ['upca', '012345000065'],
+        ['upce', '01234565'],
+        ['ean8', '96385074'],
+        ['itf14', '05012345678900'],
+        ['code39', 'AB-1234'],
+        ['code128', 'AB1234'],
+        ['gs1-128', '(01)05012345678900(10)L7'],
+        ['gs1datamatrix', '(10)L7(01)05012345678900(21)A9'],
+        ['qrcode', 'https://maker.example/01/05012345678900/10/L7?17=280101']
+    ];
+    const app = await launchApp(camera.launchOptions);
+    await app.open();
+    for (const [symbology, text] of labels) {
+        await test.step(symbology, async () => {
+            await camera.pointAt(symbology, text);
+            await app.relaunch();
+            await app.open('scan');
+            await expectPart(app, id);
+        });
+    }
+});
+
+test('without the camera, codes are typed or read from a picture', async ({ server, launchApp }) => {
+    const { id } = await seedPart(server.db, PUMP);
+    await seedPart(server.db, { partNumber: 'TW-1', name: 'Left hinge', barcodes: ['4006381333931'] });
+    await seedPart(server.db, { partNumber: 'TW-2', name: 'Right hinge', barcodes: ['4006381333931'] });
+    const app = await launchApp(NO_CAMERA);
+    await app.open('scan');
+    await expect(app.text('The camera is switched off for this app')).toBeVisible();
+    await app.checkScreen('scanner-denied');
+
+    await enterCode(app, '4006381333931');
+    await expect(app.button(/Left hinge/)).toBeVisible();
+    await expect(app.button(/Right hinge/)).toBeVisible();
+    await app.checkScreen('scanner-several');
+    await app.button('Back').click();
+
+    const blank = sharp({ create: { width: 64, height: 64, channels: 3, background: 'white' } });
+    await scanPicture(app, await blank.png().toBuffer());
+    await expect(app.text('No code could be read in that picture')).toBeVisible();
+    await scanPicture(app, await drawLabel('ean13', '5012345678900'));
+    await expectPart(app, id);
+
+    await app.open('scan');
+    await app.button('Recent scans').click();
+    await expect(app.button(/2 parts/)).toBeVisible();
+    await app.checkScreen('scanner-recent');
+    await app.button(/AB-1234 Drain pump/).click();
+    await expectPart(app, id);
+});
+
+test('offline, a known code opens its part and an unknown one is checked on reconnect', async ({
+    server,
+    launchApp
+}) => {
+    const pump = await seedPart(server.db, PUMP);
+    const fan = await seedPart(server.db, { partNumber: 'FN-7', name: 'Fan motor', barcodes: ['712345678904'] });
+    const app = await launchApp(NO_CAMERA);
+    await app.open(`parts/${pump.id}`);
+    await expect(app.text('Drain pump').first()).toBeVisible();
+    await app.button('Back').click();
+    await app.context.setOffline(true);
+    await app.button('Scan').click();
+
+    await enterCode(app, '(01)05012345678900(10)L7');
+    await expectPart(app, pump.id);
+    await app.button('Back').click();
+
+    await enterCode(app, '0712345678904');
+    await expect(app.text('Can’t check offline')).toBeVisible();
+    await expect(app.text('Not found')).toBeHidden();
+    await app.checkScreen('scanner-unchecked');
+    await app.button('Scan another').click();
+
+    await app.context.setOffline(false);
+    await expect(app.text('Checked 0712345678904: FN-7 Fan motor')).toBeVisible();
+    await app.button('View').click();
+    await expectPart(app, fan.id);
+});
