@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
+import { mediaDirOf } from '../../src/config/paths';
 import type { TestAccount, TestServer } from './testServer';
 
 export function plainImage(width = 640, height = 480, background = 'steelblue') {
@@ -23,7 +24,7 @@ export async function uploadPhoto({ api }: Pick<TestAccount, 'api'>): Promise<st
 
 /** The URL of every upload that has a file on disk. */
 export function uploadsOnDisk({ runtime }: Pick<TestServer, 'runtime'>) {
-    const folder = path.join(runtime.settings.DATA_DIR, 'media', 'private');
+    const folder = path.join(mediaDirOf(runtime.settings.DATA_DIR), 'private');
     const names = existsSync(folder) ? readdirSync(folder, { recursive: true, encoding: 'utf8' }) : [];
     return names.filter((name) => name.endsWith('.jpg')).map((name) => `/uploads/${path.basename(name, '.jpg')}`);
 }

@@ -22,7 +22,7 @@ export function offerPush(): void {
 }
 
 /** Read again whenever the app returns to the front, as it does from settings. */
-export function usePushPermission(): 'granted' | 'denied' | 'undecided' {
+export function usePushPermission(): 'granted' | 'denied' | 'undecided' | undefined {
     const { hasAsked } = useAsked();
     const { data } = useQuery({
         queryKey,
@@ -31,6 +31,7 @@ export function usePushPermission(): 'granted' | 'denied' | 'undecided' {
         staleTime: 0,
         meta: { keep: 'never' }
     });
-    if (data?.granted) return 'granted';
-    return data && (hasAsked || !data.canAskAgain) ? 'denied' : 'undecided';
+    if (!data) return undefined;
+    if (data.granted) return 'granted';
+    return hasAsked || !data.canAskAgain ? 'denied' : 'undecided';
 }

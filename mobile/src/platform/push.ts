@@ -43,9 +43,10 @@ export interface PushPlatform {
 // Expo Go has another app's token, and on Android it throws when asked for one.
 const hasRemotePush = (): boolean => !isRunningInExpoGo();
 
-/** Android 13 asks for no permission until a channel exists. iOS ignores this. */
-function makeChannel(): Promise<unknown> {
-    return Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+/** Android 13 asks for no permission until a channel exists. */
+async function makeChannel(): Promise<void> {
+    if (Platform.OS !== 'android') return;
+    await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
         name: notifications.channel,
         importance: Notifications.AndroidImportance.HIGH
     });

@@ -28,6 +28,7 @@ async function post(uri: string, key: string, tools: UploadTools): Promise<{ sta
     const abort = (): void => request.abort();
     const abortOnStall = debounce(abort, STALLED_AFTER_MS);
     tools.signal.addEventListener('abort', abort);
+    if (tools.signal.aborted) abort();
     abortOnStall();
     try {
         return await photoFiles.post(uri, {

@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 
 import { pathOf } from '../../../contract/endpoint';
 import { getUpload, type Upload } from '../../../contract/uploads.contract';
+import { mediaDirOf } from '../../config/paths';
 import type { Db } from '../../database/schema';
 import { notFound, Refusal } from '../../errors';
 import type { Runtime } from '../../runtime';
@@ -20,7 +21,7 @@ export interface StagedPhoto {
 
 /** Outside the public folder: only the upload route reads here. */
 function fileOf({ settings }: Runtime, id: string): string {
-    return path.join(settings.DATA_DIR, 'media', 'private', id.slice(0, 2), `${id}.jpg`);
+    return path.join(mediaDirOf(settings.DATA_DIR), 'private', id.slice(0, 2), `${id}.jpg`);
 }
 
 export function describeUpload(id: string): Upload {

@@ -1,0 +1,75 @@
+import type { PartIdRequest, QuoteRequest, SupplierRequest } from '@contract/requests.contract';
+import { useNavigation } from '@react-navigation/native';
+import compact from 'lodash/compact';
+import type { ReactElement } from 'react';
+
+import { countOf } from '../../i18n/common';
+import { partsId, requests } from '../../i18n/requests';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { ListRow } from '../ListRow';
+import { Section } from '../Section';
+import { Column } from '../Stack';
+import { PhotoTiles } from './PhotoTiles';
+
+function PartIdContents({ request }: { request: PartIdRequest }): ReactElement {
+    const { contactPref, phone } = request;
+    const facts = [
+        [partsId.description, request.description],
+        [partsId.manufacturer, request.manufacturer],
+        [partsId.model, request.model],
+        [partsId.serial, request.serial],
+        [partsId.quantity, request.quantity],
+        [requests.contactBy, contactPref === 'phone' ? phone : requests.contactPrefs.email]
+    ].filter(([, value]) => value);
+    return (
+        <Section title={requests.details}>
+            <Card>
+                <Column gap="md">
+                    <PhotoTiles photos={request.photoUrls} />
+                    {facts.map(([label, value]) => (
+                        <Column key={label} gap="none">
+                            <AppText variant="caption" ink="quiet">
+                                {label}
+                            </AppText>
+                            <AppText selectable>{value}</AppText>
+                        </Column>
+                    ))}
+                </Column>
+            </Card>
+        </Section>
+    );
+}
+
+function QuoteContents({ request: { listName, snapshot } }: { request: QuoteRequest }): ReactElement {
+    const navigation = useNavigation();
+    const count = (
+        <AppText variant="label" ink="quiet">
+            {countOf(snapshot.length, 'part')}
+        </AppText>
+    );
+    return (
+        <Section title={listName} action={count}>
+            <Card flush>
+                {snapshot.map(({ partId, partNumber, name, manufacturer, quantity, note }) => (
+                    <ListRow
+                        key={partId}
+                        title={partNumber}
+                        detail={compact([`${name} · ${manufacturer}`, note && `“${note}”`]).join('\n')}
+                        trailing={
+                            <AppText variant="strong" tabular>
+                                {requests.times(quantity)}
+                            </AppText>
+                        }
+                        onPress={() => navigation.navigate('Part', { id: partId })}
+                    />
+                ))}
+            </Card>
+        </Section>
+    );
+}
+
+/** What the customer sent. */
+export function RequestContents({ request }: { request: SupplierRequest }): ReactElement {
+    return request.kind === 'quote' ? <QuoteContents request={request} /> : <PartIdContents request={request} />;
+}
