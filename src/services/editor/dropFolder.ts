@@ -1,12 +1,13 @@
 import { realpath } from 'node:fs/promises';
 import path from 'node:path';
 
+import { mediaDirOf } from '../../config/paths';
 import type { Settings } from '../../config/settings';
 import { OperatorError } from '../../errors';
 
 /** Where editors put the files that their rows name. It is on the media volume, which every node shares. */
 export function dropFolderOf({ DATA_DIR }: Settings): string {
-    return path.join(DATA_DIR, 'media', 'drop');
+    return path.join(mediaDirOf(DATA_DIR), 'drop');
 }
 
 /**

@@ -7,15 +7,13 @@ import { storePictures } from './pictures';
 import type { ImportBatch } from './reading/rows';
 import { createStaging, mergeRepeats, stageRows, type StagingPlan } from './staging';
 
-const VACUUM_AFTER_ROWS = 500;
-
 export interface BulkPlan extends StagingPlan {
     /** The column that names picture files. */
     pictures?: string;
-    /** A feed runs often, beside other imports, and leaves table statistics to autovacuum. */
+    /** A feed runs often, so it does not wait for other kinds of import. */
     isFeed?: boolean;
     /** Brings the catalogue into line with `staged`. */
-    merge(db: Db, given: Set<string>): Promise<Omit<ImportCounts, 'unchanged'>>;
+    merge(db: Db, given: Set<string>, rowsTaken: number): Promise<Omit<ImportCounts, 'unchanged'>>;
 }
 
 /** Gives the number of rows taken. The database stages each batch while the next is read. */
@@ -45,22 +43,17 @@ async function stageFile(db: Db, plan: BulkPlan, { runtime, batches, folder, rep
 
 async function applyInBulk(plan: BulkPlan, run: ImportRun): Promise<ImportCounts> {
     const { system } = run.runtime.database;
-    const counts = await system.transaction().execute(async (db) => {
+    return system.transaction().execute(async (db) => {
         await sql`select pg_advisory_xact_lock(hashtext(${plan.isFeed ? 'feed' : 'import'})),
             set_config('work_mem', '64MB', true)`.execute(db);
         await sql`savepoint untouched`.execute(db);
         await createStaging(db, plan);
         const taken = await stageFile(db, plan, run);
         await mergeRepeats(db, plan);
-        const { added, changed } = await plan.merge(db, run.given);
+        const { added, changed } = await plan.merge(db, run.given, taken);
         if (run.dryRun) await sql`rollback to savepoint untouched`.execute(db);
         return { added, changed, unchanged: taken - added - changed };
     });
-    // Searches read only their indexes, and plan well, once this has run.
-    if (!plan.isFeed && counts.added + counts.changed >= VACUUM_AFTER_ROWS) {
-        await sql`vacuum (analyze, skip_locked)`.execute(system);
-    }
-    return counts;
 }
 
 /** A kind whose whole file is merged in one transaction, so that an interrupted import changes nothing. */

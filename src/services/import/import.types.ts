@@ -1,4 +1,4 @@
-export const IMPORT_KINDS = ['manufacturers', 'models', 'parts', 'fitment', 'stock'] as const;
+export const IMPORT_KINDS = ['manufacturers', 'models', 'parts', 'fitment', 'stock', 'manuals', 'spins'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
 export const DATE_ORDERS = ['dmy', 'mdy'] as const;
@@ -23,7 +23,7 @@ export interface ImportOptions {
     dates?: DateOrder;
     /** Settles quantities such as 1.200. */
     decimal?: DecimalMark;
-    /** Called in the order of the file. */
+    /** Called as rows are refused, so that a long list of them is never held in memory. */
     onRefusal?(refusal: RefusedRow): void;
     /** The share of the file that has been read. At 1, only saving is left. */
     onProgress?(share: number): void;

@@ -17,17 +17,20 @@ export function resolveGivenPath(folder: string, given: string): string {
     return path.resolve(folder, given.replaceAll('\\', '/'));
 }
 
-/** Resizes and stores a picture, and gives its URL. A refusal's message follows the picture's name. */
-export async function storePictureFile(publicDir: string, file: string): Promise<string> {
+/** Resizes and stores a picture, and gives its URL. `name` is what a refusal calls it. */
+export async function storePictureFile(publicDir: string, file: string, name: string): Promise<string> {
+    const refusal = (problem: string): Error => new OperatorError(`The picture ${quoted(name)} ${problem}.`);
+    if (/^https?:/i.test(name)) throw refusal('is a web address. Download it and give its path');
     const found = await stat(file).catch(() => undefined);
-    if (!found?.isFile()) throw new OperatorError('was not found');
-    if (found.size > MAX_PICTURE_MEGABYTES * 2 ** 20) throw new OperatorError(`is over ${MAX_PICTURE_MEGABYTES} MB`);
+    if (!found?.isFile()) throw refusal('was not found');
+    if (found.size > MAX_PICTURE_MEGABYTES * 2 ** 20) throw refusal(`is over ${MAX_PICTURE_MEGABYTES} MB`);
+    const source = await readFile(file).catch(() => Promise.reject(refusal('cannot be opened')));
     try {
-        return (await storeImage(publicDir, await readFile(file))).full;
+        return (await storeImage(publicDir, source)).full;
     } catch (error) {
         // A full disk is no fault of the picture's.
         if ((error as NodeJS.ErrnoException).syscall) throw error;
-        throw new OperatorError(`cannot be read as a picture: ${(error as Error).message}`);
+        throw refusal(`cannot be read: ${(error as Error).message.split('\n')[0]}`);
     }
 }
 
@@ -38,13 +41,7 @@ export async function storePictures(
     { folder, publicDir }: { folder: string; publicDir: string }
 ): Promise<ImportBatch> {
     const refusals = [...batch.refusals];
-    const store = memoize((given: string) =>
-        storePictureFile(publicDir, resolveGivenPath(folder, given)).catch((error: unknown) => {
-            if (!(error instanceof OperatorError)) throw error;
-            const problem = /^https?:/i.test(given) ? 'is a web address. Download it and give its path' : error.message;
-            throw new OperatorError(`${column} ${quoted(given)} ${problem}.`);
-        })
-    );
+    const store = memoize((given: string) => storePictureFile(publicDir, resolveGivenPath(folder, given), given));
 
     async function storeRow(row: ImportRow): Promise<void> {
         const given = row[column] as string | string[];

@@ -1,9 +1,13 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Db } from '../../database/schema';
 import { type Columns, quoted } from './cells/column';
 import type { RefusedRow } from './import.types';
 import type { ImportRow } from './reading/rows';
+
+// No cell holds these: control characters are dropped as it is read.
+const ROW_SEPARATOR = '\x1e';
+const VALUE_SEPARATOR = '\x1f';
 
 /** The temporary table `staged`, which holds a file's rows until they are merged into the catalogue. */
 export interface StagingPlan {
@@ -22,22 +26,38 @@ export async function createStaging(db: Db, { columns }: StagingPlan): Promise<v
         on commit drop`.execute(db);
 }
 
+export function unknownPart(maker: string, partNumber: string): string {
+    return `${quoted(maker)} has no part ${quoted(partNumber)}. Import the part first.`;
+}
+
+/** Sends each column as one string, which both stores can take and PostgreSQL splits about as fast as COPY. */
+function asRelation(rows: ImportRow[], columns: Columns): RawBuilder<unknown> {
+    const names = ['line', ...Object.keys(columns)];
+    const cellOf = (value: ImportRow[string]): unknown => (Array.isArray(value) ? value.join(VALUE_SEPARATOR) : value);
+    const arrays = names.map((name) => {
+        const joined = rows.map((row) => cellOf(row[name])).join(ROW_SEPARATOR);
+        return sql`string_to_array(${joined}, ${ROW_SEPARATOR}, '')`;
+    });
+    const values = Object.entries(columns).map(([name, { sqlType }]) =>
+        sqlType === 'text[]'
+            ? sql`string_to_array(${sql.ref(name)}, ${VALUE_SEPARATOR}) as ${sql.ref(name)}`
+            : sql`${sql.ref(name)}::${sql.raw(sqlType)}`
+    );
+    return sql`(select line::integer, ${sql.join(values)} from unnest(${sql.join(arrays)}) as r (${sql.raw(names.join())}))`;
+}
+
 /** Gives the rows that name an unknown part. Parts are looked up here, while the next rows are being read. */
 export async function stageRows(db: Db, plan: StagingPlan, rows: ImportRow[]): Promise<RefusedRow[]> {
-    const incoming = sql`json_populate_recordset(null::staged, ${JSON.stringify(rows)}::json)`;
+    const incoming = asRelation(rows, plan.columns);
     if (!plan.partMaker) {
-        await sql`insert into staged select * from ${incoming}`.execute(db);
+        await sql`insert into staged select * from ${incoming} s`.execute(db);
         return [];
     }
     const maker = sql.raw(plan.partMaker);
     const isTaken = sql.raw(plan.addsParts ? 'true' : 'part_id is not null');
     const unknown = await sql<{ line: number; maker: string; partNumber: string }>`
         with matched as (
-            select line, ${sql.raw(
-                Object.keys(plan.columns)
-                    .map((name) => `s.${name}`)
-                    .join()
-            )}, (
+            select s.*, (
                 select p.id from parts p
                 where p.manufacturer_id = m.id and fold_case(p.part_number) = fold_case(s.part_number)
             ) as part_id
@@ -48,7 +68,7 @@ export async function stageRows(db: Db, plan: StagingPlan, rows: ImportRow[]): P
         select line, ${maker} as maker, part_number from matched where not (${isTaken})`.execute(db);
     return unknown.rows.map(({ line, maker, partNumber }) => ({
         line,
-        reason: `${quoted(maker)} has no part ${quoted(partNumber)}. Import the part first.`
+        reason: unknownPart(maker, partNumber)
     }));
 }
 

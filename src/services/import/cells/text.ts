@@ -1,17 +1,19 @@
 import { searchKey } from '../../../../contract/searchKey';
 import { CellError, type CellType, quoted } from './column';
 
-const PLAIN_ASCII = /^[\x20-\x7e]*$/;
+const PLAIN = /^(?! *[=#])[ -~]*$/;
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]|(?![\t\n\r])\p{Cc}/gu;
 const TEXT_FORMULA = /^="(.*)"$/;
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|#{2,})$/;
 const EXPONENT = /^\d([.,]\d+)?e\+\d+$/i;
+const TIMESTAMP = /^\d{4}-\d\d-\d\d[ T]00:00:00/;
 const PLACEHOLDER = /^(-+|–|—|n\/?a|none|null|nan|\\N|tb[acd]|unknown)$/i;
 const MAX_LIST_VALUES = 500;
 
 /** A cell without the invisible characters and wrapping that spreadsheets and web pages add. */
 export function tidy(cell: string): string {
-    const visible = PLAIN_ASCII.test(cell) ? cell : cell.replace(INVISIBLE, '').normalize();
+    if (PLAIN.test(cell)) return cell.trim();
+    const visible = cell.replace(INVISIBLE, '').normalize();
     const text = visible.trim().replace(TEXT_FORMULA, '$1').trim();
     if (SPREADSHEET_ERROR.test(text)) throw new CellError(`holds the spreadsheet error ${text}`);
     return text;
@@ -30,11 +32,12 @@ export function readLabel(text: string, maxLength: number): string {
     return limited(text.replace(/\s{2,}|[^\S ]/g, ' '), maxLength);
 }
 
-/** Codes stay as written. One that a spreadsheet has taken for a number has lost digits, so it is refused. */
+/** Codes stay as written. One that a spreadsheet has taken for a number or a date has lost characters, so it is refused. */
 export function readCode(text: string, maxLength: number): string {
-    if (EXPONENT.test(text)) {
+    const damage = (EXPONENT.test(text) && 'an exponent') || (TIMESTAMP.test(text) && 'a date');
+    if (damage) {
         throw new CellError(
-            `${quoted(text)} was turned into an exponent by a spreadsheet. Format the column as text and enter it again`
+            `${quoted(text)} was turned into ${damage} by a spreadsheet. Format the column as text and enter it again`
         );
     }
     return readLabel(text, maxLength);

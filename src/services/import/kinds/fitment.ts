@@ -27,7 +27,8 @@ export const fitmentKind = bulkKind({
     partMaker: 'coalesce(part_manufacturer, manufacturer)',
     async merge(db, given) {
         await addUnknownManufacturers(db);
-        await insertUnknownModels.execute(db);
+        // Without fresh statistics, the joins below can take minutes.
+        if (await rowsAffected(db, insertUnknownModels)) await sql`analyze manufacturers, models`.execute(db);
         const update = updateWhereDifferent({
             table: 'part_models',
             from: STAGED_WITH_MODEL,

@@ -24,19 +24,20 @@ export const stockKind = bulkKind({
     identity: ['part_id'],
     partMaker: 'manufacturer',
     isFeed: true,
-    async merge(db, given) {
+    async merge(db, given, rowsTaken) {
         const expectedDate = sql.raw(given.has('expected_date') ? 's.expected_date' : 't.expected_date');
         const { rows } = await sql<{ changed: number }>`
             select count(*)::integer as changed from staged s join stock t using (part_id)
             where (t.quantity, t.expected_date) is distinct from (s.quantity, ${expectedDate})`.execute(db);
         // Every row is written, since a figure that has not changed has still been confirmed.
-        await sql`
+        const confirm = sql`
             update stock t set quantity = s.quantity, expected_date = ${expectedDate}, updated_at = now()
-            from staged s where t.part_id = s.part_id`.execute(db);
+            from staged s where t.part_id = s.part_id`;
         const insert = sql`
             insert into stock (part_id, quantity, expected_date) select part_id, quantity, expected_date from staged s
             where not exists (select from stock where part_id = s.part_id)
             order by part_id`;
-        return { changed: rows[0]?.changed ?? 0, added: await rowsAffected(db, insert) };
+        const isAllKnown = (await rowsAffected(db, confirm)) === rowsTaken;
+        return { changed: rows[0]?.changed ?? 0, added: isAllKnown ? 0 : await rowsAffected(db, insert) };
     }
 });

@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { pipeline, Readable } from 'node:stream';
 
-import { CsvError, parse } from 'csv-parse';
+import { CsvError, parse, type Parser } from 'csv-parse';
 
 import { OperatorError } from '../../../errors';
 import type { RowBatch, Sheet, SheetRow } from './sheet';
@@ -21,39 +21,47 @@ async function* decode(bytes: AsyncIterable<Buffer>): AsyncGenerator<string> {
     }
 }
 
+/** The lenient parser keeps a cell's quotation marks when spaces follow them. */
+function unwrap(cell: string): string {
+    return cell.startsWith('"') ? cell.replace(/^"(.*)" +$/s, '$1') : cell;
+}
+
 function linesIn(cells: string[]): number {
     return cells.reduce((lines, cell) => lines + (cell.match(LINE_BREAKS)?.length ?? 0), 1);
 }
 
+function endlessRow(line: number): Error {
+    return new OperatorError(
+        `Line ${line} has a quotation mark that is never closed, or is over ${MAX_ROW_CHARACTERS} characters long. ` +
+            'Nothing was imported.'
+    );
+}
+
 async function* readRows(file: string, size: number, delimiter: string): AsyncGenerator<RowBatch> {
     const bytes = createReadStream(file);
-    const records = parse({
+    const records: Parser = parse({
         delimiter,
         record_delimiter: ['\r\n', '\n', '\r'],
         ltrim: true,
         // Inch marks, as in 12" hose, are often left unescaped.
         relax_quotes: true,
         relax_column_count: true,
-        max_record_size: MAX_ROW_CHARACTERS
+        max_record_size: MAX_ROW_CHARACTERS,
+        // An error takes its turn among the rows, so that its line is known.
+        skip_records_with_error: true,
+        on_skip: (error) => void records.push(error)
     });
     pipeline(Readable.from(decode(bytes), { highWaterMark: 1 }), records, () => undefined);
 
     let line = 1;
-    try {
-        for await (const first of records) {
-            const rows: SheetRow[] = [];
-            for (let cells: string[] | null = first; cells; cells = records.read()) {
-                rows.push({ line, cells });
-                line += linesIn(cells);
-            }
-            yield { rows, share: bytes.bytesRead / size };
+    for await (const first of records) {
+        const rows: SheetRow[] = [];
+        for (let cells: string[] | CsvError | null = first; cells; cells = records.read()) {
+            if (cells instanceof CsvError) throw endlessRow(line);
+            rows.push({ line, cells: cells.map(unwrap) });
+            line += linesIn(cells);
         }
-    } catch (error) {
-        if (!(error instanceof CsvError)) throw error;
-        throw new OperatorError(
-            `A row near line ${line} never ends. Close or remove its quotation mark, ` +
-                `and keep rows under ${MAX_ROW_CHARACTERS.toLocaleString('en-GB')} characters.`
-        );
+        yield { rows, share: bytes.bytesRead / size };
     }
 }
 

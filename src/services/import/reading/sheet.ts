@@ -14,5 +14,11 @@ export interface RowBatch {
 export interface Sheet {
     /** Only a workbook's sheets have names. */
     name?: string;
+    isHidden?: boolean;
     read(): AsyncGenerator<RowBatch>;
+}
+
+export interface SheetFile {
+    sheets: Sheet[];
+    close(): void;
 }

@@ -1,0 +1,22 @@
+<!doctype html>
+<html lang="en">
+    <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>Catalogue console</title>
+        <link rel="icon" href="data:," />
+        <link rel="stylesheet" href="main.css" />
+        <style>
+            body {
+                margin: 0;
+            }
+            #console {
+                height: 100vh;
+            }
+        </style>
+        <script defer src="main.js"></script>
+    </head>
+    <body>
+        <div id="console"></div>
+    </body>
+</html>

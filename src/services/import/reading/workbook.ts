@@ -1,0 +1,98 @@
+import path from 'node:path';
+
+import { OperatorError } from '../../../errors';
+import type { SheetFile } from './sheet';
+import { CellText, type CellStyles, readWorksheet } from './worksheet';
+import { openXmlArchive, type XmlArchive, type XmlHandlers } from './xmlArchive';
+
+const MAX_UNPACKED_MEGABYTES = 500;
+const MAX_SHEETS = 100;
+
+// Sheets are streamed, but these parts are held in memory.
+const MAX_TEXT_MEGABYTES = 50;
+const MAX_TEXTS = 2_000_000;
+const MAX_OUTLINE_MEGABYTES = 10;
+
+interface Outline {
+    sheets: { name: string; part: string; isHidden: boolean }[];
+    countsFrom1904: boolean;
+}
+
+function refuseSize(limit: string): never {
+    throw new OperatorError(
+        `The workbook is too large: it has over ${limit}. Save it as "CSV UTF-8", which has no limit.`
+    );
+}
+
+async function readPart(archive: XmlArchive, name: string, megabytes: number, handlers: XmlHandlers): Promise<void> {
+    if (archive.sizeOf(name) > megabytes * 2 ** 20) refuseSize(`${megabytes} MB in ${name}`);
+    const chunks = archive.scan(name, handlers);
+    while (!(await chunks.next()).done);
+}
+
+async function readOutline(archive: XmlArchive): Promise<Outline> {
+    const parts = new Map<string | undefined, string>();
+    await readPart(archive, 'xl/_rels/workbook.xml.rels', MAX_OUTLINE_MEGABYTES, {
+        open: (_name, { Id, Target = '' }) => parts.set(Id, path.posix.resolve('/xl', Target).slice(1))
+    });
+    const outline: Outline = { sheets: [], countsFrom1904: false };
+    await readPart(archive, 'xl/workbook.xml', MAX_OUTLINE_MEGABYTES, {
+        open(element, { name = '', state = 'visible', date1904, 'r:id': id }) {
+            if (element === 'workbookPr') outline.countsFrom1904 ||= date1904 === '1' || date1904 === 'true';
+            if (element === 'sheet')
+                outline.sheets.push({ name, part: parts.get(id) ?? '', isHidden: state !== 'visible' });
+        }
+    });
+    if (outline.sheets.length > MAX_SHEETS) refuseSize(`${MAX_SHEETS} sheets`);
+    return outline;
+}
+
+async function readSharedTexts(archive: XmlArchive): Promise<string[]> {
+    const texts: string[] = [];
+    const text = new CellText();
+    await readPart(archive, 'xl/sharedStrings.xml', MAX_TEXT_MEGABYTES, {
+        open: (name) => text.open(name),
+        text: (piece) => text.add(piece),
+        close(name) {
+            text.close(name);
+            if (name === 'si' && texts.push(text.take()) > MAX_TEXTS) refuseSize(`${MAX_TEXTS} different texts`);
+        }
+    });
+    return texts;
+}
+
+/** The number format of each cell style: a pattern, or the id of a built-in one. */
+async function readFormats(archive: XmlArchive): Promise<CellStyles['formats']> {
+    const patterns = new Map<string, string | undefined>();
+    const formats: CellStyles['formats'] = [];
+    let isInCellStyles = false;
+    await readPart(archive, 'xl/styles.xml', MAX_OUTLINE_MEGABYTES, {
+        open(name, { numFmtId = '0', formatCode }) {
+            if (name === 'numFmt') patterns.set(numFmtId, formatCode);
+            if (name === 'cellXfs') isInCellStyles = true;
+            if (name === 'xf' && isInCellStyles) formats.push(patterns.get(numFmtId) ?? Number(numFmtId));
+        },
+        close: (name) => (isInCellStyles &&= name !== 'cellXfs')
+    });
+    return formats;
+}
+
+export async function openWorkbook(file: string): Promise<SheetFile> {
+    const archive = await openXmlArchive(file);
+    try {
+        if (archive.totalSize > MAX_UNPACKED_MEGABYTES * 2 ** 20) refuseSize(`${MAX_UNPACKED_MEGABYTES} MB unpacked`);
+        const { sheets, countsFrom1904 } = await readOutline(archive);
+        const styles = { countsFrom1904, formats: await readFormats(archive) };
+        const sharedTexts = await readSharedTexts(archive);
+        return {
+            sheets: sheets.map(({ part, ...sheet }) => ({
+                ...sheet,
+                read: () => readWorksheet((handlers) => archive.scan(part, handlers), sharedTexts, styles)
+            })),
+            close: archive.close
+        };
+    } catch (error) {
+        archive.close();
+        throw error;
+    }
+}

@@ -1,0 +1,77 @@
+import fc from 'fast-check';
+import { DateTime } from 'luxon';
+
+import { CellError } from '../../src/services/import/cells/column';
+import { date } from '../../src/services/import/cells/date';
+import { quantity } from '../../src/services/import/cells/quantity';
+
+const seeded = { seed: 8, numRuns: 300 };
+
+describe('dates', () => {
+    test.each([
+        '2027-03-25',
+        '2027/3/25',
+        '20270325',
+        '2027-03-25T23:30:00-05:00',
+        '25/03/2027',
+        '3/25/2027 12:00:00 AM',
+        '25.03.2027',
+        '25-Mar-27',
+        'Thursday, 25th March 2027',
+        'Mar 25, 2027'
+    ])('%s has one reading', (text) => expect(date.read(text, {})).toBe('2027-03-25'));
+
+    test('one with two readings is refused until the order is given', () => {
+        expect(() => date.read('01/02/2027', {})).toThrow('could be 2027-02-01 or 2027-01-02. Say which with --dates');
+        expect(date.read('01/02/2027', { dates: 'dmy' })).toBe('2027-02-01');
+        expect(date.read('01/02/2027', { dates: 'mdy' })).toBe('2027-01-02');
+        expect(() => date.read('25/03/2027', { dates: 'mdy' })).toThrow('is not a date');
+    });
+
+    test.each(['2027-02-30', '46471', 'March 2027', 'soon', '1/2/3'])('%s is refused', (text) =>
+        expect(() => date.read(text, {})).toThrow('is not a date')
+    );
+
+    test('a date is read rightly or refused, never misread', () => {
+        const formats = fc.constantFrom('dd/MM/yyyy', 'M/d/yyyy', 'd.M.yy', 'MM-dd-yy', 'd MMM yy', 'MMMM d, yyyy');
+        const property = fc.property(fc.nat(4000), formats, (days, format) => {
+            const day = DateTime.utc(2025, 1, 1, { locale: 'en' }).plus({ days });
+            let outcome: unknown;
+            try {
+                outcome = date.read(day.toFormat(format), {});
+            } catch (error) {
+                outcome = (error as CellError).message;
+            }
+            expect(outcome).toContain(day.toISODate());
+        });
+        fc.assert(property, seeded);
+    });
+});
+
+describe('quantities', () => {
+    test.each(['1200', '+1200', '1200.0', '1200,00', '1 200', "1'200", '1,200.00', '1.200,00'])('%s is 1200', (text) =>
+        expect(quantity.read(text, {})).toBe(1200)
+    );
+
+    test('one with two readings is refused until the decimal mark is given', () => {
+        expect(() => quantity.read('1.000', {})).toThrow('could be 1 or 1000');
+        expect(quantity.read('1.000', { decimal: 'point' })).toBe(1);
+        expect(quantity.read('1.000', { decimal: 'comma' })).toBe(1000);
+    });
+
+    test.each(['-3', '2.5', '1e3', '0x10', '10+', '99999999999'])('%s is refused', (text) =>
+        expect(() => quantity.read(text, {})).toThrow(CellError)
+    );
+
+    test.each([
+        ['en-GB', 'point'],
+        ['de-DE', 'comma'],
+        ['fr-FR', 'comma'],
+        ['de-CH', 'point']
+    ] as const)('any count written as in %s is read back', (locale, decimal) => {
+        const property = fc.property(fc.nat(), fc.nat(3), (count, minimumFractionDigits) => {
+            expect(quantity.read(count.toLocaleString(locale, { minimumFractionDigits }), { decimal })).toBe(count);
+        });
+        fc.assert(property, seeded);
+    });
+});
