@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { catalogueId, collectionOf, type Problem, recordId, text, timestamp } from './common.contract';
 import { defineEndpoint } from './endpoint';
-import { partSummarySchema } from './parts.contract';
+import { namedRefSchema, partSummarySchema } from './parts.contract';
 import { uploadUrl } from './uploads.contract';
 
 export const MAX_MESSAGE_LENGTH = 4000;
@@ -14,10 +14,10 @@ export const seq = z.int32().min(0);
 
 export type Side = 'customer' | 'team';
 
-export const modelCardSchema = z.object({ id: catalogueId, name: z.string(), manufacturerName: z.string() });
+export const modelCardSchema = z.object({ id: catalogueId, name: z.string(), manufacturer: namedRefSchema });
 export type ModelCard = z.infer<typeof modelCardSchema>;
 
-export const manualCardSchema = z.object({ id: catalogueId, title: z.string(), manufacturerName: z.string() });
+export const manualCardSchema = z.object({ id: catalogueId, title: z.string(), manufacturer: namedRefSchema });
 export type ManualCard = z.infer<typeof manualCardSchema>;
 
 export const messageSchema = z

@@ -130,7 +130,7 @@ test('cards show a part with its stock as it is now, a model, and a manual page'
 
     expect((await customer.api.get('/chat/messages')).body.items).toMatchObject([
         { part: { partNumber: 'AB-1234', stock: { quantity: 2, state: 'low' } } },
-        { model: { name: 'CX 61', manufacturerName: 'Norvale' } },
+        { model: { name: 'CX 61', manufacturer: { name: 'Norvale' } } },
         { manual: { title: 'CX service manual' }, page: 2 }
     ]);
 });

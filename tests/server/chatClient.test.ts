@@ -103,9 +103,11 @@ test("a device follows the server's history after a restore from backup", async 
 
 test('a refused message waits with its reason, and those behind it go once it is discarded', async () => {
     const { phone } = await startedConversation();
-    const refused = await phone.write({ partId: '987654' });
+    const refused = await phone.write({
+        model: { id: '987654', name: 'CX 61', manufacturer: { id: '1', name: 'Norvale' } }
+    });
     await phone.write({ text: 'Behind it' });
-    await eventually(() => expect(phone.unsent[0].refusal?.message).toBe('That part is not in the catalogue.'));
+    await eventually(() => expect(phone.unsent[0].refusal?.message).toBe('That model is not in the catalogue.'));
     await phone.queue.discard(refused);
     await eventually(() => expect(phone.texts()).toEqual(['Hello', 'Behind it']));
 });

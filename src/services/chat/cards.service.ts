@@ -1,9 +1,15 @@
+import { sql } from 'kysely';
 import compact from 'lodash/compact';
 import keyBy from 'lodash/keyBy';
 
 import type { Message } from '../../../contract/chat.contract';
+import type { NamedRef } from '../../../contract/parts.contract';
 import type { Db } from '../../database/schema';
 import type { MessageRow } from './chat.tables';
+
+const manufacturer = sql<NamedRef>`json_build_object('id', manufacturers.id::text, 'name', manufacturers.name)`.as(
+    'manufacturer'
+);
 
 async function lookUp<Card extends { id: string }>(
     ids: (string | null)[],
@@ -26,7 +32,7 @@ export async function withCards(db: Db, rows: MessageRow[]): Promise<Message[]> 
             db
                 .selectFrom('models')
                 .innerJoin('manufacturers', 'manufacturers.id', 'models.manufacturerId')
-                .select(['models.id', 'models.name', 'manufacturers.name as manufacturerName'])
+                .select(['models.id', 'models.name', manufacturer])
                 .where('models.id', 'in', ids)
     );
     const manual = await lookUp(
@@ -35,7 +41,7 @@ export async function withCards(db: Db, rows: MessageRow[]): Promise<Message[]> 
             db
                 .selectFrom('manuals')
                 .innerJoin('manufacturers', 'manufacturers.id', 'manuals.manufacturerId')
-                .select(['manuals.id', 'manuals.title', 'manufacturers.name as manufacturerName'])
+                .select(['manuals.id', 'manuals.title', manufacturer])
                 .where('manuals.id', 'in', ids)
                 .where('manuals.listed', '=', true)
     );

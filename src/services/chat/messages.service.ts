@@ -12,7 +12,7 @@ import {
 } from '../../../contract/chat.contract';
 import type { Database } from '../../database/database';
 import type { Db } from '../../database/schema';
-import { notFound, Refusal } from '../../errors';
+import { invalidField, notFound, Refusal } from '../../errors';
 import { type Caller, hashToken } from '../accounts/sessions.service';
 import { withCards } from './cards.service';
 import type { MessageRow } from './chat.tables';
@@ -38,7 +38,7 @@ function refuse(error: Error): never {
 export function conversationOf(caller: Caller, channelId: string | null | undefined): string {
     if (caller.role === 'agent') {
         if (channelId) return channelId;
-        throw new Refusal(400, 'invalid', 'channelId: Name the conversation', { channelId: 'Name the conversation' });
+        throw invalidField('channelId', 'Name the conversation');
     }
     if (channelId && channelId !== caller.id) throw notFound('conversation');
     return caller.id;

@@ -31,6 +31,16 @@ export interface ConversationPorts {
     reportRead(seq: number): void;
 }
 
+export function startingState(stored: Transcript | undefined): ConversationState {
+    return {
+        ...(stored ?? EMPTY_TRANSCRIPT),
+        source: stored ? 'stored' : 'none',
+        isBehind: false,
+        catchUps: 0,
+        older: 'idle'
+    };
+}
+
 /** Keeps one conversation whole, although live events can be lost, repeated or out of order. */
 export class Conversation {
     readonly store: StoreApi<ConversationState>;
@@ -38,13 +48,7 @@ export class Conversation {
     private queued: Promise<void> | undefined;
 
     constructor(private readonly ports: ConversationPorts) {
-        this.store = createStore<ConversationState>(() => ({
-            ...(ports.stored ?? EMPTY_TRANSCRIPT),
-            source: ports.stored ? 'stored' : 'none',
-            isBehind: false,
-            catchUps: 0,
-            older: 'idle'
-        }));
+        this.store = createStore(() => startingState(ports.stored));
     }
 
     /** False when messages before this one are missing, so that only a catch-up can place it. */

@@ -1,0 +1,63 @@
+import { getInboxCounts, INBOX_VIEWS, type InboxView } from '@contract/inbox.contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '../../constants/theme';
+import { useInbox } from '../../hooks/chat/useInbox';
+import { useRead } from '../../hooks/useRead';
+import { inbox } from '../../i18n/inbox';
+import { CardList } from '../CardList';
+import { Chip, ChipRow } from '../Chip';
+import { FilterBox } from '../FilterBox';
+import { ReadView } from '../ReadView';
+import { Screen } from '../Screen';
+import { SkeletonCards } from '../Skeleton';
+import { StateMessage } from '../StateMessage';
+import { InboxRow } from './InboxRow';
+
+export interface InboxListProps {
+    tab?: boolean;
+    openId?: string;
+    onOpen(channelId: string): void;
+}
+
+export function InboxList({ tab, openId, onOpen }: InboxListProps): ReactElement {
+    const { view, setView, search, setSearch, entries } = useInbox();
+    const counts = useRead(getInboxCounts, {}).data;
+    const nameOf = (shown: InboxView): string =>
+        shown === 'mine' && counts?.mine ? `${inbox.views.mine} ${counts.mine}` : inbox.views[shown];
+    const empty = search.trim() ? (
+        <StateMessage icon="search-outline" tone="quiet" {...inbox.noMatch} />
+    ) : (
+        <StateMessage icon="file-tray-outline" {...inbox.empty[view]} />
+    );
+
+    return (
+        <Screen tab={tab} title={inbox.title} subtitle={counts && inbox.subtitle(counts.needsReply)} read={entries}>
+            <View style={styles.search}>
+                <FilterBox label={inbox.search} value={search} onChangeText={setSearch} />
+            </View>
+            <ChipRow>
+                {INBOX_VIEWS.map((each) => (
+                    <Chip key={each} text={nameOf(each)} selected={each === view} onPress={() => setView(each)} />
+                ))}
+            </ChipRow>
+            <ReadView read={entries} skeleton={<SkeletonCards picture={44} />}>
+                {(items) => (
+                    <CardList
+                        key={view}
+                        read={entries}
+                        data={items}
+                        keyExtractor={({ id }) => id}
+                        ListEmptyComponent={empty}
+                        renderItem={({ item }) => (
+                            <InboxRow entry={item} isOpen={item.id === openId} onPress={() => onOpen(item.id)} />
+                        )}
+                    />
+                )}
+            </ReadView>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: space.md, paddingBottom: space.xs } });

@@ -1,0 +1,15 @@
+import { getInboxCounts } from '@contract/inbox.contract';
+
+import { unreadBy } from '../../services/chat/transcript';
+import { useRead } from '../useRead';
+import { useUser } from '../useUser';
+import { useConversationState } from './useChatClient';
+
+/** For every badge: a customer's unread replies, or for an agent the conversations that need a reply. */
+export function useUnreadCount(): number {
+    const user = useUser();
+    const isAgent = user?.role === 'agent';
+    const replies = useConversationState(isAgent ? undefined : user?.id, (state) => unreadBy('customer', state).length);
+    const { data: counts } = useRead(getInboxCounts, {}, { enabled: isAgent });
+    return isAgent ? (counts?.needsReply ?? 0) : replies;
+}

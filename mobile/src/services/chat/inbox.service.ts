@@ -1,0 +1,79 @@
+import {
+    addNote,
+    changeInboxEntry,
+    getInboxCounts,
+    getInboxEntry,
+    type InboxChange,
+    type InboxEntry,
+    listInbox,
+    listNotes,
+    type Note
+} from '@contract/inbox.contract';
+import type { QueryKey } from '@tanstack/react-query';
+import uniqBy from 'lodash/uniqBy';
+
+import { callApi } from '../api.service';
+import { queryClient } from '../queryCache.service';
+import { readKey } from '../reads.service';
+import type { AppWriteKind } from '../writes/writes.service';
+import type { OutgoingNote } from './timeline';
+
+const REFRESH_REST_MS = 400;
+
+const staleKeys = new Map<string, QueryKey>();
+let isRefreshing = false;
+
+// One round at a time, so that a busy desk neither floods the server nor keeps cancelling its own reads.
+async function refreshStaleReads(): Promise<void> {
+    isRefreshing = true;
+    while (staleKeys.size > 0) {
+        const keys = [...staleKeys.values()];
+        staleKeys.clear();
+        await Promise.all(
+            keys.map(async (queryKey) => {
+                // A first load that is under way may predate the change, and invalidating alone would keep it.
+                await queryClient.cancelQueries({ queryKey });
+                await queryClient.invalidateQueries({ queryKey });
+            })
+        );
+        await new Promise((resolve) => setTimeout(resolve, REFRESH_REST_MS));
+    }
+    isRefreshing = false;
+}
+
+/** Brings the inbox up to date after a change to one conversation, or to any when none is named. */
+export function refreshInbox(channelId?: string): void {
+    const input = channelId ? { params: { id: channelId } } : undefined;
+    const keys = [
+        readKey(listInbox),
+        readKey(getInboxCounts),
+        readKey(getInboxEntry, input),
+        readKey(listNotes, input)
+    ];
+    for (const key of keys) staleKeys.set(JSON.stringify(key), key);
+    if (!isRefreshing) void refreshStaleReads();
+}
+
+/** Not queued: whether a claim wins depends on this moment, so it needs the server's answer now. */
+export async function changeConversation({ id }: InboxEntry, body: InboxChange): Promise<void> {
+    const input = { params: { id } };
+    const key = readKey(getInboxEntry, input);
+    try {
+        queryClient.setQueryData(key, await callApi(changeInboxEntry, { ...input, body }));
+    } finally {
+        refreshInbox(id);
+    }
+}
+
+export const noteWrite: AppWriteKind<OutgoingNote> = {
+    name: 'chat.note',
+    laneOf: ({ channelId }) => `notes:${channelId}`,
+    async send({ id, payload }, { call, accountId }) {
+        const params = { id: payload.channelId };
+        const note = await call(addNote, { params, body: { id, text: payload.text } }, id);
+        queryClient.setQueryData<{ items: Note[] }>(
+            [accountId, listNotes.path, { params }],
+            (notes) => notes && { ...notes, items: uniqBy([...notes.items, note], 'id') }
+        );
+    }
+};

@@ -1,0 +1,93 @@
+import { type Message, type Side, sideOf } from '@contract/chat.contract';
+import type { Note } from '@contract/inbox.contract';
+import { isSameDay } from 'date-fns/isSameDay';
+import groupBy from 'lodash/groupBy';
+
+import type { QueuedWrite } from '../writes/write';
+import type { OutgoingMessage } from './messageWrite';
+import { firstSeqOf, lastSeqOf, type Transcript } from './transcript';
+
+export interface OutgoingNote {
+    channelId: string;
+    text: string;
+}
+
+export interface Bubble<Photo> {
+    content: OutgoingMessage<Photo>;
+    /** From the reader's side of the conversation. */
+    isOurs: boolean;
+    /** The server's time. A message has none until it is sent. */
+    createdAt?: string;
+    isRead?: boolean;
+    write?: QueuedWrite;
+}
+
+export type TimelineRow<Photo> = { key: string } & (
+    | { type: 'day'; time: string }
+    | { type: 'unread' }
+    | { type: 'author'; name: string; isOurs: boolean }
+    | ({ type: 'message' } & Bubble<Photo>)
+    | { type: 'note'; text: string; note?: Note; write?: QueuedWrite }
+);
+
+export interface TimelineSources<Photo> extends Transcript {
+    side: Side;
+    unsent: QueuedWrite<OutgoingMessage<Photo>>[];
+    /** The message that the unread divider stands above. */
+    dividerSeq?: number;
+    notes: Note[];
+    unsentNotes: QueuedWrite<OutgoingNote>[];
+}
+
+/** Days and names are rows of their own, so that loading older messages changes the height of nothing on screen. */
+function headingsOf<Photo>(
+    message: Message,
+    previous: Message | undefined,
+    { side, dividerSeq }: TimelineSources<Photo>
+): TimelineRow<Photo>[] {
+    const { id, seq, createdAt, senderId, senderName } = message;
+    const rows: TimelineRow<Photo>[] = [];
+    if (previous ? !isSameDay(previous.createdAt, createdAt) : seq === 1) {
+        rows.push({ type: 'day', key: `day ${id}`, time: createdAt });
+    }
+    if (seq === dividerSeq) rows.push({ type: 'unread', key: 'unread' });
+    const startsRun = rows.length > 0 || (previous !== undefined && previous.senderId !== senderId);
+    if (startsRun && sideOf(message) === 'team') {
+        rows.push({ type: 'author', key: `author ${id}`, name: senderName, isOurs: side === 'team' });
+    }
+    return rows;
+}
+
+/** The server's messages in its order, each followed by the notes made after it, then what is still to be sent. */
+export function buildTimeline<Photo>(sources: TimelineSources<Photo>): TimelineRow<Photo>[] {
+    const { messages, readSeq, side, notes, unsent, unsentNotes } = sources;
+    const readByThem = readSeq[side === 'team' ? 'customer' : 'team'];
+    const shownNotes = notes.filter(({ afterSeq }) => afterSeq >= firstSeqOf(messages));
+    const notesAfter = groupBy(shownNotes, ({ afterSeq }) => Math.min(afterSeq, lastSeqOf(messages)));
+    // A write whose acknowledgement was lost is still queued when the server's copy arrives.
+    const stored = new Set([...messages, ...notes].map(({ id }) => id));
+    const isUnsent = ({ id }: QueuedWrite): boolean => !stored.has(id);
+
+    return [
+        ...messages.flatMap((message, index): TimelineRow<Photo>[] => [
+            ...headingsOf(message, messages[index - 1], sources),
+            {
+                type: 'message',
+                key: message.id,
+                content: message,
+                isOurs: sideOf(message) === side,
+                createdAt: message.createdAt,
+                isRead: message.seq <= readByThem
+            },
+            ...(notesAfter[message.seq] ?? []).map(
+                (note) => ({ type: 'note', key: note.id, text: note.text, note }) as const
+            )
+        ]),
+        ...unsent
+            .filter(isUnsent)
+            .map((write) => ({ type: 'message', key: write.id, content: write.payload, isOurs: true, write }) as const),
+        ...unsentNotes
+            .filter(isUnsent)
+            .map((write) => ({ type: 'note', key: write.id, text: write.payload.text, write }) as const)
+    ];
+}
