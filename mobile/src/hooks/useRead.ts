@@ -49,7 +49,7 @@ function useIsSlow(isFetching: boolean): boolean {
     return isSlow && isFetching;
 }
 
-function useReadState<Data>(
+export function useReadState<Data>(
     query: QueryObserverBaseResult<unknown, RequestFailure>,
     fetched: Data | undefined,
     fallback: Data | undefined

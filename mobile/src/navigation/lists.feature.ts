@@ -1,7 +1,21 @@
+import { useListSync } from '../hooks/lists/useLists';
+import { lists } from '../i18n/lists';
+import { ListScreen } from '../screens/lists/ListScreen';
+import { MyListsScreen } from '../screens/lists/MyListsScreen';
+import { listWrite } from '../services/lists/lists.service';
+import { addWriteKinds } from '../services/writes/writes.service';
 import type { Feature } from './feature';
 
 export type ListsParams = {
     List: { id: string };
 };
 
-export const listsFeature: Feature = { screens: {} };
+addWriteKinds(listWrite);
+
+const forAccounts = { access: 'account', signInHint: lists.signInHint } as const;
+
+export const listsFeature: Feature = {
+    screens: { List: { component: ListScreen, path: 'lists/:id', title: lists.list, ...forAccounts } },
+    tab: { component: MyListsScreen, ...forAccounts },
+    useBackgroundWork: useListSync
+};

@@ -1,7 +1,15 @@
+import { spins } from '../i18n/spins';
+import { SpinScreen } from '../screens/spins/SpinScreen';
 import type { Feature } from './feature';
 
 export type SpinsParams = {
-    Spin: { id: string };
+    /** `id` is the spin set's. */
+    Spin: { id: string; partNumber?: string };
 };
 
-export const spinsFeature: Feature = { screens: {} };
+export const spinsFeature: Feature = {
+    screens: {
+        // A swipe to the right spins the part, so on iOS it must not also go back.
+        Spin: { component: SpinScreen, path: 'spins/:id', title: spins.title, options: { gestureEnabled: false } }
+    }
+};
