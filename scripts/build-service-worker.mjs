@@ -12,6 +12,7 @@ const { warnings } = await generateSW({
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}(@\dx)?\.\w+$/,
     ignoreURLParametersMatching: [/./],
     navigateFallback: 'index.html',
+    navigateFallbackDenylist: [/^[^?]*\.\w+$/],
     swDest: 'dist/web/service-worker.js',
     inlineWorkboxRuntime: true,
     sourcemap: false,

@@ -1,6 +1,6 @@
 import type { Manufacturer } from '@contract/catalogue.contract';
 import { type Sector, SECTORS } from '@contract/parts.contract';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { useRecentManufacturerIds } from '../../hooks/catalogue/useManufacturers';
 import type { Read } from '../../hooks/useRead';
@@ -19,9 +19,8 @@ export interface ManufacturerBrowserProps extends Pick<ManufacturerListProps, 'o
 
 /** The filter, the sector chips and the list, which the screen and the picker share. */
 export function ManufacturerBrowser({ read, onPick, renderEmpty }: ManufacturerBrowserProps): ReactElement {
-    const [typed, setTyped] = useState('');
+    const [text, setText] = useState('');
     const [sector, setSector] = useState<Sector>();
-    const text = useDeferredValue(typed);
     const recentIds = useRecentManufacturerIds();
     const { data } = read;
     const rows = useMemo(
@@ -34,7 +33,7 @@ export function ManufacturerBrowser({ read, onPick, renderEmpty }: ManufacturerB
 
     return (
         <>
-            <FilterBar label={catalogue.filterManufacturers} value={typed} onChangeText={setTyped}>
+            <FilterBar label={catalogue.filterManufacturers} value={text} onChangeText={setText}>
                 {sectors.length > 1 &&
                     sectors.map((each) => (
                         <Chip
@@ -51,7 +50,7 @@ export function ManufacturerBrowser({ read, onPick, renderEmpty }: ManufacturerB
             >
                 {() => (
                     <ManufacturerList
-                        key={`${sector} ${text}`}
+                        filterKey={`${sector} ${text}`}
                         rows={rows}
                         read={
                             read.isStandIn && read.isUnconfirmed

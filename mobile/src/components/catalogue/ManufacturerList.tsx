@@ -1,25 +1,24 @@
 import type { Manufacturer } from '@contract/catalogue.contract';
 import { memo, type ReactElement, useMemo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../constants/theme';
 import { useManufacturerLink } from '../../hooks/catalogue/useCatalogueLinks';
 import { useListJump } from '../../hooks/catalogue/useListJump';
-import { themedStyles } from '../../hooks/usePalette';
 import { catalogue } from '../../i18n/catalogue';
 import { type ManufacturerListRow, RECENT_SECTION } from '../../utils/manufacturerRows';
-import { AppText } from '../AppText';
 import { Card } from '../Card';
 import type { CardListProps } from '../CardList';
 import { ListRow } from '../ListRow';
 import { LetterRail, RAIL_WIDTH } from './LetterRail';
 import { ManufacturerLogo } from './ManufacturerLogo';
-import { SectionedList } from './SectionedList';
+import { ListHeading, SectionedList } from './SectionedList';
 
 const ROWS_WORTH_A_RAIL = 15;
 
 export interface ManufacturerListProps extends Pick<CardListProps<unknown>, 'read' | 'ListEmptyComponent'> {
     rows: ManufacturerListRow[];
+    filterKey: string;
     /** In place of opening the maker's models. */
     onPick?(manufacturer: Manufacturer): void;
 }
@@ -28,7 +27,6 @@ const ManufacturerCard = memo(function ManufacturerCard({
     manufacturer,
     onPick
 }: { manufacturer: Manufacturer } & Pick<ManufacturerListProps, 'onPick'>): ReactElement {
-    const styles = useStyles();
     const link = useManufacturerLink(manufacturer);
     const { name, logoUrl, modelCount, manualCount } = manufacturer;
     return (
@@ -43,9 +41,8 @@ const ManufacturerCard = memo(function ManufacturerCard({
     );
 });
 
-export function ManufacturerList({ rows, onPick, ...list }: ManufacturerListProps): ReactElement {
-    const styles = useStyles();
-    const jump = useListJump<ManufacturerListRow>();
+export function ManufacturerList({ rows, filterKey, onPick, ...list }: ManufacturerListProps): ReactElement {
+    const jump = useListJump<ManufacturerListRow>(filterKey);
     const headings = useMemo(
         () => new Map(rows.flatMap((row, index) => (row.kind === 'heading' ? [[row.section, index] as const] : []))),
         [rows]
@@ -63,11 +60,10 @@ export function ManufacturerList({ rows, onPick, ...list }: ManufacturerListProp
                 showsVerticalScrollIndicator={!hasRail}
                 renderItem={({ item, target }) =>
                     item.kind === 'heading' ? (
-                        <View style={styles.heading} {...(target === 'StickyHeader' && STUCK)}>
-                            <AppText variant="subheading" ink="brand" role="heading" aria-level={2}>
-                                {item.section === RECENT_SECTION ? catalogue.recent : item.section}
-                            </AppText>
-                        </View>
+                        <ListHeading
+                            title={item.section === RECENT_SECTION ? catalogue.recent : item.section}
+                            target={target}
+                        />
                     ) : (
                         <View style={[styles.row, hasRail && styles.besideRail]}>
                             <ManufacturerCard manufacturer={item.manufacturer} onPick={onPick} />
@@ -80,13 +76,9 @@ export function ManufacturerList({ rows, onPick, ...list }: ManufacturerListProp
     );
 }
 
-// The stuck heading is a copy, which a screen reader need not hear twice.
-const STUCK = { 'aria-hidden': true, testID: 'stuck-heading' };
-
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
     fill: { flex: 1 },
-    heading: { paddingHorizontal: space.md + space.xs, paddingVertical: space.sm - 2, backgroundColor: palette.page },
     row: { paddingHorizontal: space.md, paddingVertical: space.xs - 1 },
     besideRail: { paddingRight: RAIL_WIDTH },
     cardContent: { paddingHorizontal: space.md - space.xs, paddingVertical: space.xs }
-}));
+});

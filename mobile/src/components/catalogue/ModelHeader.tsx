@@ -13,17 +13,17 @@ import { SaveModelControl } from './SaveModelControl';
 
 export function ModelHeader({ model }: { model: ModelDetail }): ReactElement {
     const { manufacturer, equipmentType, parts, manuals } = model;
-    const counts = catalogue.counts({ part: parts.length, manual: manuals.length });
+
     return (
         <Card style={styles.card}>
             <ListRow
                 title={manufacturer.name}
-                detail={compact([equipmentType, counts]).join(' · ')}
+                detail={compact([equipmentType, catalogue.counts({ part: parts.length })]).join(' · ')}
                 leading={<ManufacturerLogo name={manufacturer.name} logoUrl={manufacturer.logoUrl} />}
                 style={styles.manufacturer}
                 {...useManufacturerLink(manufacturer)}
             />
-            {counts !== '' && <SaveModelControl model={model} />}
+            {parts.length + manuals.length > 0 && <SaveModelControl model={model} />}
         </Card>
     );
 }

@@ -1,5 +1,5 @@
 import type { ModelSummary } from '@contract/catalogue.contract';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../constants/theme';
@@ -21,8 +21,7 @@ const renderModel = ({ item }: { item: ModelSummary }): ReactElement => <ModelCa
 export function ModelList({ view, filter }: { view: ModelsView; filter: ModelFilter }): ReactElement {
     const { read, manufacturer, nearest } = view;
     const { text, equipmentType } = filter;
-    const { list } = useListJump<ModelSummary>();
-    useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [list, text, equipmentType]);
+    const { list } = useListJump<ModelSummary>(`${equipmentType} ${text}`);
 
     const otherWays = manufacturer && <OtherWaysToFind manufacturer={manufacturer} model={text.trim()} />;
     const aroundNearest = {

@@ -1,5 +1,5 @@
 import type { FittedPart, ModelDetail } from '@contract/catalogue.contract';
-import { memo, type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../constants/theme';
@@ -10,7 +10,7 @@ import { catalogue } from '../../i18n/catalogue';
 import type { ModelPartRow } from '../../utils/modelPartRows';
 import { Button } from '../Button';
 import { Chip } from '../Chip';
-import { Column } from '../Stack';
+import { ModelManuals } from '../manuals/ModelManuals';
 import { StateMessage } from '../StateMessage';
 import { CategoryHeading } from './CategoryHeading';
 import { FilterBar } from './FilterBar';
@@ -18,20 +18,23 @@ import { FitmentNote } from './FitmentNote';
 import { ModelHeader } from './ModelHeader';
 import { OtherWaysToFind } from './OtherWaysToFind';
 import { PartCard } from './PartCard';
-import { SectionedList } from './SectionedList';
+import { ListHeading, SectionedList } from './SectionedList';
 
-type Row = ModelPartRow | { kind: 'none' | 'extras'; key: string };
+type Row = ModelPartRow | { kind: 'none' | 'manualsHeading' | 'manuals'; key: string };
+
+const MANUAL_ROWS: Row[] = [
+    { kind: 'manualsHeading', key: 'manuals heading' },
+    { kind: 'manuals', key: 'manuals' }
+];
 
 export interface ModelPartsProps {
     model: ModelDetail;
     read: Read<ModelDetail>;
-    /** Follows the parts: the model's manuals, and help. */
-    children?: ReactNode;
 }
 
 const FittedPartCard = memo(function FittedPartCard({ part }: { part: FittedPart }): ReactElement {
     return (
-        <View style={styles.part}>
+        <View style={styles.row}>
             <PartCard part={part}>
                 <FitmentNote note={part.note} />
             </PartCard>
@@ -39,20 +42,19 @@ const FittedPartCard = memo(function FittedPartCard({ part }: { part: FittedPart
     );
 });
 
-/** A model's parts by category, under a filter and a bar that jumps to each category. */
-export function ModelParts({ model, read, children }: ModelPartsProps): ReactElement {
+/** A model's parts by category and then its manuals, under a filter and a bar that jumps to each. */
+export function ModelParts({ model, read }: ModelPartsProps): ReactElement {
     const view = useModelParts(model.parts);
     const { filter, inStockOnly } = view;
-    const { list, jumpTo } = useListJump<Row>();
-    useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [list, filter, inStockOnly]);
+    const { list, jumpTo } = useListJump<Row>(`${inStockOnly} ${filter}`);
 
     const { rows, categories, stickyIndices } = useMemo(() => {
         const partRows: Row[] = view.rows.length > 0 ? view.rows : [{ kind: 'none', key: 'none' }];
         const headings = view.rows.flatMap((row, index) => (row.kind === 'category' ? [{ ...row, index }] : []));
         return {
-            rows: [...partRows, { kind: 'extras', key: 'extras' } as const],
+            rows: [...partRows, ...MANUAL_ROWS],
             categories: headings,
-            stickyIndices: headings.map(({ index }) => index)
+            stickyIndices: [...headings.map(({ index }) => index), partRows.length]
         };
     }, [view.rows]);
     const hasParts = model.parts.length > 0;
@@ -73,13 +75,14 @@ export function ModelParts({ model, read, children }: ModelPartsProps): ReactEle
             };
             return <CategoryHeading category={category} count={count} isOpen={isOpen} onToggle={toggle} />;
         }
-        if (item.kind === 'extras') {
+        if (item.kind === 'manualsHeading')
+            return <ListHeading title={catalogue.manuals} target={target} style={styles.manualsHeading} />;
+        if (item.kind === 'manuals')
             return (
-                <Column gap="md" style={styles.extras}>
-                    {children}
-                </Column>
+                <View style={styles.row}>
+                    <ModelManuals manuals={model.manuals} />
+                </View>
             );
-        }
         return (
             <StateMessage
                 icon="search-outline"
@@ -106,7 +109,7 @@ export function ModelParts({ model, read, children }: ModelPartsProps): ReactEle
                         selected={inStockOnly}
                         onPress={() => view.setInStockOnly(!inStockOnly)}
                     />
-                    {model.manuals.length > 0 && jumpChip(catalogue.manuals, rows.length - 1)}
+                    {model.manuals.length > 0 && jumpChip(catalogue.manuals, rows.length - MANUAL_ROWS.length)}
                     {categories.length > 1 && categories.map(({ category, index }) => jumpChip(category, index))}
                 </FilterBar>
             )}
@@ -123,6 +126,6 @@ export function ModelParts({ model, read, children }: ModelPartsProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-    part: { paddingHorizontal: space.md, paddingVertical: space.xs },
-    extras: { padding: space.md, paddingTop: space.lg }
+    row: { paddingHorizontal: space.md, paddingVertical: space.xs },
+    manualsHeading: { paddingTop: space.md }
 });

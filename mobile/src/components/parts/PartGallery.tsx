@@ -38,6 +38,7 @@ export function PartGallery({ part }: { part: PartDetail }): ReactElement | null
             placeholderContentFit="contain"
             contentFit="contain"
             cachePolicy="memory-disk"
+            draggable={false}
             alt={labelAt(index)}
             accessibilityLabel={labelAt(index)}
             style={StyleSheet.absoluteFill}

@@ -1,13 +1,16 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type RefObject, useCallback, useRef } from 'react';
+import { type RefObject, useCallback, useEffect, useRef } from 'react';
 
 export interface ListJump<Row> {
     list: RefObject<FlashListRef<Row> | null>;
     jumpTo(index: number): void;
 }
 
-/** FlashList takes several frames to reach a distant row, so jumps go one at a time and only the latest one waits. */
-export function useListJump<Row>(): ListJump<Row> {
+/**
+ * Moves a list to a row, and back to its top whenever `filterKey` changes.
+ * FlashList takes several frames to reach a distant row, so jumps go one at a time and only the latest one waits.
+ */
+export function useListJump<Row>(filterKey: string): ListJump<Row> {
     const list = useRef<FlashListRef<Row>>(null);
     const wanted = useRef(0);
     const lastJump = useRef(Promise.resolve());
@@ -18,5 +21,6 @@ export function useListJump<Row>(): ListJump<Row> {
             if (wanted.current === index) await list.current?.scrollToIndex({ index, animated: false, viewOffset: 1 });
         });
     }, []);
+    useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
     return { list, jumpTo };
 }

@@ -1,6 +1,6 @@
 import type { FittedPart } from '@contract/catalogue.contract';
 import xor from 'lodash/xor';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { latestStock } from '../../services/catalogue/liveStock.service';
 import { useLiveStockStore } from '../../stores/catalogue.store';
@@ -20,15 +20,14 @@ export function useModelParts(parts: FittedPart[]): ModelPartsView {
     const [filter, setFilter] = useState('');
     const [inStockOnly, setInStockOnly] = useState(false);
     const [collapsed, setCollapsed] = useState<string[]>([]);
-    const appliedFilter = useDeferredValue(filter);
     const liveStock = useLiveStockStore((figures) => (inStockOnly ? figures : undefined));
 
     const rows = useMemo(() => {
         const available = liveStock
             ? parts.filter(({ id, active, stock }) => active && latestStock(stock, liveStock[id]).quantity > 0)
             : parts;
-        return modelPartRows(filterParts(available, appliedFilter), collapsed);
-    }, [parts, liveStock, appliedFilter, collapsed]);
+        return modelPartRows(filterParts(available, filter), collapsed);
+    }, [parts, liveStock, filter, collapsed]);
 
     return {
         rows,

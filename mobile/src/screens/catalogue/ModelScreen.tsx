@@ -2,10 +2,9 @@ import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 
 import { ModelParts } from '../../components/catalogue/ModelParts';
-import { ModelManuals } from '../../components/manuals/ModelManuals';
+import { AskInChatButton } from '../../components/chat/AskInChatButton';
 import { ReadView } from '../../components/ReadView';
 import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
 import { useModel } from '../../hooks/catalogue/useModel';
 import { catalogue } from '../../i18n/catalogue';
 import type { ScreenProps } from '../../navigation/params';
@@ -14,16 +13,13 @@ export function ModelScreen({ route }: ScreenProps<'Model'>): ReactElement {
     const { summary, read } = useModel(route.params.id);
     const subtitle = compact([summary?.manufacturer.name, summary?.code && catalogue.code(summary.code)]).join(' · ');
     return (
-        <Screen title={summary?.name ?? catalogue.model} subtitle={subtitle} read={read}>
-            <ReadView read={read}>
-                {(model) => (
-                    <ModelParts key={model.id} model={model} read={read}>
-                        <Section title={catalogue.manuals}>
-                            <ModelManuals manuals={model.manuals} />
-                        </Section>
-                    </ModelParts>
-                )}
-            </ReadView>
+        <Screen
+            title={summary?.name ?? catalogue.model}
+            subtitle={subtitle}
+            read={read}
+            actions={summary && <AskInChatButton compact subject={{ model: summary }} />}
+        >
+            <ReadView read={read}>{(model) => <ModelParts key={model.id} model={model} read={read} />}</ReadView>
         </Screen>
     );
 }

@@ -4,6 +4,7 @@ import { Callout } from '../../components/Callout';
 import { IconButton } from '../../components/IconButton';
 import { PartManualMentions } from '../../components/manuals/PartManualMentions';
 import { CompatibleModels } from '../../components/parts/CompatibleModels';
+import { PartActions } from '../../components/parts/PartActions';
 import { PartAvailability } from '../../components/parts/PartAvailability';
 import { PartFacts } from '../../components/parts/PartFacts';
 import { PartGallery } from '../../components/parts/PartGallery';
@@ -11,6 +12,7 @@ import { PartIdentity } from '../../components/parts/PartIdentity';
 import { PartSkeleton } from '../../components/parts/PartSkeleton';
 import { ReadView } from '../../components/ReadView';
 import { Screen } from '../../components/Screen';
+import { SpinPreview } from '../../components/spins/SpinPreview';
 import { sharePartNumber } from '../../hooks/catalogue/sharePartNumber';
 import { usePart } from '../../hooks/catalogue/usePart';
 import { parts } from '../../i18n/parts';
@@ -29,13 +31,21 @@ export function PartScreen({ route }: ScreenProps<'Part'>): ReactElement {
     );
 
     return (
-        <Screen key={route.params.id} scroll title={parts.title} read={read} actions={share}>
+        <Screen
+            key={route.params.id}
+            scroll
+            title={parts.title}
+            read={read}
+            actions={share}
+            footer={data && <PartActions part={data} />}
+        >
             <ReadView read={read} skeleton={<PartSkeleton whole />}>
                 {(part) => (
                     <>
                         <PartGallery part={part} />
                         <PartIdentity part={part} />
                         <PartAvailability part={part} hasDetails={knowledge !== 'summary'} />
+                        <SpinPreview part={part} />
                         {knowledge === 'summary' ? (
                             awaitedDetails
                         ) : (
