@@ -16,6 +16,7 @@ const RANGE_CHUNK_BYTES = 32 * 1024;
 /** A WebView takes only text, so a longer range is asked for in pieces. */
 const MAX_RANGE_BYTES = 512 * 1024;
 
+const CLOSE_WAIT_MS = 1_000;
 const BUNDLE_OF_KIND = { wasmUrl: 'decoders', standardFontDataUrl: 'fonts', cMapUrl: 'cmaps' } as const;
 
 async function readBundle(name: BundleName): Promise<Record<string, string>> {
@@ -92,7 +93,9 @@ export async function openPdf(sizeBytes: number): Promise<OpenPdf> {
         bytesHeld: () => bytesHeld,
         async close() {
             isClosed = true;
-            await pdf.destroy().finally(() => thread.terminate());
+            // A worker that was part-way through a page may never answer.
+            await Promise.race([pdf.destroy(), new Promise((resolve) => setTimeout(resolve, CLOSE_WAIT_MS))]);
+            thread.terminate();
         }
     };
 }

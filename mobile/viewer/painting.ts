@@ -4,6 +4,9 @@ import type { Box } from './layout';
 
 const MAX_CANVAS_PIXELS = 6_000_000;
 
+/** Small print and hairlines read better drawn at twice a plain screen's resolution and scaled down. */
+const MIN_PIXEL_RATIO = 2;
+
 export const WHOLE_PAGE: Box = { x: 0, y: 0, width: 1, height: 1 };
 
 /** Lays an element over part of its page. The box is in shares of the page, so it holds at any zoom. */
@@ -19,7 +22,18 @@ export function discardCanvas(canvas?: HTMLCanvasElement): void {
     canvas.width = canvas.height = 0;
 }
 
-/** Draws a region of a page that is shown `shownWidth` CSS pixels wide, at the screen's own resolution. */
+/** On a canvas, since a browser would go on holding the pixels of an image that has been removed. */
+export async function paintPicture(bytes: Uint8Array<ArrayBuffer>): Promise<HTMLCanvasElement> {
+    const bitmap = await createImageBitmap(new Blob([bytes]));
+    const { width, height } = bitmap;
+    const canvas = Object.assign(document.createElement('canvas'), { width, height, className: 'picture' });
+    canvas.getContext('2d', { willReadFrequently: true })?.drawImage(bitmap, 0, 0);
+    bitmap.close();
+    placeOnPage(canvas, WHOLE_PAGE);
+    return canvas;
+}
+
+/** Draws a region of a page that is shown `shownWidth` CSS pixels wide, at the screen's resolution or better. */
 export async function paint(
     page: PDFPageProxy,
     region: Box,
@@ -29,7 +43,7 @@ export async function paint(
     signal.throwIfAborted();
     const size = page.getViewport({ scale: 1 });
     const largestScale = Math.sqrt(MAX_CANVAS_PIXELS / (size.width * region.width * size.height * region.height));
-    const scale = Math.min((shownWidth * devicePixelRatio) / size.width, largestScale);
+    const scale = Math.min((shownWidth * Math.max(devicePixelRatio, MIN_PIXEL_RATIO)) / size.width, largestScale);
     const [pageWidth, pageHeight] = [size.width * scale, size.height * scale];
     const [left, top] = [Math.round(region.x * pageWidth), Math.round(region.y * pageHeight)];
 

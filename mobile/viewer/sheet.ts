@@ -2,11 +2,11 @@ import type { PDFPageProxy } from 'pdfjs-dist';
 
 import type { ManualToOpen, MatchPlace } from '@contract/viewerMessages';
 
-import { askApp } from './app';
+import { askApp, bytesOf } from './app';
 import { type Box, clamp } from './layout';
 import type { ManualFile } from './manualFile';
 import { linkMarks, matchMarks, partMarks } from './marks';
-import { discardCanvas, paint, WHOLE_PAGE } from './painting';
+import { discardCanvas, paint, paintPicture, WHOLE_PAGE } from './painting';
 import { PageText, TEXT_LAYER_WIDTH } from './textLayer';
 
 /** Pages that fly past in less time than this are never loaded. */
@@ -68,6 +68,7 @@ export class Sheet {
     private image?: Promise<void>;
     private page?: PDFPageProxy;
     private text?: PageText;
+    /** The fitted width that it was drawn for; 0 for the server's picture. */
     private whole?: { canvas: HTMLCanvasElement; width: number };
     private detail?: { canvas: HTMLCanvasElement; width: number; region: Box };
     private work = new AbortController();
@@ -161,13 +162,12 @@ export class Sheet {
     private async showImage({ fittedWidth }: SheetView): Promise<void> {
         const size = fittedWidth > LARGE_IMAGE_FROM_WIDTH ? 'large' : 'small';
         const data = await askApp({ kind: 'image', page: this.number, size });
-        if (!data || this.whole) return;
-        const image = Object.assign(new Image(), { alt: '', src: `data:image/webp;base64,${data}` });
-        image.onload = () => {
-            if (this.whole) return;
-            this.element.prepend(image);
-            this.context.onAspect(this.number, image.naturalHeight / image.naturalWidth);
-        };
+        const canvas = data && (await paintPicture(bytesOf(data)).catch(() => undefined));
+        if (!canvas) return;
+        if (this.whole || !this.element.isConnected) return discardCanvas(canvas);
+        this.element.prepend(canvas);
+        this.whole = { canvas, width: 0 };
+        this.context.onAspect(this.number, canvas.height / canvas.width);
     }
 
     private async draw({ box, fittedWidth, visible }: SheetView, signal: AbortSignal): Promise<void> {
@@ -181,7 +181,6 @@ export class Sheet {
             this.context.onAspect(this.number, size.height / size.width);
             const canvas = await paint(page, WHOLE_PAGE, fittedWidth, signal);
             discardCanvas(this.whole?.canvas);
-            this.element.querySelector('img')?.remove();
             this.element.prepend(canvas);
             this.whole = { canvas, width: fittedWidth };
         }

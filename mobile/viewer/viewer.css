@@ -41,16 +41,10 @@ section::before {
     font: 600 18px system-ui;
 }
 
-img,
 canvas,
 mark,
 button {
     position: absolute;
-}
-
-img {
-    width: 100%;
-    height: 100%;
 }
 
 mark,

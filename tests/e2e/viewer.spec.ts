@@ -47,11 +47,11 @@ test('a guest streams a manual, moves about it, zooms, and comes back to the sam
 
     await test.step("the server's picture shows before any of the PDF has come", async () => {
         await app.open(`manuals/${id}`);
-        await expect(viewer.sheet(1).locator('img')).toBeVisible();
+        await expect(viewer.sheet(1).locator('.picture')).toBeVisible();
         expect(await viewer.inkShare(1)).toBeGreaterThan(0.001);
         releasePdf();
         await viewer.drawn(1);
-        await expect(viewer.sheet(1).locator('img')).toHaveCount(0);
+        await expect(viewer.sheet(1).locator('.picture')).toHaveCount(0);
         await app.checkScreen('viewer');
     });
 
@@ -105,7 +105,7 @@ test('a guest streams a manual, moves about it, zooms, and comes back to the sam
         await heading.hover();
         await viewer.pinchOut(heading, 4);
         await expect.poll(() => viewer.pageWidth(20)).toBe(fitted * 8);
-        await expect.poll(() => viewer.sharpness(20)).toBeCloseTo(1, 1);
+        await expect.poll(() => viewer.pixelRatio(20)).toBeCloseTo(2, 1);
         await expect(heading).toBeInViewport();
         await app.checkScreen('viewer-zoomed');
     });
@@ -118,7 +118,7 @@ test('a guest streams a manual, moves about it, zooms, and comes back to the sam
         await expect.poll(() => viewer.pageWidth(20)).toBeGreaterThan(700);
         await viewer.expectPage(20);
         await viewer.drawn(20);
-        await expect.poll(() => viewer.sharpness(20)).toBeCloseTo(1, 1);
+        await expect.poll(() => viewer.pixelRatio(20)).toBeCloseTo(2, 1);
         await app.checkScreen('viewer-landscape');
         await app.button('Find').click();
         await app.checkScreen('viewer-landscape-find');

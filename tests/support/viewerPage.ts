@@ -40,12 +40,12 @@ export class ViewerPage {
         return this.sheet(page).evaluate((sheet) => sheet.clientWidth);
     }
 
-    /** How many of its own pixels the page's topmost canvas has for each of the screen's. */
-    sharpness(page: number) {
+    /** How many of its own pixels the page's topmost canvas has for each CSS pixel. */
+    pixelRatio(page: number) {
         return this.sheet(page)
             .locator('canvas')
             .last()
-            .evaluate((canvas: HTMLCanvasElement) => canvas.width / (canvas.clientWidth * devicePixelRatio));
+            .evaluate((canvas: HTMLCanvasElement) => canvas.width / canvas.clientWidth);
     }
 
     async pinchOut(around: Locator, times: number) {

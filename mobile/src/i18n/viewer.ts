@@ -37,8 +37,6 @@ export const viewer = {
     scanned: 'This manual is a scan, so it has no searchable text.',
 
     share: 'Share',
-    sharingAfterDownload: 'Downloading the manual to share it',
-    readyToShare: 'The manual is ready to share',
     shareFailed: 'The manual could not be shared.',
 
     leaveTitle: 'Leave the app?',

@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { ActivityIndicator, ScrollView } from 'react-native';
 
 import { radius, space, TOUCH_TARGET } from '../../constants/theme';
-import type { ManualReader } from '../../hooks/useManualReader';
+import type { ManualReader } from '../../hooks/viewer/useManualReader';
 import { themedStyles, usePalette } from '../../hooks/usePalette';
 import { common } from '../../i18n/common';
 import { viewer } from '../../i18n/viewer';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { ManualFind } from '../../hooks/useManualFind';
+import type { ManualFind } from '../../hooks/viewer/useManualFind';
 import { viewer } from '../../i18n/viewer';
 import { AppText } from '../AppText';
 import { FilterBox } from '../FilterBox';

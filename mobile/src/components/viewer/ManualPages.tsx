@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
 import { space } from '../../constants/theme';
-import type { ManualReader } from '../../hooks/useManualReader';
+import type { ManualReader } from '../../hooks/viewer/useManualReader';
 import { themedStyles, usePalette } from '../../hooks/usePalette';
 import { common } from '../../i18n/common';
 import { viewer } from '../../i18n/viewer';

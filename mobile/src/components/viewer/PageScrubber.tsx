@@ -4,7 +4,7 @@ import { type AccessibilityActionEvent, type DimensionValue, View } from 'react-
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { radius, space, TOUCH_TARGET } from '../../constants/theme';
-import type { ManualReader } from '../../hooks/useManualReader';
+import type { ManualReader } from '../../hooks/viewer/useManualReader';
 import { themedStyles } from '../../hooks/usePalette';
 import { viewer } from '../../i18n/viewer';
 import { AppText } from '../AppText';

@@ -2,12 +2,15 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { CONTENT_WIDTH, space } from '../../constants/theme';
-import { useManualReader } from '../../hooks/useManualReader';
-import type { OpenManual } from '../../hooks/useOpenManual';
+import { useManualReader } from '../../hooks/viewer/useManualReader';
+import type { OpenManual } from '../../hooks/viewer/useOpenManual';
 import { themedStyles } from '../../hooks/usePalette';
+import { manualsCopy } from '../../i18n/manuals';
 import { viewer } from '../../i18n/viewer';
 import { Callout } from '../Callout';
 import { IconButton } from '../IconButton';
+import { DownloadButton } from '../manuals/DownloadButton';
+import { DownloadProgress } from '../manuals/DownloadProgress';
 import { Screen } from '../Screen';
 import { Column, Row } from '../Stack';
 import { FindBox, FindSteps } from './FindBar';
@@ -29,7 +32,7 @@ export interface ReaderProps {
 export function Reader({ opened, ...start }: ReaderProps): ReactElement {
     const styles = useStyles();
     const reader = useManualReader(opened, start);
-    const { manual, find } = reader;
+    const { manual, latest, copy, downloadStatus, find } = reader;
     const { width, height } = useWindowDimensions();
     const isOneBar = height < ONE_BAR_BELOW_HEIGHT && width >= ONE_BAR_FROM_WIDTH;
     const isFinding = find.isOpen && manual.hasText;
@@ -46,13 +49,20 @@ export function Reader({ opened, ...start }: ReaderProps): ReactElement {
             )}
         </Row>
     );
-    const actions = <>{isOneBar && <ReaderTools reader={reader} iconsOnly />}</>;
+    const actions = (
+        <Row gap="none">
+            {isOneBar && <ReaderTools reader={reader} iconsOnly />}
+            {downloadStatus !== 'downloaded' && <DownloadButton manual={latest} />}
+        </Row>
+    );
+    const copyNote = downloadStatus === 'outdated' ? manualsCopy.updateAvailable : copy && manualsCopy.downloaded;
+    const subtitle = [manual.manufacturer.name, copyNote].filter(Boolean).join(' · ');
 
     return (
         <Screen
             wide
             title={manual.title}
-            subtitle={isFinding || isOneBar ? undefined : manual.manufacturer.name}
+            subtitle={isFinding || isOneBar ? undefined : subtitle}
             headerContent={isFinding ? findHeader : isOneBar ? <PageScrubber reader={reader} /> : undefined}
             actions={isFinding ? <IconButton icon="close" label={viewer.closeFind} onPress={find.close} /> : actions}
         >
@@ -66,6 +76,7 @@ export function Reader({ opened, ...start }: ReaderProps): ReactElement {
                     <Callout tone="info" icon="scan-outline" message={viewer.scanned} />
                 </View>
             )}
+            {!isOneBar && <DownloadProgress manual={latest} />}
             <ManualPages reader={reader} />
             {!isOneBar && (
                 <View style={styles.bar}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { ManualReader } from '../../hooks/useManualReader';
+import type { ManualReader } from '../../hooks/viewer/useManualReader';
 import { ContentsSheet } from './ContentsSheet';
 import { JumpSheet } from './JumpSheet';
 import { PartSheet } from './PartSheet';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TOUCH_TARGET } from '../../constants/theme';
-import type { ManualReader } from '../../hooks/useManualReader';
+import type { ManualReader } from '../../hooks/viewer/useManualReader';
 import { viewer } from '../../i18n/viewer';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
@@ -33,7 +33,8 @@ export function ReaderTools({ reader, iconsOnly }: { reader: ManualReader; icons
             label: isBookmarked ? viewer.bookmarked : viewer.bookmark,
             isOn: isBookmarked,
             onPress: () => reader.toggleBookmark(page)
-        }
+        },
+        { icon: 'share-outline', label: viewer.share, onPress: reader.share }
     ];
     return (
         <Row gap="none">

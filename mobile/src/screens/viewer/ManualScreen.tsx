@@ -4,7 +4,7 @@ import { ReadView } from '../../components/ReadView';
 import { Screen } from '../../components/Screen';
 import { Bone } from '../../components/Skeleton';
 import { Reader } from '../../components/viewer/Reader';
-import { useOpenManual } from '../../hooks/useOpenManual';
+import { useOpenManual } from '../../hooks/viewer/useOpenManual';
 import { viewer } from '../../i18n/viewer';
 import type { ScreenProps } from '../../navigation/params';
 

@@ -6,13 +6,15 @@ import clamp from 'lodash/clamp';
 import truncate from 'lodash/truncate';
 import { useEffect, useState } from 'react';
 
-import { viewer } from '../i18n/viewer';
-import { enterReadingMode } from '../platform/readingMode';
-import { askToConfirm, showToast } from '../stores/overlays.store';
-import { notePage, toggleBookmark, useReadingStore } from '../stores/reading.store';
+import { viewer } from '../../i18n/viewer';
+import { enterReadingMode } from '../../platform/readingMode';
+import { askToConfirm, showToast } from '../../stores/overlays.store';
+import { notePage, toggleBookmark, useReadingStore } from '../../stores/reading.store';
+import { type ManualDownload, useDownload } from '../manuals/useDownload';
 import { useManualLinks } from './useManualContent';
 import { type ManualFind, useManualFind } from './useManualFind';
 import type { OpenManual } from './useOpenManual';
+import { useShareManual } from './useShareManual';
 import { useViewerPage, type ViewerPage } from './useViewerPage';
 
 const MAX_SHOWN_URL_LENGTH = 200;
@@ -27,6 +29,8 @@ export interface ManualReader extends OpenManual, Omit<ViewerPage, 'send'> {
     outline: OutlineEntry[] | undefined;
     bookmarks: number[];
     toggleBookmark(page: number): void;
+    downloadStatus: ManualDownload['status'];
+    share(): void;
     sheet: ReaderSheet | undefined;
     showSheet(sheet: ReaderSheet | undefined): void;
 }
@@ -55,6 +59,8 @@ export function useManualReader(opened: OpenManual, start: { page?: number; find
         if (link) showSheet({ link });
     });
     const find = useManualFind(opened, page, send, start.find);
+    const downloadStatus = useDownload(opened.latest).status;
+    const share = useShareManual(opened, downloadStatus);
 
     useFocusEffect(enterReadingMode);
     useEffect(() => notePage(id, page), [id, page]);
@@ -78,6 +84,8 @@ export function useManualReader(opened: OpenManual, start: { page?: number; find
         outline: entries,
         bookmarks: bookmarks.filter((marked) => marked <= pages),
         toggleBookmark: (marked) => toggleBookmark(id, marked),
+        downloadStatus,
+        share,
         sheet,
         showSheet
     };

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { matchesIn, matchPosition } from '../services/viewer/manualMatches';
-import { useDebounced } from './useDebounced';
+import { matchesIn, matchPosition } from '../../services/viewer/manualMatches';
+import { useDebounced } from '../useDebounced';
 import { useManualTexts } from './useManualContent';
 import type { OpenManual } from './useOpenManual';
 import type { ViewerPage } from './useViewerPage';

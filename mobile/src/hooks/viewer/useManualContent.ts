@@ -2,24 +2,23 @@ import { getManualLinks, getManualText, type ManualLink } from '@contract/manual
 import { useQuery } from '@tanstack/react-query';
 
 import type { OpenManual } from './useOpenManual';
-import { useRead } from './useRead';
+import { useRead } from '../useRead';
 
 const NO_LINKS: ManualLink[] = [];
 
 // The files of a copy are on the device already. They are neither cached there again, nor waited on for signal.
 const FROM_COPY = { networkMode: 'always', gcTime: 0, retry: false, meta: { keep: 'never' } } as const;
 
-/** The server's links when it answers, since parts are linked as they are imported; else those downloaded. */
 export function useManualLinks({ manual, copy }: OpenManual): ManualLink[] {
     const { id, sha256, hasText } = manual;
-    const served = useRead(getManualLinks, { params: { id } }, { keep: 'never', enabled: hasText }).data;
+    const served = useRead(getManualLinks, { params: { id } }, { keep: 'never', enabled: hasText && !copy }).data;
     const downloaded = useQuery({
         queryKey: ['copy', id, sha256, 'links'],
         queryFn: () => copy?.links(),
         enabled: copy !== undefined,
         ...FROM_COPY
     }).data;
-    return served?.sha256 === sha256 ? served.items : (downloaded ?? NO_LINKS);
+    return downloaded ?? (served?.sha256 === sha256 ? served.items : NO_LINKS);
 }
 
 export function useManualTexts({ manual, copy }: OpenManual, isWanted: boolean): string[] | 'loading' | 'unavailable' {

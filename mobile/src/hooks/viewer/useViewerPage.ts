@@ -1,10 +1,10 @@
 import type { AppMessage } from '@contract/viewerMessages';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { viewer } from '../i18n/viewer';
-import { readViewerAsset } from '../platform/viewerAssets';
-import type { FrameHandle, ViewerFrameProps } from '../platform/ViewerFrame';
-import { type BridgeStatus, type PageEvent, ViewerBridge } from '../services/viewer/viewerBridge';
+import { viewer } from '../../i18n/viewer';
+import { readViewerAsset } from '../../platform/viewerAssets';
+import type { FrameHandle, ViewerFrameProps } from '../../platform/ViewerFrame';
+import { type BridgeStatus, type PageEvent, ViewerBridge } from '../../services/viewer/viewerBridge';
 import type { OpenManual } from './useOpenManual';
 
 /** A page that the system ends again this soon is not restarted unasked, or it might go on for ever. */
