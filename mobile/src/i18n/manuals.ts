@@ -5,7 +5,7 @@ export const manualsCopy = {
     subtitle: 'Free to read and download',
     search: 'Search manuals',
     searchHint: 'Maker, model or fault code',
-    types: { service: 'Service', parts: 'Parts and diagrams', user: 'User' },
+    types: { service: 'Service', parts: 'Parts', user: 'User' },
     downloaded: 'Downloaded',
     updateAvailable: 'Update available',
     scanned: 'Scan, no searchable text',

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import { radius, space } from '../../constants/theme';
 import { useCoverUrl } from '../../hooks/manuals/useCoverUrl';
-import { manualsCopy } from '../../i18n/manuals';
 import { AppText } from '../AppText';
 import { Picture } from '../Picture';
 import { Column, Row } from '../Stack';
@@ -23,10 +22,10 @@ export function ManualCover({ manual, width }: { manual: Manual; width: number }
     );
 }
 
-/** "Norvale · SCC 61, SCC 101 +3 more". */
+/** "Norvale · SCC 61, SCC 101 +3". */
 export function equipmentOf({ manufacturer, models }: Manual): string {
     const named = models.slice(0, MODELS_NAMED).map(({ name }) => name);
-    const rest = models.length > MODELS_NAMED ? ` ${manualsCopy.andMore(models.length - MODELS_NAMED)}` : '';
+    const rest = models.length > MODELS_NAMED ? `\u00a0+${models.length - MODELS_NAMED}` : '';
     return named.length > 0 ? `${manufacturer.name} · ${named.join(', ')}${rest}` : manufacturer.name;
 }
 

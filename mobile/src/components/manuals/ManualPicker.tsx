@@ -1,15 +1,13 @@
 import { listManuals, type Manual } from '@contract/manuals.contract';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { space } from '../../constants/theme';
 import { TYPING_PAUSE_MS } from '../../hooks/manuals/useLibrary';
 import { useDebounced } from '../../hooks/useDebounced';
 import { usePagedRead } from '../../hooks/useRead';
 import { manualsCopy } from '../../i18n/manuals';
 import { Card } from '../Card';
 import { CardList } from '../CardList';
-import { FilterBox } from '../FilterBox';
+import { FilterBar } from '../catalogue/FilterBar';
 import { ReadView } from '../ReadView';
 import { Sheet } from '../Sheet';
 import { StateMessage } from '../StateMessage';
@@ -29,9 +27,7 @@ function Choices({ onPick }: Pick<ManualPickerProps, 'onPick'>): ReactElement {
     const nothing = q ? manualsCopy.nothingFound(q) : manualsCopy.emptyLibrary;
     return (
         <>
-            <View style={styles.box}>
-                <FilterBox label={manualsCopy.search} value={typed} onChangeText={setTyped} autoFocus />
-            </View>
+            <FilterBar label={manualsCopy.search} value={typed} onChangeText={setTyped} autoFocus />
             <ReadView read={read}>
                 {(manuals) => (
                     <CardList
@@ -60,7 +56,3 @@ export function ManualPicker({ visible, onPick, onClose }: ManualPickerProps): R
         </Sheet>
     );
 }
-
-const styles = StyleSheet.create({
-    box: { paddingHorizontal: space.md, paddingBottom: space.sm }
-});

@@ -13,7 +13,7 @@ import { ProgressBar } from '../ProgressBar';
 import { Column, Row } from '../Stack';
 
 export function StorageSummary({ storage }: { storage: Storage }): ReactElement {
-    const { usedBytes, freeBytes, unfinished, downloaded, outdated, deleteAll } = storage;
+    const { usedBytes, freeBytes, unfinished, downloaded, outdated } = storage;
     const startDownloads = useStartDownloads();
     return (
         <Card style={styles.card}>
@@ -41,12 +41,6 @@ export function StorageSummary({ storage }: { storage: Storage }): ReactElement 
                         onPress={() => startDownloads(outdated)}
                     />
                 )}
-                <Button
-                    title={manualsCopy.deleteAll}
-                    look="danger"
-                    icon="trash-outline"
-                    onPress={() => void deleteAll()}
-                />
             </Column>
         </Card>
     );

@@ -98,7 +98,9 @@ export function useManualSearch({ query, type, onlyDownloaded }: ManualFilters):
         fetchedAt: named.fetchedAt,
         scans,
         hasOnlyScans: scans.length > 0 && scans.length === searched.length,
-        refresh: () =>
-            Promise.all([named.refresh(), searchesText && inside.refresh(), void refreshReads(listManualRevisions)])
+        refresh() {
+            for (const endpoint of [listManuals, listManualRevisions, searchManualPages]) void refreshReads(endpoint);
+            return named.refresh();
+        }
     };
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Button } from '../../components/Button';
 import { CardList } from '../../components/CardList';
 import { NOTHING_DOWNLOADED } from '../../components/manuals/EmptyLibrary';
 import { LibraryRowView } from '../../components/manuals/LibraryList';
@@ -20,7 +21,14 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElem
     ];
     const browse = (): void => navigation.navigate('Tabs', { screen: 'Manuals' }, { pop: true });
     return (
-        <Screen title={manualsCopy.storage}>
+        <Screen
+            title={manualsCopy.storage}
+            actions={
+                rows.length > 0 && (
+                    <Button title={manualsCopy.deleteAll} look="plain" onPress={() => void storage.deleteAll()} />
+                )
+            }
+        >
             {storage.isLoaded ? (
                 <CardList
                     data={rows}

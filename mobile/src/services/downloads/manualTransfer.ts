@@ -11,6 +11,7 @@ import { fetchFrom, verifyFile } from './fileTransfer';
 import { coverPathOf, readCompanion, writeCompanion } from './manualFolder';
 
 const PROGRESS_EVERY_MS = 200;
+const COVER_TIMEOUT_MS = 10_000;
 const COMPANION_TIMEOUT_MS = 180_000;
 
 export type Outcome = 'verified' | Setback | { supersededBy: Manual };
@@ -28,7 +29,9 @@ async function fetchCompanions(manual: Manual, signal: AbortSignal): Promise<str
 
     const path = coverPathOf(manual);
     // A manual is still worth having without its cover.
-    await fetch(absoluteUrl(manual.coverUrl), { signal })
+    await fetch(absoluteUrl(manual.coverUrl), {
+        signal: AbortSignal.any([signal, AbortSignal.timeout(COVER_TIMEOUT_MS)])
+    })
         .then(async (cover) => cover.ok && deviceFiles.write(path, new Uint8Array(await cover.arrayBuffer())))
         .catch(() => undefined);
     await writeCompanion(manual, 'texts', text.pages);

@@ -1,0 +1,106 @@
+import { createHash } from 'node:crypto';
+
+import { CHECKSUM_BLOCK_BYTES, type Manual } from '@contract/manuals.contract';
+
+const CHUNK_BYTES = 100_000;
+
+export const sha256Of = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex');
+
+/** What goes wrong with the next request for a file. */
+export interface Mishap {
+    /** The connection breaks, goes silent or ends early once this byte is reached. */
+    breakAt?: number;
+    stallAt?: number;
+    endAt?: number;
+    corruptAt?: number;
+    status?: number;
+    contentType?: string;
+    ignoresRange?: boolean;
+}
+
+function bodyOf(bytes: Uint8Array, from: number, mishap: Mishap, signal: AbortSignal) {
+    const stop = mishap.breakAt ?? mishap.stallAt ?? mishap.endAt ?? bytes.length;
+    const sent = Uint8Array.from(bytes);
+    if (mishap.corruptAt !== undefined) sent[mishap.corruptAt] ^= 1;
+    let position = from;
+
+    async function read() {
+        if (signal.aborted) throw new Error('Aborted');
+        if (position < stop) {
+            return { done: false, value: sent.slice(position, (position = Math.min(position + CHUNK_BYTES, stop))) };
+        }
+        if (mishap.stallAt !== undefined) await new Promise((resolve) => signal.addEventListener('abort', resolve));
+        if ((mishap.stallAt ?? mishap.breakAt) !== undefined) throw new Error('The network connection was lost');
+        return { done: true };
+    }
+    return { getReader: () => ({ read }) };
+}
+
+function answer(status: number, contentType: string, content: object) {
+    return { status, ok: status < 300, headers: new Map([['Content-Type', contentType]]), ...content };
+}
+
+/** The manual routes as `fetch` sees them. The browser tests run the same downloads against the real server. */
+export class ManualServer {
+    readonly mishaps: Mishap[] = [];
+    /** The first byte asked for, by each request for a file. */
+    readonly offsets: number[] = [];
+    readonly withdrawn = new Set<string>();
+    links: unknown[] = [{ key: 'ab1234', pages: [1], parts: [] }];
+    private readonly current = new Map<string, { manual: Manual; texts: string[] }>();
+    private readonly files = new Map<string, Uint8Array>();
+
+    /** The same id again is a revision. */
+    publish(id: string, sizeBytes: number, texts = ['A page'], details: Partial<Manual> = {}) {
+        const bytes = Buffer.alloc(sizeBytes, `revision ${this.files.size}; `);
+        const sha256 = sha256Of(bytes);
+        const updatedAt = new Date(this.files.size * 1000).toISOString();
+        const manual: Manual = {
+            ...{ id, title: `Oven ${id}`, type: 'service', modelIds: [], models: [], pages: texts.length },
+            ...{ manufacturerId: '1', manufacturer: { id: '1', name: 'Norvale' }, hasText: texts.some(Boolean) },
+            ...{ fileUrl: `/files/${sha256}.pdf`, coverUrl: '/files/cover.webp', sizeBytes, sha256 },
+            ...{ createdAt: updatedAt, updatedAt, ...details }
+        };
+        this.files.set(manual.fileUrl, bytes);
+        this.current.set(id, { manual, texts });
+        return manual;
+    }
+
+    private file(bytes: Uint8Array, { headers, signal }: any) {
+        const mishap = this.mishaps.shift() ?? {};
+        const offset = Number(/\d+/.exec(headers.Range ?? '0')?.[0]);
+        const from = mishap.ignoresRange ? 0 : offset;
+        this.offsets.push(offset);
+        return answer(mishap.status ?? (from > 0 ? 206 : 200), mishap.contentType ?? 'application/pdf', {
+            body: bodyOf(bytes, from, mishap, signal)
+        });
+    }
+
+    private record(id: string, part = '') {
+        const found = this.withdrawn.has(id) ? undefined : this.current.get(id);
+        if (!found) return answer(404, 'application/json', { json: async () => ({ error: { code: 'not_found' } }) });
+        const { manual, texts } = found;
+        const bytes = this.files.get(manual.fileUrl)!;
+        const blocks = Array.from({ length: Math.ceil(bytes.length / CHECKSUM_BLOCK_BYTES) }, (_, index) =>
+            sha256Of(bytes.subarray(index * CHECKSUM_BLOCK_BYTES, (index + 1) * CHECKSUM_BLOCK_BYTES))
+        );
+        const parts: Record<string, object> = {
+            checksums: { blocks },
+            text: { pages: texts },
+            links: { items: this.links }
+        };
+        return answer(200, 'application/json', {
+            json: async () => ({ sha256: manual.sha256, ...(parts[part] ?? manual) })
+        });
+    }
+
+    fetch = async (url: string, options: object) => {
+        const { pathname } = new URL(url);
+        const bytes = this.files.get(pathname);
+        if (bytes) return this.file(bytes, options);
+        if (pathname.endsWith('.webp'))
+            return answer(200, 'image/webp', { arrayBuffer: async () => new ArrayBuffer(8) });
+        const [, , id, part] = pathname.split('/');
+        return this.record(id, part);
+    };
+}
