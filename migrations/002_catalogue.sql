@@ -6,7 +6,10 @@ create collation natural_order (provider = icu, locale = 'und@colNumeric=yes');
 
 -- Lower case in any alphabet, whatever locale the database was made with.
 create function fold_case(value text) returns text language sql immutable parallel safe
-return lower(value collate natural_order) collate "C";
+return case
+    when octet_length(value) = length(value) then lower(value collate "C")
+    else lower(value collate natural_order) collate "C"
+end;
 
 -- These two mirror contract/searchKey.ts.
 create function fold_text(value text) returns text language sql immutable parallel safe

@@ -1,4 +1,4 @@
--- Run once by a PostgreSQL administrator, before the first start. Safe to run again.
+-- The roles. An administrator makes them through setup.sql; the embedded database runs this itself.
 do $$
 begin
     -- Owns the database and runs migrations, imports and jobs. DATABASE_URL signs in as this role.

@@ -26,7 +26,9 @@ const config: ExpoConfig = {
             'RECORD_AUDIO',
             'SYSTEM_ALERT_WINDOW',
             'READ_EXTERNAL_STORAGE',
-            'WRITE_EXTERNAL_STORAGE'
+            'WRITE_EXTERNAL_STORAGE',
+            'ACCESS_WIFI_STATE',
+            'RECEIVE_BOOT_COMPLETED'
         ].map((name) => `android.permission.${name}`)
     },
     web: { favicon: './assets/icon.png', themeColor: BRAND, lang: 'en-GB' },

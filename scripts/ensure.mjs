@@ -82,4 +82,6 @@ function ensure(name) {
     writeFileSync(stamp, wanted);
 }
 
-['install', ...process.argv.slice(2)].forEach(ensure);
+// npm has installed the packages itself before it runs `prepare`.
+const isInstalled = process.env.npm_lifecycle_event === 'prepare';
+[...(isInstalled ? [] : ['install']), ...process.argv.slice(2)].forEach(ensure);

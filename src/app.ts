@@ -11,8 +11,6 @@ import { docsRouter } from './routes/docs.routes';
 import type { ServerContext } from './routes/route';
 import { webAppRouter } from './routes/webApp.routes';
 
-const MAX_JSON_SIZE = '100kb';
-
 export function createApp(context: ServerContext): Express {
     const { settings, logger, publicDir } = context;
     const app = express();
@@ -22,6 +20,7 @@ export function createApp(context: ServerContext): Express {
     app.get('/', (_request, response) => response.redirect('/app/'));
     const crashReportOrigins = settings.EXPO_PUBLIC_SENTRY_DSN ? [new URL(settings.EXPO_PUBLIC_SENTRY_DSN).origin] : [];
     app.use('/app', pageHeaders(crashReportOrigins), webAppRouter());
+    app.get('/favicon.ico', (_request, response) => response.redirect('/app/favicon.ico'));
     app.use('/docs', pageHeaders(), docsRouter());
 
     app.use(dataHeaders());
@@ -31,7 +30,6 @@ export function createApp(context: ServerContext): Express {
         express.static(publicDir, { immutable: true, maxAge: '1y', index: false, redirect: false })
     );
     app.use(limitRate(context, { name: 'api', limit: 3_000, windowMinutes: 1 }));
-    app.use(express.json({ limit: MAX_JSON_SIZE }));
     for (const { endpoint, handlers } of allRoutes) app[endpoint.method](endpoint.path, handlers(context));
 
     app.use((_request, _response, next) => next(notFound('address')));

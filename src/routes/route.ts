@@ -1,5 +1,5 @@
 import get from 'lodash/get';
-import type { Request, RequestHandler, Response } from 'express';
+import { json, type Request, type RequestHandler, type Response } from 'express';
 import type { Server } from 'socket.io';
 import { z } from 'zod';
 
@@ -7,6 +7,7 @@ import { IDEMPOTENCY_HEADER } from '../../contract/common.contract';
 import type { Endpoint, ParsedInputOf, ResponseOf } from '../../contract/endpoint';
 import type { Db } from '../database/schema';
 import { notFound, parseOrRefuse, Refusal } from '../errors';
+import { withinSize } from '../middleware/bodyLimit.middleware';
 import { limitRate, type RateRule } from '../middleware/rateLimit.middleware';
 import type { Runtime } from '../runtime';
 import { type Caller, identifyCaller } from '../services/accounts/sessions.service';
@@ -50,6 +51,9 @@ export interface Route {
     endpoint: Endpoint;
     handlers(context: ServerContext): RequestHandler[];
 }
+
+const MAX_JSON_BYTES = 100_000;
+const readJson = withinSize(MAX_JSON_BYTES, new Refusal(413, 'too_large', 'Send at most 100 KB of JSON.'), json());
 
 const idempotencyKey = z.object({ [IDEMPOTENCY_HEADER]: z.string().min(1).max(200).optional() });
 
@@ -129,6 +133,7 @@ export function route<E extends Endpoint>(
         endpoint,
         handlers: (context) => [
             ...(endpoint.access === 'public' ? [] : [requireAccess(endpoint, context)]),
+            ...(endpoint.body ? [readJson] : []),
             ...rateRules.map((rule) => limitRate(context, rule)),
             ...(prepare?.(context) ?? []),
             answer(context)

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { space } from '../../constants/theme';
+import { useUnreadCount } from '../../hooks/chat/useUnreadCount';
 import { useSignInGate } from '../../hooks/useSignInGate';
 import { useUser } from '../../hooks/useUser';
 import { home } from '../../i18n/home';
@@ -54,7 +55,7 @@ export function HomeTiles(): ReactElement {
     const gate = useSignInGate();
     const user = useUser();
     const isAgent = user?.role === 'agent';
-    const unreadCount = 0;
+    const unreadCount = useUnreadCount();
     return (
         <Row wrap style={styles.grid}>
             <WideTile icon="business-outline" size={64} words={home.browse} onPress={() => navigate('Manufacturers')} />

@@ -5,6 +5,7 @@ import { ProfileSheet } from '../../components/accounts/ProfileSheet';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { NotificationToggle } from '../../components/notifications/NotificationToggle';
 import { Screen } from '../../components/Screen';
 import { useLeaveAccount } from '../../hooks/useAccountActions';
 import { useUser } from '../../hooks/useUser';
@@ -29,6 +30,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
                     onPress={() => setSheet('profile')}
                 />
             </Card>
+            <NotificationToggle />
             <Card flush>
                 <ListRow
                     icon="folder-open-outline"
