@@ -82,6 +82,8 @@ function ensure(name) {
     writeFileSync(stamp, wanted);
 }
 
-// npm has installed the packages itself before it runs `prepare`.
-const isInstalled = process.env.npm_lifecycle_event === 'prepare';
-[...(isInstalled ? [] : ['install']), ...process.argv.slice(2)].forEach(ensure);
+// Run as the last step of npm's own install, there is only the stamp left to write.
+const { npm_lifecycle_event: script, npm_command: npmCommand } = process.env;
+if (script === 'prepare' && ['install', 'ci'].includes(npmCommand)) steps.install.commands = [];
+
+['install', ...process.argv.slice(2)].forEach(ensure);

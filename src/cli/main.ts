@@ -1,13 +1,20 @@
 #!/usr/bin/env node
+/* eslint-disable @typescript-eslint/no-require-imports */
 import { Command, CommanderError } from 'commander';
 
 import { OperatorError, Refusal } from '../errors';
-import { addAccountsCommands } from './accounts.command';
-import { addBackupCommands } from './backup.command';
-import { addConsoleCommand } from './console.command';
-import { addDemoCommand } from './demo.command';
-import { addImportCommand } from './import.command';
-import { addServeCommand } from './serve.command';
+
+type AddCommands = (program: Command) => void;
+
+// Only the named command is loaded, so that a stock import every few minutes does not wait for the server's code.
+const commandFiles: [names: string[], load: () => AddCommands][] = [
+    [['serve'], () => require('./serve.command').addServeCommand],
+    [['demo'], () => require('./demo.command').addDemoCommand],
+    [['import'], () => require('./import.command').addImportCommand],
+    [['console'], () => require('./console.command').addConsoleCommand],
+    [['agent', 'reset-code'], () => require('./accounts.command').addAccountsCommands],
+    [['backup', 'restore'], () => require('./backup.command').addBackupCommands]
+];
 
 function report(error: unknown): number {
     if (error instanceof CommanderError) return error.exitCode === 0 ? 0 : 2;
@@ -16,9 +23,8 @@ function report(error: unknown): number {
 }
 
 const program = new Command('spares').description('The Spare Parts Catalog server and its tools').exitOverride();
-[addServeCommand, addDemoCommand, addImportCommand, addConsoleCommand, addAccountsCommands, addBackupCommands].forEach(
-    (add) => add(program)
-);
+const named = commandFiles.find(([names]) => names.includes(process.argv[2] ?? ''));
+for (const [, load] of named ? [named] : commandFiles) load()(program);
 
 program.parseAsync().catch((error: unknown) => {
     process.exitCode = report(error);

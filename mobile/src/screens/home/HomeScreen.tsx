@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { HomeModels } from '../../components/catalogue/HomeModels';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { HomeTiles } from '../../components/home/HomeTiles';
 import { Column } from '../../components/Stack';
@@ -13,6 +14,7 @@ export function HomeScreen(): ReactElement {
             <HomeHeader />
             <ScrollView contentContainerStyle={styles.content}>
                 <HomeTiles />
+                <HomeModels />
                 <AboutSection />
             </ScrollView>
         </Column>
