@@ -9,9 +9,14 @@
         <style>
             body {
                 margin: 0;
+                font-family: system-ui, sans-serif;
             }
             #console {
                 height: 100vh;
+            }
+            /* Studio lets a pinned cell slide out of place when it has the focus. */
+            #console td[style*='left:'] {
+                position: sticky;
             }
         </style>
         <script defer src="main.js"></script>

@@ -1,15 +1,24 @@
-/* global document */
+/* global document, location */
 import { createStudioBFFClient } from '@prisma/studio-core/data/bff';
 import { createPostgresAdapter } from '@prisma/studio-core/data/postgres-core';
 import { Studio } from '@prisma/studio-core/ui';
 import '@prisma/studio-core/ui/index.css';
+import mapValues from 'lodash/mapValues';
+import omitBy from 'lodash/omitBy';
 import pick from 'lodash/pick';
 import { createElement } from 'react';
 import { createRoot } from 'react-dom/client';
 
+const INTERNAL_COLUMN = /_key$|^block_hashes$/;
 const READABLE_TABLES = `
     select relname from pg_class
     where relnamespace = 'public'::regnamespace and has_table_privilege(oid, 'select') order by relname`;
+
+// Switches Studio's telemetry off. In a browser, this is where it reads its environment.
+globalThis.__env__ = { CHECKPOINT_DISABLE: '1' };
+
+// Studio sorts columns by name, which would leave a part's number out of sight.
+if (!location.hash) location.hash = 'schema=public&table=parts&pin=part_number,name';
 
 const executor = createStudioBFFClient({ url: new URL('query', document.baseURI).href });
 const adapter = createPostgresAdapter({ executor });
@@ -22,7 +31,11 @@ async function introspect(options) {
     if (failure) return [failure];
     const schema = database.schemas.public;
     const names = readable.map(({ relname }) => relname);
-    return [null, { ...database, schemas: { public: { ...schema, tables: pick(schema.tables, names) } } }];
+    const tables = mapValues(pick(schema.tables, names), (table) => ({
+        ...table,
+        columns: omitBy(table.columns, ({ name }) => INTERNAL_COLUMN.test(name))
+    }));
+    return [null, { ...database, schemas: { public: { ...schema, tables } } }];
 }
 
 createRoot(document.getElementById('console')).render(createElement(Studio, { adapter: { ...adapter, introspect } }));

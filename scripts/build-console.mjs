@@ -12,8 +12,6 @@ await build({
     loader: { '.html': 'copy' },
     bundle: true,
     minify: true,
-    // The second switches Studio's telemetry off.
-    define: { 'process.env.NODE_ENV': '"production"', 'process.env.CHECKPOINT_DISABLE': '"1"' },
     logLevel: 'error'
 });
 

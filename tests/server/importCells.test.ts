@@ -28,9 +28,11 @@ describe('dates', () => {
         expect(() => date.read('25/03/2027', { dates: 'mdy' })).toThrow('is not a date');
     });
 
-    test.each(['2027-02-30', '46471', 'March 2027', 'soon', '1/2/3'])('%s is refused', (text) =>
+    test.each(['2027-02-30', 'March 2027', 'soon', '1/2/3'])('%s is refused', (text) =>
         expect(() => date.read(text, {})).toThrow('is not a date')
     );
+
+    test('a count of days is named as one', () => expect(() => date.read('46471', {})).toThrow('count of days'));
 
     test('a date is read rightly or refused, never misread', () => {
         const formats = fc.constantFrom('dd/MM/yyyy', 'M/d/yyyy', 'd.M.yy', 'MM-dd-yy', 'd MMM yy', 'MMMM d, yyyy');
@@ -49,9 +51,18 @@ describe('dates', () => {
 });
 
 describe('quantities', () => {
-    test.each(['1200', '+1200', '1200.0', '1200,00', '1 200', "1'200", '1,200.00', '1.200,00'])('%s is 1200', (text) =>
-        expect(quantity.read(text, {})).toBe(1200)
-    );
+    test.each([
+        '1200',
+        '+1200',
+        '1200.0',
+        '1200,00',
+        '1 200',
+        "1'200",
+        '1,200.00',
+        '1.200,00',
+        '1.200E+03',
+        '１２００'
+    ])('%s is 1200', (text) => expect(quantity.read(text, {})).toBe(1200));
 
     test('one with two readings is refused until the decimal mark is given', () => {
         expect(() => quantity.read('1.000', {})).toThrow('could be 1 or 1000');
@@ -59,7 +70,7 @@ describe('quantities', () => {
         expect(quantity.read('1.000', { decimal: 'comma' })).toBe(1000);
     });
 
-    test.each(['-3', '2.5', '1e3', '0x10', '10+', '99999999999'])('%s is refused', (text) =>
+    test.each(['-3', '2.5', '1.2E+03', '0x10', '10+', '99999999999'])('%s is refused', (text) =>
         expect(() => quantity.read(text, {})).toThrow(CellError)
     );
 

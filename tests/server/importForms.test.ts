@@ -33,7 +33,7 @@ describe('text files', () => {
             'with tabs, in another order':
                 'EAN\tPart name\tBrand\tPart #\r5012345678900.0\tTürgriff, 300\u00a0mm\tFrostwa\u0308chter\t="00456"\r\tHose 12" long\tFrostwächter\t34E12\u200b',
             'with bars and a repeated header':
-                'sep=|\nMake|SKU|Title|GTIN\nFrostwächter|00456|Türgriff, 300 mm|5012345678900\nMake|SKU|Title|GTIN\nFrostwächter|34E12|Hose 12" long|n/a'
+                'sep=|\nMake|SKU|Title|GTIN\n---|---\nFrostwächter|00456|Türgriff, 300 mm|5012345678900\nMake|SKU|Title|GTIN\nFrostwächter|34E12|Hose 12" long|n/a'
         })
     )('a file %s gives the same catalogue', async (_form, content) => {
         expect(await importParts(content)).toMatchObject({ added: 2, refused: 0, ignoredHeadings: [] });

@@ -100,6 +100,19 @@ describe('parts', () => {
         ]);
     });
 
+    test('a category in several cases becomes one', async () => {
+        const rows = ['seals', 'Seals', 'Seals', 'Doors'].map(
+            (category, index) => `Norvale,A${index},Latch,${category}`
+        );
+        await run('parts', ['manufacturer,part_number,name,category', ...rows]);
+        expect((await storedParts(server.db)).map(({ category }) => category)).toEqual([
+            'Seals',
+            'Seals',
+            'Seals',
+            'Doors'
+        ]);
+    });
+
     test('pictures are resized and served, and a bad one refuses its row', async () => {
         writeInput(server.runtime, 'big.png', await plainPicture(2400, 1200));
         writeInput(server.runtime, 'broken.png', 'not a picture');

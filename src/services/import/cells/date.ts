@@ -9,6 +9,7 @@ const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/i;
 const TIME_OF_DAY = /(T|,?\s+)\d{1,2}:\d\d.*$/;
 const ORDINAL_ENDING = /(?<=\d)(st|nd|rd|th)\b/i;
 const COMPACT = /^(\d{4})(\d\d)(\d\d)$/;
+const DAY_COUNT = /^\d{5}([.,]\d+)?$/;
 const MAX_DATE_LENGTH = 60;
 
 function monthNumber(text: string): number {
@@ -42,6 +43,9 @@ export const date: CellType = {
     sqlType: 'date',
     read(text, { dates }) {
         if (isPlaceholder(text)) return undefined;
+        if (DAY_COUNT.test(text)) {
+            throw new CellError(`${text} is a spreadsheet's count of days. Format the column as a date and save again`);
+        }
         const [value, other] = text.length > MAX_DATE_LENGTH ? [] : readingsOf(text, dates ? [dates] : DATE_ORDERS);
         if (!value) throw new CellError(`${quoted(text)} is not a date. Write it as YYYY-MM-DD`);
         if (other) {

@@ -1,3 +1,5 @@
+import { stripVTControlCharacters } from 'node:util';
+
 import { searchKey } from '../../../../contract/searchKey';
 import { CellError, type CellType, quoted } from './column';
 
@@ -13,7 +15,7 @@ const MAX_LIST_VALUES = 500;
 /** A cell without the invisible characters and wrapping that spreadsheets and web pages add. */
 export function tidy(cell: string): string {
     if (PLAIN.test(cell)) return cell.trim();
-    const visible = cell.replace(INVISIBLE, '').normalize();
+    const visible = stripVTControlCharacters(cell).replace(INVISIBLE, '').normalize();
     const text = visible.trim().replace(TEXT_FORMULA, '$1').trim();
     if (SPREADSHEET_ERROR.test(text)) throw new CellError(`holds the spreadsheet error ${text}`);
     return text;

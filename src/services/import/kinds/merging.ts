@@ -31,6 +31,18 @@ export function updateWhereDifferent({ table, from, match, values, returning = '
         returning ${sql.raw(returning)}`;
 }
 
+/** The app groups by these labels, so "seals" among many "Seals" takes the file's commonest spelling. */
+export async function unifySpellings(db: Db, column: string): Promise<void> {
+    const label = sql.ref(column);
+    await sql`
+        with spellings as materialized (
+            select ${label} as given,
+                first_value(${label}) over (partition by fold_case(${label}) order by count(*) desc, min(line)) as usual
+            from staged where ${label} is not null group by ${label}
+        )
+        update staged set ${label} = usual from spellings where ${label} = given and given <> usual`.execute(db);
+}
+
 export async function addUnknownManufacturers(db: Db): Promise<void> {
     await sql`
         insert into manufacturers (name)

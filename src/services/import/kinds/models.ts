@@ -2,7 +2,13 @@ import { sql } from 'kysely';
 
 import { bulkKind } from '../bulk';
 import { code, label } from '../cells/text';
-import { addUnknownManufacturers, rowsAffected, STAGED_WITH_MAKER, updateWhereDifferent } from './merging';
+import {
+    addUnknownManufacturers,
+    rowsAffected,
+    STAGED_WITH_MAKER,
+    unifySpellings,
+    updateWhereDifferent
+} from './merging';
 import { manufacturer, model } from './sharedColumns';
 
 export const modelsKind = bulkKind({
@@ -15,6 +21,7 @@ export const modelsKind = bulkKind({
     identity: ['manufacturer', 'model'],
     async merge(db, given) {
         await addUnknownManufacturers(db);
+        await unifySpellings(db, 'equipment_type');
         const update = updateWhereDifferent({
             table: 'models',
             from: STAGED_WITH_MAKER,

@@ -5,7 +5,13 @@ import type { Db } from '../../../database/schema';
 import { bulkKind } from '../bulk';
 import { CellError, quoted } from '../cells/column';
 import { label, listOf, prose, readCode } from '../cells/text';
-import { addUnknownManufacturers, rowsAffected, STAGED_WITH_MAKER, updateWhereDifferent } from './merging';
+import {
+    addUnknownManufacturers,
+    rowsAffected,
+    STAGED_WITH_MAKER,
+    unifySpellings,
+    updateWhereDifferent
+} from './merging';
 import { active, manufacturer, partNumber } from './sharedColumns';
 
 const SEVERAL_GTINS = /^\d{8,14}([,;/\s]+\d{8,14})+$/;
@@ -92,6 +98,7 @@ export const partsKind = bulkKind({
     pictures: 'images',
     async merge(db, given) {
         await addUnknownManufacturers(db);
+        await unifySpellings(db, 'category');
         return { added: await rowsAffected(db, insertNewParts), changed: await updateParts(db, given) };
     }
 });

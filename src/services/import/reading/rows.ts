@@ -5,6 +5,7 @@ import type { Header } from './header';
 import type { SheetRow } from './sheet';
 
 const BATCH_ROWS = 5000;
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 /** A row's values under our column names. Empty cells are left out. */
 export type ImportRow = { line: number } & Record<string, CellValue | undefined>;
@@ -49,9 +50,9 @@ function rowReader(header: Header, columns: Columns, options: ImportOptions): (r
 }
 
 function isData({ line, cells }: SheetRow, header: Header): boolean {
-    // Joined files and paged reports repeat their header.
+    // Joined files and paged reports repeat their header, and some rule it off with dashes.
     const isHeader = cells.length === header.cells.length && cells.every((cell, place) => cell === header.cells[place]);
-    return line > header.line && !isHeader && cells.some((cell) => cell.trim());
+    return line > header.line && !isHeader && cells.some((cell) => LETTER_OR_DIGIT.test(cell));
 }
 
 export async function* readBatches(
