@@ -87,9 +87,11 @@ export function excerptOf(text: string, words: QueryWord[]): Pick<ManualPageHit,
     const weightOf = ({ term }: QueryWord): number => term.length + (/\d/.test(term) ? MAX_TERM_LENGTH : 0);
     const best = [...words].sort((a, b) => weightOf(b) - weightOf(a)).slice(0, 1);
     const { start, end } = firstMatch(text, best) ?? firstMatch(text, words) ?? { start: 0, end: 0 };
-    const from = Math.max(0, start - SNIPPET.before);
+    // The line above is left out, since in a table of fault codes it belongs to another code.
+    const lineStart = text.lastIndexOf('\n', start) + 1;
+    const from = Math.max(lineStart, start - SNIPPET.before);
     const to = end + SNIPPET.after;
-    const before = from > 0 ? text.slice(from, start).replace(/^\S*\s*/, '…') : text.slice(0, start);
+    const before = from > lineStart ? text.slice(from, start).replace(/^\S*\s*/, '…') : text.slice(from, start);
     const after = to < text.length ? text.slice(end, to).replace(/\s*\S*$/, '…') : text.slice(end);
     const match = text.slice(start, end).replace('-\n', '');
     return { snippet: `${before}${match}${after}`.replace(/\s+/g, ' ').trim(), match };

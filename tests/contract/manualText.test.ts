@@ -73,8 +73,12 @@ describe('words of a page', () => {
         );
     });
 
+    it("starts a snippet at the match's own line", () => {
+        expect(excerptOf('E41 Door open\nE42 No water', queryWordsOf('e42')).snippet).toBe('E42 No water');
+    });
+
     it('cuts a snippet at whole words around the code', () => {
-        const text = `boiler ${'lorem ipsum '.repeat(20)}\nE42 means ${'dolor sit '.repeat(20)}`;
+        const text = `boiler ${'lorem ipsum '.repeat(20)}E42 means ${'dolor sit '.repeat(20)}`;
         expect(excerptOf(text, queryWordsOf('boiler e42')).snippet).toMatch(
             /^…(lorem|ipsum).* E42 means .*(dolor|sit)…$/
         );

@@ -32,10 +32,20 @@ async function withCompletions(db: Db, word: QueryWord): Promise<SoughtWord> {
     return { ...word, terms: rows.map(({ term }) => term) };
 }
 
-function manualsWith(word: SoughtWord, mayBeName: boolean): RawBuilder<unknown> {
-    const onPages = sql`select distinct manual_id from manual_terms where term = any(${word.terms})`;
-    if (!mayBeName) return onPages;
-    return sql`(${onPages} union select manual_id from manual_names where names ~ ${wholeNamePatternOf(word)})`;
+function manualsPrinting(terms: string[]): RawBuilder<unknown> {
+    return sql`select distinct manual_id from manual_terms where term = any(${terms})`;
+}
+
+/** Manuals that print one of the words at least, and print or are named by each. */
+function manualsWithAll(words: SoughtWord[]): RawBuilder<unknown> {
+    const withEach = words.map(
+        (word) => sql`(
+            ${manualsPrinting(word.terms)}
+            union select manual_id from manual_names where names ~ ${wholeNamePatternOf(word)}
+        )`
+    );
+    const withAny = manualsPrinting(words.flatMap(({ terms }) => terms));
+    return words.length > 1 ? sql.join([withAny, ...withEach], sql` intersect `) : withAny;
 }
 
 // A word that names the manual need not be on the page, so "Norvale E42" finds E42 in Norvale's manuals.
@@ -60,16 +70,16 @@ export async function findInManuals(
     const words = await Promise.all(queryWordsOf(q).map((word) => withCompletions(db, word)));
     if (words.length === 0) return pageOf([], page);
 
-    const candidates = words.map((word) => manualsWith(word, words.length > 1));
     const { rows } = await sql<{ manualId: string; page: number; text: string }>`
         select hit.*, (select text from manual_pages p where p.manual_id = hit.manual_id and p.page = hit.page)
         from (
             select candidate.manual_id, found.page
-            from (${sql.join(candidates, sql` intersect `)} order by manual_id desc) candidate,
+            from (${manualsWithAll(words)} order by manual_id desc) candidate,
             lateral (
-                select page from manuals m join manual_names n on n.manual_id = m.id, lateral (${pagesWithAll(words)}) pages
+                select page from manuals m
+                join manual_names n on n.manual_id = m.id, lateral (${pagesWithAll(words)}) pages
                 where m.id = candidate.manual_id and ${isListedAs(filter)}
-                offset 0
+                offset 0 -- Keeps this a loop over manuals, which stops at a full page of results.
             ) found
             order by candidate.manual_id desc, found.page ${rowsOfPage(page)}
         ) hit`.execute(db);
