@@ -94,8 +94,8 @@ test('search finds customers, text and shared parts, and takes wildcards as text
     expect(await names(agent, { q: 'COLDLINE' })).toEqual(['Ben']);
     expect(await entries(agent, { q: 'ab1234' })).toMatchObject([{ preview: { text: 'Part AB-1234' } }]);
     expect(await entries(agent, { q: 'thermo' })).toMatchObject([{ preview: { text: 'The thermostat trips at 50%' } }]);
-    expect(await names(agent, { q: '%' })).toEqual(['Ana Müller']);
-    for (const q of ['__', '\\', "'; --"]) expect(await names(agent, { q })).toEqual([]);
+    expect(await names(agent, { q: ' 50%' })).toEqual(['Ana Müller']);
+    for (const q of ['%%%', '___', '\\\\\\', "'; --"]) expect(await names(agent, { q })).toEqual([]);
     expect(await names(agent, { q: 'thermo', view: 'resolved' })).toEqual([]);
 });
 

@@ -52,7 +52,7 @@ export const inbox = {
         confirmLabel: 'Delete'
     },
     shareManual: 'Share a manual',
-    manualPage: (pages: number): string => `Open at page, of ${pages}`,
+    manualPage: (pages: number): string => `Open at page (1 to ${pages})`,
     noSuchPage: (pages: number): string => `Enter a page from 1 to ${pages}`,
     sendManual: 'Send manual'
 };

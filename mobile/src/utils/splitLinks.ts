@@ -4,7 +4,7 @@ export interface TextRun {
     href?: string;
 }
 
-const ADDRESS = /(\b(?:https?:\/\/|www\.)[^\s<>"]+|\b[\w.+-]{1,64}@[\w-]{1,63}(?:\.[\w-]{1,63})+)/i;
+const ADDRESS = /(\b(?:https?:\/\/|www\.)[^\s<>"]+|\b[\w.+-]{1,64}@(?:[\w-]{1,63}\.)+[a-z]{2,63})/i;
 
 const count = (text: string, character: string): number => text.split(character).length - 1;
 

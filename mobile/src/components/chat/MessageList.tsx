@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { ActivityIndicator, type NativeScrollEvent, View } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
+import { ActivityIndicator, View } from 'react-native';
 
 import { radius, space, TOUCH_TARGET } from '../../constants/theme';
-import type { ChatRow, OpenConversation } from '../../hooks/chat/useConversation';
+import type { OpenConversation } from '../../hooks/chat/useConversation';
+import { type ScrollPosition, useMessageScroll } from '../../hooks/chat/useMessageScroll';
 import { themedStyles, usePalette } from '../../hooks/usePalette';
 import type { PhotoSource } from '../../hooks/usePhotoUri';
 import { chat } from '../../i18n/chat';
@@ -15,60 +16,36 @@ import { PhotoViewer } from '../photos/PhotoViewer';
 import { Touchable } from '../Touchable';
 import { TimelineRowView } from './TimelineRowView';
 
-const AT_LATEST_WITHIN = 80;
 const KEEP_POSITION = { startRenderingFromBottom: true };
 
-export interface MessageListProps {
-    conversation: OpenConversation;
-    isAtLatest: boolean;
-    onAtLatestChange(isAtLatest: boolean): void;
-}
-
-/** Always the same height, so that nothing moves when the first message is reached. */
-function OlderMessages({
-    conversation: { hasOlder, older, loadOlder }
-}: Pick<MessageListProps, 'conversation'>): ReactElement {
+function OlderUnavailable({ onRetry }: { onRetry(): void }): ReactElement {
     const styles = useStyles();
-    const { brand } = usePalette();
-    if (hasOlder && older === 'failed') {
-        return (
-            <Touchable style={styles.older} onPress={loadOlder}>
-                <AppText variant="caption" ink="quiet" centred>
-                    {chat.olderUnavailable}{' '}
-                    <AppText variant="tag" ink="brand">
-                        {common.retry}
-                    </AppText>
-                </AppText>
-            </Touchable>
-        );
-    }
     return (
-        <View style={styles.older}>{hasOlder && <ActivityIndicator color={brand} aria-label={common.loading} />}</View>
+        <Touchable style={styles.unavailable} onPress={onRetry}>
+            <AppText variant="caption" ink="quiet" centred>
+                {chat.olderUnavailable}
+            </AppText>
+            <AppText variant="tag" ink="brand">
+                {common.retry}
+            </AppText>
+        </Touchable>
     );
 }
 
-export function MessageList({ conversation, isAtLatest, onAtLatestChange }: MessageListProps): ReactElement {
-    const { rows, unreadCount, loadOlder } = conversation;
+export function MessageList({
+    conversation,
+    ...position
+}: { conversation: OpenConversation } & ScrollPosition): ReactElement {
+    const { rows, unreadCount, older, loadOlder } = conversation;
     const styles = useStyles();
-    const list = useRef<FlashListRef<ChatRow>>(null);
-    const lastOffset = useRef(0);
+    const { brand } = usePalette();
+    const { listProps, onResize } = useMessageScroll(rows, position);
     const [openPhoto, setOpenPhoto] = useState<PhotoSource>();
-    const showLatest = (): void => list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-    const stayAtLatest = (): void => void (isAtLatest && showLatest());
-
-    // Only scrolling up leaves the latest message. A new message or the keyboard moves the end away too, and must not.
-    function trackPosition({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
-        if (contentSize.height - layoutMeasurement.height - contentOffset.y < AT_LATEST_WITHIN) onAtLatestChange(true);
-        else if (contentOffset.y < lastOffset.current) onAtLatestChange(false);
-        lastOffset.current = contentOffset.y;
-    }
-
-    useEffect(stayAtLatest, [isAtLatest]);
 
     return (
-        <View style={styles.fill} onLayout={stayAtLatest}>
+        <View style={styles.fill} onLayout={onResize}>
             <FlashList
-                ref={list}
+                {...listProps}
                 role="log"
                 aria-label={chat.conversation}
                 aria-live="off"
@@ -77,22 +54,26 @@ export function MessageList({ conversation, isAtLatest, onAtLatestChange }: Mess
                 keyExtractor={(row) => row.key}
                 getItemType={(row) => row.type}
                 renderItem={({ item }) => <TimelineRowView row={item} onOpenPhoto={setOpenPhoto} />}
-                ListHeaderComponent={<OlderMessages conversation={conversation} />}
+                ListHeaderComponent={older === 'failed' ? <OlderUnavailable onRetry={loadOlder} /> : null}
                 maintainVisibleContentPosition={KEEP_POSITION}
                 keyboardShouldPersistTaps="handled"
                 onStartReached={loadOlder}
                 onStartReachedThreshold={1}
-                onContentSizeChange={stayAtLatest}
-                onScroll={({ nativeEvent }) => trackPosition(nativeEvent)}
             />
-            {!isAtLatest && (
-                <View style={styles.jump}>
+            {/* Over the list: in it, its room would be taken by a row not yet measured, and the rest would shift. */}
+            {older === 'loading' && (
+                <View style={[styles.floating, styles.loading]}>
+                    <ActivityIndicator color={brand} aria-label={chat.loadingOlder} />
+                </View>
+            )}
+            {!position.isAtLatest && (
+                <View style={[styles.floating, styles.jump]}>
                     <IconButton
                         icon="chevron-down"
                         label={unreadCount ? chat.jumpToUnread(unreadCount) : chat.jumpToLatest}
                         fill="card"
                         size={TOUCH_TARGET}
-                        onPress={() => onAtLatestChange(true)}
+                        onPress={() => position.onAtLatestChange(true)}
                     />
                     <CountBadge count={unreadCount} style={styles.jumpBadge} />
                 </View>
@@ -104,15 +85,16 @@ export function MessageList({ conversation, isAtLatest, onAtLatestChange }: Mess
 
 const useStyles = themedStyles((palette) => ({
     fill: { flex: 1 },
-    older: { minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.md },
-    jump: {
+    unavailable: { minHeight: TOUCH_TARGET, alignItems: 'center', padding: space.sm },
+    floating: {
         position: 'absolute',
-        right: space.md,
-        bottom: space.sm,
         borderRadius: radius.pill,
         borderWidth: 1,
         borderColor: palette.border,
+        backgroundColor: palette.card,
         boxShadow: palette.shadow
     },
+    loading: { top: space.sm, alignSelf: 'center', padding: space.sm },
+    jump: { right: space.md, bottom: space.sm },
     jumpBadge: { position: 'absolute', top: -space.xs, right: -space.xs }
 }));

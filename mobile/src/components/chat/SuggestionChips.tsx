@@ -26,11 +26,11 @@ export function SuggestionChips({
 }): ReactElement {
     return (
         <ChipRow>
+            <SharePartChip composer={composer} />
             {composer.draft === '' &&
                 suggestionsAfter(lastRow).map((text) => (
                     <Chip key={text} text={text} onPress={() => composer.insert(text)} />
                 ))}
-            <SharePartChip composer={composer} />
         </ChipRow>
     );
 }

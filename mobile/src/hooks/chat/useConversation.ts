@@ -7,7 +7,7 @@ import { messageWrite } from '../../services/chat/chat.service';
 import type { ConversationState } from '../../services/chat/conversation';
 import { noteWrite } from '../../services/chat/inbox.service';
 import { buildTimeline, type TimelineRow } from '../../services/chat/timeline';
-import { firstSeqOf, unreadBy } from '../../services/chat/transcript';
+import { unreadBy } from '../../services/chat/transcript';
 import type { KeptPhoto } from '../usePhotoUri';
 import { useRead } from '../useRead';
 import { useUser } from '../useUser';
@@ -18,7 +18,6 @@ export type ChatRow = TimelineRow<KeptPhoto>;
 
 export interface OpenConversation extends Pick<ConversationState, 'source' | 'isBehind' | 'older'> {
     rows: ChatRow[];
-    hasOlder: boolean;
     unreadCount: number;
     loadOlder(): void;
 }
@@ -61,7 +60,6 @@ export function useConversation(channelId: string, isAtLatest: boolean): OpenCon
         isBehind,
         older,
         unreadCount,
-        hasOlder: firstSeqOf(messages) > 1,
         loadOlder: () => void client?.conversation(channelId).loadOlder()
     };
 }

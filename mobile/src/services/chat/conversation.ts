@@ -120,9 +120,10 @@ export class Conversation {
             page = await fetchMessages({ after: lastSeqOf(run) });
             run = [...run, ...page.items];
         }
-        const { readSeq } = page.channel;
+        const { readSeq, unreadCount } = page.channel;
         // Badges count the unread messages that are held, so a first load reaches back to them.
-        while (!last && firstSeqOf(run) > readSeq[side] + 1 && run.length < MESSAGES_KEPT) {
+        const lacksUnread = (): boolean => unreadBy(side, { messages: run, readSeq }).length < unreadCount;
+        while (!last && firstSeqOf(run) > 1 && run.length < MESSAGES_KEPT && lacksUnread()) {
             run = [...(await fetchMessages({ before: firstSeqOf(run) })).items, ...run];
         }
 
