@@ -89,7 +89,7 @@ create trigger clear_search_backlog after insert or update of name, code on mode
 for each statement execute function clear_index_backlog('models_by_words');
 
 -- A search is a series of steps, best kind of match first. Each adds parts in a fixed order until `wanted` are found,
--- so every page is a slice of one list. A step that cannot read in order sorts the first 1,000 parts that it meets.
+-- so every page is a slice of one list. A step that has no sorted index takes parts in the table's own order.
 -- The steps are PL/pgSQL because it keeps its plans, and planning would cost more than running them.
 create type search_hit as (part_id bigint, kind text, detail text);
 create type part_search as (maker bigint, only_in_stock boolean, wanted integer, ids bigint[], hits search_hit[]);
@@ -151,7 +151,7 @@ begin
     );
 end $$;
 
--- Numbers that hold the key, or something that looks like it. Those that end with it come first, shortest first.
+-- Up to 1,000 numbers that hold the key, or something that looks like it. Those that end with it come first.
 create function fragment_hits(s part_search, key text) returns search_hit[] language plpgsql stable as $$
 declare
     shape text = look_alike_key(key);
@@ -210,29 +210,35 @@ end $$;
 create function all_of(clauses text[]) returns text language sql stable
 return case when cardinality(clauses) > 0 and '' <> all (clauses) then '(' || array_to_string(clauses, ')&(') || ')' end;
 
+-- Names of one length are read a hundred at a time, and those that have the words in the order typed go first.
 create function with_names(s part_search, clauses text[], phrase text, kind text) returns part_search language plpgsql stable as $$
 declare
     terms text = all_of(clauses) || coalesce('&#@' || s.maker, '');
+    size integer = 1;
     sized tsquery;
+    batch search_hit[];
 begin
-    for size in 1..8 loop
-        exit when terms is null or room_in(s) = 0;
+    while terms is not null and size <= 8 and room_in(s) > 0 loop
         sized = replace(terms, '#', size::text);
-        s = with_hits(s, array(
+        batch = array(
             select (id, kind, null)::search_hit
             from (
                 select p.id, p.name from unlisted_parts(s) p
-                where p.active and part_terms(words_of(p.name), p.manufacturer_id) @@ sized limit 1000
+                where p.active and part_terms(words_of(p.name), p.manufacturer_id) @@ sized limit 100
             ) met
-            order by strpos(lower(name collate "C"), phrase) = 0, id limit room_in(s)
-        ));
+            order by strpos(lower(name collate "C"), phrase) = 0, id
+        );
+        s = with_hits(s, batch);
+        if cardinality(batch) < 100 then
+            size = size + 1;
+        end if;
     end loop;
     return s;
 end $$;
 
 -- Neighbouring words that may be a model or a number, longest first. `rest` is what the other words ask of a part's
 -- name and maker, or null when there are none.
-create type word_run as (key text, may_be_number boolean, model tsquery, rest tsquery);
+create type word_run as (key text, model tsquery, rest tsquery);
 
 create function runs_of(words text[], makers text[], clauses text[]) returns word_run[] language plpgsql stable as $$
 declare
@@ -246,7 +252,6 @@ begin
             run.key = array_to_string(words[head:head + size - 1], '');
             run.rest = all_of(clauses[:head - 1] || clauses[head + size:]);
             continue when length(run.key) < 2 or (size < total and run.rest is null);
-            run.may_be_number = size < total and length(run.key) > 3 and run.key ~ '[0-9]';
             -- Each word is the model's or its maker's, and at least one is the model's.
             model = '(#' || array_to_string(words[head:head + size - 1], '|#') || ')';
             for place in head..head + size - 1 loop
@@ -268,32 +273,39 @@ begin
     );
 end $$;
 
--- Reads up to 200 matching models, closest first, and up to 2,000 of their fitments.
-create function model_hits(s part_search, run word_run) returns search_hit[] language plpgsql stable as $$
+-- Reads up to 200 models for each run, closest first, and up to 5,000 fitments in all. Once a run is a model's whole
+-- name and finds parts, its shorter pieces are not tried.
+create function with_models(s part_search, runs word_run[]) returns part_search language plpgsql stable as $$
 declare
+    run word_run;
     model record;
-    listed integer = cardinality(s.ids);
-    unread integer = 2000;
+    unread integer = 5000;
     fitted bigint[];
+    listed integer = cardinality(s.ids);
+    is_named boolean = false;
 begin
-    for model in
-        select id, name, manufacturer_id
-        from (select * from models where model_terms(name, code, manufacturer_id) @@ run.model limit 200) met
-        order by search_key(name) <> run.key, length(name), id
-    loop
-        fitted = array(select part_id from part_models where model_id = model.id order by part_id limit unread);
-        unread = unread - cardinality(fitted);
-        s = with_hits(s, array(
-            select (p.id, 'model', model.name)::search_hit from unlisted_parts(s) p
-            where p.id = any (fitted) and p.active and (
-                run.rest is null
-                or labelled_terms('#', words_of(p.name) || ' @' || model.manufacturer_id, p.manufacturer_id) @@ run.rest
-            )
-            order by length(p.name), p.id
-        ));
-        exit when room_in(s) = 0 or unread = 0;
+    foreach run in array runs loop
+        exit when room_in(s) = 0 or unread = 0 or is_named;
+        for model in
+            select id, name, name_key, manufacturer_id
+            from (select * from models where model_terms(name, code, manufacturer_id) @@ run.model limit 200) met
+            order by name_key <> run.key, length(name), id
+        loop
+            fitted = array(select part_id from part_models where model_id = model.id order by part_id limit unread);
+            unread = unread - cardinality(fitted);
+            s = with_hits(s, array(
+                select (p.id, 'model', model.name)::search_hit from unlisted_parts(s) p
+                where p.id = any (fitted) and p.active and (
+                    run.rest is null
+                    or labelled_terms('#', words_of(p.name) || ' @' || model.manufacturer_id, p.manufacturer_id) @@ run.rest
+                )
+                order by length(p.name), p.id
+            ));
+            is_named = is_named or (model.name_key = run.key and cardinality(s.ids) > listed);
+            exit when room_in(s) = 0 or unread = 0;
+        end loop;
     end loop;
-    return s.hits[listed + 1:];
+    return s;
 end $$;
 
 create function replacements_for(retired bigint) returns json language plpgsql stable as $$
@@ -332,6 +344,7 @@ declare
     respelled text[];
     makers text[];
     runs word_run[];
+    number_runs word_run[];
     run word_run;
     inside_numbers search_hit[];
 begin
@@ -347,11 +360,15 @@ begin
             unknown_words = unknown_words || words[place];
         end if;
     end loop;
-    runs = runs_of(words, makers, respelled);
 
     s = with_hits(s, exact_number_hits(s, typed, key));
-    foreach run in array runs loop
-        continue when not run.may_be_number;
+    runs = runs_of(words, makers, respelled);
+    if cardinality(s.ids) > 0 then
+        -- The whole query is a number, so its pieces mean nothing apart.
+        runs = array(select r from unnest(runs) r where r.rest is null);
+    end if;
+    number_runs = array(select r from unnest(runs) r where r.rest is not null and length(r.key) > 3 and r.key ~ '[0-9]');
+    foreach run in array number_runs loop
         s = with_hits(s, described_as(exact_number_hits(s, run.key, run.key), run.rest));
     end loop;
     s = with_hits(s, prefix_hits(s, key));
@@ -363,17 +380,13 @@ begin
 
     inside_numbers = fragment_hits(s, key);
     s = with_hits(s, array(select hit from unnest(inside_numbers) hit where hit.kind = 'fragment'));
-    foreach run in array runs loop
-        continue when not run.may_be_number;
+    foreach run in array number_runs[:4] loop
         s = with_hits(s, described_as(fragment_hits(s, run.key), run.rest));
     end loop;
     if with_makers <> begun then
         s = with_names(s, with_makers, phrase, 'maker');
     end if;
-    foreach run in array runs loop
-        exit when room_in(s) = 0;
-        s = with_hits(s, model_hits(s, run));
-    end loop;
+    s = with_models(s, runs);
     if respelled <> with_makers then
         s = with_names(s, respelled, phrase, 'spelling');
     end if;
@@ -401,5 +414,5 @@ end $$;
 grant select on name_words, manufacturer_words to spares_app;
 grant execute on function words_of, look_alike_key, barcode_key, barcode_keys, labelled_terms, part_terms, model_terms to public;
 grant execute on function room_in, unlisted_parts, with_hits, exact_number_hits, prefix_hits, barcode_hits, fragment_hits,
-    near_number_hits, clauses_for, all_of, with_names, runs_of, described_as, model_hits, replacements_for, search_page,
+    near_number_hits, clauses_for, all_of, with_names, runs_of, described_as, with_models, replacements_for, search_page,
     search_parts, find_parts_by_code to spares_app;

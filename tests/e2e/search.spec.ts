@@ -130,9 +130,9 @@ test('typing is debounced, a late answer is ignored, and scrolling reaches every
 
 test('offline, the parts of a saved model are searched by the same rules', async ({ app, server }) => {
     const model = await seedModel(server.db, 'Hobart', 'Ecomax 500');
-    await app.open(`models/${model.id}`);
-    await app.button(/^Save/).click();
-    await expect(app.text(/^Saved/).first()).toBeVisible();
+    await app.openAs(await server.account(), `models/${model.id}`);
+    await app.button('Save for offline').click();
+    await expect(app.text('Saved on this device')).toBeVisible();
     await app.open('search');
     await expect(app.field('Search parts')).toBeVisible();
     await app.context.setOffline(true);

@@ -145,6 +145,21 @@ describe('words', () => {
         expect(await search(query)).toMatchObject({ items: [{ partNumber }], correctedQuery });
     });
 
+    it('pages through more names than are read at once', async () => {
+        const { id: manufacturerId } = await seedManufacturer(server.db, 'Norvale');
+        const rows = Array.from({ length: 230 }, (_, at) => ({
+            manufacturerId,
+            partNumber: `CS-${at}`,
+            name: 'Castor'
+        }));
+        await server.db.insertInto('parts').values(rows).execute();
+        const pages = await Promise.all(Array.from({ length: 12 }, (_, at) => search('castor', { page: at + 1 })));
+        expect(pages.flatMap(({ items }) => items.map(({ partNumber }) => partNumber)).sort()).toEqual(
+            rows.map(({ partNumber }) => partNumber).sort()
+        );
+        expect(pages.at(-1)?.nextPage).toBeNull();
+    });
+
     it('needs every word', async () => {
         expect(await found('gasket rational')).toEqual([]);
     });

@@ -34,7 +34,7 @@ const seeds = uniqBy(
             fits: fc.uniqueArray(model, { maxLength: 2 }),
             barcodes: fc.nat(12).chain((roll) => fc.array(barcode, { maxLength: roll ? 0 : 1 }))
         }),
-        220
+        200
     ),
     (seed) => `${seed.manufacturer} ${seed.partNumber}`
 );

@@ -6,14 +6,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
 import type { FoundPartsRead } from '../../hooks/search/useFoundParts';
 import { search } from '../../i18n/search';
+import { MAX_OFFLINE_RESULTS } from '../../services/search/offlineSearch';
 import { AppText } from '../AppText';
 import { CardList } from '../CardList';
 import { ReadView } from '../ReadView';
 import { Column } from '../Stack';
 import { Tag } from '../Tag';
 import { FoundPartCard } from './FoundPartCard';
-
-const MAX_RESULTS = MAX_SEARCH_PAGES * SEARCH_PAGE_SIZE;
 
 export interface FoundPartListProps {
     read: FoundPartsRead;
@@ -28,9 +27,10 @@ export function FoundPartList({ read, query, correctedQuery, empty, onPress }: F
     const firstId = read.data?.[0]?.id;
     useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query, firstId]);
 
+    const mostShown = read.isFromDevice ? MAX_OFFLINE_RESULTS : MAX_SEARCH_PAGES * SEARCH_PAGE_SIZE;
     const endOfResults = (
         <AppText variant="small" ink="quiet" centred style={styles.end}>
-            {search.endOfResults(MAX_RESULTS)}
+            {search.endOfResults(mostShown)}
         </AppText>
     );
     return (
@@ -57,7 +57,7 @@ export function FoundPartList({ read, query, correctedQuery, empty, onPress }: F
                             renderItem={({ item }) => (
                                 <FoundPartCard part={item} query={correctedQuery ?? query} onPress={onPress} />
                             )}
-                            {...(parts.length >= MAX_RESULTS && { ListFooterComponent: endOfResults })}
+                            {...(parts.length >= mostShown && { ListFooterComponent: endOfResults })}
                         />
                     )
                 }
@@ -67,6 +67,6 @@ export function FoundPartList({ read, query, correctedQuery, empty, onPress }: F
 }
 
 const styles = StyleSheet.create({
-    notes: { paddingHorizontal: space.md, paddingBottom: space.xs },
+    notes: { paddingHorizontal: space.md, paddingVertical: space.xs },
     end: { padding: space.md }
 });

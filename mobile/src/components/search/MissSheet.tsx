@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { Scanner } from '../../hooks/search/useScanner';
 import { scanner as copy } from '../../i18n/scanner';
+import { readableCode } from '../../utils/readableCode';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -14,9 +15,10 @@ import { Column, Row } from '../Stack';
 export function MissSheet({ scanner: { miss, closeMiss, retry } }: { scanner: Scanner }): ReactElement | null {
     const navigation = useNavigation();
     if (!miss) return null;
+    const code = readableCode(miss.code);
     const isUnknown = miss.reason === 'notFound';
 
-    function askForPartsId(code: string): void {
+    function askForPartsId(): void {
         closeMiss();
         navigation.navigate('PartsId', { description: copy.partsIdDescription(code) });
     }
@@ -28,7 +30,7 @@ export function MissSheet({ scanner: { miss, closeMiss, retry } }: { scanner: Sc
                     <IconDisc name={isUnknown ? 'barcode-outline' : 'cloud-offline-outline'} tone="warning" />
                     <Column grow>
                         <AppText variant="strong" tabular selectable numberOfLines={4}>
-                            {miss.code}
+                            {code}
                         </AppText>
                     </Column>
                 </Row>
@@ -36,7 +38,7 @@ export function MissSheet({ scanner: { miss, closeMiss, retry } }: { scanner: Sc
             <AppText ink="quiet">{isUnknown ? copy.notFoundHint : copy.uncheckedHint}</AppText>
             {isUnknown ? (
                 <Column>
-                    <Button title={copy.partsId} icon="camera-outline" onPress={() => askForPartsId(miss.code)} />
+                    <Button title={copy.partsId} icon="camera-outline" onPress={askForPartsId} />
                     <Button title={copy.retry} look="secondary" icon="scan-outline" onPress={retry} />
                 </Column>
             ) : (

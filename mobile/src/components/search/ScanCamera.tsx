@@ -1,4 +1,5 @@
 import { CameraView } from 'expo-camera';
+import truncate from 'lodash/truncate';
 import { type ReactElement, useEffect, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -8,13 +9,15 @@ import { themedStyles, usePalette } from '../../hooks/usePalette';
 import { scanner as copy } from '../../i18n/scanner';
 import { barcodeDecoder } from '../../platform/barcodeDecoder';
 import { BARCODE_TYPES, codeIn } from '../../services/search/decoder.service';
+import { readableCode } from '../../utils/readableCode';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { IconButton } from '../IconButton';
-import { Row } from '../Stack';
+import { IconButton, type IconButtonProps } from '../IconButton';
+import { Column, Row } from '../Stack';
 
 // Shares of the lens's range. Zooming lets a phone read a small label from beyond its closest focus.
 const ZOOM_STEPS = [0, 0.2, 0.35];
+const MAX_CODE_LENGTH = 20;
 const CORNER = 36;
 const CORNER_LINE = 4;
 const SCANNER_SETTINGS = { barcodeTypes: BARCODE_TYPES };
@@ -40,7 +43,10 @@ function Frame(): ReactElement {
 function Prompt({ scanner: { isChecking, repeatedCode, lookUp } }: Pick<ScanCameraProps, 'scanner'>): ReactElement {
     const styles = useStyles();
     const { onBrand } = usePalette();
-    if (repeatedCode) return <Button title={copy.sameAgain} icon="refresh" onPress={() => lookUp(repeatedCode)} />;
+    if (repeatedCode) {
+        const title = copy.again(truncate(readableCode(repeatedCode), { length: MAX_CODE_LENGTH }));
+        return <Button title={title} onPress={() => lookUp(repeatedCode)} />;
+    }
     return (
         <Row style={styles.prompt} aria-live="polite">
             {isChecking && <ActivityIndicator color={onBrand} aria-hidden />}
@@ -51,12 +57,22 @@ function Prompt({ scanner: { isChecking, repeatedCode, lookUp } }: Pick<ScanCame
     );
 }
 
+function Control({ caption, isOn, ...button }: IconButtonProps & { caption: string; isOn?: boolean }): ReactElement {
+    return (
+        <Column gap="xs">
+            <IconButton size={56} ink={isOn ? 'onGold' : 'onBrand'} fill={isOn ? 'gold' : 'strip'} {...button} />
+            <AppText variant="tag" ink="onBrand" centred aria-hidden>
+                {caption}
+            </AppText>
+        </Column>
+    );
+}
+
 export function ScanCamera({ isLive, scanner, onFailure }: ScanCameraProps): ReactElement {
     const styles = useStyles();
     const [hasTorch, setHasTorch] = useState(false);
     const [zoomStep, setZoomStep] = useState(0);
     const isFullyZoomed = zoomStep === ZOOM_STEPS.length - 1;
-    const control = { size: 56, ink: 'onBrand', fill: 'strip' } as const;
     useEffect(() => barcodeDecoder.prepare(), []);
 
     return (
@@ -79,20 +95,24 @@ export function ScanCamera({ isLive, scanner, onFailure }: ScanCameraProps): Rea
                     <Prompt scanner={scanner} />
                 </View>
             </View>
-            <Row gap="lg" style={styles.controls}>
-                <IconButton {...control} icon="image-outline" label={copy.fromPicture} onPress={scanner.scanPicture} />
-                <IconButton
-                    {...control}
-                    {...(hasTorch && { ink: 'onGold', fill: 'gold' })}
-                    size={68}
+            <Row gap="xl" style={styles.controls}>
+                <Control
+                    caption={copy.controls.picture}
+                    icon="image-outline"
+                    label={copy.fromPicture}
+                    onPress={scanner.scanPicture}
+                />
+                <Control
+                    caption={copy.controls.torch}
+                    isOn={hasTorch}
                     icon={hasTorch ? 'flashlight' : 'flashlight-outline'}
                     label={hasTorch ? copy.torchOff : copy.torchOn}
                     onPress={() => setHasTorch(!hasTorch)}
                 />
-                <IconButton
-                    {...control}
-                    {...(zoomStep > 0 && { ink: 'onGold', fill: 'gold' })}
-                    icon={isFullyZoomed ? 'contract-outline' : 'expand-outline'}
+                <Control
+                    caption={copy.controls.zoom}
+                    isOn={zoomStep > 0}
+                    icon={isFullyZoomed ? 'remove' : 'add'}
                     label={isFullyZoomed ? copy.zoomOut : copy.zoomIn}
                     onPress={() => setZoomStep(isFullyZoomed ? 0 : zoomStep + 1)}
                 />
@@ -105,7 +125,16 @@ const useStyles = themedStyles((palette) => ({
     camera: { flex: 1, overflow: 'hidden', borderRadius: radius.xl, backgroundColor: palette.night },
     preview: { position: 'absolute', inset: 0 },
     aim: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.lg },
-    frame: { flex: 1, width: '100%', maxWidth: 360, maxHeight: 220, marginTop: space.xxl * 2 },
+    frame: {
+        flex: 1,
+        width: '100%',
+        maxWidth: 360,
+        maxHeight: 220,
+        marginTop: space.xxl,
+        borderRadius: radius.lg,
+        // Dims everything outside the frame.
+        boxShadow: `0 0 0 1200px ${palette.scrim}`
+    },
     corner: { position: 'absolute', width: CORNER, height: CORNER, borderColor: palette.gold },
     topLeft: {
         top: 0,

@@ -2,6 +2,9 @@ import { useCameraPermissions } from 'expo-camera';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { scanner } from '../../i18n/scanner';
+import { showToast } from '../../stores/overlays.store';
+
 export interface CameraAccess {
     state: 'asking' | 'granted' | 'denied' | 'failed';
     /** Absent once the system will not ask again, and only its settings can allow the camera. */
@@ -25,7 +28,7 @@ export function useCameraAccess(): CameraAccess {
 
     function askAgain(): void {
         setHasFailed(false);
-        void request();
+        void request().then(({ granted }) => granted || showToast({ tone: 'info', message: scanner.stillDenied }));
     }
 
     return {

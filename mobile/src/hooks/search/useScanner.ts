@@ -11,11 +11,9 @@ import { codeInPicture } from '../../services/search/decoder.service';
 import { lookUpScan } from '../../services/search/scans.service';
 import { showToast } from '../../stores/overlays.store';
 import { rememberPart } from '../../stores/searchHistory.store';
-import { readableCode } from '../../utils/readableCode';
 
 /** A code that opened nothing. */
 export interface Miss {
-    /** As a person would read it. */
     code: string;
     reason: 'notFound' | 'unchecked';
 }
@@ -23,7 +21,7 @@ export interface Miss {
 export interface Scanner {
     isChecking: boolean;
     miss: Miss | undefined;
-    /** The last code, when the camera sees it again. It waits for a tap, or Back would bounce straight forward. */
+    /** A code that the camera has already read. It waits for a tap, or Back would bounce straight forward. */
     repeatedCode: string | undefined;
     pictureFailure: string | undefined;
     /** For the camera, which reports a code many times a second. It never changes: the web camera keeps its first. */
@@ -57,7 +55,7 @@ export function useScanner(): Scanner {
     const [pictureFailure, setPictureFailure] = useState<string>();
     // Refs, since reads come faster than renders. The camera stays locked while a read's result is on screen.
     const isCameraLocked = useRef(false);
-    const lastCode = useRef<string>(undefined);
+    const seenCodes = useRef(new Set<string>());
     const lookUps = useRef(0);
 
     useFocusEffect(
@@ -71,7 +69,7 @@ export function useScanner(): Scanner {
         async (code: string) => {
             const turn = ++lookUps.current;
             isCameraLocked.current = true;
-            lastCode.current = code;
+            seenCodes.current.add(code);
             setRepeatedCode(undefined);
             setPictureFailure(undefined);
             setIsChecking(true);
@@ -85,7 +83,7 @@ export function useScanner(): Scanner {
             }
             if (parts?.length) return openResult(code, parts);
             haptics.warning();
-            setMiss({ code: readableCode(code), reason: parts ? 'notFound' : 'unchecked' });
+            setMiss({ code, reason: parts ? 'notFound' : 'unchecked' });
         },
         [navigation, openResult]
     );
@@ -93,7 +91,7 @@ export function useScanner(): Scanner {
     const onCameraCode = useCallback(
         (code: string) => {
             if (isCameraLocked.current || !code) return;
-            if (code === lastCode.current) return setRepeatedCode(code);
+            if (seenCodes.current.has(code)) return setRepeatedCode(code);
             haptics.success();
             void lookUp(code);
         },
@@ -123,7 +121,7 @@ export function useScanner(): Scanner {
         scanPicture: () => void scanPicture().catch(() => setPictureFailure(scanner.pictureUnread)),
         closeMiss,
         retry() {
-            lastCode.current = undefined;
+            if (miss) seenCodes.current.delete(miss.code);
             closeMiss();
         }
     };

@@ -5,10 +5,7 @@ import uniqBy from 'lodash/uniqBy';
 import { barcodeKeysOf, contentOf } from '../../../../contract/barcode';
 import {
     type FoundPart,
-    MATCH_KINDS,
     type MatchKind,
-    MAX_SEARCH_PAGES,
-    SEARCH_PAGE_SIZE,
     type SearchRequest,
     type SearchResults
 } from '../../../../contract/search.contract';
@@ -18,12 +15,11 @@ import {
     lookAlikeKey,
     MIN_FRAGMENT_LENGTH,
     nearNumbersOf,
-    pluralFormsOf,
-    queryWordsOf,
-    typoFormsOf
+    queryWordsOf
 } from '../../../../contract/searchQuery';
 import { withSpellings } from '../../../../contract/searchSpelling';
 import { type IndexedPart, type PartIndex, successorsOf } from './partIndex';
+import { candidatesFor, type Matcher, mayBeNumber, RANKS, type Term, termsOf, wordsMatcher } from './wordMatching';
 
 interface Hit {
     entry: IndexedPart;
@@ -31,15 +27,9 @@ interface Hit {
     detail?: string;
 }
 
-type Matcher = (entry: IndexedPart) => MatchKind | undefined;
-
-const RANKS = Object.fromEntries(MATCH_KINDS.map((kind, rank) => [kind, rank])) as Record<MatchKind, number>;
+export const MAX_OFFLINE_RESULTS = 200;
 
 const withdrawnLast = [({ part }: IndexedPart) => !part.active, ({ part }: IndexedPart) => Number(part.id)];
-
-function mayBeNumber(key: string): boolean {
-    return key.length >= MIN_FRAGMENT_LENGTH && /\d/.test(key);
-}
 
 function exactNumberHits(index: PartIndex, typed: string): Hit[] {
     const key = searchKey(typed);
@@ -69,49 +59,19 @@ function numberMatcher(query: string): Matcher {
     };
 }
 
-function wordMatcher(word: string, isLast: boolean, spellings: string[]): Matcher {
-    const whole = ` ${word} `;
-    const begun = isLast && word.length > 1 ? ` ${word}` : whole;
-    const respelled = spellings.map((spelling) => ` ${spelling} `);
-    const isFragment = mayBeNumber(word);
-    return ({ key, nameWords, makerWords, modelWords }) => {
-        if (nameWords.includes(begun)) return nameWords.includes(whole) ? 'name' : 'name_prefix';
-        if (makerWords.includes(begun)) return 'maker';
-        if (modelWords.includes(begun)) return 'model';
-        if (isFragment && key.includes(word)) return 'fragment';
-        return respelled.some((form) => nameWords.includes(form) || makerWords.includes(form)) ? 'spelling' : undefined;
-    };
-}
-
-/** A part matches as loosely as its loosest word does. */
-function wordsMatcher({ vocabulary }: PartIndex, query: string, withTypos: boolean): Matcher {
-    const words = queryWordsOf(query);
-    const matchers = words.map((word, place) => {
-        const forms = [...pluralFormsOf(word), ...(withTypos ? typoFormsOf(word) : [])];
-        return wordMatcher(
-            word,
-            place === words.length - 1,
-            forms.filter((form) => vocabulary.has(form))
-        );
-    });
-    return (entry) => {
-        let loosest: MatchKind = 'name';
-        for (const matcher of matchers) {
-            const kind = matcher(entry);
-            if (!kind) return undefined;
-            if (RANKS[kind] > RANKS[loosest]) loosest = kind;
-        }
-        return loosest;
-    };
-}
-
-function hitsOf({ entries }: PartIndex, matcher: Matcher): Hit[] {
+function hitsAmong(entries: IndexedPart[], matcher: Matcher): Hit[] {
     const hits: Hit[] = [];
     for (const entry of entries) {
-        const kind = entry.part.active && matcher(entry);
-        if (kind) hits.push({ entry, kind });
+        const kind = matcher(entry);
+        if (kind && entry.part.active) hits.push({ entry, kind });
     }
     return hits;
+}
+
+function wordHits(index: PartIndex, terms: Term[]): Hit[] {
+    return hitsAmong(candidatesFor(index, terms), wordsMatcher(terms)).sort(
+        (a, b) => a.entry.nameWords.length - b.entry.nameWords.length
+    );
 }
 
 /** A number among other words, as in "hobart 00-917676". */
@@ -122,15 +82,18 @@ function describedNumberHits(index: PartIndex, query: string): Hit[] {
         const key = words.slice(start, end).join('');
         const rest = [...words.slice(0, start), ...words.slice(end)].join(' ');
         if (!rest || !mayBeNumber(key)) return [];
-        const matcher = wordsMatcher(index, rest, false);
+        const matcher = wordsMatcher(termsOf(index, rest));
         return exactNumberHits(index, key).filter(({ entry }) => matcher(entry));
     });
 }
 
 function hitsAsTyped(index: PartIndex, query: string): Hit[] {
-    const byNumber = hitsOf(index, numberMatcher(query)).sort((a, b) => (a.entry.key < b.entry.key ? -1 : 1));
-    const byWords = hitsOf(index, wordsMatcher(index, query, false));
-    const exact = [...exactNumberHits(index, query), ...describedNumberHits(index, query)];
+    const byNumber = hitsAmong(index.entries, numberMatcher(query)).sort((a, b) =>
+        a.entry.key < b.entry.key ? -1 : 1
+    );
+    const byWords = wordHits(index, termsOf(index, query));
+    const whole = exactNumberHits(index, query);
+    const exact = whole.length > 0 ? whole : describedNumberHits(index, query);
     return [...exact, ...byNumber, ...barcodeHits(index, query), ...byWords];
 }
 
@@ -139,7 +102,7 @@ function guessedHits(index: PartIndex, query: string): Hit[] {
         .flatMap((key) => index.byNumber.get(key) ?? [])
         .filter(({ part }) => part.active)
         .map((entry): Hit => ({ entry, kind: 'near_number' }));
-    return [...hitsOf(index, wordsMatcher(index, query, true)), ...nearNumbers];
+    return [...wordHits(index, termsOf(index, query, true)), ...nearNumbers];
 }
 
 function modelNamedIn(query: string, { part }: IndexedPart): string | undefined {
@@ -160,7 +123,7 @@ function foundParts(index: PartIndex, hits: Hit[], query: string, limit: number)
         }));
 }
 
-/** The server's search, over the parts on the device. Every page comes at once. */
+/** The server's search, over the parts on the device. The best matches come all at once. */
 export function searchOffline(index: PartIndex, request: Omit<SearchRequest, 'page'>): SearchResults {
     const { manufacturerId, inStock } = request;
     const query = request.q.trim();
@@ -170,7 +133,7 @@ export function searchOffline(index: PartIndex, request: Omit<SearchRequest, 'pa
 
     const asTyped = hitsAsTyped(index, query).filter(isWanted);
     const hits = asTyped.length > 0 ? asTyped : guessedHits(index, query).filter(isWanted);
-    const items = foundParts(index, hits, query, SEARCH_PAGE_SIZE * MAX_SEARCH_PAGES);
+    const items = foundParts(index, hits, query, MAX_OFFLINE_RESULTS);
     return withSpellings({ items, nextPage: null }, query);
 }
 

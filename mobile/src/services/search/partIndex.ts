@@ -25,18 +25,22 @@ export interface Replacement {
 }
 
 export interface PartIndex {
-    /** Shortest name first, which is the order of word matches. */
     entries: IndexedPart[];
     byNumber: Map<string, IndexedPart[]>;
     byBarcode: Map<string, IndexedPart[]>;
     byOldNumber: Map<string, Replacement[]>;
-    vocabulary: Set<string>;
+    /** By any word of the name, maker or models. */
+    byWord: Map<string, IndexedPart[]>;
 }
 
 function file<Value>(map: Map<string, Value[]>, key: string, value: Value): void {
     const values = map.get(key);
-    if (values) values.push(value);
-    else map.set(key, [value]);
+    if (!values) map.set(key, [value]);
+    else if (values.at(-1) !== value) values.push(value);
+}
+
+function spaced(words: string[]): { words: string[]; text: string } {
+    return { words, text: ` ${words.join(' ')} ` };
 }
 
 export function indexParts(parts: KnownPart[]): PartIndex {
@@ -45,29 +49,30 @@ export function indexParts(parts: KnownPart[]): PartIndex {
         byNumber: new Map(),
         byBarcode: new Map(),
         byOldNumber: new Map(),
-        vocabulary: new Set()
+        byWord: new Map()
     };
     const byId = new Map<string, IndexedPart>();
-    const spacedWordsOf = memoize((text: string) => {
-        const words = wordsOf(text);
-        words.forEach((word) => index.vocabulary.add(word));
-        return ` ${words.join(' ')} `;
-    });
-    const namesOf = memoize((name: string) => `${spacedWordsOf(name)}${searchKey(name)} `);
+    // Names, makers and models repeat, so each is split once.
+    const partNameWords = memoize((name: string) => spaced(wordsOf(name)));
+    const properNameWords = memoize((name: string) => spaced([...wordsOf(name), searchKey(name)]));
 
     function entryFor(part: KnownPart): IndexedPart {
         const known = byId.get(part.id);
         if (known) return known;
         const key = searchKey(part.partNumber);
+        const name = partNameWords(part.name);
+        const maker = properNameWords(part.manufacturer.name);
+        const models = part.modelNames?.map((model) => properNameWords(model)) ?? [];
         const entry = {
             part,
             key,
             shape: lookAlikeKey(key),
-            nameWords: spacedWordsOf(part.name),
-            makerWords: namesOf(part.manufacturer.name),
-            modelWords: part.modelNames?.map((name) => namesOf(name)).join('') ?? ''
+            nameWords: name.text,
+            makerWords: maker.text,
+            modelWords: models.map(({ text }) => text).join('')
         };
         byId.set(part.id, entry);
+        for (const { words } of [name, maker, ...models]) words.forEach((word) => file(index.byWord, word, entry));
         file(index.byNumber, key, entry);
         part.barcodes?.forEach((code) => file(index.byBarcode, barcodeKey(code), entry));
         return entry;
@@ -84,7 +89,7 @@ export function indexParts(parts: KnownPart[]): PartIndex {
         // The links in between may not be on the device, but a record names the end of its chain.
         replacedBy?.forEach((successor) => addReplacement(partNumber, entryFor(successor)));
     }
-    index.entries = [...byId.values()].sort((a, b) => a.nameWords.length - b.nameWords.length);
+    index.entries = [...byId.values()];
     return index;
 }
 
