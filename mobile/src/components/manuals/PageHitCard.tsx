@@ -9,7 +9,6 @@ import { manualsCopy } from '../../i18n/manuals';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Column, Row } from '../Stack';
-import { Tag } from '../Tag';
 import { equipmentOf, ManualCover } from './ManualLine';
 
 function Snippet({ text, query }: { text: string; query: string }): ReactElement {
@@ -49,10 +48,12 @@ export function PageHitCard({ hit, query }: { hit: ManualPageHit; query: string 
                         {manual.title}
                     </AppText>
                     <AppText variant="caption" ink="quiet" numberOfLines={1}>
-                        {equipmentOf(manual)}
+                        <AppText variant="tag" ink="brand">
+                            {manualsCopy.page(page)}
+                        </AppText>
+                        {` · ${equipmentOf(manual)}`}
                     </AppText>
                 </Column>
-                <Tag icon="document-text-outline" tone="brand" text={manualsCopy.page(page)} />
             </Row>
             <Snippet text={snippet} query={query} />
         </Card>

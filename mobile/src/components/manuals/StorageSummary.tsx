@@ -46,7 +46,20 @@ export function StorageSummary({ storage }: { storage: Storage }): ReactElement 
     );
 }
 
+export function DeleteAllButton({ storage }: { storage: Storage }): ReactElement {
+    return (
+        <Button
+            title={manualsCopy.deleteAll}
+            look="danger"
+            icon="trash-outline"
+            style={styles.deleteAll}
+            onPress={() => void storage.deleteAll()}
+        />
+    );
+}
+
 const styles = StyleSheet.create({
+    deleteAll: { marginTop: space.lg },
     card: { marginBottom: space.md },
     total: { alignItems: 'baseline' }
 });

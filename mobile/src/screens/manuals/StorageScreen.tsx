@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
 import { CardList } from '../../components/CardList';
 import { NOTHING_DOWNLOADED } from '../../components/manuals/EmptyLibrary';
 import { LibraryRowView } from '../../components/manuals/LibraryList';
-import { StorageSummary } from '../../components/manuals/StorageSummary';
+import { DeleteAllButton, StorageSummary } from '../../components/manuals/StorageSummary';
 import { Screen } from '../../components/Screen';
 import { SkeletonCards } from '../../components/Skeleton';
 import { StateMessage } from '../../components/StateMessage';
@@ -21,14 +20,7 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElem
     ];
     const browse = (): void => navigation.navigate('Tabs', { screen: 'Manuals' }, { pop: true });
     return (
-        <Screen
-            title={manualsCopy.storage}
-            actions={
-                rows.length > 0 && (
-                    <Button title={manualsCopy.deleteAll} look="plain" onPress={() => void storage.deleteAll()} />
-                )
-            }
-        >
+        <Screen title={manualsCopy.storage}>
             {storage.isLoaded ? (
                 <CardList
                     data={rows}
@@ -36,6 +28,7 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElem
                     getItemType={(row) => row.kind}
                     renderItem={({ item }) => <LibraryRowView row={item} />}
                     ListHeaderComponent={rows.length > 0 ? <StorageSummary storage={storage} /> : null}
+                    ListFooterComponent={rows.length > 0 ? <DeleteAllButton storage={storage} /> : null}
                     ListEmptyComponent={
                         <StateMessage {...NOTHING_DOWNLOADED} action={{ title: manualsCopy.browse, onPress: browse }} />
                     }
