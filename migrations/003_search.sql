@@ -7,11 +7,21 @@ return btrim(regexp_replace(fold_text(value) collate "C", '[^a-z0-9]+', ' ', 'g'
 create function look_alike_key(key text) returns text language sql immutable parallel safe
 return translate(key, 'oilsb', '01158');
 
-create function barcode_key(key text) returns text language sql immutable parallel safe
-return case when length(key) in (8, 11, 12, 13) and ltrim(key, '0123456789') = '' then lpad(key, 14, '0') else key end;
-
-create function barcode_keys(codes text[]) returns text[] language sql immutable parallel safe
-return array(select barcode_key(key) from unnest(codes) code, search_key(code) key);
+-- Index functions with several steps are PL/pgSQL, which is much quicker in an import. They name the schema,
+-- since a restore builds indexes with no search path.
+create function barcode_keys(codes text[]) returns text[] language plpgsql immutable parallel safe cost 1000 as $$
+declare
+    key text;
+    keys text[] = '{}';
+begin
+    foreach key in array codes loop
+        if ltrim(key, '0123456789') <> '' then
+            key = public.search_key(key);
+        end if;
+        keys = keys || case when length(key) in (8, 11, 12, 13) and ltrim(key, '0123456789') = '' then lpad(key, 14, '0') else key end;
+    end loop;
+    return keys;
+end $$;
 
 -- A row's words and its maker's id as index terms, each behind a label: "#door", "#gasket", "#@12".
 create function labelled_terms(label text, words text, maker bigint) returns tsvector language sql immutable parallel safe
@@ -19,8 +29,12 @@ return array_to_tsvector(string_to_array(label || replace(words || ' @' || maker
 
 -- A part's label is the number of words in its name, up to 8. The shortest name that has the query's words is the best
 -- match, so a search reads the index one length at a time and stops at a full page, however common the word.
-create function part_terms(words text, maker bigint) returns tsvector language sql immutable parallel safe cost 1000
-return labelled_terms(least(length(words) - length(replace(words, ' ', '')) + 1, 8)::text, words, maker);
+create function part_terms(words text, maker bigint) returns tsvector language plpgsql immutable parallel safe cost 1000 as $$
+declare
+    size text = least(length(words) - length(replace(words, ' ', '')) + 1, 8);
+begin
+    return public.labelled_terms(size, words, maker);
+end $$;
 
 -- "SCC 61" is also found as "scc61".
 create function model_terms(name text, code text, maker bigint) returns tsvector language sql immutable parallel safe cost 1000
@@ -412,7 +426,7 @@ begin
 end $$;
 
 grant select on name_words, manufacturer_words to spares_app;
-grant execute on function words_of, look_alike_key, barcode_key, barcode_keys, labelled_terms, part_terms, model_terms to public;
+grant execute on function words_of, look_alike_key, barcode_keys, labelled_terms, part_terms, model_terms to public;
 grant execute on function room_in, unlisted_parts, with_hits, exact_number_hits, prefix_hits, barcode_hits, fragment_hits,
     near_number_hits, clauses_for, all_of, with_names, runs_of, described_as, with_models, replacements_for, search_page,
     search_parts, find_parts_by_code to spares_app;

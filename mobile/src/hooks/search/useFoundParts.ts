@@ -1,5 +1,6 @@
 import { findPartsByCode, type FoundPart, searchParts } from '@contract/search.contract';
 import { isSearchable } from '@contract/searchQuery';
+import uniqBy from 'lodash/uniqBy';
 import { useEffect, useMemo, useState } from 'react';
 
 import { deviceIndex } from '../../services/search/deviceIndex.service';
@@ -40,11 +41,14 @@ function useDeviceIndex(isNeeded: boolean): PartIndex | undefined {
     return isNeeded ? index : undefined;
 }
 
-function withDeviceParts(read: PagedRead<FoundPart>, deviceParts: FoundPart[] | undefined): FoundPartsRead {
+function useBestParts(read: PagedRead<FoundPart>, deviceParts: FoundPart[] | undefined): FoundPartsRead {
+    // A part added to the catalogue between two pages pushes another onto both.
+    const data = useMemo(() => read.data && uniqBy(read.data, 'id'), [read.data]);
     if (deviceParts) return { ...read, data: deviceParts, isUnconfirmed: false, isFromDevice: true };
     const isAwaited = read.isStandIn && read.data?.length === 0;
     return {
         ...read,
+        data,
         ...(isAwaited && { data: undefined, status: 'loading', isUnconfirmed: false }),
         isFromDevice: false
     };
@@ -65,13 +69,13 @@ export function usePartSearch(text: string, { manufacturerId, inStock }: SearchF
         [index, query, manufacturerId, inStock]
     );
     const correctedQuery = (offline ?? read.firstPage)?.correctedQuery ?? null;
-    return { ...withDeviceParts(read, offline?.items), query, correctedQuery };
+    return { ...useBestParts(read, offline?.items), query, correctedQuery };
 }
 
 export function usePartsWithCode(code: string): FoundPartsRead {
     const read = usePagedRead(findPartsByCode, { query: { barcode: code } }, { fallback: NO_ANSWER });
     const index = useDeviceIndex(needsDevice(read));
-    return withDeviceParts(
+    return useBestParts(
         read,
         useMemo(() => index && lookUpCodeOffline(index, code), [index, code])
     );
