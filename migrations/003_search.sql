@@ -250,13 +250,14 @@ begin
     return s;
 end $$;
 
--- Neighbouring words that may be a model or a number, longest first. `rest` is what the other words ask of a part's
--- name and maker, or null when there are none.
+-- Neighbouring words that may be a model or a number: those that spell a model's whole name, then the longest. `rest`
+-- is what the other words ask of a part's name and maker, or null when there are none.
 create type word_run as (key text, model tsquery, rest tsquery);
 
 create function runs_of(words text[], makers text[], clauses text[]) returns word_run[] language plpgsql stable as $$
 declare
     total integer = cardinality(words);
+    whole_names word_run[] = '{}';
     runs word_run[] = '{}';
     run word_run;
     model text;
@@ -272,10 +273,14 @@ begin
                 model = model || '&(' || btrim('#' || words[place] || '|' || makers[place], '|') || ')';
             end loop;
             run.model = model || '|#' || run.key || case when length(run.key) > 3 then ':*' else '' end;
-            runs = runs || run;
+            if size > 1 and exists (select from models where name_key = run.key) then
+                whole_names = whole_names || run;
+            else
+                runs = runs || run;
+            end if;
         end loop;
     end loop;
-    return runs;
+    return whole_names || runs;
 end $$;
 
 create function described_as(hits search_hit[], rest tsquery) returns search_hit[] language plpgsql stable as $$
@@ -288,7 +293,7 @@ begin
 end $$;
 
 -- Reads up to 200 models for each run, closest first, and up to 5,000 fitments in all. Once a run is a model's whole
--- name and finds parts, its shorter pieces are not tried.
+-- name and finds parts, the others are not tried.
 create function with_models(s part_search, runs word_run[]) returns part_search language plpgsql stable as $$
 declare
     run word_run;
