@@ -4,7 +4,7 @@ import uniqBy from 'lodash/uniqBy';
 
 import { createDeviceStore } from './deviceStore';
 
-const MAX_QUERIES = 8;
+const MAX_QUERIES = 5;
 const MAX_PARTS = 8;
 
 export const useSearchHistoryStore = createDeviceStore('search-history', {

@@ -1,7 +1,10 @@
+import truncate from 'lodash/truncate';
 import type { ReactElement, ReactNode } from 'react';
 
 import { search } from '../../i18n/search';
 import { StateMessage } from '../StateMessage';
+
+const MAX_QUOTED_LENGTH = 40;
 
 export interface NoPartsProps {
     query: string;
@@ -22,7 +25,11 @@ export function NoParts({ query, isFromDevice, isFiltered, children }: NoPartsPr
         <StateMessage
             icon={isFromDevice ? 'cloud-offline-outline' : 'search-outline'}
             tone={isFromDevice ? 'quiet' : 'brand'}
-            title={isFromDevice ? search.nothingOffline : search.nothingFor(query)}
+            title={
+                isFromDevice
+                    ? search.nothingOffline
+                    : search.nothingFor(truncate(query, { length: MAX_QUOTED_LENGTH, omission: '…' }))
+            }
             hint={hint}
         >
             {children}

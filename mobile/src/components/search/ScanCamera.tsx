@@ -164,7 +164,7 @@ const useStyles = themedStyles((palette) => ({
         borderRightWidth: CORNER_LINE,
         borderBottomRightRadius: radius.lg
     },
-    promptRoom: { minHeight: 52, justifyContent: 'center' },
+    promptRoom: { maxWidth: '100%', minHeight: 52, justifyContent: 'center' },
     prompt: {
         paddingHorizontal: space.md,
         paddingVertical: space.sm,

@@ -1,20 +1,18 @@
 import type { PartSummary } from '@contract/parts.contract';
-import truncate from 'lodash/truncate';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { space } from '../../constants/theme';
+import { space, TOUCH_TARGET } from '../../constants/theme';
 import { useSearchHistory } from '../../hooks/search/useSearchHistory';
 import { common } from '../../i18n/common';
 import { search } from '../../i18n/search';
 import { Button } from '../Button';
+import { Card } from '../Card';
 import { PartCard } from '../catalogue/PartCard';
-import { Chip } from '../Chip';
+import { Icon } from '../Icon';
+import { ListRow } from '../ListRow';
 import { Section } from '../Section';
-import { Row } from '../Stack';
 import { StateMessage } from '../StateMessage';
-
-const MAX_CHIP_LENGTH = 28;
 
 export interface SearchStartProps {
     onQuery(query: string): void;
@@ -38,16 +36,17 @@ export function SearchStart({ onQuery, onPart }: SearchStartProps): ReactElement
             )}
             {queries.length > 0 && (
                 <Section title={search.recentSearches} action={clearButton(search.clearSearches, clearQueries)}>
-                    <Row wrap style={styles.queries}>
+                    <Card flush>
                         {queries.map((query) => (
-                            <Chip
+                            <ListRow
                                 key={query}
-                                icon="time-outline"
-                                text={truncate(query, { length: MAX_CHIP_LENGTH, omission: '…' })}
+                                title={query}
+                                leading={<Icon name="time-outline" size={20} ink="quiet" />}
+                                style={styles.query}
                                 onPress={() => onQuery(query)}
                             />
                         ))}
-                    </Row>
+                    </Card>
                 </Section>
             )}
             {parts.length > 0 && (
@@ -63,5 +62,5 @@ export function SearchStart({ onQuery, onPart }: SearchStartProps): ReactElement
 
 const styles = StyleSheet.create({
     content: { paddingHorizontal: space.md, paddingBottom: space.xl, gap: space.sm },
-    queries: { rowGap: 0 }
+    query: { minHeight: TOUCH_TARGET }
 });
