@@ -1,3 +1,5 @@
+import sumBy from 'lodash/sumBy';
+
 import { CellError, type CellValue, type Columns } from '../cells/column';
 import { tidy } from '../cells/text';
 import type { ImportOptions, RefusedRow } from '../import.types';
@@ -5,6 +7,7 @@ import type { Header } from './header';
 import type { SheetRow } from './sheet';
 
 const BATCH_ROWS = 5000;
+const BATCH_CHARACTERS = 2_000_000;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 /** A row's values under our column names. Empty cells are left out. */
@@ -63,15 +66,17 @@ export async function* readBatches(
     const read = rowReader(header, columns, options);
     let rows: ImportRow[] = [];
     let refusals: RefusedRow[] = [];
+    let characters = 0;
     for await (const batch of header.sheet.read()) {
         for (const source of batch.rows.filter((row) => isData(row, header))) {
+            characters += sumBy(source.cells, (cell) => cell.length);
             const result = read(source);
             if (typeof result === 'string') refusals.push({ line: source.line, reason: result });
             else rows.push(result);
         }
-        if (rows.length + refusals.length < BATCH_ROWS) continue;
+        if (rows.length + refusals.length < BATCH_ROWS && characters < BATCH_CHARACTERS) continue;
         yield { rows, refusals, share: batch.share };
-        [rows, refusals] = [[], []];
+        [rows, refusals, characters] = [[], [], 0];
     }
     yield { rows, refusals, share: 1 };
 }

@@ -2,14 +2,14 @@ import path from 'node:path';
 
 import { OperatorError } from '../../../errors';
 import type { SheetFile } from './sheet';
-import { CellText, type CellStyles, readWorksheet } from './worksheet';
+import { CellText, type CellStyles, readWorksheet, type SharedTexts } from './worksheet';
 import { openXmlArchive, type XmlArchive, type XmlHandlers } from './xmlArchive';
 
 const MAX_UNPACKED_MEGABYTES = 500;
 const MAX_SHEETS = 100;
 
 // Sheets are streamed, but these parts are held in memory.
-const MAX_TEXT_MEGABYTES = 50;
+const MAX_TEXT_MEGABYTES = 100;
 const MAX_TEXTS = 2_000_000;
 const MAX_OUTLINE_MEGABYTES = 10;
 
@@ -47,18 +47,26 @@ async function readOutline(archive: XmlArchive): Promise<Outline> {
     return outline;
 }
 
-async function readSharedTexts(archive: XmlArchive): Promise<string[]> {
-    const texts: string[] = [];
+/** Packed into one buffer, since as strings they would take several times the memory. */
+async function readSharedTexts(archive: XmlArchive): Promise<SharedTexts> {
+    const part = 'xl/sharedStrings.xml';
+    const packed = Buffer.alloc(Math.min(archive.sizeOf(part), MAX_TEXT_MEGABYTES * 2 ** 20));
+    const starts = new Uint32Array(MAX_TEXTS + 1);
     const text = new CellText();
-    await readPart(archive, 'xl/sharedStrings.xml', MAX_TEXT_MEGABYTES, {
+    let count = 0;
+    let end = 0;
+    await readPart(archive, part, MAX_TEXT_MEGABYTES, {
         open: (name) => text.open(name),
         text: (piece) => text.add(piece),
         close(name) {
             text.close(name);
-            if (name === 'si' && texts.push(text.take()) > MAX_TEXTS) refuseSize(`${MAX_TEXTS} different texts`);
+            if (name !== 'si') return;
+            if (++count > MAX_TEXTS) refuseSize(`${MAX_TEXTS} different texts`);
+            end += packed.write(text.take(), end);
+            starts[count] = end;
         }
     });
-    return texts;
+    return (index) => (index >= 0 && index < count ? packed.toString('utf8', starts[index], starts[index + 1]) : '');
 }
 
 /** The number format of each cell style: a pattern, or the id of a built-in one. */

@@ -5,9 +5,12 @@ import type { XmlHandlers } from './xmlArchive';
 
 const MAX_CELL_CHARACTERS = 32_767;
 const MAX_ROW_CHARACTERS = 1_000_000;
-const LAST_COLUMN = 1000;
+const LAST_COLUMN = 256;
 const EXACT_DIGITS = 15;
 const PADDED_FORMAT = /^0[0\\\- ]*0$|^0\.00?$/;
+
+/** Cells refer to their text by its number. */
+export type SharedTexts = (index: number) => string;
 
 export interface CellStyles {
     formats: (string | number)[];
@@ -60,7 +63,7 @@ function columnOf(reference: string): number {
 
 export async function* readWorksheet(
     scan: (handlers: XmlHandlers) => AsyncIterable<number>,
-    sharedTexts: string[],
+    sharedTexts: SharedTexts,
     styles: CellStyles
 ): AsyncGenerator<RowBatch> {
     const finished: SheetRow[] = [];
@@ -71,7 +74,7 @@ export async function* readWorksheet(
 
     function valueOf(stored: string): string {
         if (stored === '') return '';
-        if (cell.type === 's') return sharedTexts[Number(stored)] ?? '';
+        if (cell.type === 's') return sharedTexts(Number(stored));
         if (cell.type === 'b') return stored === '0' ? 'FALSE' : 'TRUE';
         return cell.type === 'n' ? numberText(Number(stored), styles.formats[cell.style] ?? 0, styles) : stored;
     }
