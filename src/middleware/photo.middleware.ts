@@ -1,9 +1,10 @@
 import type { RequestHandler } from 'express';
-import multer, { MulterError } from 'multer';
+import multer from 'multer';
 
 import { Refusal } from '../errors';
 import type { Runtime } from '../runtime';
 import { type StagedPhoto, stagePhoto } from '../services/uploads/uploads.service';
+import { withinSize } from './bodyLimit.middleware';
 
 declare global {
     namespace Express {
@@ -15,9 +16,8 @@ declare global {
 }
 
 const MAX_MEGABYTES = 8;
-const MAX_BYTES = MAX_MEGABYTES * 1_000_000;
-const MULTIPART_OVERHEAD_BYTES = 10_000;
-const MAX_AT_ONCE_PER_ACCOUNT = 6;
+const MAX_BODY_BYTES = MAX_MEGABYTES * 1_000_000;
+const MAX_AT_ONCE_PER_ACCOUNT = 10;
 
 const TOO_LARGE = new Refusal(413, 'photo_too_large', `Send a photo of ${MAX_MEGABYTES} MB or less.`);
 const TOO_MANY = new Refusal(429, 'too_many_requests', 'Let the other photos finish, then try again.');
@@ -25,8 +25,7 @@ const TOO_MANY = new Refusal(429, 'too_many_requests', 'Let the other photos fin
 /** Refuses before the body is read, since each body is held in memory. */
 function admit(): RequestHandler {
     const underWay = new Set<{ accountId?: string }>();
-    return (request, response, next) => {
-        if (Number(request.get('Content-Length')) > MAX_BYTES + MULTIPART_OVERHEAD_BYTES) throw TOO_LARGE;
+    return (_request, response, next) => {
         const upload = { accountId: response.locals.caller?.id };
         const sameAccount = [...underWay].filter(({ accountId }) => accountId === upload.accountId);
         if (sameAccount.length >= MAX_AT_ONCE_PER_ACCOUNT) throw TOO_MANY;
@@ -39,12 +38,13 @@ function admit(): RequestHandler {
 
 /** Reads one photo from a multipart body, checks it, and leaves it on disk as `request.photo`. */
 export function receivePhoto(runtime: Runtime, field: string): RequestHandler[] {
-    const readBody = multer({ limits: { fileSize: MAX_BYTES, files: 1, fields: 0 } }).single(field);
+    const parse = multer({ limits: { files: 1, fields: 0 } }).single(field);
+    const readBody = withinSize(MAX_BODY_BYTES, TOO_LARGE, parse);
     const malformed = new Refusal(400, 'invalid', `Send one photo, as the multipart field "${field}".`);
 
     const stage: RequestHandler = async (request, response, next) => {
         const failure = await new Promise<unknown>((resolve) => void readBody(request, response, resolve));
-        if (failure instanceof MulterError && failure.code === 'LIMIT_FILE_SIZE') throw TOO_LARGE;
+        if (failure === TOO_LARGE) throw TOO_LARGE;
         if (failure || !request.file) throw malformed;
         request.photo = await stagePhoto(runtime, request.file.buffer);
         next();

@@ -1,14 +1,13 @@
 import { once } from 'node:events';
 import { existsSync, readdirSync } from 'node:fs';
 import { request } from 'node:http';
-import { crc32 } from 'node:zlib';
 
 import { sql } from 'kysely';
 import sharp from 'sharp';
 
 import { attachUpload, removeDeadUploads, stagePhoto } from '../../src/services/uploads/uploads.service';
 import { eventually } from '../support/eventually';
-import { noisyImage, plainImage, uploadPhoto, uploadsOnDisk } from '../support/photos';
+import { noisyImage, plainImage, pngClaiming, uploadPhoto, uploadsOnDisk } from '../support/photos';
 import { serverForFile } from '../support/serverForFile';
 import type { TestAccount } from '../support/testServer';
 
@@ -25,11 +24,11 @@ async function storedCopyOf(file: Buffer): Promise<Buffer> {
 }
 
 /** Sends the headers of an upload and none of its body. */
-function beginUpload({ token }: TestAccount, length: number) {
+function beginUpload({ token }: TestAccount, length?: number) {
     const headers = {
         Authorization: `Bearer ${token}`,
         'Content-Type': 'multipart/form-data; boundary=x',
-        'Content-Length': length
+        ...(length && { 'Content-Length': length })
     };
     const upload = request(`${server.url}/uploads`, { method: 'POST', headers }).on('error', () => undefined);
     upload.flushHeaders();
@@ -76,16 +75,22 @@ test('what is not a photo is refused, and leaves no file', async () => {
 });
 
 test('enormous dimensions are refused from the header alone', async () => {
-    const png = await plainImage(8, 8).png().toBuffer();
-    png.writeUInt32BE(60_000, 16);
-    png.writeUInt32BE(60_000, 20);
-    png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+    const png = await pngClaiming(60_000, 60_000);
     const { body } = await post(await server.account(), png).expect(413);
     expect(body.error.message).toMatch(/25 megapixels/);
 });
 
 test('a huge file is refused before any of it is sent', async () => {
     const upload = beginUpload(await server.account(), 5_000_000_000);
+    const [response] = await once(upload, 'response');
+    expect(response.statusCode).toBe(413);
+    upload.destroy();
+});
+
+test('a file of undeclared length is refused once it passes the limit, without waiting for its end', async () => {
+    const upload = beginUpload(await server.account());
+    upload.write('--x\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n');
+    upload.write(Buffer.alloc(9_000_000));
     const [response] = await once(upload, 'response');
     expect(response.statusCode).toBe(413);
     upload.destroy();
@@ -98,7 +103,7 @@ test('a file just over the limit is refused', async () => {
 
 test('an account holds only a few uploads open at once', async () => {
     const customer = await server.account();
-    const stalled = Array.from({ length: 7 }, () => beginUpload(customer, 1000));
+    const stalled = Array.from({ length: 11 }, () => beginUpload(customer, 1000));
     const [refusal] = await Promise.race(stalled.map((upload) => once(upload, 'response').catch(() => [])));
     expect(refusal.statusCode).toBe(429);
     await uploadPhoto(await server.account());

@@ -1,5 +1,6 @@
 import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
+import { crc32 } from 'node:zlib';
 
 import sharp from 'sharp';
 
@@ -14,6 +15,15 @@ export function plainImage(width = 640, height = 480, background = 'steelblue') 
 export function noisyImage(width: number, height: number) {
     const noise = { type: 'gaussian', mean: 128, sigma: 60 } as const;
     return sharp({ create: { width, height, channels: 3, background: 'grey', noise } });
+}
+
+/** A tiny file whose header gives this size. */
+export async function pngClaiming(width: number, height: number) {
+    const png = await plainImage(8, 8).png().toBuffer();
+    png.writeUInt32BE(width, 16);
+    png.writeUInt32BE(height, 20);
+    png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+    return png;
 }
 
 /** Gives the URL of a new upload of this account's. */

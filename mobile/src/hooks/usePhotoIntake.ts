@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { photos } from '../i18n/photos';
-import { keepPhoto, type KeptPhoto, pickFromGallery } from '../services/photos.service';
+import { discardPhoto, keepPhoto, type KeptPhoto, pickFromGallery } from '../services/photos.service';
 import { useUser } from './useUser';
 
 export interface PhotoIntake {
@@ -17,13 +17,24 @@ export function usePhotoIntake(limit: number, onPick: (photo: KeptPhoto) => void
     const [isBusy, setIsBusy] = useState(false);
     const [failure, setFailure] = useState<string>();
 
+    // Closing the sheet cancels a photo that is still being compressed.
+    const isOpen = useRef(true);
+    useEffect(() => {
+        isOpen.current = true;
+        return () => void (isOpen.current = false);
+    }, []);
+
     async function takeIn(pictures: Promise<string[]>): Promise<void> {
         setFailure(undefined);
         try {
             const uris = await pictures;
             setIsBusy(true);
             // One at a time, since a decoded photo takes tens of megabytes.
-            for (const uri of uris) onPick(await keepPhoto(accountId, uri));
+            for (const uri of uris) {
+                const photo = await keepPhoto(accountId, uri);
+                if (!isOpen.current) return await discardPhoto(photo);
+                onPick(photo);
+            }
             if (uris.length > 0) onDone();
         } catch {
             setFailure(photos.unreadable);

@@ -43,10 +43,11 @@ export const requests = {
 
 export const partsId = {
     title: 'Parts ID',
-    lead: 'Tell us what you can, and our team will find the part.',
+    lead: 'Our team will identify it for you',
     signInHint: 'Send us photos of a part, and our team will identify it.',
     equipment: 'The equipment',
     manufacturer: 'Manufacturer',
+    manufacturerHint: 'Type or pick',
     pickManufacturer: 'Pick a manufacturer',
     model: 'Model',
     serial: 'Serial number',

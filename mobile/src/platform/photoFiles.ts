@@ -1,5 +1,6 @@
 import { createUpload } from '@contract/uploads.contract';
 import { File, UploadType } from 'expo-file-system';
+import attempt from 'lodash/attempt';
 
 export interface PhotoPost {
     url: string;
@@ -11,7 +12,7 @@ export interface PhotoPost {
 /** Photos by the address that the camera, the gallery or `deviceFiles.uriOf` gave. */
 export interface PhotoFiles {
     read(uri: string): Promise<Uint8Array<ArrayBuffer>>;
-    /** Removes the app's own temporary copy. The gallery's original is never touched. */
+    /** Removes the app's own temporary copy, if it can. The gallery's original is never touched. */
     drop(uri: string): void;
     /** As a multipart body, with progress, which `fetch` does not give. Rejects when no answer comes. */
     post(uri: string, post: PhotoPost): Promise<{ status: number; body: string }>;
@@ -19,7 +20,7 @@ export interface PhotoFiles {
 
 export const photoFiles: PhotoFiles = {
     read: (uri) => new File(uri).bytes(),
-    drop: (uri) => new File(uri).delete(),
+    drop: (uri) => void attempt(() => new File(uri).delete()),
     post: (uri, { url, headers, signal, onProgress }) =>
         new File(uri).upload(url, {
             uploadType: UploadType.MULTIPART,

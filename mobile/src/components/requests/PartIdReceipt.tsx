@@ -25,7 +25,7 @@ export function PartIdReceipt({ id }: { id: string }): ReactElement {
                         <AppText variant="caption" ink="quiet" centred>
                             {partsId.reference}
                         </AppText>
-                        <AppText variant="display" ink="brand" centred tabular selectable>
+                        <AppText variant="display" ink="brand" centred selectable>
                             {request.ref}
                         </AppText>
                     </Card>

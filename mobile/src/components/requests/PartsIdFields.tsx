@@ -36,6 +36,7 @@ export function EquipmentFields({ control }: FieldsProps): ReactElement {
                 control={control}
                 name="manufacturer"
                 label={partsId.manufacturer}
+                placeholder={partsId.manufacturerHint}
                 autoCapitalize="words"
                 autoCorrect={false}
                 trailing={pick}

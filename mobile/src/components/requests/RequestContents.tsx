@@ -2,6 +2,7 @@ import type { PartIdRequest, QuoteRequest, SupplierRequest } from '@contract/req
 import { useNavigation } from '@react-navigation/native';
 import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { countOf } from '../../i18n/common';
 import { partsId, requests } from '../../i18n/requests';
@@ -9,13 +10,12 @@ import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 import { Section } from '../Section';
-import { Column } from '../Stack';
+import { Column, Row } from '../Stack';
 import { PhotoTiles } from './PhotoTiles';
 
 function PartIdContents({ request }: { request: PartIdRequest }): ReactElement {
     const { contactPref, phone } = request;
     const facts = [
-        [partsId.description, request.description],
         [partsId.manufacturer, request.manufacturer],
         [partsId.model, request.model],
         [partsId.serial, request.serial],
@@ -27,14 +27,19 @@ function PartIdContents({ request }: { request: PartIdRequest }): ReactElement {
             <Card>
                 <Column gap="md">
                     <PhotoTiles photos={request.photoUrls} />
-                    {facts.map(([label, value]) => (
-                        <Column key={label} gap="none">
-                            <AppText variant="caption" ink="quiet">
-                                {label}
-                            </AppText>
-                            <AppText selectable>{value}</AppText>
-                        </Column>
-                    ))}
+                    <AppText selectable>{request.description}</AppText>
+                    <Row gap="md" wrap style={styles.facts}>
+                        {facts.map(([label, value]) => (
+                            <Column key={label} gap="none" style={styles.fact}>
+                                <AppText variant="caption" ink="quiet">
+                                    {label}
+                                </AppText>
+                                <AppText variant="strong" selectable>
+                                    {value}
+                                </AppText>
+                            </Column>
+                        ))}
+                    </Row>
                 </Column>
             </Card>
         </Section>
@@ -73,3 +78,8 @@ function QuoteContents({ request: { listName, snapshot } }: { request: QuoteRequ
 export function RequestContents({ request }: { request: SupplierRequest }): ReactElement {
     return request.kind === 'quote' ? <QuoteContents request={request} /> : <PartIdContents request={request} />;
 }
+
+const styles = StyleSheet.create({
+    facts: { alignItems: 'flex-start' },
+    fact: { minWidth: '45%', flexShrink: 1 }
+});

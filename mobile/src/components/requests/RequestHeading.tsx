@@ -18,7 +18,7 @@ export function RequestHeading({ request, hint }: { request: SupplierRequest; hi
                 <Row gap="md">
                     <IconDisc name={KIND_ICONS[kind]} />
                     <Column gap="none" grow>
-                        <AppText variant="title" tabular selectable>
+                        <AppText variant="title" selectable>
                             {ref}
                         </AppText>
                         <AppText variant="small" ink="quiet">

@@ -2,6 +2,7 @@ import { createQuoteRequest } from '@contract/requests.contract';
 
 import { noteQuote, useRecentQuotesStore } from '../../stores/recentQuotes.store';
 import { onAccountLeaving } from '../account.service';
+import { listLane } from '../lists/listWrite';
 import type { WriteKind } from '../writes/write';
 import type { WriteContext } from '../writes/writeContext';
 import { rememberRequest } from './requestCache';
@@ -18,7 +19,7 @@ onAccountLeaving(() => void useRecentQuotesStore.setState({ quotes: [] }));
 export const quoteWrite: WriteKind<QuoteSubmission, WriteContext> = {
     name: 'quote-request',
     // The list's own lane, so that the snapshot has the edits made before it and none made after.
-    laneOf: ({ listId }) => `list:${listId}`,
+    laneOf: ({ listId }) => listLane(listId),
     async send({ id: idempotencyKey, payload: { listId } }, { accountId, call }) {
         const quote = await call(createQuoteRequest, { body: { listId } }, idempotencyKey);
         rememberRequest(accountId, quote);
