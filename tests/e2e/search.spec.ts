@@ -1,6 +1,7 @@
 import type { BrowserApp } from '../support/browserApp';
 import { type PartSeed, seedModel, seedPart } from '../support/catalogue';
 import { expect, test } from '../support/journey';
+import { seedManual } from '../support/manuals';
 
 const CATALOGUE: PartSeed[] = [
     { partNumber: 'AB-12345', name: 'Hinge pin', quantity: 0 },
@@ -50,6 +51,7 @@ test('Acceptance 1: a guest searches "ab1234" and gets AB-1234 first, with a sto
 });
 
 test('results say why they match, and filters narrow them', async ({ app, server }) => {
+    await seedManual(server.runtime, { title: 'Service guide', manufacturer: 'Hobart', models: ['Ecomax 500'] });
     await app.openAs(await server.account(), 'search?q=mid2');
     await expectResults(app, /MID-2.*Replaced by NEW-3.*No longer supplied/, /NEW-3.*Replaces MID-2/);
     await app.checkScreen('search-replaced');
@@ -59,6 +61,7 @@ test('results say why they match, and filters narrow them', async ({ app, server
 
     await type(app, 'ecomax');
     await expect(app.button(/Ecomax 500\s*Hobart model/)).toBeVisible();
+    await expect(app.button(/Service guide\s*Hobart manual/)).toBeVisible();
     await expect(app.button(/Door gasket.*Fits Ecomax 500/)).toBeInViewport({ ratio: 1 });
     await app.checkScreen('search-strip');
 
