@@ -94,7 +94,9 @@ test('a request made offline survives a restart, and goes with its photo compres
     const upload = app.page.waitForRequest('**/uploads');
     await app.open('requests');
     await app.button(/ID-10001.*Submitted/).click();
-    expect(Number(await (await upload).headerValue('Content-Length'))).toBeLessThan(1_001_000);
+    const sentBytes = Number(await (await upload).headerValue('Content-Length'));
+    expect(sentBytes).toBeGreaterThan(100_000);
+    expect(sentBytes).toBeLessThan(1_001_000);
     await expect(app.page.getByRole('img', { name: 'Photo', exact: true })).toBeVisible();
 
     const [url] = uploadsOnDisk(server);
