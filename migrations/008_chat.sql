@@ -37,7 +37,7 @@ create index on chat_messages (part_id) where part_id is not null;
 create index on chat_messages (model_id) where model_id is not null;
 create index on chat_messages (manual_id) where manual_id is not null;
 -- A short pending list, since the message that fills it waits while it is merged.
-create index on chat_messages using gin (fold_text(text) gin_trgm_ops) with (gin_pending_list_limit = 64);
+create index on chat_messages using gin (fold_text(text) gin_trgm_ops) with (gin_pending_list_limit = 256);
 
 create table chat_notes (
     id uuid primary key default gen_random_uuid(),
@@ -89,7 +89,7 @@ begin
     if message.sender_id <> channel.id then
         perform enqueue_push(
             array[channel.id], channel.id, message.sender_name, chat_preview(message), 'chat', channel.customer_unread
-        );
+        ) where exists (select from devices where user_id = channel.id);
         return;
     end if;
     agents := array(

@@ -32,7 +32,6 @@ export const chat = {
     copied: 'Copied',
     linkFailed: 'Nothing on this device can open that link.',
     message: 'Message',
-    placeholder: 'Write a message',
     send: 'Send',
     tooLong: (excess: number): string => `Too long by ${countOf(excess, 'character')}`,
     addPhoto: 'Add a photo',

@@ -57,7 +57,7 @@ export function Composer({ composer, ref }: { composer: ComposerState; ref: Ref<
                         autoFocus={isDesk}
                         value={draft}
                         aria-label={isNote ? inbox.note : chat.message}
-                        placeholder={isNote ? inbox.notePlaceholder : chat.placeholder}
+                        placeholder={isNote ? inbox.notePlaceholder : chat.message}
                         placeholderTextColor={palette.quiet}
                         maxFontSizeMultiplier={2}
                         style={[StyleSheet.absoluteFill, textStyles.body, styles.input]}

@@ -23,14 +23,14 @@ export function SuggestionChips({
 }: {
     composer: ComposerState;
     lastRow: ChatRow | undefined;
-}): ReactElement {
+}): ReactElement | null {
+    if (composer.draft !== '') return null;
     return (
         <ChipRow>
             <SharePartChip composer={composer} />
-            {composer.draft === '' &&
-                suggestionsAfter(lastRow).map((text) => (
-                    <Chip key={text} text={text} onPress={() => composer.insert(text)} />
-                ))}
+            {suggestionsAfter(lastRow).map((text) => (
+                <Chip key={text} text={text} onPress={() => composer.insert(text)} />
+            ))}
         </ChipRow>
     );
 }

@@ -29,7 +29,7 @@ export function useMessageScroll(
     function stayAtLatest(): void {
         if (isAtLatest && !isSeeking.current) ref.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
     }
-    useEffect(stayAtLatest, [isAtLatest]);
+    useEffect(stayAtLatest, [isAtLatest, isLoaded]);
 
     const showDivider = useEffectEvent(async () => {
         const list = ref.current;
