@@ -9,7 +9,7 @@ import { writes } from '../../i18n/writes';
 import { formatDay } from '../../utils/format';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { Picture } from '../Picture';
+import { CataloguePicture } from '../catalogue/CataloguePicture';
 import { Column, Row } from '../Stack';
 import { Tag } from '../Tag';
 import { Touchable } from '../Touchable';
@@ -31,7 +31,7 @@ export function ListCard({ list, isWaiting }: { list: PartsList; isWaiting: bool
                 {list.itemCount > 0 && (
                     <Row gap="xs">
                         {list.items.slice(0, PICTURED_ITEMS).map(({ part }) => (
-                            <Picture key={part.id} url={part.thumbnailUrl} size={44} />
+                            <CataloguePicture key={part.id} url={part.thumbnailUrl} size={44} />
                         ))}
                     </Row>
                 )}

@@ -16,7 +16,6 @@ import { CardList } from '../CardList';
 import { StateMessage } from '../StateMessage';
 import { ItemCard, type ItemCardProps } from './ItemCard';
 import { type ItemField, ItemSheet } from './ItemSheet';
-import { RefusedEdits } from './RefusedEdits';
 import { SwipeToRemove } from './SwipeToRemove';
 
 const ItemRow = memo(function ItemRow({ isLifted, ...card }: ItemCardProps & { isLifted: boolean }): ReactElement {
@@ -56,9 +55,6 @@ export function ListItems({ list, read }: { list: PartsList; read: ListsRead }):
                 data={items}
                 keyExtractor={({ partId }) => partId}
                 renderItem={({ item }) => <ItemRow item={item} isLifted={item === dragged} {...card} />}
-                ListHeaderComponent={
-                    <RefusedEdits unsent={read.unsent.filter(({ payload }) => payload.listId === list.id)} />
-                }
                 ListEmptyComponent={
                     <StateMessage icon="cube-outline" title={lists.empty} hint={lists.emptyHint} action={findParts} />
                 }
@@ -90,7 +86,7 @@ export function ListItems({ list, read }: { list: PartsList; read: ListsRead }):
 
 const useStyles = themedStyles((palette) => ({
     window: { flex: 1, overflow: 'hidden' },
-    vacated: { opacity: 0.25 },
+    vacated: { opacity: 0 },
     lifted: {
         position: 'absolute',
         top: 0,

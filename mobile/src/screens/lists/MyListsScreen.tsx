@@ -4,7 +4,7 @@ import { CardList } from '../../components/CardList';
 import { IconButton } from '../../components/IconButton';
 import { ListCard } from '../../components/lists/ListCard';
 import { NewListSheet } from '../../components/lists/NewListSheet';
-import { RefusedEdits } from '../../components/lists/RefusedEdits';
+import { RefusedEdit } from '../../components/lists/RefusedEdit';
 import { ReadView } from '../../components/ReadView';
 import { Screen } from '../../components/Screen';
 import { StateMessage } from '../../components/StateMessage';
@@ -24,6 +24,7 @@ export function MyListsScreen(): ReactElement {
             read={read}
             actions={<IconButton icon="add" label={lists.newList} ink="onBrand" fill="brandFill" onPress={startList} />}
         >
+            <RefusedEdit unsent={read.unsent} />
             <ReadView read={read}>
                 {(all) => (
                     <CardList
@@ -31,7 +32,6 @@ export function MyListsScreen(): ReactElement {
                         data={all}
                         keyExtractor={({ id }) => id}
                         renderItem={({ item }) => <ListCard list={item} isWaiting={read.isWaiting(item.id)} />}
-                        ListHeaderComponent={<RefusedEdits unsent={read.unsent} />}
                         ListEmptyComponent={
                             <StateMessage
                                 icon="list"

@@ -39,7 +39,7 @@ export function listsOptions(): UseQueryOptions<PartsList[], RequestFailure> {
                 queryClient.getQueryData(queryKey),
                 useListsStore.getState().openListId
             ),
-        enabled: session !== undefined,
+        enabled: session !== null,
         staleTime: 0,
         meta: { keep: 'pinned' }
     };
