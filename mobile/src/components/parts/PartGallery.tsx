@@ -60,6 +60,7 @@ export function PartGallery({ part }: { part: PartDetail }): ReactElement | null
                             ref={carousel}
                             data={urls}
                             loop={false}
+                            snapMode="nearest"
                             renderWindowSize={3}
                             style={styles.pictures}
                             onConfigurePanGesture={(pan) => {

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { keepAppFiles } from '../../platform/appFiles';
+import { keepCoveredScreensLaidOut } from '../../platform/coveredScreens';
 import { prepareManufacturers } from '../../services/catalogue/browsing.service';
 import { refreshWatchedStock, STOCK_REFRESH_MS } from '../../services/catalogue/liveStock.service';
 import { forgetFailedRenewals, loadSavedModels, renewSavedModels } from '../../services/catalogue/savedModels.service';
@@ -18,6 +19,7 @@ export function useCatalogueUpkeep(): void {
     const isOnline = useIsOnline();
     useEffect(() => {
         keepAppFiles();
+        keepCoveredScreensLaidOut();
         void loadSavedModels();
     }, []);
     useEffect(() => {
