@@ -58,14 +58,14 @@ export function SpinViewer({ spinSet }: { spinSet: SpinSet }): ReactElement {
                         />
                     ))}
                 </ZoomableView>
+            </View>
+            <Column gap="xs" style={styles.controls}>
                 <View style={styles.status}>
                     {progress < 1 && !isIncomplete && <ProgressBar progress={progress} label={spins.loading} />}
                     <Callout tone="warning" message={isIncomplete ? spins.incomplete : undefined}>
                         <Button title={common.retry} look="secondary" onPress={retry} />
                     </Callout>
                 </View>
-            </View>
-            <Column gap="xs" style={styles.controls}>
                 <Row gap="md">
                     <IconButton icon="chevron-back" label={spins.turnLeft} onPress={turnBy(-buttonStep)} />
                     <AppText variant="heading" tabular centred aria-live="polite" style={styles.angle}>
@@ -83,7 +83,7 @@ export function SpinViewer({ spinSet }: { spinSet: SpinSet }): ReactElement {
 
 const useStyles = themedStyles((palette) => ({
     stage: { flex: 1, backgroundColor: palette.paper },
-    status: { position: 'absolute', top: space.md, left: space.md, right: space.md },
+    status: { alignSelf: 'stretch', minHeight: space.sm },
     controls: { alignItems: 'center', padding: space.md, paddingTop: space.sm },
     angle: { minWidth: 64 }
 }));

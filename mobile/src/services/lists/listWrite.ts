@@ -10,7 +10,7 @@ import {
 } from '@contract/lists.contract';
 import intersection from 'lodash/intersection';
 
-import { type QueuedWrite, type StoredWrite, type WriteKind, writesOfKind } from '../writes/write';
+import { type QueuedWrite, refusalIn, type StoredWrite, type WriteKind, writesOfKind } from '../writes/write';
 import type { WriteContext } from '../writes/writeContext';
 import { applyEdit, type ListEdit, namesTouchedBy, withItem, withItems } from './listEdits';
 import { ignoreNotFound, listsKey } from './listSync';
@@ -76,7 +76,12 @@ export function listWriteKind(queuedWrites: () => QueuedWrite[]): WriteKind<List
             await Promise.resolve();
             if (isNameInUse(write, writesOfKind(queuedWrites(), kind)))
                 throw new Error('An earlier edit must go first');
-            const item = await sendEdit(context, write.payload, write.id);
+            const item = await sendEdit(context, write.payload, write.id).catch((error: unknown) => {
+                // A refusal means that the device's copy is behind.
+                if (refusalIn(error))
+                    void context.queryClient.invalidateQueries({ queryKey: listsKey(context.accountId) });
+                throw error;
+            });
             if (!context.signal.aborted) await keepEdit(context, write.payload, item);
         }
     };
