@@ -1,10 +1,13 @@
+import { readFile } from 'node:fs/promises';
+
 import type { Page } from '@playwright/test';
 
 import { seedPart } from '../support/catalogue';
 import { expect, test } from '../support/journey';
 import { seedManual } from '../support/manuals';
 import type { TestPage } from '../support/pdfs';
-import type { TestServer } from '../support/testServer';
+import { SCAN_INK_SHARE, scannedPage } from '../support/scans';
+import { TEST_PASSWORD, type TestServer } from '../support/testServer';
 import { ViewerPage } from '../support/viewerPage';
 
 const SPECIAL_PAGES: Record<number, TestPage> = {
@@ -156,4 +159,67 @@ test('a manual opens at a match, finds the others, and leads from a number to it
     await expect(app.text('Replaces OLD-7781')).toBeVisible();
     await expect(app.text('Only 2 left')).toBeVisible();
     await app.checkScreen('viewer-part');
+    await app.button('View part').click();
+    await expect(app.page).toHaveURL(/\/parts\/\d+$/);
+    await expect(app.text('FM-9000').first()).toBeVisible();
+    await app.button('Back').click();
+    await viewer.expectPage(12);
+});
+
+test('sharing signs in and downloads, after which everything works with no signal', async ({ server, launchApp }) => {
+    const manual = await seedServiceManual(server);
+    const scanPages = [scannedPage('jbig2'), scannedPage('ccitt')];
+    const scan = await seedManual(server.runtime, { title: 'Old fryer', pages: scanPages });
+    const streamed = await seedManual(server.runtime, { title: 'Ice maker' });
+    const { user } = await server.account();
+    const app = await launchApp({ serviceWorkers: 'allow' });
+    const viewer = new ViewerPage(app);
+
+    await app.open(`manuals/${manual.id}`);
+    await app.button('Share').click();
+    await app.field(/^E-?mail/).fill(user.email);
+    await app.page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
+    const [shared] = await Promise.all([app.page.waitForEvent('download'), app.button('Sign in').click()]);
+    expect(await readFile(await shared.path())).toHaveLength(manual.sizeBytes);
+    await expect(app.text('Norvale · Downloaded')).toBeVisible();
+
+    await app.open(`manuals/${scan.id}`);
+    await app.button('Download Old fryer').click();
+    await expect(app.text('Norvale · Downloaded')).toBeVisible();
+    await app.page.evaluate(() => navigator.serviceWorker.ready.then(() => null));
+    await server.stop();
+    await app.relaunch();
+
+    await test.step('scanned pages show their pictures, and say that they cannot be searched', async () => {
+        await app.open(`manuals/${scan.id}`);
+        for (const page of [1, 2]) {
+            await viewer.jumpTo(page);
+            await viewer.drawn(page);
+            await expect.poll(() => viewer.inkShare(page)).toBeCloseTo(SCAN_INK_SHARE, 1);
+        }
+        await app.button('Find').click();
+        await expect(app.text('This manual is a scan, so it has no searchable text.')).toBeVisible();
+        await app.checkScreen('viewer-scan-offline');
+    });
+
+    await test.step('outline, find and part numbers', async () => {
+        await app.open(`manuals/${manual.id}`);
+        await app.button('Contents').click();
+        await app.button('Spare parts, Page 12').click();
+        await viewer.sheet(12).getByRole('button', { name: 'AB-1234' }).tap();
+        await expect(app.text('12 in stock')).toBeVisible();
+        await app.checkScreen('viewer-part-offline');
+        await app.button('Close').click();
+        await app.button('Find').click();
+        await app.field('Find in this manual').fill('e42');
+        await expect(app.text('3 of 3')).toBeVisible();
+        await expect(viewer.sheet(20).locator('mark.current')).toBeInViewport();
+    });
+
+    await test.step('one that was never downloaded opens by itself when the signal returns', async () => {
+        await app.open(`manuals/${streamed.id}`);
+        await expect(app.text('Not on this device')).toBeVisible();
+        await server.resume();
+        await viewer.drawn(1);
+    });
 });

@@ -7,6 +7,9 @@ import { viewerHtml } from './viewerHtml';
 // Never fetched. Workers need the page to have an origin, and no host can have this one.
 const PAGE_ADDRESS = 'https://viewer.invalid/';
 
+// iOS would take part numbers for phone numbers.
+const NO_DETECTORS: ['none'] = ['none'];
+
 export interface FrameHandle {
     postMessage(text: string): void;
 }
@@ -39,7 +42,7 @@ export function ViewerFrame({ script, label, onMessage, onProcessGone, ref }: Vi
             setBuiltInZoomControls={false}
             // The system's font size would move the invisible text, and so the marks, off the print.
             textZoom={100}
-            dataDetectorTypes={['none']}
+            dataDetectorTypes={NO_DETECTORS}
             allowsLinkPreview={false}
             bounces={false}
             style={styles.frame}

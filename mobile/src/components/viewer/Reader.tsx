@@ -8,6 +8,7 @@ import { themedStyles } from '../../hooks/usePalette';
 import { manualsCopy } from '../../i18n/manuals';
 import { viewer } from '../../i18n/viewer';
 import { Callout } from '../Callout';
+import { AskInChatButton } from '../chat/AskInChatButton';
 import { IconButton } from '../IconButton';
 import { DownloadButton } from '../manuals/DownloadButton';
 import { DownloadProgress } from '../manuals/DownloadProgress';
@@ -52,6 +53,7 @@ export function Reader({ opened, ...start }: ReaderProps): ReactElement {
     const actions = (
         <Row gap="none">
             {isOneBar && <ReaderTools reader={reader} iconsOnly />}
+            <AskInChatButton compact subject={{ manual, page: reader.page }} />
             {downloadStatus !== 'downloaded' && <DownloadButton manual={latest} />}
         </Row>
     );
