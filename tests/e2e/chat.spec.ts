@@ -106,6 +106,8 @@ test.describe('with the team at its desk', () => {
 
         await app.button(/CX 61 service manual/).click();
         await expect(app.page).toHaveURL(new RegExp(`/${manual.id}\\?page=2`));
+        await app.button('Ask in chat').click();
+        await expect(log(desk).getByRole('button', { name: /CX 61 service manual.*page 2/ })).toHaveCount(2);
     });
 });
 
