@@ -1,5 +1,6 @@
 import type { PartDetail } from '@contract/catalogue.contract';
 import { Image } from 'expo-image';
+import clamp from 'lodash/clamp';
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -67,7 +68,9 @@ export function PartGallery({ part }: { part: PartDetail }): ReactElement | null
                                 // An upward drag must still scroll the page.
                                 pan.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD]).config.touchAction = 'pan-y';
                             }}
-                            onSnapToItem={setPosition}
+                            onProgressChange={(progress) =>
+                                setPosition(clamp(Math.round(progress), 0, urls.length - 1))
+                            }
                             renderItem={({ index }) => pictureAt(index)}
                         />
                     ) : (
