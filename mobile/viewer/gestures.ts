@@ -66,7 +66,8 @@ function followTaps(reader: Reader, press: (target: Target) => void): void {
         const pressed = detail === 0 && targetOf(target as Element);
         if (pressed) return press(pressed);
 
-        const isSecond = firstTap && Math.hypot(x - firstTap.x, y - firstTap.y) < DOUBLE_TAP_REACH;
+        // A mouse's double click is counted by the browser, at the pace that its user has set.
+        const isSecond = detail === 2 || (firstTap && Math.hypot(x - firstTap.x, y - firstTap.y) < DOUBLE_TAP_REACH);
         clearTimeout(firstTap?.timer);
         firstTap = undefined;
         if (isSecond) return zoomByStep(reader, { x, y });

@@ -51,7 +51,7 @@ test('a guest streams a manual, moves about it, zooms, and comes back to the sam
     await test.step("the server's picture shows before any of the PDF has come", async () => {
         await app.open(`manuals/${id}`);
         await expect(viewer.sheet(1).locator('.picture')).toBeVisible();
-        expect(await viewer.inkShare(1)).toBeGreaterThan(0.001);
+        await expect.poll(() => viewer.inkShare(1)).toBeGreaterThan(0.001);
         releasePdf();
         await viewer.drawn(1);
         await expect(viewer.sheet(1).locator('.picture')).toHaveCount(0);
