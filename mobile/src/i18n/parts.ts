@@ -5,7 +5,6 @@ export const parts = {
     onOrder: (day: string): string => `On order, due ${day}`,
     mayBeOutOfDate: 'may be out of date',
     noLongerSupplied: 'No longer supplied',
-    hasSpin: '360° view',
     title: 'Part details',
     share: 'Share part number',
     numberCopied: 'Part number copied',
