@@ -5,7 +5,7 @@ import type { OutlineEntry } from '@contract/viewerMessages';
 import { tellApp } from './app';
 import { type OpenPdf, openPdf } from './engine';
 
-const HELD_BYTES_LIMIT = 8 * 1024 * 1024;
+const HELD_BYTES_LIMIT = 4 * 1024 * 1024;
 const MAX_OUTLINE_ENTRIES = 2_000;
 
 /** A named place in the PDF, or an explicit one whose first element is its page. */
@@ -84,7 +84,7 @@ export class ManualFile {
             throw error;
         });
         // Some files can be opened only by reading much of them, and reopening must stay a small share of the work.
-        this.byteLimit = HELD_BYTES_LIMIT + 8 * opened.bytesHeld();
+        this.byteLimit = HELD_BYTES_LIMIT + 5 * opened.bytesHeld();
         this.isOpen = true;
         return opened;
     }
