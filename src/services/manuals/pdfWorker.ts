@@ -56,7 +56,8 @@ async function renderImage(pdf: PDFDocumentProxy, number: number, wantedWidth: n
     const { canvas } = (pdf.canvasFactory as CanvasFactory).create(width, height);
     await page.render({ canvas: canvas as never, viewport }).promise;
     page.cleanup();
-    return sharp(canvas.data(), { raw: { width, height, channels: 4 } })
+    // A copy: the canvas frees this memory when collected, which may be before sharp has read it.
+    return sharp(Buffer.from(canvas.data()), { raw: { width, height, channels: 4 } })
         .removeAlpha()
         .webp({ quality: 55, effort: 2 })
         .toBuffer();
