@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
         paddingVertical: space.sm,
         borderRadius: radius.md
     },
-    title: { flexShrink: 1 }
+    title: { flexShrink: 1, minWidth: 0 }
 });

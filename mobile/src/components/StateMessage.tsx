@@ -21,7 +21,7 @@ export function StateMessage({ icon, title, hint, tone, action, children }: Stat
     return (
         <Column gap="md" style={styles.message}>
             <IconDisc name={icon} size={100} tone={tone} />
-            <Column gap="xs">
+            <Column gap="xs" style={styles.words}>
                 <AppText variant="heading" centred>
                     {title}
                 </AppText>
@@ -41,5 +41,6 @@ export function StateMessage({ icon, title, hint, tone, action, children }: Stat
 
 const styles = StyleSheet.create({
     message: { alignItems: 'center', paddingHorizontal: space.lg, paddingVertical: space.xxl },
+    words: { maxWidth: '100%' },
     actions: { minWidth: 200, maxWidth: '100%' }
 });
