@@ -1,31 +1,37 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { OfflineStrip } from './src/components/OfflineStrip';
 import { OverlayHost } from './src/components/OverlayHost';
+import { palettes } from './src/constants/theme';
+import { PaletteContext } from './src/hooks/usePalette';
 import { useStartup } from './src/hooks/useStartup';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { queryClient } from './src/services/queryCache.service';
 
 export function App(): ReactElement | null {
+    const palette = palettes[useColorScheme() === 'dark' ? 'dark' : 'light'];
     if (!useStartup()) return null;
     return (
-        <GestureHandlerRootView>
-            <SafeAreaProvider>
-                <KeyboardProvider>
-                    <QueryClientProvider client={queryClient}>
-                        <OfflineStrip />
-                        {/* Its own provider, so that screens leave no second gap for a status bar that the strip has cleared. */}
-                        <SafeAreaProvider>
-                            <RootNavigator />
-                            <OverlayHost />
-                        </SafeAreaProvider>
-                    </QueryClientProvider>
-                </KeyboardProvider>
-            </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <PaletteContext value={palette}>
+            <GestureHandlerRootView>
+                <SafeAreaProvider>
+                    <KeyboardProvider>
+                        <QueryClientProvider client={queryClient}>
+                            <OfflineStrip />
+                            {/* Its own provider, so that screens leave no second gap for a status bar that the strip has cleared. */}
+                            <SafeAreaProvider>
+                                <RootNavigator />
+                                <OverlayHost />
+                            </SafeAreaProvider>
+                        </QueryClientProvider>
+                    </KeyboardProvider>
+                </SafeAreaProvider>
+            </GestureHandlerRootView>
+        </PaletteContext>
     );
 }

@@ -23,6 +23,7 @@ function openListener(connectionString: string): Pick<Store, 'listen' | 'close'>
     const channels = new EventEmitter();
     let connection: Promise<Client> | undefined;
     let retry: NodeJS.Timeout | undefined;
+    let lastSubscription = Promise.resolve();
     let closed = false;
 
     async function connect(): Promise<Client> {
@@ -36,8 +37,13 @@ function openListener(connectionString: string): Pick<Store, 'listen' | 'close'>
         return client;
     }
 
-    async function subscribe(channel: string): Promise<void> {
-        await (await (connection ??= connect())).query(`listen ${escapeIdentifier(channel)}`);
+    // A client takes one query at a time.
+    function subscribe(channel: string): Promise<void> {
+        const subscribed = lastSubscription.then(async () => {
+            await (await (connection ??= connect())).query(`listen ${escapeIdentifier(channel)}`);
+        });
+        lastSubscription = subscribed.catch(() => undefined);
+        return subscribed;
     }
 
     async function reconnect(): Promise<void> {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { type Ink, type TextVariant, typeScale } from '../constants/theme';
-import { usePalette } from '../hooks/usePalette';
+import { useInks } from '../hooks/usePalette';
 import { host } from '../platform/host';
 
 export interface AppTextProps extends TextProps {
@@ -22,12 +22,12 @@ export function AppText({
     style,
     ...props
 }: AppTextProps): ReactElement {
-    const color = usePalette()[ink];
+    const inks = useInks();
     return (
         <Text
             maxFontSizeMultiplier={2}
             {...props}
-            style={[textStyles[variant], { color }, centred && styles.centred, tabular && styles.tabular, style]}
+            style={[textStyles[variant], inks[ink], centred && styles.centred, tabular && styles.tabular, style]}
         />
     );
 }

@@ -3,6 +3,7 @@ import type { ReactElement, Ref } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { space } from '../constants/theme';
+import { useIsFirstFrame } from '../hooks/useIsFirstFrame';
 import { usePalette } from '../hooks/usePalette';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import type { PagedRead } from '../hooks/useRead';
@@ -10,6 +11,10 @@ import { common } from '../i18n/common';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Column } from './Stack';
+
+const DRAW_DISTANCE = 300;
+// FlashList otherwise fills the view two rows at a time, laying it out after each pair.
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
 
 type Paging = Pick<PagedRead<unknown>, 'more' | 'loadMore'>;
 
@@ -42,6 +47,8 @@ function MoreRows({ more, loadMore }: Partial<Paging>): ReactElement | null {
 export function CardList<Item>({ read, ...props }: CardListProps<Item>): ReactElement {
     return (
         <FlashList
+            drawDistance={useIsFirstFrame() ? 0 : DRAW_DISTANCE}
+            overrideProps={FIRST_DRAW}
             ItemSeparatorComponent={Gap}
             ListFooterComponent={<MoreRows more={read?.more} loadMore={read?.loadMore} />}
             contentContainerStyle={styles.content}

@@ -1,15 +1,24 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import memoize from 'lodash/memoize';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { type Ink, radius, type Tone } from '../constants/theme';
-import { usePalette } from '../hooks/usePalette';
+import { useFills, useInks } from '../hooks/usePalette';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-/** Decorative: whatever holds it carries the label. */
+const glyphStyle = memoize(
+    (fontSize: number) => StyleSheet.create({ glyph: { fontFamily: Ionicons.getFontFamily(), fontSize } }).glyph
+);
+
+/** Decorative: whatever holds it carries the label. Plain text, since the font is loaded before the first screen. */
 export function Icon({ name, size = 22, ink = 'text' }: { name: IconName; size?: number; ink?: Ink }): ReactElement {
-    return <Ionicons name={name} size={size} color={usePalette()[ink]} aria-hidden />;
+    return (
+        <Text aria-hidden selectable={false} allowFontScaling={false} style={[glyphStyle(size), useInks()[ink]]}>
+            {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+        </Text>
+    );
 }
 
 export function IconDisc({
@@ -21,9 +30,9 @@ export function IconDisc({
     size?: number;
     tone?: Tone;
 }): ReactElement {
-    const backgroundColor = usePalette()[`${tone}Tint`];
+    const fill = useFills()[`${tone}Tint`];
     return (
-        <View style={[styles.disc, { width: size, height: size, backgroundColor }]}>
+        <View style={[styles.disc, fill, { width: size, height: size }]}>
             <Icon name={name} size={size / 2} ink={tone} />
         </View>
     );

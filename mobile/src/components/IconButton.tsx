@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Ink, radius, TOUCH_TARGET } from '../constants/theme';
-import { usePalette } from '../hooks/usePalette';
+import { useFills } from '../hooks/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -23,10 +23,10 @@ export function IconButton({
     style,
     ...props
 }: IconButtonProps): ReactElement {
-    const backgroundColor = usePalette()[fill];
+    const fills = useFills();
     return (
         <Touchable style={[styles.centre, styles.target, style]} {...props}>
-            <View style={[styles.centre, { width: size, height: size, backgroundColor }]}>
+            <View style={[styles.centre, fills[fill], { width: size, height: size }]}>
                 <Icon name={icon} ink={ink} />
             </View>
         </Touchable>

@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
@@ -10,12 +11,14 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap = 'sm', grow, style, ...props }: StackProps): ReactElement {
-    return <View style={[gap !== 'none' && { gap: space[gap] }, grow && styles.grow, style]} {...props} />;
+    return <View style={[gap !== 'none' && gaps[gap], grow && styles.grow, style]} {...props} />;
 }
 
 export function Row({ wrap, style, ...props }: StackProps & { wrap?: boolean }): ReactElement {
     return <Column style={[styles.row, wrap && styles.wrap, style]} {...props} />;
 }
+
+const gaps = StyleSheet.create(mapValues(space, (gap) => ({ gap })));
 
 const styles = StyleSheet.create({
     grow: { flex: 1, minWidth: 0 },

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, space, type Tone } from '../constants/theme';
-import { usePalette } from '../hooks/usePalette';
+import { useFills } from '../hooks/usePalette';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -15,7 +15,7 @@ export interface TagProps {
 /** A state, as an icon and a word: never colour alone. */
 export function Tag({ text, icon, tone = 'quiet' }: TagProps): ReactElement {
     return (
-        <View style={[styles.tag, { backgroundColor: usePalette()[`${tone}Tint`] }]}>
+        <View style={[styles.tag, useFills()[`${tone}Tint`]]}>
             <Icon name={icon} size={14} ink={tone} />
             <AppText variant="tag" ink={tone} style={styles.text}>
                 {text}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { haptics } from '../platform/haptics';
+import { host } from '../platform/host';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
     /** For screen readers. Needed when the content is not plain words. */
@@ -17,6 +18,7 @@ export function Touchable({ label, style, onPress, disabled, ...props }: Touchab
             role="button"
             aria-label={label}
             disabled={disabled}
+            {...host.pressAtOnce}
             {...props}
             onPress={(event) => {
                 haptics.tap();

@@ -1,17 +1,15 @@
+import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
-import { Appearance, StyleSheet } from 'react-native';
-import { create } from 'zustand';
+import omit from 'lodash/omit';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { type Palette, palettes } from '../constants/theme';
 
-const systemPalette = (): Palette => palettes[Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'];
-
-// One listener for the app: on the web, `useColorScheme` subscribes again at every render of every text.
-const usePaletteStore = create(() => ({ palette: systemPalette() }));
-Appearance.addChangeListener(() => usePaletteStore.setState({ palette: systemPalette() }));
+export const PaletteContext = createContext(palettes.light);
 
 export function usePalette(): Palette {
-    return usePaletteStore((state) => state.palette);
+    return useContext(PaletteContext);
 }
 
 /** A StyleSheet for each theme, made once, and the hook that picks between them. */
@@ -23,3 +21,9 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
         return sheetFor(usePalette());
     };
 }
+
+// Styles made ahead cost much less to draw than literals, and these two are on nearly every element.
+export const useInks = themedStyles((palette) => mapValues(omit(palette, 'shadow'), (color) => ({ color })));
+export const useFills = themedStyles((palette) =>
+    mapValues(omit(palette, 'shadow'), (backgroundColor) => ({ backgroundColor }))
+);

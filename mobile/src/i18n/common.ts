@@ -30,7 +30,10 @@ export const common = {
     unread: (count: number): string => `${count} unread`
 };
 
+// Made once: `toLocaleString` builds a formatter at every call.
+export const formatCount = new Intl.NumberFormat('en-GB').format;
+
 /** "1 part", "3,000 parts". */
 export function countOf(count: number, noun: string): string {
-    return `${count.toLocaleString('en-GB')} ${noun}${count === 1 ? '' : 's'}`;
+    return `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
 }

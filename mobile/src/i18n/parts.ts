@@ -1,5 +1,7 @@
+import { formatCount } from './common';
+
 export const parts = {
-    inStock: (quantity: number): string => `${quantity.toLocaleString('en-GB')} in stock`,
+    inStock: (quantity: number): string => `${formatCount(quantity)} in stock`,
     low: (quantity: number): string => `Only ${quantity} left`,
     outOfStock: 'Out of stock',
     onOrder: (day: string): string => `On order, due ${day}`,

@@ -1,3 +1,5 @@
+import { formatCount } from './common';
+
 export const viewer = {
     title: 'Manual',
     pagesOf: (title: string): string => `Pages of ${title}`,
@@ -25,8 +27,7 @@ export const viewer = {
     closeFind: 'Close find',
     nextMatch: 'Next match',
     previousMatch: 'Previous match',
-    matchOf: (match: number, matches: number): string =>
-        `${match.toLocaleString('en-GB')} of ${matches.toLocaleString('en-GB')}`,
+    matchOf: (match: number, matches: number): string => `${formatCount(match)} of ${formatCount(matches)}`,
     findStates: {
         idle: 'Type a word, fault code or part number',
         loading: 'Searching…',

@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { keepAppFiles } from '../../platform/appFiles';
-import { keepCoveredScreensLaidOut } from '../../platform/coveredScreens';
 import { prepareManufacturers } from '../../services/catalogue/browsing.service';
 import { refreshWatchedStock, STOCK_REFRESH_MS } from '../../services/catalogue/liveStock.service';
 import { forgetFailedRenewals, loadSavedModels, renewSavedModels } from '../../services/catalogue/savedModels.service';
@@ -19,7 +18,6 @@ export function useCatalogueUpkeep(): void {
     const isOnline = useIsOnline();
     useEffect(() => {
         keepAppFiles();
-        keepCoveredScreensLaidOut();
         void loadSavedModels();
     }, []);
     useEffect(() => {

@@ -1,5 +1,5 @@
 import { getModel, type ModelDetail, type ModelSummary } from '@contract/catalogue.contract';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 
 import { noteModelUsed, touched } from '../../services/catalogue/browsing.service';
 import { saveModel } from '../../services/catalogue/savedModels.service';
@@ -20,7 +20,9 @@ export function useModel(id: string): ModelView {
     const read = isSavedNewer ? { ...fetched, data: saved.model, fetchedAt: saved.savedAt } : fetched;
 
     const { data } = read;
-    useEffect(() => data && noteModelUsed(data), [data]);
+    // Noting it redraws Home, which can wait until this screen shows.
+    const shown = useDeferredValue(data, null);
+    useEffect(() => void (shown && noteModelUsed(shown)), [shown]);
 
     function refresh(): Promise<unknown> {
         if (saved) void saveModel(id).catch(() => undefined);

@@ -15,11 +15,13 @@ import { Screen } from '../../components/Screen';
 import { SpinPreview } from '../../components/spins/SpinPreview';
 import { sharePartNumber } from '../../hooks/catalogue/sharePartNumber';
 import { usePart } from '../../hooks/catalogue/usePart';
+import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
 import { parts } from '../../i18n/parts';
 import type { ScreenProps } from '../../navigation/params';
 
 export function PartScreen({ route }: ScreenProps<'Part'>): ReactElement {
     const { read, knowledge } = usePart(route.params.id);
+    const isFirstFrame = useIsFirstFrame();
     const { data } = read;
     const share = data && (
         <IconButton icon="share-outline" label={parts.share} onPress={() => void sharePartNumber(data)} />
@@ -46,7 +48,7 @@ export function PartScreen({ route }: ScreenProps<'Part'>): ReactElement {
                         <PartIdentity part={part} />
                         <PartAvailability part={part} hasDetails={knowledge !== 'summary'} />
                         <SpinPreview part={part} />
-                        {knowledge === 'summary' ? (
+                        {isFirstFrame ? null : knowledge === 'summary' ? (
                             awaitedDetails
                         ) : (
                             <>
