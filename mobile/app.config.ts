@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
 
 const BRAND = '#8D1B3D';
 const APP_ID = process.env.APP_ID ?? 'com.example.spareparts';
@@ -52,4 +53,8 @@ const config: ExpoConfig = {
     ]
 };
 
-export default config;
+// AsyncStorage on Android stops at 6 MB unless told otherwise, and long lists must not crowd out unsent writes.
+export default withGradleProperties(config, (gradle) => {
+    gradle.modResults.push({ type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '100' });
+    return gradle;
+});

@@ -61,6 +61,7 @@ describe('the native projects', () => {
         ]);
         expect(manifest).toContain('<data android:scheme="spareparts"/>');
         expect(manifest).toContain('android:allowBackup="false"');
+        expect(read('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=100');
     });
 
     test('iOS explains each permission, opens its links and can receive pushes', () => {

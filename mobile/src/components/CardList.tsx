@@ -13,8 +13,9 @@ import { Button } from './Button';
 import { Column } from './Stack';
 
 const DRAW_DISTANCE = 300;
+const FIRST_ROWS = 3;
 // FlashList otherwise fills the view two rows at a time, laying it out after each pair.
-const FIRST_DRAW = { initialDrawBatchSize: 8 };
+const DRAW_IN_ONE_PASS = { initialDrawBatchSize: 8 };
 
 type Paging = Pick<PagedRead<unknown>, 'more' | 'loadMore'>;
 
@@ -43,12 +44,24 @@ function MoreRows({ more, loadMore }: Partial<Paging>): ReactElement | null {
     );
 }
 
+/** Props that hold a list to its top rows for one frame, so that a slow phone answers the tap before drawing the rest. */
+function useTopRowsFirst<Item>({ data }: FlashListProps<Item>): Partial<FlashListProps<Item>> | undefined {
+    const isFirstFrame = useIsFirstFrame(Boolean(data?.length));
+    if (!isFirstFrame || !data || data.length <= FIRST_ROWS) return undefined;
+    return {
+        data: data.slice(0, FIRST_ROWS),
+        stickyHeaderIndices: undefined,
+        onEndReached: undefined,
+        ListFooterComponent: null
+    };
+}
+
 /** A long list of cards, of which only those near the view are mounted. */
 export function CardList<Item>({ read, ...props }: CardListProps<Item>): ReactElement {
     return (
         <FlashList
-            drawDistance={useIsFirstFrame() ? 0 : DRAW_DISTANCE}
-            overrideProps={FIRST_DRAW}
+            drawDistance={DRAW_DISTANCE}
+            overrideProps={DRAW_IN_ONE_PASS}
             ItemSeparatorComponent={Gap}
             ListFooterComponent={<MoreRows more={read?.more} loadMore={read?.loadMore} />}
             contentContainerStyle={styles.content}
@@ -59,6 +72,7 @@ export function CardList<Item>({ read, ...props }: CardListProps<Item>): ReactEl
             onEndReached={read?.loadMore}
             onEndReachedThreshold={2}
             {...props}
+            {...useTopRowsFirst(props)}
         />
     );
 }

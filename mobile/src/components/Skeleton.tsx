@@ -12,10 +12,18 @@ export function Bone({ width = '100%', height = 14 }: { width?: DimensionValue; 
     return <View style={{ width, height, borderRadius: radius.sm, backgroundColor: usePalette().sunken }} />;
 }
 
-/** Cards with a picture of the given size, where a list is about to be. */
-export function SkeletonCards({ count = 6, picture = 64 }: { count?: number; picture?: number }): ReactElement {
+interface SkeletonCardsProps {
+    count?: number;
+    /** Its size. */
+    picture?: number;
+    /** Without margins, inside a list that has its own. */
+    flush?: boolean;
+}
+
+/** Cards where a list is about to be. */
+export function SkeletonCards({ count = 6, picture = 64, flush }: SkeletonCardsProps): ReactElement {
     return (
-        <Column role="progressbar" aria-label={common.loading} style={styles.list}>
+        <Column role="progressbar" aria-label={common.loading} style={!flush && styles.list}>
             {times(count, (index) => (
                 <Card key={index}>
                     <Row gap="md">

@@ -1,18 +1,18 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { type DehydratedState, QueryClient } from '@tanstack/react-query';
 import {
     type PersistedClient,
     persistQueryClientRestore,
-    persistQueryClientSave,
-    persistQueryClientSubscribe
+    persistQueryClientSave
 } from '@tanstack/react-query-persist-client';
+import debounce from 'lodash/debounce';
 import sortBy from 'lodash/sortBy';
+import { AppState } from 'react-native';
 
 import { fitToBudget } from '../utils/fitToBudget';
 import { RequestFailure } from './apiClient';
+import { pieceStorage } from './pieceStorage';
 
-// Android's AsyncStorage cannot read a value of more than about 2 MB.
 const STORED_BYTES = 1_500_000;
 const IDLE_READS_IN_MEMORY = 300;
 const MAX_RETRIES = 4;
@@ -67,9 +67,12 @@ function serialize(client: PersistedClient): string {
 
 const persistence: Parameters<typeof persistQueryClientSave>[0] = {
     queryClient,
-    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'reads', serialize }),
+    persister: createAsyncStoragePersister({ storage: pieceStorage, key: 'reads', throttleTime: 0, serialize }),
     dehydrateOptions: { shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.keep !== 'never' }
 };
+
+// Saving serialises the whole cache, so it waits until the screen that asked for an answer has drawn it.
+const saveSoon = debounce(() => persistQueryClientSave(persistence), 300, { maxWait: 1_500 });
 
 function dropOldestIdleReads(): void {
     const cache = queryClient.getQueryCache();
@@ -82,7 +85,10 @@ function dropOldestIdleReads(): void {
 export async function restoreReads(): Promise<void> {
     // The library discards a cache that it cannot read; the app then starts with an empty one.
     await persistQueryClientRestore({ ...persistence, maxAge: Infinity }).catch(() => undefined);
-    persistQueryClientSubscribe(persistence);
+    queryClient.getQueryCache().subscribe((event) => {
+        if (event.type === 'removed' || (event.type === 'updated' && event.action.type !== 'fetch')) void saveSoon();
+    });
+    AppState.addEventListener('change', () => void saveSoon.flush());
     setInterval(dropOldestIdleReads, 60_000);
 }
 

@@ -1,29 +1,29 @@
-import type { ModelDetail } from '@contract/catalogue.contract';
 import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { space } from '../../constants/theme';
 import { useManufacturerLink } from '../../hooks/catalogue/useCatalogueLinks';
+import type { KnownModel } from '../../hooks/catalogue/useModel';
 import { catalogue } from '../../i18n/catalogue';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 import { ManufacturerLogo } from './ManufacturerLogo';
 import { SaveModelControl } from './SaveModelControl';
 
-export function ModelHeader({ model }: { model: ModelDetail }): ReactElement {
-    const { manufacturer, equipmentType, parts, manuals } = model;
+export function ModelHeader({ model }: { model: KnownModel }): ReactElement {
+    const { manufacturer, equipmentType, partCount, manualCount } = model;
 
     return (
         <Card style={styles.card}>
             <ListRow
                 title={manufacturer.name}
-                detail={compact([equipmentType, catalogue.counts({ part: parts.length })]).join(' · ')}
+                detail={compact([equipmentType, catalogue.counts({ part: partCount })]).join(' · ')}
                 leading={<ManufacturerLogo name={manufacturer.name} logoUrl={manufacturer.logoUrl} />}
                 style={styles.manufacturer}
                 {...useManufacturerLink(manufacturer)}
             />
-            {parts.length + manuals.length > 0 && <SaveModelControl model={model} />}
+            {partCount + manualCount > 0 && <SaveModelControl model={model} />}
         </Card>
     );
 }

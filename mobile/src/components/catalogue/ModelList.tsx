@@ -10,6 +10,7 @@ import type { ModelFilter } from '../../utils/modelFilter';
 import { AppText } from '../AppText';
 import { Callout } from '../Callout';
 import { CardList } from '../CardList';
+import { SkeletonCards } from '../Skeleton';
 import { Column } from '../Stack';
 import { StateMessage } from '../StateMessage';
 import { ModelCard } from './ModelRow';
@@ -49,13 +50,17 @@ export function ModelList({ view, filter }: { view: ModelsView; filter: ModelFil
             renderItem={renderModel}
             {...(nearest && aroundNearest)}
             ListEmptyComponent={
-                <StateMessage
-                    icon="search-outline"
-                    title={text || equipmentType ? catalogue.noModelMatch : catalogue.noModels}
-                    hint={catalogue.noModelHint}
-                >
-                    {otherWays}
-                </StateMessage>
+                read.status === 'loading' ? (
+                    <SkeletonCards picture={0} flush />
+                ) : (
+                    <StateMessage
+                        icon="search-outline"
+                        title={text || equipmentType ? catalogue.noModelMatch : catalogue.noModels}
+                        hint={catalogue.noModelHint}
+                    >
+                        {otherWays}
+                    </StateMessage>
+                )
             }
         />
     );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../constants/theme';
 import { useListJump } from '../../hooks/catalogue/useListJump';
+import type { KnownModel } from '../../hooks/catalogue/useModel';
 import { useModelParts } from '../../hooks/catalogue/useModelParts';
 import type { Read } from '../../hooks/useRead';
 import { catalogue } from '../../i18n/catalogue';
@@ -11,6 +12,7 @@ import type { ModelPartRow } from '../../utils/modelPartRows';
 import { Button } from '../Button';
 import { Chip } from '../Chip';
 import { ModelManuals } from '../manuals/ModelManuals';
+import { SkeletonCards } from '../Skeleton';
 import { StateMessage } from '../StateMessage';
 import { CategoryHeading } from './CategoryHeading';
 import { FilterBar } from './FilterBar';
@@ -22,29 +24,30 @@ import { ListHeading, SectionedList } from './SectionedList';
 
 type Row = ModelPartRow | { kind: 'none' | 'manualsHeading' | 'manuals'; key: string };
 
+const NO_PARTS: FittedPart[] = [];
 const MANUAL_ROWS: Row[] = [
     { kind: 'manualsHeading', key: 'manuals heading' },
     { kind: 'manuals', key: 'manuals' }
 ];
 
 export interface ModelPartsProps {
-    model: ModelDetail;
+    /** Known before the parts are, when a row led here. */
+    model: KnownModel;
     read: Read<ModelDetail>;
 }
 
 const FittedPartCard = memo(function FittedPartCard({ part }: { part: FittedPart }): ReactElement {
     return (
         <View style={styles.row}>
-            <PartCard part={part}>
-                <FitmentNote note={part.note} />
-            </PartCard>
+            <PartCard part={part}>{part.note && <FitmentNote note={part.note} />}</PartCard>
         </View>
     );
 });
 
 /** A model's parts by category and then its manuals, under a filter and a bar that jumps to each. */
 export function ModelParts({ model, read }: ModelPartsProps): ReactElement {
-    const view = useModelParts(model.parts);
+    const view = useModelParts(read.data?.parts ?? NO_PARTS);
+    const manuals = read.data?.manuals ?? [];
     const { filter, inStockOnly } = view;
     const { list, jumpTo } = useListJump<Row>(`${inStockOnly} ${filter}`);
 
@@ -57,7 +60,7 @@ export function ModelParts({ model, read }: ModelPartsProps): ReactElement {
             stickyIndices: [...headings.map(({ index }) => index), partRows.length]
         };
     }, [view.rows]);
-    const hasParts = model.parts.length > 0;
+    const hasParts = (read.data?.parts.length ?? model.partCount) > 0;
 
     function showAll(): void {
         view.setFilter('');
@@ -80,7 +83,7 @@ export function ModelParts({ model, read }: ModelPartsProps): ReactElement {
         if (item.kind === 'manuals')
             return (
                 <View style={styles.row}>
-                    <ModelManuals manuals={model.manuals} />
+                    <ModelManuals manuals={manuals} />
                 </View>
             );
         return (
@@ -109,15 +112,16 @@ export function ModelParts({ model, read }: ModelPartsProps): ReactElement {
                         selected={inStockOnly}
                         onPress={() => view.setInStockOnly(!inStockOnly)}
                     />
-                    {model.manuals.length > 0 && jumpChip(catalogue.manuals, rows.length - MANUAL_ROWS.length)}
+                    {manuals.length > 0 && jumpChip(catalogue.manuals, rows.length - MANUAL_ROWS.length)}
                     {categories.length > 1 && categories.map(({ category, index }) => jumpChip(category, index))}
                 </FilterBar>
             )}
             <SectionedList<Row>
                 ref={list}
                 read={read}
-                data={rows}
+                data={read.data && rows}
                 stickyHeaderIndices={stickyIndices}
+                ListEmptyComponent={<SkeletonCards count={3} />}
                 renderItem={renderRow}
                 ListHeaderComponent={filter === '' ? <ModelHeader model={model} /> : null}
             />

@@ -25,20 +25,22 @@ export function PartLine({ part, renderText = (text) => text, children }: PartLi
     return (
         <Row gap="md">
             <CataloguePicture url={part.thumbnailUrl} size={64} style={!part.active && styles.faded} />
-            <Column gap="xs" grow>
-                <Column gap="none">
-                    <AppText variant="strong" ink={ink} tabular>
-                        {renderText(part.partNumber)}
-                    </AppText>
-                    <AppText variant="small" ink={ink} numberOfLines={2}>
-                        {renderText(part.name)}
-                    </AppText>
-                    <AppText variant="caption" ink="quiet" numberOfLines={1}>
-                        {renderText(part.manufacturer.name)}
-                    </AppText>
-                </Column>
-                {children}
-                <Row gap="xs" wrap>
+            <Column gap="none" grow>
+                <AppText variant="strong" ink={ink} tabular>
+                    {renderText(part.partNumber)}
+                </AppText>
+                <AppText variant="small" ink={ink} numberOfLines={2}>
+                    {renderText(part.name)}
+                </AppText>
+                <AppText variant="caption" ink="quiet" numberOfLines={1}>
+                    {renderText(part.manufacturer.name)}
+                </AppText>
+                {Boolean(children) && (
+                    <Column gap="xs" style={styles.beneath}>
+                        {children}
+                    </Column>
+                )}
+                <Row gap="xs" wrap style={styles.beneath}>
                     <StockChip part={part} />
                     {part.spinSetId && <Tag icon="sync" tone="brand" text="360°" />}
                 </Row>
@@ -59,5 +61,6 @@ export function PartCard({ onPress, ...line }: PartLineProps & { onPress?(): voi
 
 const styles = StyleSheet.create({
     card: { padding: space.md - space.xs },
+    beneath: { marginTop: space.xs },
     faded: { opacity: 0.5 }
 });

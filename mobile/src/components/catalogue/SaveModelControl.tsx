@@ -1,4 +1,4 @@
-import type { ModelDetail } from '@contract/catalogue.contract';
+import type { ModelSummary } from '@contract/catalogue.contract';
 import { type ReactElement, useState } from 'react';
 
 import { useModelSaving } from '../../hooks/catalogue/useModelSaving';
@@ -14,7 +14,7 @@ import { ProgressBar } from '../ProgressBar';
 import { Column, Row } from '../Stack';
 
 /** Saves a model for offline, shows how far it has got, and then what is kept. */
-export function SaveModelControl({ model }: { model: ModelDetail }): ReactElement {
+export function SaveModelControl({ model }: { model: ModelSummary }): ReactElement {
     const { saved, progress, save, cancel, remove } = useModelSaving(model);
     const [isOfferingManuals, setIsOfferingManuals] = useState(false);
     const now = useNow();
@@ -34,7 +34,7 @@ export function SaveModelControl({ model }: { model: ModelDetail }): ReactElemen
                     <IconButton icon="trash-outline" label={catalogue.removeSaved(model.name)} onPress={remove} />
                 </Row>
                 <DownloadManualsSheet
-                    manuals={model.manuals}
+                    manuals={saved.model.manuals}
                     visible={isOfferingManuals}
                     title={catalogue.offerManuals}
                     onClose={() => setIsOfferingManuals(false)}

@@ -6,7 +6,6 @@ import { useNow } from '../../hooks/useNow';
 import { parts } from '../../i18n/parts';
 import { formatDay } from '../../utils/format';
 import { AppText } from '../AppText';
-import { Row } from '../Stack';
 import { Tag, type TagProps } from '../Tag';
 
 export function describeStock({ state, quantity, expectedDate }: Stock): TagProps {
@@ -16,18 +15,19 @@ export function describeStock({ state, quantity, expectedDate }: Stock): TagProp
     return { tone: 'danger', icon: 'close-circle', text: parts.outOfStock };
 }
 
+/** For a row that wraps. */
 export function StockChip({ part }: { part: Pick<PartSummary, 'id' | 'stock' | 'active'> }): ReactElement {
     const stock = useLiveStock(part);
     const now = useNow();
     if (!part.active) return <Tag icon="ban" text={parts.noLongerSupplied} />;
     return (
-        <Row gap="xs" wrap>
+        <>
             <Tag {...describeStock(stock)} />
             {isStockStale(stock, now) && (
                 <AppText variant="caption" ink="quiet">
                     {parts.mayBeOutOfDate}
                 </AppText>
             )}
-        </Row>
+        </>
     );
 }

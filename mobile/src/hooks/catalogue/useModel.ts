@@ -1,14 +1,17 @@
 import { getModel, type ModelDetail, type ModelSummary } from '@contract/catalogue.contract';
-import { useDeferredValue, useEffect } from 'react';
+import { useEffect } from 'react';
 
 import { noteModelUsed, touched } from '../../services/catalogue/browsing.service';
 import { saveModel } from '../../services/catalogue/savedModels.service';
+import { useIsFirstFrame } from '../useIsFirstFrame';
 import { type Read, useRead } from '../useRead';
 import { useOnceSavedAreLoaded, useSavedModel } from './useSavedModels';
 
+export type KnownModel = ModelSummary & { manufacturer: { logoUrl?: string | null } };
+
 export interface ModelView {
     /** Known before the parts are, when a row led here. */
-    summary: ModelSummary | undefined;
+    summary: KnownModel | undefined;
     read: Read<ModelDetail>;
 }
 
@@ -21,8 +24,8 @@ export function useModel(id: string): ModelView {
 
     const { data } = read;
     // Noting it redraws Home, which can wait until this screen shows.
-    const shown = useDeferredValue(data, null);
-    useEffect(() => void (shown && noteModelUsed(shown)), [shown]);
+    const isFirstFrame = useIsFirstFrame(data !== undefined);
+    useEffect(() => void (data && !isFirstFrame && noteModelUsed(data)), [data, isFirstFrame]);
 
     function refresh(): Promise<unknown> {
         if (saved) void saveModel(id).catch(() => undefined);

@@ -19,7 +19,9 @@ export function ModelScreen({ route }: ScreenProps<'Model'>): ReactElement {
             read={read}
             actions={summary && <AskInChatButton compact subject={{ model: summary }} />}
         >
-            <ReadView read={read}>{(model) => <ModelParts key={model.id} model={model} read={read} />}</ReadView>
+            <ReadView read={{ ...read, data: read.data || read.status === 'loading' ? summary : undefined }}>
+                {(model) => <ModelParts key={model.id} model={model} read={read} />}
+            </ReadView>
         </Screen>
     );
 }

@@ -5,7 +5,6 @@ import { ModelList } from '../../components/catalogue/ModelList';
 import { Chip } from '../../components/Chip';
 import { ReadView } from '../../components/ReadView';
 import { Screen } from '../../components/Screen';
-import { SkeletonCards } from '../../components/Skeleton';
 import { useModels } from '../../hooks/catalogue/useModels';
 import { catalogue } from '../../i18n/catalogue';
 import type { ScreenProps } from '../../navigation/params';
@@ -34,7 +33,8 @@ export function ModelsScreen({ route }: ScreenProps<'Models'>): ReactElement {
                         />
                     ))}
             </FilterBar>
-            <ReadView read={read} skeleton={<SkeletonCards picture={0} />}>
+            {/* The list is made while its rows are on their way. */}
+            <ReadView read={read.status === 'loading' ? { ...read, data: [] } : read}>
                 {() => <ModelList view={view} filter={filter} />}
             </ReadView>
         </Screen>

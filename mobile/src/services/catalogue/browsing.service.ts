@@ -6,14 +6,14 @@ import {
     modelSummarySchema,
     type ModelSummary
 } from '@contract/catalogue.contract';
-import type { InputOf } from '@contract/endpoint';
+import type { InputOf, ResponseOf } from '@contract/endpoint';
 import type { NamedRef, PartSummary } from '@contract/parts.contract';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
 import { useRecentlyBrowsedStore } from '../../stores/catalogue.store';
 import { queryClient } from '../queryCache.service';
-import { type Pages, pagesKey, prefetchPages, prefetchRead, type ReadSettings } from '../reads.service';
+import { type Pages, pagesKey, prefetchPages, prefetchRead, readKey, type ReadSettings } from '../reads.service';
 
 const RECENT_MANUFACTURERS = 3;
 const RECENT_MODELS = 8;
@@ -39,7 +39,9 @@ export function prepareManufacturer(manufacturer: NamedRef): void {
 }
 
 export function prepareModel(model: ModelSummary): void {
-    touched.model = model;
+    const listed = queryClient.getQueryData<ResponseOf<typeof listManufacturers>>(readKey(listManufacturers, {}));
+    const manufacturer = listed?.items.find(({ id }) => id === model.manufacturerId) ?? model.manufacturer;
+    touched.model = { ...model, manufacturer };
     prefetchRead(getModel, { params: { id: model.id } });
 }
 
