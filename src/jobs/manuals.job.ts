@@ -1,3 +1,4 @@
+import { cleanUpManuals } from '../services/manuals/manualCleanUp.service';
 import { readWaitingManuals } from '../services/manuals/waitingManuals.service';
 import type { Job } from './job';
 
@@ -7,5 +8,6 @@ export const manualsJobs: Job[] = [
         everyMs: 60_000,
         wakeOn: 'manual_waiting',
         start: (runtime) => ({ run: (stopping) => readWaitingManuals(runtime, stopping) })
-    }
+    },
+    { name: 'clean-up-manuals', everyMs: 24 * 3_600_000, start: (runtime) => ({ run: () => cleanUpManuals(runtime) }) }
 ];

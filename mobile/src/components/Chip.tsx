@@ -1,14 +1,11 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { radius, space, TOUCH_TARGET } from '../constants/theme';
-import { useIsFirstFrame } from '../hooks/useIsFirstFrame';
 import { themedStyles } from '../hooks/usePalette';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
-
-const CHIPS_IN_SIGHT = 4;
 
 export interface ChipProps extends Omit<TouchableProps, 'children'> {
     text: string;
@@ -49,7 +46,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
             style={styles.scroller}
             contentContainerStyle={styles.row}
         >
-            {Children.toArray(children).slice(0, useIsFirstFrame() ? CHIPS_IN_SIGHT : undefined)}
+            {children}
         </ScrollView>
     );
 }

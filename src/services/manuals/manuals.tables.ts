@@ -28,5 +28,6 @@ export interface ManualsTables {
     manualTerms: { term: string; manualId: string; pages: number[] };
     manualNumbers: { manualId: string; key: string; pages: number[] };
     manualNames: { manualId: string; names: string };
+    retiredManualFiles: { sha256: string; retiredAt: Generated<string> };
     manualSummaries: Manual;
 }
