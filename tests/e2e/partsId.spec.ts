@@ -103,6 +103,40 @@ test('a request made offline survives a restart, and goes with its photo compres
     expect(await sharp((await customer.api.get(url)).body).metadata()).toMatchObject({ width: 1200, height: 1600 });
 });
 
+test('a form that was not sent is there again after the app is closed', async ({ app, server }) => {
+    const customer = await server.account();
+    await app.openAs(customer, 'parts-id');
+    await app.field('Manufacturer').fill('Vexley');
+    await app.field('Part description').fill('Brass valve, three ports');
+    await addFromGallery(app, await photo('tan'));
+    await expect(app.text('1 of 3')).toBeVisible();
+
+    await app.relaunch();
+    await app.open(PREFILLED);
+    await expect(app.field('Manufacturer')).toHaveValue('Vexley');
+    await expect(app.text('1 of 3')).toBeVisible();
+    await app.checkScreen('parts-id-restored');
+    await app.button('Submit request').click();
+    await expect(app.text('ID-10001')).toBeVisible();
+    expect((await customer.api.get('/part-id-requests')).body.items).toHaveLength(1);
+    expect(uploadsOnDisk(server)).toHaveLength(1);
+
+    await app.open('parts-id');
+    await expect(app.field('Manufacturer')).toHaveValue('');
+    await app.field('Manufacturer').fill('Abandoned');
+    await app.open(PREFILLED);
+    await expect(app.field('Manufacturer')).toHaveValue('Abandoned');
+    await app.button('Discard it and start again').click();
+    await expect(app.field('Manufacturer')).toHaveValue('Norvale');
+
+    await app.field('Manufacturer').fill('Discarded');
+    await app.button('Back').click();
+    await app.button('Discard').click();
+    await expect(app.field('Manufacturer')).toHaveCount(0);
+    await app.open('parts-id');
+    await expect(app.field('Manufacturer')).toHaveValue('');
+});
+
 test('a photo that fails is retried by itself, or left out', async ({ app, server }) => {
     app.expectConsoleError(/status of 415/);
     const attempts: string[] = [];

@@ -66,6 +66,8 @@ export const partsId = {
     phone: 'Phone number',
     willEmail: (address: string): string => `We will write to ${address}.`,
     submit: 'Submit request',
+    restored: 'This is the request that you had not finished.',
+    startAgain: 'Discard it and start again',
     leave: {
         title: 'Discard this request?',
         message: 'It has not been sent.',

@@ -1,13 +1,17 @@
 import { type PartIdDetails, partIdDetailsSchema } from '@contract/requests.contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
+import without from 'lodash/without';
 import { useEffect, useRef, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { partsId } from '../../i18n/requests';
 import { newId } from '../../platform/ids';
 import { discardPhoto, type KeptPhoto } from '../../services/photos.service';
+import { discardDraft, draftOf, forgetDraft, keepDraft } from '../../services/requests/partIdDraft';
 import { partIdWrite } from '../../services/requests/partIdWrite';
 import { enqueueWrite } from '../../services/writes/writes.service';
+import { currentSession } from '../../stores/session.store';
 import { type ContractForm, useContractForm } from '../useContractForm';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { offerPush } from '../usePushPermission';
@@ -17,6 +21,9 @@ export type PartsIdControl = PartsIdForm['control'];
 
 export interface PartsIdForm extends ContractForm<PartIdDetails, z.output<typeof partIdDetailsSchema>> {
     photos: KeptPhoto[];
+    /** It holds what was typed before the app was closed, in place of any prefill. */
+    isRestored: boolean;
+    startAgain(): void;
     addPhoto(photo: KeptPhoto): void;
     removePhoto(photo: KeptPhoto): void;
 }
@@ -25,12 +32,12 @@ export type PartsIdPrefill = Partial<Pick<PartIdDetails, 'manufacturer' | 'model
 
 export function usePartsIdForm({ manufacturer = '', model = '', description = '' }: PartsIdPrefill = {}): PartsIdForm {
     const navigation = useNavigation();
-    const phone = useUser()?.phone ?? '';
-    const [photos, setPhotos] = useState<KeptPhoto[]>([]);
-
-    // Files are the form's to delete until the write queue takes them.
-    const owned = useRef(new Set<KeptPhoto>()).current;
-    useEffect(() => () => owned.forEach((photo) => void discardPhoto(photo)), [owned]);
+    const user = useUser();
+    const accountId = user?.id ?? '';
+    const phone = user?.phone ?? '';
+    const [restored, setRestored] = useState(() => draftOf(accountId));
+    const [photos, setPhotos] = useState(restored?.photos ?? []);
+    const isSent = useRef(false);
 
     const form = useContractForm(
         partIdDetailsSchema,
@@ -38,24 +45,39 @@ export function usePartsIdForm({ manufacturer = '', model = '', description = ''
         async (details) => {
             const id = newId();
             await enqueueWrite(partIdWrite, { id, details, photos: photos.map((kept) => ({ kept })) });
-            photos.forEach((photo) => owned.delete(photo));
+            // The photos are now the write queue's to delete.
+            isSent.current = true;
+            forgetDraft(accountId);
             navigation.dispatch(StackActions.replace('PartsIdReceipt', { id }));
             offerPush();
         }
     );
-    useLeaveGuard(form.form.formState.isDirty || photos.length > 0, partsId.leave);
+    const { control, formState, getValues, reset } = form.form;
+    const hasWork = formState.isDirty || photos.length > 0;
+    const typed = useWatch({ control });
+    useLeaveGuard(hasWork, partsId.leave);
+
+    useEffect(() => reset(restored?.details, { keepDefaultValues: true }), [restored, reset]);
+    useEffect(() => {
+        if (hasWork && !isSent.current) keepDraft(accountId, { details: getValues(), photos });
+        else forgetDraft(accountId);
+    }, [accountId, hasWork, typed, photos, getValues]);
+    // A form that closes because its session ended waits for the same account.
+    useEffect(() => () => void (currentSession()?.user.id === accountId && discardDraft(accountId)), [accountId]);
 
     return {
         ...form,
         photos,
-        addPhoto(photo) {
-            owned.add(photo);
-            setPhotos([...owned]);
-        },
+        isRestored: restored !== undefined,
+        addPhoto: (photo) => setPhotos((current) => [...current, photo]),
         removePhoto(photo) {
-            owned.delete(photo);
-            setPhotos([...owned]);
+            setPhotos((current) => without(current, photo));
             void discardPhoto(photo);
+        },
+        startAgain() {
+            discardDraft(accountId);
+            setPhotos([]);
+            setRestored(undefined);
         }
     };
 }

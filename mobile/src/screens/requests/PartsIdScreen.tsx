@@ -21,6 +21,11 @@ export function PartsIdScreen({ route }: ScreenProps<'PartsId'>): ReactElement {
     return (
         <Screen title={partsId.title} subtitle={partsId.lead} scroll footer={footer}>
             <Column gap="lg">
+                {form.isRestored && (
+                    <Callout tone="info" icon="time-outline" message={partsId.restored}>
+                        <Button look="plain" title={partsId.startAgain} onPress={form.startAgain} />
+                    </Callout>
+                )}
                 <PhotosField form={form} />
                 <EquipmentFields control={form.control} />
                 <PartFields control={form.control} />
