@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 
@@ -19,6 +20,7 @@ export function useMessageScroll(
     rows: ChatRow[],
     { isAtLatest, onAtLatestChange }: ScrollPosition
 ): { listProps: ScrollProps; onResize(): void } {
+    const navigation = useNavigation();
     const ref = useRef<FlashListRef<ChatRow>>(null);
     const lastOffset = useRef(0);
     const isSeeking = useRef(false);
@@ -56,6 +58,8 @@ export function useMessageScroll(
             onContentSizeChange: stayAtLatest,
             // Only scrolling up leaves the latest message. A new one or the keyboard moves the end away too, and must not.
             onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+                // A covered screen moves too, as its rows change, but not by the reader's hand.
+                if (!navigation.isFocused()) return;
                 const below = contentSize.height - layoutMeasurement.height - contentOffset.y;
                 if (below < AT_LATEST_WITHIN) onAtLatestChange(true);
                 else if (contentOffset.y < lastOffset.current) onAtLatestChange(false);
