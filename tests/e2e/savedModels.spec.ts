@@ -39,7 +39,8 @@ test('a saved model can be browsed after a cold start with no server', async ({ 
     await app.button('Sign in').click();
     await expect(app.text('Take its manuals too?')).toBeVisible();
     await app.checkScreen('model-offer-manuals');
-    await app.button('Close').click();
+    await app.button('Download').click();
+    await expect(app.button(/^Delete.*Steamer service manual/)).toBeVisible();
     await expect(app.text(/^\d+ KB · updated just now$/)).toBeVisible();
     await app.checkScreen('model-saved');
     await app.page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));

@@ -1,6 +1,6 @@
 import { storeSpinSet } from '../../src/services/spins/spins.service';
 import { seedPart } from '../support/catalogue';
-import { centreOf, touchAndMove } from '../support/gestures';
+import { centreOf, pinchOut, touchAndMove } from '../support/gestures';
 import { expect, test } from '../support/journey';
 import { writeSpinFrames } from '../support/spinFrames';
 
@@ -42,4 +42,7 @@ test('Acceptance 11: a swipe advances the frames of a 360° view, and a double-t
         await page.mouse.dblclick(centre.x, centre.y);
         await expect.poll(zoom, { timeout: 3_000 }).toBeGreaterThan(2);
     }).toPass();
+
+    await pinchOut(page, stage.locator('..'), 12);
+    await expect.poll(zoom).toBe(4);
 });

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { seedPart } from '../support/catalogue';
+import { pinchOut } from '../support/gestures';
 import { expect, test } from '../support/journey';
 import { seedManual } from '../support/manuals';
 import type { TestPage } from '../support/pdfs';
@@ -106,7 +107,7 @@ test('a guest streams a manual, moves about it, zooms, and comes back to the sam
         await heading.dblclick();
         await expect.poll(() => viewer.pageWidth(20)).toBe(fitted * 3);
         await heading.hover();
-        await viewer.pinchOut(heading, 4);
+        await pinchOut(app.page, heading, 4);
         await expect.poll(() => viewer.pageWidth(20)).toBe(fitted * 8);
         await expect.poll(() => viewer.pixelRatio(20)).toBeCloseTo(2, 1);
         await expect(heading).toBeInViewport();
@@ -164,6 +165,46 @@ test('a manual opens at a match, finds the others, and leads from a number to it
     await expect(app.text('FM-9000').first()).toBeVisible();
     await app.button('Back').click();
     await viewer.expectPage(12);
+});
+
+test('a part goes from a page into a new list, by way of signing in', async ({ server, app }) => {
+    const { id } = await seedServiceManual(server);
+    const engineer = await server.account();
+    const viewer = new ViewerPage(app);
+    await app.open(`manuals/${id}?page=12`);
+    await viewer.sheet(12).getByRole('button', { name: 'AB-1234' }).tap();
+    await app.button('Add to list').click();
+    await app.field('E-mail').fill(engineer.user.email);
+    await app.field('Password').fill(TEST_PASSWORD);
+    await app.button('Sign in').click();
+    await app.field('List name').fill('Van 1');
+    await expect(app.page.getByRole('dialog')).toHaveAccessibleName('New list');
+    await app.button('Create and add').click();
+    await expect(app.text('Added to Van 1')).toBeVisible();
+    await expect
+        .poll(async () => (await engineer.api.get('/lists')).body.items)
+        .toMatchObject([{ name: 'Van 1', itemCount: 1 }]);
+});
+
+test('a lost signal is waited for, and a file that has gone says so', async ({ server, app }) => {
+    const { id } = await seedServiceManual(server);
+    const viewer = new ViewerPage(app);
+    await app.page.route('**/*.pdf', (route) => route.abort());
+    await app.open(`manuals/${id}`);
+    await expect(app.text(/Waiting for signal/)).toBeVisible();
+    await app.checkScreen('viewer-waiting');
+    await app.page.unrouteAll();
+    await viewer.drawn(1);
+
+    app.expectConsoleError(/status of 404/);
+    const error = { code: 'not_found', message: 'There is no such file.' };
+    await app.page.route('**/*.pdf', (route) => route.fulfill({ status: 404, json: { error } }));
+    await app.open(`manuals/${id}`);
+    await expect(app.button('Try again')).toBeVisible();
+    await app.checkScreen('viewer-failed');
+    await app.page.unrouteAll();
+    await app.button('Try again').click();
+    await viewer.drawn(1);
 });
 
 test('sharing signs in and downloads, after which everything works with no signal', async ({ server, launchApp }) => {

@@ -20,3 +20,17 @@ export async function touchAndMove(page: Page, from: { x: number; y: number }, b
         await screen.detach();
     };
 }
+
+/** Spreads two fingers to so many times their first gap. */
+export async function pinchOut(page: Page, around: Locator, times: number) {
+    const box = (await around.boundingBox())!;
+    const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+    const fingers = (gap: number) => [-gap, gap].map((offset, id) => ({ x: x + offset, y, id }));
+    const screen = await page.context().newCDPSession(page);
+    await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: fingers(12) });
+    for (const share of [0.25, 0.5, 0.75, 1]) {
+        await screen.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: fingers(12 * times * share) });
+    }
+    await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await screen.detach();
+}

@@ -1,4 +1,4 @@
-import { expect, type Locator } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import type { BrowserApp } from './browserApp';
 import { inkShareOf } from './ink';
@@ -46,20 +46,5 @@ export class ViewerPage {
             .locator('canvas')
             .last()
             .evaluate((canvas: HTMLCanvasElement) => canvas.width / canvas.clientWidth);
-    }
-
-    async pinchOut(around: Locator, times: number) {
-        const box = (await around.boundingBox())!;
-        const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
-        const fingers = (gap: number) => [-gap, gap].map((offset, id) => ({ x: x + offset, y, id }));
-        const browser = await this.app.context.newCDPSession(this.app.page);
-        await browser.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: fingers(12) });
-        for (const share of [0.5, 0.75, 1]) {
-            await browser.send('Input.dispatchTouchEvent', {
-                type: 'touchMove',
-                touchPoints: fingers(12 * times * share)
-            });
-        }
-        await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     }
 }

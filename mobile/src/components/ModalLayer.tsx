@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext, useState } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -10,9 +10,14 @@ export interface ModalLayerProps {
     children: ReactNode;
 }
 
+// Two that open together would be stacked the wrong way round, so an inner one waits for the outer.
+const CanOpen = createContext(true);
+
 /** Covers the app with a scrim, which closes it, as do Android's Back and Escape. */
-export function ModalLayer({ label, onClose, children }: ModalLayerProps): ReactElement {
+export function ModalLayer({ label, onClose, children }: ModalLayerProps): ReactElement | null {
     const backgroundColor = usePalette().scrim;
+    const [isShown, setIsShown] = useState(false);
+    if (!useContext(CanOpen)) return null;
     return (
         <Modal
             transparent
@@ -20,6 +25,7 @@ export function ModalLayer({ label, onClose, children }: ModalLayerProps): React
             navigationBarTranslucent
             supportedOrientations={['portrait', 'landscape']}
             aria-label={label}
+            onShow={() => setIsShown(true)}
             onRequestClose={onClose}
         >
             <GestureHandlerRootView>
@@ -29,7 +35,7 @@ export function ModalLayer({ label, onClose, children }: ModalLayerProps): React
                     style={[StyleSheet.absoluteFill, { backgroundColor }]}
                     onPress={onClose}
                 />
-                {children}
+                <CanOpen value={isShown}>{children}</CanOpen>
             </GestureHandlerRootView>
         </Modal>
     );

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type DehydratedState, QueryClient } from '@tanstack/react-query';
+import { type DehydratedState, notifyManager, QueryClient } from '@tanstack/react-query';
 import {
     type PersistedClient,
     persistQueryClientRestore,
@@ -19,6 +19,9 @@ const MAX_RETRIES = 4;
 
 /** `pinned` reads are never dropped to make room; `never` reads are not stored at all. */
 export type Keeping = 'pinned' | 'never';
+
+// The default, a timer, leaves an answer waiting behind a frame.
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
 export const queryClient = new QueryClient({
     defaultOptions: {

@@ -6,6 +6,7 @@ import { space } from '../../constants/theme';
 import { useListJump } from '../../hooks/catalogue/useListJump';
 import type { KnownModel } from '../../hooks/catalogue/useModel';
 import { useModelParts } from '../../hooks/catalogue/useModelParts';
+import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
 import type { Read } from '../../hooks/useRead';
 import { catalogue } from '../../i18n/catalogue';
 import type { ModelPartRow } from '../../utils/modelPartRows';
@@ -60,6 +61,7 @@ export function ModelParts({ model, read }: ModelPartsProps): ReactElement {
             stickyIndices: [...headings.map(({ index }) => index), partRows.length]
         };
     }, [view.rows]);
+    const canJump = !useIsFirstFrame(read.data !== undefined);
     const hasParts = (read.data?.parts.length ?? model.partCount) > 0;
 
     function showAll(): void {
@@ -112,8 +114,10 @@ export function ModelParts({ model, read }: ModelPartsProps): ReactElement {
                         selected={inStockOnly}
                         onPress={() => view.setInStockOnly(!inStockOnly)}
                     />
-                    {manuals.length > 0 && jumpChip(catalogue.manuals, rows.length - MANUAL_ROWS.length)}
-                    {categories.length > 1 && categories.map(({ category, index }) => jumpChip(category, index))}
+                    {canJump && manuals.length > 0 && jumpChip(catalogue.manuals, rows.length - MANUAL_ROWS.length)}
+                    {canJump &&
+                        categories.length > 1 &&
+                        categories.map(({ category, index }) => jumpChip(category, index))}
                 </FilterBar>
             )}
             <SectionedList<Row>
