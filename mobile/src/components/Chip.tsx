@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { radius, space, TOUCH_TARGET } from '../constants/theme';
+import { useIsDesk } from '../hooks/useIsDesk';
 import { themedStyles } from '../hooks/usePalette';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -35,9 +36,10 @@ export function Chip({ text, icon, selected, ...props }: ChipProps): ReactElemen
     );
 }
 
-/** One line of chips that scrolls sideways, from edge to edge of the screen. */
+/** One line of chips that scrolls sideways, from edge to edge of the screen. A mouse cannot, so on a desk they wrap. */
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
     const styles = useStyles();
+    if (useIsDesk()) return <View style={[styles.row, styles.wrapped]}>{children}</View>;
     return (
         <ScrollView
             horizontal
@@ -52,7 +54,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-    target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+    target: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingVertical: space.xs },
     chip: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -66,5 +68,6 @@ const useStyles = themedStyles((palette) => ({
     },
     selected: { backgroundColor: palette.brandFill, borderColor: palette.brandFill },
     scroller: { flexGrow: 0, flexShrink: 0 },
-    row: { gap: space.sm, paddingHorizontal: space.md }
+    row: { columnGap: space.sm, paddingHorizontal: space.md },
+    wrapped: { flexDirection: 'row', flexWrap: 'wrap' }
 }));

@@ -10,7 +10,7 @@ export function CountBadge({ count, style }: { count: number; style?: StyleProp<
     if (count === 0) return null;
     return (
         <View style={[styles.badge, style]}>
-            <AppText variant="tag" ink="onGold" tabular>
+            <AppText variant="tag" ink="onGold" tabular maxFontSizeMultiplier={1.3}>
                 {count > 99 ? '99+' : count}
             </AppText>
         </View>

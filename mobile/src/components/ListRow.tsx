@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
 import { space, type Tone, TOUCH_TARGET } from '../constants/theme';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { usePalette } from '../hooks/usePalette';
 import { AppText } from './AppText';
 import { Icon, IconDisc, type IconName } from './Icon';
@@ -18,11 +19,15 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
     trailing?: ReactNode;
 }
 
+function RowIcon(props: { name: IconName; tone?: Tone }): ReactElement | null {
+    return useIsTextLarge() ? null : <IconDisc size={40} {...props} />;
+}
+
 /** A row in a flush `Card` or a `Sheet`. */
 export function ListRow({ title, detail, icon, tone, leading, trailing, style, ...props }: ListRowProps): ReactElement {
     const content = (
         <>
-            {icon ? <IconDisc name={icon} size={40} tone={tone} /> : leading}
+            {icon ? <RowIcon name={icon} tone={tone} /> : leading}
             <Column gap="none" grow>
                 <AppText variant="strong" ink={tone === 'danger' ? 'danger' : 'text'}>
                     {title}

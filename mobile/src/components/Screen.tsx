@@ -35,6 +35,9 @@ export interface ScreenProps {
     children?: ReactNode;
 }
 
+// The header never scrolls away, so it grows less than the content, as the platforms' own bars do.
+const HEADER_TEXT = { numberOfLines: 2, maxFontSizeMultiplier: 1.5 };
+
 function ScreenHeader({ title, subtitle, tab, actions, headerContent, read }: ScreenProps): ReactElement {
     const styles = useStyles();
     const navigation = useNavigation();
@@ -43,12 +46,12 @@ function ScreenHeader({ title, subtitle, tab, actions, headerContent, read }: Sc
             {!tab && <IconButton icon="arrow-back" label={common.back} onPress={navigation.goBack} />}
             <Column gap="none" grow style={styles.titles}>
                 {headerContent ?? (
-                    <AppText variant={tab ? 'title' : 'subheading'} role="heading" aria-level={1} numberOfLines={2}>
+                    <AppText variant={tab ? 'title' : 'subheading'} role="heading" aria-level={1} {...HEADER_TEXT}>
                         {title}
                     </AppText>
                 )}
                 {Boolean(subtitle) && (
-                    <AppText variant={tab ? 'small' : 'caption'} ink="quiet" numberOfLines={2}>
+                    <AppText variant={tab ? 'small' : 'caption'} ink="quiet" {...HEADER_TEXT}>
                         {subtitle}
                     </AppText>
                 )}

@@ -7,7 +7,7 @@ import { ConversationScreen } from '../screens/chat/ConversationScreen';
 import { messageWrite } from '../services/chat/chat.service';
 import { noteWrite } from '../services/chat/inbox.service';
 import { addWriteKinds } from '../services/writes/writes.service';
-import type { Feature } from './feature';
+import type { FeatureWithTab } from './feature';
 
 export type ChatParams = {
     Ask: undefined;
@@ -18,7 +18,7 @@ addWriteKinds(messageWrite, noteWrite);
 
 const signedInOnly = { access: 'account', signInHint: chat.signInHint } as const;
 
-export const chatFeature: Feature = {
+export const chatFeature: FeatureWithTab = {
     tab: { component: ChatScreen, useBadge: useUnreadCount, ...signedInOnly },
     screens: {
         Ask: { component: AskScreen, path: 'ask', title: chat.title, ...signedInOnly },

@@ -21,7 +21,10 @@ export interface TabScreen extends Omit<ScreenRules, 'title'> {
 /** What one subject adds to the app. */
 export interface Feature {
     screens: { [Name in keyof StackParams]?: StackScreen<Name> };
-    tab?: TabScreen;
     /** Runs for as long as the app does, whatever is on screen. It may navigate. */
     useBackgroundWork?(): void;
+}
+
+export interface FeatureWithTab extends Feature {
+    tab: TabScreen;
 }

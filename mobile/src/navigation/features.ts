@@ -35,11 +35,9 @@ interface Tab {
     screen: TabScreen;
 }
 
-const allTabs: (Omit<Tab, 'screen'> & Partial<Tab>)[] = [
+export const tabs: Tab[] = [
     { name: 'Home', path: '', icon: 'home-outline', screen: { component: HomeScreen } },
     { name: 'Lists', path: 'lists', icon: 'list-outline', screen: listsFeature.tab },
     { name: 'Manuals', path: 'manuals', icon: 'book-outline', screen: manualsFeature.tab },
     { name: 'Chat', path: 'chat', icon: 'chatbubbles-outline', screen: chatFeature.tab }
 ];
-
-export const tabs = allTabs.filter((tab): tab is Tab => tab.screen !== undefined);

@@ -4,7 +4,7 @@ import { ListScreen } from '../screens/lists/ListScreen';
 import { MyListsScreen } from '../screens/lists/MyListsScreen';
 import { listWrite } from '../services/lists/lists.service';
 import { addWriteKinds } from '../services/writes/writes.service';
-import type { Feature } from './feature';
+import type { FeatureWithTab } from './feature';
 
 export type ListsParams = {
     List: { id: string };
@@ -14,7 +14,7 @@ addWriteKinds(listWrite);
 
 const forAccounts = { access: 'account', signInHint: lists.signInHint } as const;
 
-export const listsFeature: Feature = {
+export const listsFeature: FeatureWithTab = {
     screens: { List: { component: ListScreen, path: 'lists/:id', title: lists.list, ...forAccounts } },
     tab: { component: MyListsScreen, ...forAccounts },
     useBackgroundWork: useListSync

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, type TextInputKeyPressEvent, View } from 'react-
 
 import { radius, space, TOUCH_TARGET } from '../../constants/theme';
 import type { ComposerState } from '../../hooks/chat/useComposer';
-import { useIsDesk } from '../../hooks/chat/useIsDesk';
+import { useIsDesk } from '../../hooks/useIsDesk';
 import { themedStyles, usePalette } from '../../hooks/usePalette';
 import { chat } from '../../i18n/chat';
 import { inbox } from '../../i18n/inbox';

@@ -32,7 +32,14 @@ export function HomeHeader(): ReactElement {
                         <AppText variant="caption" ink="onBrandQuiet">
                             {home.greeting(hour)}
                         </AppText>
-                        <AppText variant="heading" ink="onBrand" role="heading" aria-level={1} numberOfLines={1}>
+                        <AppText
+                            variant="heading"
+                            ink="onBrand"
+                            role="heading"
+                            aria-level={1}
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={1.5}
+                        >
                             {user?.displayName ?? common.appName}
                         </AppText>
                     </Column>

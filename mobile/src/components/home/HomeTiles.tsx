@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { space } from '../../constants/theme';
 import { useUnreadCount } from '../../hooks/chat/useUnreadCount';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useSignInGate } from '../../hooks/useSignInGate';
 import { useUser } from '../../hooks/useUser';
 import { home } from '../../i18n/home';
@@ -22,7 +23,7 @@ interface TileProps {
 
 function Tile({ icon, words, count = 0, onPress }: TileProps): ReactElement {
     return (
-        <Card style={styles.tile} onPress={onPress}>
+        <Card style={[styles.tile, useIsTextLarge() && styles.fullWidth]} onPress={onPress}>
             <IconDisc name={icon} />
             <Column gap="none">
                 <AppText variant="strong">{words.title}</AppText>
@@ -38,7 +39,7 @@ function Tile({ icon, words, count = 0, onPress }: TileProps): ReactElement {
 function WideTile({ icon, words, size, onPress }: TileProps & { size: number }): ReactElement {
     return (
         <Card style={styles.wideTile} onPress={onPress}>
-            <IconDisc name={icon} size={size} />
+            {!useIsTextLarge() && <IconDisc name={icon} size={size} />}
             <Column gap="none" grow>
                 <AppText variant="subheading">{words.title}</AppText>
                 <AppText variant="small" ink="quiet">
@@ -91,6 +92,7 @@ export function HomeTiles(): ReactElement {
 const styles = StyleSheet.create({
     grid: { alignItems: 'stretch', gap: space.md - space.xs },
     tile: { flexGrow: 1, flexBasis: '40%', gap: space.sm },
+    fullWidth: { flexBasis: '100%' },
     wideTile: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: space.md },
     badge: { position: 'absolute', top: space.md, right: space.md }
 });

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { CustomerChat } from '../../components/chat/CustomerChat';
 import { InboxDesk } from '../../components/inbox/InboxDesk';
 import { InboxList } from '../../components/inbox/InboxList';
-import { useIsDesk } from '../../hooks/chat/useIsDesk';
+import { useIsDesk } from '../../hooks/useIsDesk';
 import { useUser } from '../../hooks/useUser';
 
 /** The Chat tab: a customer's conversation, or an agent's inbox. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AgentConversation } from '../../components/inbox/AgentConversation';
 import { InboxDesk } from '../../components/inbox/InboxDesk';
-import { useIsDesk } from '../../hooks/chat/useIsDesk';
+import { useIsDesk } from '../../hooks/useIsDesk';
 import type { ScreenProps } from '../../navigation/params';
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
