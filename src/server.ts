@@ -23,6 +23,12 @@ export interface RunningServer {
     stop(): Promise<void>;
 }
 
+/** A browser cannot open the address that means every interface. */
+function hostInUrl(host: string): string {
+    if (host === '0.0.0.0' || host === '::') return 'localhost';
+    return host.includes(':') ? `[${host}]` : host;
+}
+
 export async function startServer(runtime: Runtime): Promise<RunningServer> {
     const { HOST, PORT } = runtime.settings;
     const io = new Server(socketOptions);
@@ -38,7 +44,7 @@ export async function startServer(runtime: Runtime): Promise<RunningServer> {
     const stopJobs = await startJobs(context, allJobs);
 
     return {
-        url: `http://${HOST.includes(':') ? `[${HOST}]` : HOST}:${(http.address() as AddressInfo).port}`,
+        url: `http://${hostInUrl(HOST)}:${(http.address() as AddressInfo).port}`,
         async stop() {
             const sweep = setInterval(() => http.closeIdleConnections(), 50);
             const deadline = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE_MS);

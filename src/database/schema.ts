@@ -9,7 +9,6 @@ import type { ManualsTables } from '../services/manuals/manuals.tables';
 import type { PushTables } from '../services/push/push.tables';
 import type { RateLimitsTables } from '../services/rateLimits/rateLimits.tables';
 import type { RequestsTables } from '../services/requests/requests.tables';
-import type { SearchTables } from '../services/search/search.tables';
 import type { UploadsTables } from '../services/uploads/uploads.tables';
 
 /** Names are camelCase here and snake_case in SQL. */
@@ -22,7 +21,6 @@ export type Schema = AccountsTables &
     PushTables &
     RateLimitsTables &
     RequestsTables &
-    SearchTables &
     UploadsTables;
 
 export type Db = Kysely<Schema>;

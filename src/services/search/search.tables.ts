@@ -1,1 +1,0 @@
-export type SearchTables = object;
