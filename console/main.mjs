@@ -1,4 +1,4 @@
-/* global document, location */
+/* global addEventListener, document, location */
 import { createStudioBFFClient } from '@prisma/studio-core/data/bff';
 import { createPostgresAdapter } from '@prisma/studio-core/data/postgres-core';
 import { Studio } from '@prisma/studio-core/ui';
@@ -17,8 +17,17 @@ const READABLE_TABLES = `
 // Switches Studio's telemetry off. In a browser, this is where it reads its environment.
 globalThis.__env__ = { CHECKPOINT_DISABLE: '1' };
 
-// Studio sorts columns by name, which would leave a part's number out of sight.
-if (!location.hash) location.hash = 'schema=public&table=parts&pin=part_number,name';
+// Studio sorts columns by name, which would leave what a row is called out of sight.
+const NAMING_COLUMNS = { parts: 'part_number,name', models: 'name', manufacturers: 'name', manuals: 'title' };
+let openTable;
+function pinNamingColumns() {
+    const view = new URLSearchParams(location.hash.slice(1) || 'schema=public&table=parts');
+    if (view.get('table') === openTable) return;
+    openTable = view.get('table');
+    if (!view.has('pin') && NAMING_COLUMNS[openTable]) location.replace(`#${view}&pin=${NAMING_COLUMNS[openTable]}`);
+}
+pinNamingColumns();
+addEventListener('hashchange', pinNamingColumns);
 
 const executor = createStudioBFFClient({ url: new URL('query', document.baseURI).href });
 const adapter = createPostgresAdapter({ executor });

@@ -10,7 +10,8 @@ async function fillCell(page: Page, column: string, text: string) {
     // A table that is still loading drops the key press.
     await expect(async () => {
         await page.locator(`td[data-grid-visual-row-index="0"][data-grid-column-id="${column}"]`).click();
-        await page.keyboard.press('Enter');
+        // A click on the cell that is already selected opens it.
+        if (!(await editor.isVisible())) await page.keyboard.press('Enter');
         await editor.waitFor({ timeout: 3000 });
     }).toPass();
     await editor.fill(text);
@@ -52,6 +53,9 @@ test('an editor changes and adds rows in the console, and the API shows them', a
         await expect
             .poll(() => shown('/manufacturers'))
             .toMatchObject({ items: [{ name: 'Brill' }, { name: 'Norvale' }] });
+
+        await openTable('parts');
+        await expect(page.getByText('AB-1234').first()).toBeInViewport();
     } finally {
         await adminConsole.stop();
     }
