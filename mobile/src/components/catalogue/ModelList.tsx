@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../constants/theme';
+import { useFetchModelsAhead } from '../../hooks/catalogue/useFetchAhead';
 import { useListJump } from '../../hooks/catalogue/useListJump';
 import type { ModelsView } from '../../hooks/catalogue/useModels';
 import { catalogue } from '../../i18n/catalogue';
@@ -23,6 +24,7 @@ export function ModelList({ view, filter }: { view: ModelsView; filter: ModelFil
     const { read, manufacturer, nearest } = view;
     const { text, equipmentType } = filter;
     const { list } = useListJump<ModelSummary>(`${equipmentType} ${text}`);
+    useFetchModelsAhead(text, read.data);
 
     const otherWays = manufacturer && <OtherWaysToFind manufacturer={manufacturer} model={text.trim()} />;
     const aroundNearest = {

@@ -18,6 +18,7 @@ import { type Pages, pagesKey, prefetchPages, prefetchRead, readKey, type ReadSe
 const RECENT_MANUFACTURERS = 3;
 const RECENT_MODELS = 8;
 const MODEL_PAGES_KEPT = 4;
+const MAX_PARTS_AHEAD = 500;
 
 /** Every path to a saved model begins at this list, so the cache never drops it. */
 export const MANUFACTURERS_SETTINGS: ReadSettings = { keep: 'pinned', staleTime: 5 * 60_000 };
@@ -33,9 +34,18 @@ export function prepareManufacturers(): void {
     prefetchRead(listManufacturers, {}, MANUFACTURERS_SETTINGS);
 }
 
+export function fetchManufacturerAhead({ id }: NamedRef): void {
+    prefetchPages(listModels, allModelsOf(id));
+}
+
+/** On a guess, so not one whose answer would hold up a weak link. */
+export function fetchModelAhead({ id, partCount }: ModelSummary): void {
+    if (partCount <= MAX_PARTS_AHEAD) prefetchRead(getModel, { params: { id } });
+}
+
 export function prepareManufacturer(manufacturer: NamedRef): void {
     touched.manufacturer = manufacturer;
-    prefetchPages(listModels, allModelsOf(manufacturer.id));
+    fetchManufacturerAhead(manufacturer);
 }
 
 export function prepareModel(model: ModelSummary): void {
