@@ -8,7 +8,7 @@ const cameraPermission = 'Scan part barcodes and photograph parts for the suppor
 const config: ExpoConfig = {
     name: 'Spare Parts',
     slug: 'spare-parts-catalog',
-    version: '1.0.0',
+    version: '1.1.0',
     scheme: 'spareparts',
     icon: './assets/icon.png',
     userInterfaceStyle: 'automatic',
