@@ -10,6 +10,7 @@ import type { PagedRead } from '../hooks/useRead';
 import { common } from '../i18n/common';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { ListCell } from './ListCell';
 import { Column } from './Stack';
 
 const DRAW_DISTANCE = 300;
@@ -60,6 +61,7 @@ function useTopRowsFirst<Item>({ data }: FlashListProps<Item>): Partial<FlashLis
 export function CardList<Item>({ read, ...props }: CardListProps<Item>): ReactElement {
     return (
         <FlashList
+            CellRendererComponent={ListCell}
             drawDistance={DRAW_DISTANCE}
             overrideProps={DRAW_IN_ONE_PASS}
             ItemSeparatorComponent={Gap}

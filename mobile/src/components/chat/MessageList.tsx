@@ -12,6 +12,7 @@ import { common } from '../../i18n/common';
 import { AppText } from '../AppText';
 import { CountBadge } from '../CountBadge';
 import { IconButton } from '../IconButton';
+import { ListCell } from '../ListCell';
 import { PhotoViewer } from '../photos/PhotoViewer';
 import { Touchable } from '../Touchable';
 import { TimelineRowView } from './TimelineRowView';
@@ -46,6 +47,7 @@ export function MessageList({
         <View style={styles.fill} onLayout={onResize}>
             <FlashList
                 {...listProps}
+                CellRendererComponent={ListCell}
                 role="log"
                 aria-label={chat.conversation}
                 aria-live="off"

@@ -13,6 +13,7 @@ import { AppText } from '../AppText';
 import { Chip, ChipRow } from '../Chip';
 import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
+import { ListCell } from '../ListCell';
 import { Sheet } from '../Sheet';
 import { Row } from '../Stack';
 import { StateMessage } from '../StateMessage';
@@ -47,6 +48,7 @@ function OutlineList({ reader: { outline, page }, onPick }: ListProps): ReactEle
     const currentIndex = current ? outline.indexOf(current) : 0;
     return (
         <FlashList
+            CellRendererComponent={ListCell}
             data={outline}
             initialScrollIndex={currentIndex > ENTRIES_IN_VIEW ? currentIndex - 2 : undefined}
             contentContainerStyle={styles.list}
