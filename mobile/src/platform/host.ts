@@ -8,6 +8,8 @@ export const host = {
     pressAtOnce: {},
     /** What comes before a screen's path in a link. */
     linkBase: undefined as string | undefined,
+    /** Only browsers tell an app that the user has asked to save data. */
+    savesData: (): boolean => false,
     prepare(): void {
         void ScreenOrientation.lockAsync(ScreenOrientation.OrientationLock.PORTRAIT_UP).catch(() => undefined);
     }

@@ -11,6 +11,7 @@ export const host: typeof Native.host = {
     canPullToRefresh: false,
     pressAtOnce: { delayPressIn: 0 },
     linkBase: 'app',
+    savesData: () => (navigator as { connection?: { saveData: boolean } }).connection?.saveData ?? false,
     prepare: () =>
         document.head.append(Object.assign(document.createElement('style'), { textContent: COVERED_SCREENS }))
 };

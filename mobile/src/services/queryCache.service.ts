@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type DehydratedState, notifyManager, QueryClient } from '@tanstack/react-query';
+import { type DehydratedState, notifyManager, type Query, QueryClient } from '@tanstack/react-query';
 import {
     type PersistedClient,
     persistQueryClientRestore,
@@ -17,8 +17,8 @@ const STORED_BYTES = 1_500_000;
 const IDLE_READS_IN_MEMORY = 300;
 const MAX_RETRIES = 4;
 
-/** `pinned` reads are never dropped to make room; `never` reads are not stored at all. */
-export type Keeping = 'pinned' | 'never';
+/** `pinned` reads are never dropped to make room; `never` reads are not stored at all, nor a `guess` until it is shown. */
+export type Keeping = 'pinned' | 'never' | 'guess';
 
 // The default, a timer, leaves an answer waiting behind a frame.
 notifyManager.setScheduler((notify) => queueMicrotask(notify));
@@ -68,10 +68,12 @@ function serialize(client: PersistedClient): string {
     return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
+const isWorthStoring = ({ meta }: Query): boolean => meta?.keep !== 'never' && meta?.keep !== 'guess';
+
 const persistence: Parameters<typeof persistQueryClientSave>[0] = {
     queryClient,
     persister: createAsyncStoragePersister({ storage: pieceStorage, key: 'reads', throttleTime: 0, serialize }),
-    dehydrateOptions: { shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.keep !== 'never' }
+    dehydrateOptions: { shouldDehydrateQuery: (read) => read.state.data !== undefined && isWorthStoring(read) }
 };
 
 // Saving serialises the whole cache, so it waits until the screen that asked for an answer has drawn it.
@@ -80,7 +82,11 @@ const saveSoon = debounce(() => persistQueryClientSave(persistence), 300, { maxW
 function dropOldestIdleReads(): void {
     const cache = queryClient.getQueryCache();
     const idle = cache.getAll().filter((read) => read.getObserversCount() === 0 && read.meta?.keep !== 'pinned');
-    sortBy(idle, (read) => (read.state.fetchStatus === 'idle' ? -read.state.dataUpdatedAt : -Infinity))
+    sortBy(idle, [
+        ({ state }) => state.fetchStatus === 'idle',
+        ({ meta }) => meta?.keep === 'guess',
+        ({ state }) => -state.dataUpdatedAt
+    ])
         .slice(IDLE_READS_IN_MEMORY)
         .forEach((read) => cache.remove(read));
 }
@@ -89,7 +95,9 @@ export async function restoreReads(): Promise<void> {
     // The library discards a cache that it cannot read; the app then starts with an empty one.
     await persistQueryClientRestore({ ...persistence, maxAge: Infinity }).catch(() => undefined);
     queryClient.getQueryCache().subscribe((event) => {
-        if (event.type === 'removed' || (event.type === 'updated' && event.action.type !== 'fetch')) void saveSoon();
+        const isChanged = event.type === 'removed' || (event.type === 'updated' && event.action.type !== 'fetch');
+        // A guess that a screen takes up may need no fetch.
+        if ((isChanged || event.type === 'observerAdded') && isWorthStoring(event.query)) void saveSoon();
     });
     AppState.addEventListener('change', () => void saveSoon.flush());
     setInterval(dropOldestIdleReads, 60_000);

@@ -60,14 +60,6 @@ export function pagesOptions<E extends Endpoint>(
     };
 }
 
-export function prefetchRead<E extends Endpoint>(endpoint: E, input: InputOf<E>, settings?: ReadSettings): void {
-    void queryClient.prefetchQuery(readOptions(endpoint, input, settings));
-}
-
-export function prefetchPages<E extends Endpoint>(endpoint: E, input: InputOf<E>, settings?: ReadSettings): void {
-    void queryClient.prefetchInfiniteQuery(pagesOptions(endpoint, input, settings));
-}
-
 /** Fetches again what is on screen, and marks the rest as stale. */
 export function refreshReads<E extends Endpoint>(endpoint: E, input?: InputOf<E>): Promise<void> {
     return queryClient.invalidateQueries({ queryKey: readKey(endpoint, input) });

@@ -2,7 +2,6 @@ import type { Manufacturer } from '@contract/catalogue.contract';
 import { type Sector, SECTORS } from '@contract/parts.contract';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { useFetchManufacturersAhead } from '../../hooks/catalogue/useFetchAhead';
 import { useRecentManufacturerIds } from '../../hooks/catalogue/useManufacturers';
 import type { Read } from '../../hooks/useRead';
 import { catalogue } from '../../i18n/catalogue';
@@ -28,8 +27,6 @@ export function ManufacturerBrowser({ read, onPick, renderEmpty }: ManufacturerB
         () => manufacturerRows(data ?? [], recentIds, { text, sector }),
         [data, recentIds, text, sector]
     );
-    const shown = useMemo(() => rows.flatMap((row) => (row.kind === 'heading' ? [] : row.manufacturer)), [rows]);
-    useFetchManufacturersAhead(text, onPick ? undefined : shown);
     const sectors = SECTORS.filter((known) => data?.some((maker) => maker.sector === known));
     // With only the saved models' makers to go by, finding none proves nothing.
     const isUnknown = rows.length === 0 && read.isStandIn;

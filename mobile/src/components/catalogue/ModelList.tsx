@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../constants/theme';
-import { useFetchModelsAhead } from '../../hooks/catalogue/useFetchAhead';
+import { useFetchAhead } from '../../hooks/catalogue/useFetchAhead';
 import { useListJump } from '../../hooks/catalogue/useListJump';
 import type { ModelsView } from '../../hooks/catalogue/useModels';
 import { catalogue } from '../../i18n/catalogue';
+import { smallModelReadOf } from '../../services/catalogue/browsing.service';
 import type { ModelFilter } from '../../utils/modelFilter';
 import { AppText } from '../AppText';
 import { Callout } from '../Callout';
@@ -24,7 +25,7 @@ export function ModelList({ view, filter }: { view: ModelsView; filter: ModelFil
     const { read, manufacturer, nearest } = view;
     const { text, equipmentType } = filter;
     const { list } = useListJump<ModelSummary>(`${equipmentType} ${text}`);
-    useFetchModelsAhead(text, read.data);
+    const fetchAhead = useFetchAhead(list, read.data, smallModelReadOf);
 
     const otherWays = manufacturer && <OtherWaysToFind manufacturer={manufacturer} model={text.trim()} />;
     const aroundNearest = {
@@ -50,6 +51,7 @@ export function ModelList({ view, filter }: { view: ModelsView; filter: ModelFil
             data={read.data}
             keyExtractor={idOf}
             renderItem={renderModel}
+            onScroll={fetchAhead}
             {...(nearest && aroundNearest)}
             ListEmptyComponent={
                 read.status === 'loading' ? (

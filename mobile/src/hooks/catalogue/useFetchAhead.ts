@@ -1,20 +1,34 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import compact from 'lodash/compact';
+import debounce from 'lodash/debounce';
+import { type RefObject, useCallback, useMemo } from 'react';
 
-import { fetchManufacturerAhead, fetchModelAhead } from '../../services/catalogue/browsing.service';
+import { fetchOnGuess, type ScreenRead } from '../../services/fetchAhead.service';
 
-const FEW_ROWS = 3;
-const TYPING_PAUSE_MS = 300;
+const AT_REST_MS = 300;
 
-/** Once a filter has left only a few rows, one of them is about to be opened, so their screens are fetched now. */
-function fetchAheadWith<Row>(fetchScreen: (row: Row) => void) {
-    return function useFetchAhead(filter: string, rows: Row[] | undefined): void {
-        useEffect(() => {
-            if (filter.trim() === '' || !rows || rows.length > FEW_ROWS) return;
-            const timer = setTimeout(() => rows.forEach((row) => fetchScreen(row)), TYPING_PAUSE_MS);
-            return () => clearTimeout(timer);
-        }, [filter, rows]);
-    };
+/** Fetches the screens behind the rows that have come to rest in view. Returns the list's `onScroll`. */
+export function useFetchAhead<Row>(
+    list: RefObject<FlashListRef<Row> | null>,
+    rows: Row[] | undefined,
+    screenOf: (row: Row) => ScreenRead | undefined
+): () => void {
+    const fetchWhenAtRest = useMemo(
+        () =>
+            debounce(() => {
+                // A list that has not been laid out throws when asked what is in view.
+                if (!rows || !list.current?.getLayout(0)) return;
+                const { startIndex, endIndex } = list.current.computeVisibleIndices();
+                void fetchOnGuess(compact(rows.slice(startIndex, endIndex + 1).map(screenOf)));
+            }, AT_REST_MS),
+        [list, rows, screenOf]
+    );
+    useFocusEffect(
+        useCallback(() => {
+            fetchWhenAtRest();
+            return fetchWhenAtRest.cancel;
+        }, [fetchWhenAtRest])
+    );
+    return fetchWhenAtRest;
 }
-
-export const useFetchManufacturersAhead = fetchAheadWith(fetchManufacturerAhead);
-export const useFetchModelsAhead = fetchAheadWith(fetchModelAhead);

@@ -12,8 +12,9 @@ import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
 import { useRecentlyBrowsedStore } from '../../stores/catalogue.store';
+import { fetchAtOnce, screenPages, screenRead, type ScreenRead } from '../fetchAhead.service';
 import { queryClient } from '../queryCache.service';
-import { type Pages, pagesKey, prefetchPages, prefetchRead, readKey, type ReadSettings } from '../reads.service';
+import { type Pages, pagesKey, readKey, type ReadSettings } from '../reads.service';
 
 const RECENT_MANUFACTURERS = 3;
 const RECENT_MODELS = 8;
@@ -31,33 +32,33 @@ export function allModelsOf(manufacturerId: string): InputOf<typeof listModels> 
 }
 
 export function prepareManufacturers(): void {
-    prefetchRead(listManufacturers, {}, MANUFACTURERS_SETTINGS);
+    fetchAtOnce(screenRead(listManufacturers, {}), MANUFACTURERS_SETTINGS);
 }
 
-export function fetchManufacturerAhead({ id }: NamedRef): void {
-    prefetchPages(listModels, allModelsOf(id));
+export function modelsReadOf({ id }: NamedRef): ScreenRead {
+    return screenPages(listModels, allModelsOf(id));
 }
 
-/** On a guess, so not one whose answer would hold up a weak link. */
-export function fetchModelAhead({ id, partCount }: ModelSummary): void {
-    if (partCount <= MAX_PARTS_AHEAD) prefetchRead(getModel, { params: { id } });
+/** For a guess, so not one whose answer would hold up a weak link. */
+export function smallModelReadOf({ id, partCount }: ModelSummary): ScreenRead | undefined {
+    return partCount <= MAX_PARTS_AHEAD ? screenRead(getModel, { params: { id } }) : undefined;
 }
 
 export function prepareManufacturer(manufacturer: NamedRef): void {
     touched.manufacturer = manufacturer;
-    fetchManufacturerAhead(manufacturer);
+    fetchAtOnce(modelsReadOf(manufacturer));
 }
 
 export function prepareModel(model: ModelSummary): void {
     const listed = queryClient.getQueryData<ResponseOf<typeof listManufacturers>>(readKey(listManufacturers, {}));
     const manufacturer = listed?.items.find(({ id }) => id === model.manufacturerId) ?? model.manufacturer;
     touched.model = { ...model, manufacturer };
-    prefetchRead(getModel, { params: { id: model.id } });
+    fetchAtOnce(screenRead(getModel, { params: { id: model.id } }));
 }
 
 export function preparePart(part: PartSummary): void {
     touched.part = part;
-    prefetchRead(getPart, { params: { id: part.id } });
+    fetchAtOnce(screenRead(getPart, { params: { id: part.id } }));
 }
 
 /** A cached list is confirmed page by page, so a long scroll would otherwise be fetched again at every visit. */
