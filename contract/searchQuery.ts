@@ -67,6 +67,24 @@ export function typoFormsOf(word: string): string[] {
     return /^[a-z]{4,24}$/.test(word) ? slipsOf(word, LETTERS) : [];
 }
 
+/** "icemaker", "oring" and "230v" as two words. Two letters alone are too often a word by chance. */
+function splitFormsOf(word: string): string[][] {
+    const rating = /^(\d+)([a-z]{1,3})$/.exec(word);
+    if (rating) return [rating.slice(1)];
+    if (!/^[a-z]{4,24}$/.test(word)) return [];
+    return Array.from(word.slice(3), (_, at) => [word.slice(0, at + 1), word.slice(at + 1)]).filter(
+        ([first, second]) => first?.length !== 2 && first !== second
+    );
+}
+
+/** How else a name may spell one word of a query: by one word or by two. */
+export function spellingsOf(words: string[], place: number, withTypos: boolean): string[][] {
+    const [before, word = '', after] = [words[place - 1], words[place], words[place + 1]];
+    const joined = [...(before ? [before + word] : []), ...(after ? [word + after] : [])];
+    const single = [...pluralFormsOf(word), ...joined].map((form) => [form]);
+    return [...single, ...splitFormsOf(word), ...(withTypos ? typoFormsOf(word) : []).map((form) => [form])];
+}
+
 /** What a part number with one wrong character may have been, as search keys. */
 export function nearNumbersOf(query: string): string[] {
     const key = searchKey(query);

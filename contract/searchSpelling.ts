@@ -1,10 +1,10 @@
 import type { FoundPart, FoundParts, SearchResults } from './search.contract';
-import { pluralFormsOf, queryWordsOf, typoFormsOf, wordsOf } from './searchQuery';
+import { queryWordsOf, spellingsOf, wordsOf } from './searchQuery';
 
 /** Gives the query's words as a part spells them, or null when it spells them all as they were typed. */
 function respellerOf(query: string): (part: FoundPart) => string | null {
     const typed = queryWordsOf(query);
-    const formsOfWords: Set<string>[] = [];
+    const formsOfWords: string[][][] = [];
     return ({ name, manufacturer, match }) => {
         if (match.kind !== 'spelling' && match.kind !== 'model') return null;
         const present = wordsOf(`${name} ${manufacturer.name}`);
@@ -12,10 +12,12 @@ function respellerOf(query: string): (part: FoundPart) => string | null {
         const respelled = typed.map((word, index) => {
             const isUnfinished = index === typed.length - 1 && present.some((other) => other.startsWith(word));
             if (present.includes(word) || isUnfinished || modelKey.includes(word)) return word;
-            const forms = (formsOfWords[index] ??= new Set([...pluralFormsOf(word), ...typoFormsOf(word)]));
-            return present.find((other) => forms.has(other)) ?? word;
+            const forms = (formsOfWords[index] ??= spellingsOf(typed, index, true));
+            return forms.find((form) => form.every((piece) => present.includes(piece)))?.join(' ') ?? word;
         });
-        return respelled.some((word, index) => word !== typed[index]) ? respelled.join(' ') : null;
+        if (respelled.every((word, index) => word === typed[index])) return null;
+        // Both halves of "micro switch" become "microswitch".
+        return [...new Set(respelled)].join(' ');
     };
 }
 

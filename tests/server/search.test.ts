@@ -16,6 +16,10 @@ const CATALOGUE: PartSeed[] = [
     { partNumber: 'T-1', name: 'Thermostat' },
     { partNumber: 'P-2', name: 'Pressostat Größe 2' },
     { partNumber: 'S-1', name: 'Wire shelves' },
+    { partNumber: 'I-1', name: 'Ice maker tray' },
+    { partNumber: 'I-2', name: 'Icemaker arm' },
+    { partNumber: 'R-9', name: 'O-ring' },
+    { partNumber: 'M-1', name: 'Microswitch 230 V' },
     { partNumber: 'NEW-3', name: 'Drain pump', replaces: ['MID-2'] },
     { partNumber: 'MID-2', name: 'Drain pump', replaces: ['OLD-1'], active: false, barcodes: ['96385074'] },
     { partNumber: 'LOOP-A', name: 'Relay', replaces: ['LOOP-B'] },
@@ -138,11 +142,19 @@ describe('words', () => {
     it.each([
         ['thermostst', 'T-1', 'thermostat'],
         ['thermostats', 'T-1', 'thermostat'],
+        ['oring', 'R-9', 'o ring'],
+        ['icemaker tray', 'I-1', 'ice maker tray'],
+        ['micro switch 230v', 'M-1', 'microswitch 230 v'],
         ['wire shelf', 'S-1', 'wire shelves'],
         ['hobbart gakset', '00-917676', 'hobart gasket'],
         ['ecomax gaskit', '00-917676', 'ecomax gasket']
     ])('corrects "%s"', async (query, partNumber, correctedQuery) => {
         expect(await search(query)).toMatchObject({ items: [{ partNumber }], correctedQuery });
+    });
+
+    it('lists a name that is spaced another way after those spaced as typed', async () => {
+        expect(await found('icemaker')).toEqual(['I-2 name', 'I-1 spelling ice maker']);
+        expect(await found('ice maker')).toEqual(['I-1 name', 'I-2 spelling icemaker']);
     });
 
     it('pages through more names than are read at once', async () => {

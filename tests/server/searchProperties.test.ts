@@ -18,7 +18,7 @@ const server = serverForFile();
 
 // Few characters and words, so that numbers collide, chains loop, and most queries run over several pages.
 const partNumber = fc.stringMatching(/^[AB][1I8]-?[0O1]{1,3}$/);
-const word = fc.constantFrom('door', 'doors', 'gasket', 'basket', 'pump', 'drain', 'dra');
+const word = fc.constantFrom('door', 'doors', 'gasket', 'basket', 'pump', 'drain', 'dra', 'drainpump');
 const maker = fc.constantFrom('Norvale', 'Hobart');
 const model = fc.constantFrom('Ecomax 500', 'Chefline', 'Ecomax Plus');
 const barcode = fc.constantFrom('712345678904', '0712345678904', '01234565', '012345000065', 'A1-00');

@@ -10,7 +10,7 @@ import {
     type SearchResults
 } from '../../../contract/search.contract';
 import { searchKey } from '../../../contract/searchKey';
-import { isSearchable, nearNumbersOf, pluralFormsOf, queryWordsOf, typoFormsOf } from '../../../contract/searchQuery';
+import { isSearchable, nearNumbersOf, queryWordsOf, spellingsOf } from '../../../contract/searchQuery';
 import { withSpellings } from '../../../contract/searchSpelling';
 import type { Db } from '../../database/schema';
 
@@ -43,8 +43,10 @@ function pageOf(items: FoundPart[], page: number): FoundParts {
 async function attempt(db: Db, request: SearchRequest, { mistypedWords, nearNumbers }: Guesses): Promise<Attempt> {
     const { q, page, manufacturerId = null, inStock = false } = request;
     const words = queryWordsOf(q);
-    const spellings = words.map((word) =>
-        [...pluralFormsOf(word), ...(mistypedWords.includes(word) ? typoFormsOf(word) : [])].join(' ')
+    const spellings = words.map((word, place) =>
+        spellingsOf(words, place, mistypedWords.includes(word))
+            .map((form) => form.join('&'))
+            .join(' ')
     );
     const results = sql<Attempt>`search_parts(
         ${q}, ${barcodeKeysOf(q)}, ${words}, ${spellings}, ${nearNumbers},

@@ -19,7 +19,16 @@ import {
 } from '../../../../contract/searchQuery';
 import { withSpellings } from '../../../../contract/searchSpelling';
 import { type IndexedPart, type PartIndex, successorsOf } from './partIndex';
-import { candidatesFor, type Matcher, mayBeNumber, RANKS, type Term, termsOf, wordsMatcher } from './wordMatching';
+import {
+    candidatesFor,
+    correctedTermsOf,
+    type Matcher,
+    mayBeNumber,
+    RANKS,
+    type Term,
+    termsOf,
+    wordsMatcher
+} from './wordMatching';
 
 interface Hit {
     entry: IndexedPart;
@@ -102,7 +111,7 @@ function guessedHits(index: PartIndex, query: string): Hit[] {
         .flatMap((key) => index.byNumber.get(key) ?? [])
         .filter(({ part }) => part.active)
         .map((entry): Hit => ({ entry, kind: 'near_number' }));
-    return [...wordHits(index, termsOf(index, query, true)), ...nearNumbers];
+    return [...wordHits(index, correctedTermsOf(index, query)), ...nearNumbers];
 }
 
 function modelNamedIn(query: string, { part }: IndexedPart): string | undefined {

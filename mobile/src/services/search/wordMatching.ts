@@ -2,7 +2,7 @@ import minBy from 'lodash/minBy';
 import sumBy from 'lodash/sumBy';
 
 import { MATCH_KINDS, type MatchKind } from '../../../../contract/search.contract';
-import { MIN_FRAGMENT_LENGTH, pluralFormsOf, queryWordsOf, typoFormsOf } from '../../../../contract/searchQuery';
+import { MIN_FRAGMENT_LENGTH, queryWordsOf, spellingsOf } from '../../../../contract/searchQuery';
 import type { IndexedPart, PartIndex } from './partIndex';
 
 export type Matcher = (entry: IndexedPart) => MatchKind | undefined;
@@ -14,32 +14,35 @@ export interface Term {
     word: string;
     mayBeUnfinished: boolean;
     /** Other spellings that some part on the device has. */
-    spellings: string[];
+    spellings: string[][];
 }
 
 export function mayBeNumber(key: string): boolean {
     return key.length >= MIN_FRAGMENT_LENGTH && /\d/.test(key);
 }
 
-export function termsOf({ byWord }: PartIndex, query: string, withTypos = false): Term[] {
+export function termsOf({ byWord }: PartIndex, query: string, mistyped: string[] = []): Term[] {
     return queryWordsOf(query).map((word, place, words) => ({
         word,
         mayBeUnfinished: place === words.length - 1 && word.length > 1,
-        spellings: [...pluralFormsOf(word), ...(withTypos ? typoFormsOf(word) : [])].filter((form) => byWord.has(form))
+        spellings: spellingsOf(words, place, mistyped.includes(word)).filter((form) =>
+            form.every((piece) => byWord.has(piece))
+        )
     }));
 }
 
 function termMatcher({ word, mayBeUnfinished, spellings }: Term): Matcher {
     const whole = ` ${word} `;
     const begun = mayBeUnfinished ? ` ${word}` : whole;
-    const respelled = spellings.map((spelling) => ` ${spelling} `);
+    const respelled = spellings.map((form) => form.map((piece) => ` ${piece} `));
     const isFragment = mayBeNumber(word);
     return ({ key, nameWords, makerWords, modelWords }) => {
         if (nameWords.includes(begun)) return nameWords.includes(whole) ? 'name' : 'name_prefix';
         if (makerWords.includes(begun)) return 'maker';
         if (modelWords.includes(begun)) return 'model';
         if (isFragment && key.includes(word)) return 'fragment';
-        return respelled.some((form) => nameWords.includes(form) || makerWords.includes(form)) ? 'spelling' : undefined;
+        const isIn = (text: string): boolean => respelled.some((form) => form.every((piece) => text.includes(piece)));
+        return isIn(nameWords) || isIn(makerWords) ? 'spelling' : undefined;
     };
 }
 
@@ -60,7 +63,18 @@ export function wordsMatcher(terms: Term[]): Matcher {
 function partsWith({ byWord, entries }: PartIndex, { word, mayBeUnfinished, spellings }: Term): IndexedPart[][] {
     const completions = mayBeUnfinished ? [...byWord.keys()].filter((known) => known.startsWith(word)) : [word];
     const byFragment = mayBeNumber(word) ? entries.filter(({ key }) => key.includes(word)) : [];
-    return [byFragment, ...[...completions, ...spellings].map((known) => byWord.get(known) ?? [])];
+    return [
+        byFragment,
+        ...[...completions, ...spellings.flatMap((form) => form.slice(-1))].map((known) => byWord.get(known) ?? [])
+    ];
+}
+
+/** The terms with their typos: those of the words that no part has or, when parts have them all, of every word. */
+export function correctedTermsOf(index: PartIndex, query: string): Term[] {
+    const terms = termsOf(index, query);
+    const unknown = terms.filter((term) => partsWith(index, term).every((parts) => parts.length === 0));
+    const mistyped = (unknown.length > 0 ? unknown : terms).map(({ word }) => word);
+    return termsOf(index, query, mistyped);
 }
 
 /** The parts that have the rarest term, which are the only ones worth matching. */
