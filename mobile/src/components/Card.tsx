@@ -12,7 +12,7 @@ export interface CardProps extends TouchableProps {
 
 /** Tappable when given `onPress`. A tappable card must hold no other button. */
 export function Card({ flush, style, ...props }: CardProps): ReactElement {
-    const styles = useStyles();
+    const styles = useCardStyles();
     const look = [styles.card, flush ? styles.flush : styles.padded, style];
     if (props.onPress) return <Touchable style={look} {...props} />;
     return (
@@ -22,7 +22,7 @@ export function Card({ flush, style, ...props }: CardProps): ReactElement {
     );
 }
 
-const useStyles = themedStyles((palette) => ({
+export const useCardStyles = themedStyles((palette) => ({
     card: { backgroundColor: palette.card, borderRadius: radius.lg, boxShadow: palette.shadow },
     padded: { padding: space.md },
     flush: { paddingVertical: space.xs }

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { space } from '../constants/theme';
@@ -11,18 +11,21 @@ import { common } from '../i18n/common';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ListCell } from './ListCell';
+import { ListPreview } from './ListPreview';
 import { Column } from './Stack';
 
 const DRAW_DISTANCE = 300;
 const FIRST_ROWS = 3;
 // FlashList otherwise fills the view two rows at a time, laying it out after each pair.
 const DRAW_IN_ONE_PASS = { initialDrawBatchSize: 8 };
+const UNFINISHED = { stickyHeaderIndices: undefined, onEndReached: undefined, ListFooterComponent: null };
 
 type Paging = Pick<PagedRead<unknown>, 'more' | 'loadMore'>;
 
 export interface CardListProps<Item> extends FlashListProps<Item> {
     /** Gives pull to refresh and, when paged, more rows at the end. */
     read?: { refresh(): Promise<unknown> } & Partial<Paging>;
+    ListHeaderComponent?: ReactElement | null;
     ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -45,36 +48,30 @@ function MoreRows({ more, loadMore }: Partial<Paging>): ReactElement | null {
     );
 }
 
-/** Props that hold a list to its top rows for one frame, so that a slow phone answers the tap before drawing the rest. */
-function useTopRowsFirst<Item>({ data }: FlashListProps<Item>): Partial<FlashListProps<Item>> | undefined {
-    const isFirstFrame = useIsFirstFrame(Boolean(data?.length));
-    if (!isFirstFrame || !data || data.length <= FIRST_ROWS) return undefined;
-    return {
-        data: data.slice(0, FIRST_ROWS),
-        stickyHeaderIndices: undefined,
-        onEndReached: undefined,
-        ListFooterComponent: null
-    };
-}
-
-/** A long list of cards, of which only those near the view are mounted. */
+/** A long list of cards, of which only those near the view are mounted. Its top rows show a frame before the rest. */
 export function CardList<Item>({ read, ...props }: CardListProps<Item>): ReactElement {
+    const { data } = props;
+    const refreshControl = usePullToRefresh(read?.refresh);
+    const isFirstFrame = useIsFirstFrame(Boolean(data?.length));
+    const topRows = isFirstFrame && data && data.length > FIRST_ROWS ? data.slice(0, FIRST_ROWS) : undefined;
+    const [opensWithRows] = useState(topRows !== undefined);
+
+    if (topRows && opensWithRows) return <ListPreview {...SPACING} {...props} data={topRows} />;
     return (
         <FlashList
+            {...SPACING}
             CellRendererComponent={ListCell}
             drawDistance={DRAW_DISTANCE}
             overrideProps={DRAW_IN_ONE_PASS}
-            ItemSeparatorComponent={Gap}
             ListFooterComponent={<MoreRows more={read?.more} loadMore={read?.loadMore} />}
-            contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             maintainVisibleContentPosition={{ disabled: true }}
-            refreshControl={usePullToRefresh(read?.refresh)}
+            refreshControl={refreshControl}
             onEndReached={read?.loadMore}
             onEndReachedThreshold={2}
             {...props}
-            {...useTopRowsFirst(props)}
+            {...(topRows && { ...UNFINISHED, data: topRows })}
         />
     );
 }
@@ -84,3 +81,5 @@ const styles = StyleSheet.create({
     gap: { height: space.sm },
     footer: { padding: space.md }
 });
+
+const SPACING = { ItemSeparatorComponent: Gap, contentContainerStyle: styles.content };

@@ -9,12 +9,12 @@ import { FilterBox, type FilterBoxProps } from '../FilterBox';
 export function FilterBar({ children, ...box }: FilterBoxProps & { children?: ReactNode }): ReactElement {
     const hasChips = Children.toArray(children).length > 0;
     return (
-        <View>
+        <>
             <View style={[styles.box, !hasChips && styles.alone]}>
                 <FilterBox {...box} />
             </View>
             {hasChips && <ChipRow>{children}</ChipRow>}
-        </View>
+        </>
     );
 }
 

@@ -63,7 +63,7 @@ export function ManufacturerList({ rows, filterKey, onPick, ...list }: Manufactu
                 {...list}
                 ref={jump.list}
                 data={rows}
-                onScroll={fetchAhead}
+                {...fetchAhead}
                 stickyHeaderIndices={useMemo(() => [...headings.values()], [headings])}
                 showsVerticalScrollIndicator={!hasRail}
                 renderItem={({ item, target }) =>

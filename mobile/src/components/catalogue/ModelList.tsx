@@ -51,7 +51,7 @@ export function ModelList({ view, filter }: { view: ModelsView; filter: ModelFil
             data={read.data}
             keyExtractor={idOf}
             renderItem={renderModel}
-            onScroll={fetchAhead}
+            {...fetchAhead}
             {...(nearest && aroundNearest)}
             ListEmptyComponent={
                 read.status === 'loading' ? (

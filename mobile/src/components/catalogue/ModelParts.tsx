@@ -39,9 +39,9 @@ export interface ModelPartsProps {
 
 const FittedPartCard = memo(function FittedPartCard({ part }: { part: FittedPart }): ReactElement {
     return (
-        <View style={styles.row}>
-            <PartCard part={part}>{part.note && <FitmentNote note={part.note} />}</PartCard>
-        </View>
+        <PartCard part={part} style={styles.row}>
+            {part.note && <FitmentNote note={part.note} />}
+        </PartCard>
     );
 });
 
@@ -134,6 +134,6 @@ export function ModelParts({ model, read }: ModelPartsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    row: { paddingHorizontal: space.md, paddingVertical: space.xs },
+    row: { marginHorizontal: space.md, marginVertical: space.xs },
     manualsHeading: { paddingTop: space.md }
 });

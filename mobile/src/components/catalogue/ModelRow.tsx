@@ -8,7 +8,7 @@ import { useModelLink } from '../../hooks/catalogue/useCatalogueLinks';
 import { useSavedModel } from '../../hooks/catalogue/useSavedModels';
 import { catalogue } from '../../i18n/catalogue';
 import { AppText } from '../AppText';
-import { Card } from '../Card';
+import { useCardStyles } from '../Card';
 import { Icon } from '../Icon';
 import { Column } from '../Stack';
 import { Tag } from '../Tag';
@@ -63,11 +63,7 @@ export function ModelRow({ model, withManufacturer, children, trailing, style }:
 }
 
 export const ModelCard = memo(function ModelCard({ model }: { model: ModelSummary }): ReactElement {
-    return (
-        <Card flush>
-            <ModelRow model={model} />
-        </Card>
-    );
+    return <ModelRow model={model} style={[useCardStyles().card, styles.card]} />;
 });
 
 const styles = StyleSheet.create({
@@ -79,5 +75,6 @@ const styles = StyleSheet.create({
         paddingHorizontal: space.md,
         paddingVertical: space.sm
     },
+    card: { paddingVertical: space.sm + space.xs },
     counts: { marginTop: 2 }
 });

@@ -1,6 +1,6 @@
 import type { PartSummary } from '@contract/parts.contract';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { space } from '../../constants/theme';
 import { usePartLink } from '../../hooks/catalogue/useCatalogueLinks';
@@ -19,11 +19,10 @@ export interface PartLineProps {
     children?: ReactNode;
 }
 
-/** A part as every listing shows it. */
-export function PartLine({ part, renderText = (text) => text, children }: PartLineProps): ReactElement {
+function PictureAndText({ part, renderText = (text) => text, children }: PartLineProps): ReactElement {
     const ink = part.active ? 'text' : 'quiet';
     return (
-        <Row gap="md">
+        <>
             <CataloguePicture url={part.thumbnailUrl} size={64} style={!part.active && styles.faded} />
             <Column gap="none" grow>
                 <AppText variant="strong" ink={ink} tabular>
@@ -45,21 +44,35 @@ export function PartLine({ part, renderText = (text) => text, children }: PartLi
                     {part.spinSetId && <Tag icon="sync" tone="brand" text="360°" />}
                 </Row>
             </Column>
-        </Row>
+        </>
+    );
+}
+
+/** A part as every listing shows it. */
+export function PartLine(props: PartLineProps): ReactElement {
+    return (
+        <View style={styles.line}>
+            <PictureAndText {...props} />
+        </View>
     );
 }
 
 /** Opens Part Detail, unless given another `onPress`. */
-export function PartCard({ onPress, ...line }: PartLineProps & { onPress?(): void }): ReactElement {
+export function PartCard({
+    onPress,
+    style,
+    ...line
+}: PartLineProps & { onPress?(): void; style?: StyleProp<ViewStyle> }): ReactElement {
     const link = usePartLink(line.part);
     return (
-        <Card style={styles.card} {...link} onPress={onPress ?? link.onPress}>
-            <PartLine {...line} />
+        <Card style={[styles.line, styles.card, style]} {...link} onPress={onPress ?? link.onPress}>
+            <PictureAndText {...line} />
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
+    line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
     card: { padding: space.md - space.xs },
     beneath: { marginTop: space.xs },
     faded: { opacity: 0.5 }

@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import compact from 'lodash/compact';
 import debounce from 'lodash/debounce';
@@ -8,21 +8,22 @@ import { fetchOnGuess, type ScreenRead } from '../../services/fetchAhead.service
 
 const AT_REST_MS = 300;
 
-/** Fetches the screens behind the rows that have come to rest in view. Returns the list's `onScroll`. */
+/** Fetches the screens behind the rows that have come to rest in view. Returns props for the list. */
 export function useFetchAhead<Row>(
     list: RefObject<FlashListRef<Row> | null>,
     rows: Row[] | undefined,
     screenOf: (row: Row) => ScreenRead | undefined
-): () => void {
+): { onScroll(): void; onCommitLayoutEffect(): void } {
+    const navigation = useNavigation();
     const fetchWhenAtRest = useMemo(
         () =>
             debounce(() => {
                 // A list that has not been laid out throws when asked what is in view.
-                if (!rows || !list.current?.getLayout(0)) return;
+                if (!rows || !navigation.isFocused() || !list.current?.getLayout(0)) return;
                 const { startIndex, endIndex } = list.current.computeVisibleIndices();
                 void fetchOnGuess(compact(rows.slice(startIndex, endIndex + 1).map(screenOf)));
             }, AT_REST_MS),
-        [list, rows, screenOf]
+        [navigation, list, rows, screenOf]
     );
     useFocusEffect(
         useCallback(() => {
@@ -30,5 +31,5 @@ export function useFetchAhead<Row>(
             return fetchWhenAtRest.cancel;
         }, [fetchWhenAtRest])
     );
-    return fetchWhenAtRest;
+    return { onScroll: fetchWhenAtRest, onCommitLayoutEffect: fetchWhenAtRest };
 }
