@@ -109,7 +109,7 @@ test('a form that was not sent is there again after the app is closed', async ({
     await app.field('Manufacturer').fill('Vexley');
     await app.field('Part description').fill('Brass valve, three ports');
     await addFromGallery(app, await photo('tan'));
-    await expect(app.text('1 of 3')).toBeVisible();
+    await expect.poll(() => app.page.evaluate(() => localStorage['parts-id-drafts'])).toContain('.jpg');
 
     await app.relaunch();
     await app.open(PREFILLED);
