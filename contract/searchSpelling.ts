@@ -4,7 +4,7 @@ import { queryWordsOf, spellingsOf, wordsOf } from './searchQuery';
 /** Gives the query's words as a part spells them, or null when it spells them all as they were typed. */
 function respellerOf(query: string): (part: FoundPart) => string | null {
     const typed = queryWordsOf(query);
-    const formsOfWords: string[][][] = [];
+    const formsByFirstWord: Map<string | undefined, string[]>[] = [];
     return ({ name, manufacturer, match }) => {
         if (match.kind !== 'spelling' && match.kind !== 'model') return null;
         const present = wordsOf(`${name} ${manufacturer.name}`);
@@ -12,8 +12,11 @@ function respellerOf(query: string): (part: FoundPart) => string | null {
         const respelled = typed.map((word, index) => {
             const isUnfinished = index === typed.length - 1 && present.some((other) => other.startsWith(word));
             if (present.includes(word) || isUnfinished || modelKey.includes(word)) return word;
-            const forms = (formsOfWords[index] ??= spellingsOf(typed, index, true));
-            return forms.find((form) => form.every((piece) => present.includes(piece)))?.join(' ') ?? word;
+            const forms = (formsByFirstWord[index] ??= new Map(
+                spellingsOf(typed, index, true).map((form) => [form[0], form])
+            ));
+            const begun = present.map((other) => forms.get(other));
+            return begun.find((form) => form?.every((piece) => present.includes(piece)))?.join(' ') ?? word;
         });
         if (respelled.every((word, index) => word === typed[index])) return null;
         // Both halves of "micro switch" become "microswitch".

@@ -61,5 +61,5 @@ export function ReaderTools({ reader, iconsOnly }: { reader: ManualReader; icons
 }
 
 const styles = StyleSheet.create({
-    tool: { flex: 1, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center', gap: 2 }
+    tool: { flexGrow: 1, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center', gap: 2 }
 });
