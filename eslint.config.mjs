@@ -53,7 +53,8 @@ export default defineConfig(
             ]
         }
     },
-    layer(['contract/**'], ['src', 'mobile']),
+    layer(['contract/**'], ['catalogue', 'src', 'mobile']),
+    layer(['catalogue/**'], ['src', 'mobile']),
     layer(['src/services/**'], ['routes', 'middleware', 'cli', 'jobs', 'demo'], ['express', 'socket.io']),
     layer(['src/routes/**'], ['cli', 'jobs', 'demo'], ['kysely', 'pg']),
     layer(app('screens'), ['services', 'stores', 'platform']),

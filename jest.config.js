@@ -2,7 +2,7 @@ module.exports = {
     roots: ['<rootDir>/tests'],
     testMatch: ['<rootDir>/tests/{server,contract}/**/*.test.ts'],
     transform: { '\\.tsx?$': ['@swc/jest', { module: { type: 'commonjs', ignoreDynamic: true } }] },
-    moduleNameMapper: { '^@contract/(.*)$': '<rootDir>/contract/$1' },
+    moduleNameMapper: { '^@(catalogue|contract)/(.*)$': '<rootDir>/$1/$2' },
     testTimeout: 120_000,
     // Each embedded database holds several hundred megabytes until its worker ends.
     workerIdleMemoryLimit: '1500MB'

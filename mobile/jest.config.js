@@ -5,7 +5,7 @@ const UNTRANSPILED = 'uuid|standard-navigation|@shopify/flash-list|@sentry|react
 module.exports = {
     preset: 'jest-expo',
     roots: ['<rootDir>/tests'],
-    moduleNameMapper: { '^@contract/(.*)$': '<rootDir>/../contract/$1' },
+    moduleNameMapper: { '^@(catalogue|contract)/(.*)$': '<rootDir>/../$1/$2' },
     transform: { ...transform, '\\.(txt|wasm)$': 'jest-expo/src/preset/assetFileTransformer.js' },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', `(?!(${UNTRANSPILED}|`)),
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/setup.ts'],

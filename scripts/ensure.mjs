@@ -19,7 +19,7 @@ const steps = {
     },
     server: {
         title: 'Building the server',
-        inputs: [LOCKFILE, 'tsconfig.json', 'contract', 'src'],
+        inputs: [LOCKFILE, 'tsconfig.json', 'catalogue', 'contract', 'src'],
         outputs: ['dist/src', 'dist/contract'],
         commands: ['npx tsc --noCheck']
     },
@@ -39,7 +39,7 @@ const steps = {
         title: 'Building the app',
         after: ['viewer'],
         inputs: [
-            ...[LOCKFILE, 'contract', 'scripts/build-service-worker.mjs'],
+            ...[LOCKFILE, 'catalogue', 'contract', 'scripts/build-service-worker.mjs'],
             ...['App.tsx', 'index.ts', 'app.config.ts', 'metro.config.js'].map((file) => `mobile/${file}`),
             ...['src', 'assets', 'public', 'generated'].map((folder) => `mobile/${folder}`)
         ],
