@@ -75,4 +75,11 @@ describe('the native projects', () => {
         expect(readdirSync(path.join(project, 'ios'))).toContain('Podfile');
         expect(read('ios/SpareParts/SpareParts.entitlements')).toContain('aps-environment');
     });
+
+    test('iOS starts the app from a scene, as the iOS 27 SDK requires', () => {
+        expect(read('ios/SpareParts/Info.plist')).toContain('<string>EXExpoAppSceneDelegate</string>');
+        const appDelegate = read('ios/SpareParts/AppDelegate.swift');
+        expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+        expect(appDelegate).not.toContain('startReactNative');
+    });
 });
