@@ -77,7 +77,10 @@ const modelPageSchema = collectionOf(modelSummarySchema).extend({
 });
 export type ModelPage = z.infer<typeof modelPageSchema>;
 
-const partStockSchema = stockSchema.extend({ partId: catalogueId });
+const partStockSchema = stockSchema.extend({
+    partId: catalogueId,
+    active: z.boolean().describe('False once the part is no longer supplied, whatever its quantity')
+});
 export type PartStock = z.infer<typeof partStockSchema>;
 
 export const nameMatchesSchema = z.object({

@@ -7,11 +7,11 @@ import { notFound } from '../../errors';
 export async function stockOfParts(db: Db, partIds: string[]): Promise<PartStock[]> {
     const rows = await db
         .selectFrom('partSummaries')
-        .select(['id', 'stock'])
+        .select(['id', 'active', 'stock'])
         .where('id', '=', sql<string>`any(${partIds})`)
         .orderBy('id')
         .execute();
-    return rows.map(({ id, stock }) => ({ partId: id, ...stock }));
+    return rows.map(({ id, active, stock }) => ({ partId: id, active, ...stock }));
 }
 
 export async function stockOfPart(db: Db, partId: string): Promise<PartStock> {
