@@ -5,6 +5,7 @@ import type { CatalogueTables } from '../services/catalogue/catalogue.tables';
 import type { ChatTables } from '../services/chat/chat.tables';
 import type { IdempotencyTables } from '../services/idempotency/idempotency.tables';
 import type { ListsTables } from '../services/lists/lists.tables';
+import type { MachinesTables } from '../services/machines/machines.tables';
 import type { ManualsTables } from '../services/manuals/manuals.tables';
 import type { PushTables } from '../services/push/push.tables';
 import type { RateLimitsTables } from '../services/rateLimits/rateLimits.tables';
@@ -17,6 +18,7 @@ export type Schema = AccountsTables &
     ChatTables &
     IdempotencyTables &
     ListsTables &
+    MachinesTables &
     ManualsTables &
     PushTables &
     RateLimitsTables &

@@ -4,6 +4,7 @@ import { accountsRoutes } from './accounts.routes';
 import { catalogueRoutes } from './catalogue.routes';
 import { chatRoutes } from './chat.routes';
 import { listsRoutes } from './lists.routes';
+import { machinesRoutes } from './machines.routes';
 import { manualsRoutes } from './manuals.routes';
 import { pushRoutes } from './push.routes';
 import { requestsRoutes } from './requests.routes';
@@ -22,6 +23,7 @@ export const routesBySubject: Record<string, Route[]> = {
     Accounts: accountsRoutes,
     Chat: chatRoutes,
     Lists: listsRoutes,
+    Machines: machinesRoutes,
     Requests: requestsRoutes,
     Uploads: uploadsRoutes,
     Push: pushRoutes,

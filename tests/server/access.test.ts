@@ -67,6 +67,11 @@ const attempts: Record<string, Attempt> = {
     'patch /lists/:id/items/:itemId': [() => ({ path: item(), body: { quantity: 9 } }), 404, 404],
     'delete /lists/:id/items/:itemId': [() => ({ path: item() }), 404, 404],
 
+    'get /machines': [() => ({ path: `/machines?ownerId=${owner.user.id}` }), 404, 200],
+    'post /machines': [() => ({ body: { manufacturer: 'Norvale', model: 'Fry 20', name: 'Mine' } }), 201, 201],
+    'patch /machines/:id': [() => ({ path: `/machines/${records.machine.id}`, body: { name: 'Taken' } }), 404, 404],
+    'delete /machines/:id': [() => ({ path: `/machines/${records.machine.id}` }), 404, 404],
+
     'get /requests': [plain, 200, 200],
     'get /requests/:id': [() => ({ path: `/requests/${records.quote.id}` }), 404, 200],
     'get /request-queue': [plain, 403, 200],

@@ -27,9 +27,14 @@ export async function makeCustomerRecords(url: string, customer: TestAccount, pa
         photoUrls: [requestPhoto]
     });
 
+    const { body: machine } = await customer.api
+        .post('/machines')
+        .send({ ...typed, name: marker, note: marker })
+        .expect(201);
+
     await registerPhone(customer, 'android', `${marker}-0123456789abcdef`);
     const chat = await connectChat(url, customer.token);
     const { message } = await chat.send({ text: marker, imageUrl: chatPhoto });
     expect(message.seq).toBe(1);
-    return { list, quote, partIdRequest, photos: [requestPhoto, chatPhoto, unusedPhoto], chat };
+    return { list, machine, quote, partIdRequest, photos: [requestPhoto, chatPhoto, unusedPhoto], chat };
 }

@@ -3,6 +3,7 @@ import { type AppMessage, type PageMessage, pageMessageSchema, type Resource } f
 import attempt from 'lodash/attempt';
 
 import { readViewerAsset } from '../../platform/viewerAssets';
+import { base64Of } from '../../utils/base64';
 import { RequestFailure } from '../apiClient';
 import { fetchPageImage, fetchRange } from './manualStream';
 
@@ -29,16 +30,6 @@ export interface BridgeEnds {
     post(text: string): void;
     onEvent(event: PageEvent): void;
     onStatus(status: BridgeStatus): void;
-}
-
-function base64Of(bytes: Uint8Array): string {
-    // In slices, since a call takes only so many arguments.
-    const sliceLength = 8_192;
-    let binary = '';
-    for (let start = 0; start < bytes.length; start += sliceLength) {
-        binary += Reflect.apply(String.fromCharCode, null, bytes.subarray(start, start + sliceLength));
-    }
-    return btoa(binary);
 }
 
 /** The app's side of the bridge to one viewer page. It answers the page's requests, through any loss of signal. */
