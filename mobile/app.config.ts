@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties } from 'expo/config-plugins';
+import { withAppDelegate, withGradleProperties } from 'expo/config-plugins';
 
 const BRAND = '#8D1B3D';
 const APP_ID = process.env.APP_ID ?? 'com.example.spareparts';
@@ -53,8 +53,24 @@ const config: ExpoConfig = {
     ]
 };
 
+const IOS_LAUNCH = /didFinishLaunchingWithOptions launchOptions[^{]+\{\n/;
+const EXCLUDE_FROM_BACKUP = `    var documents = URL.documentsDirectory
+    var backup = URLResourceValues()
+    backup.isExcludedFromBackup = true
+    try? documents.setResourceValues(backup)
+
+`;
+
+// iOS backs the document folder up to iCloud, where the catalogue and manuals would fill the engineer's own storage.
+const withoutBackup = withAppDelegate(config, (ios) => {
+    const source = ios.modResults.contents.replace(EXCLUDE_FROM_BACKUP, '');
+    if (!IOS_LAUNCH.test(source)) throw new Error('AppDelegate.swift has no launch method to extend');
+    ios.modResults.contents = source.replace(IOS_LAUNCH, `$&${EXCLUDE_FROM_BACKUP}`);
+    return ios;
+});
+
 // AsyncStorage on Android stops at 6 MB unless told otherwise, and long lists must not crowd out unsent writes.
-export default withGradleProperties(config, (gradle) => {
+export default withGradleProperties(withoutBackup, (gradle) => {
     gradle.modResults.push({ type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '100' });
     return gradle;
 });

@@ -64,6 +64,12 @@ describe('the native projects', () => {
         expect(read('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=100');
     });
 
+    test('iOS keeps the catalogue and downloads out of its backup', () => {
+        expect(read('ios/SpareParts/AppDelegate.swift')).toMatch(
+            /-> Bool \{\n.*documentsDirectory\n.*\n.*isExcludedFromBackup = true/
+        );
+    });
+
     test('iOS explains each permission, opens its links and can receive pushes', () => {
         const plist = read('ios/SpareParts/Info.plist');
         const explanations = [...plist.matchAll(/<key>(\w+UsageDescription)<\/key>\s*<string>([^<]+)/g)];

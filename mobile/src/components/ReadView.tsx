@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { useIsOnline } from '../hooks/useIsOnline';
 import type { Read } from '../hooks/useRead';
 import { common } from '../i18n/common';
 import { formatAge } from '../utils/format';
@@ -37,12 +38,15 @@ export function ReadView<Data>({ read, skeleton = <SkeletonCards />, children }:
     );
 }
 
-export function OfflineLabel({
-    read
-}: {
-    read: Pick<Read<unknown>, 'isUnconfirmed' | 'fetchedAt'>;
-}): ReactElement | null {
+export type LabelledRead = Pick<Read<unknown>, 'isUnconfirmed' | 'fetchedAt'> &
+    Partial<Pick<Read<unknown>, 'error' | 'isSearching'>>;
+
+/** Why what is showing may not be the server's answer. */
+export function OfflineLabel({ read }: { read: LabelledRead }): ReactElement | null {
+    const isOnline = useIsOnline();
     if (!read.isUnconfirmed) return null;
+    if (isOnline && read.error?.status)
+        return <Tag icon="alert-circle-outline" tone="warning" text={common.serverFailedLabel} />;
     const text = read.fetchedAt ? common.offlineLabelFrom(formatAge(read.fetchedAt)) : common.offlineLabel;
     return <Tag icon="cloud-offline-outline" tone="warning" text={text} />;
 }

@@ -12,8 +12,9 @@ import { common } from '../i18n/common';
 import { host } from '../platform/host';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { OfflineLabel } from './ReadView';
+import { type LabelledRead, OfflineLabel } from './ReadView';
 import { Column, Row } from './Stack';
+import { Tag } from './Tag';
 
 export interface ScreenProps {
     title: string;
@@ -24,8 +25,8 @@ export interface ScreenProps {
     actions?: ReactNode;
     /** In place of the title, such as a search box. */
     headerContent?: ReactNode;
-    /** Gives the offline label, and refreshing. */
-    read?: Pick<Read<unknown>, 'isUnconfirmed' | 'fetchedAt' | 'refresh'>;
+    /** Gives the offline label, the sign of searching, and refreshing. */
+    read?: LabelledRead & Pick<Read<unknown>, 'refresh'>;
     /** Pads and scrolls the content, clear of the keyboard. Leave it out around a list. */
     scroll?: boolean;
     /** The whole window on a desk, not one column. */
@@ -94,7 +95,12 @@ export function Screen(props: ScreenProps): ReactElement {
                         {children}
                     </KeyboardAwareScrollView>
                 ) : (
-                    <View style={styles.fill}>{children}</View>
+                    <View style={[styles.fill, read?.isSearching && styles.outdated]}>{children}</View>
+                )}
+                {read?.isSearching && (
+                    <View role="status" style={styles.searching}>
+                        <Tag icon="search-outline" tone="brand" text={common.searching} />
+                    </View>
                 )}
                 {footer && <Column style={styles.footer}>{footer}</Column>}
             </View>
@@ -110,6 +116,8 @@ const useStyles = themedStyles((palette) => ({
     header: { minHeight: 60, paddingHorizontal: space.md - space.xs, paddingVertical: space.xs },
     tabHeader: { paddingTop: space.md, paddingBottom: space.sm },
     titles: { paddingHorizontal: space.xs },
+    outdated: { opacity: 0.45 },
+    searching: { position: 'absolute', top: '30%', alignSelf: 'center', pointerEvents: 'none' },
     offlineLabel: { paddingHorizontal: space.md, paddingBottom: space.sm },
     content: { padding: space.md, paddingTop: space.sm, paddingBottom: space.xl, gap: space.md },
     footer: { padding: space.md, paddingVertical: space.md - space.xs, borderTopWidth: 1, borderColor: palette.border }

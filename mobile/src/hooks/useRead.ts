@@ -8,13 +8,21 @@ import { pagesOptions, readOptions, type ReadSettings } from '../services/reads.
 import { useIsOnline } from './useIsOnline';
 import { useUser } from './useUser';
 
-const SLOW_AFTER_MS = 2_500;
+// With the pause in typing, the device has answered within 2.5 s.
+const SLOW_AFTER_MS = 1_800;
+// A quicker answer needs no sign, which would only flicker.
+const SEARCHING_AFTER_MS = 200;
 
 export interface Read<Data> {
     data: Data | undefined;
     /** `unavailable`: the server cannot be reached and the device has no copy. */
     status: 'loading' | 'ready' | 'unavailable' | 'failed';
+    /** The last failure, even while it is being tried again. */
     error: RequestFailure | null;
+    /** The server is offline, failing or slow, so whatever the device can answer is worth showing. */
+    isOutOfReach: boolean;
+    /** The previous input's data is still showing, while this one's is awaited. */
+    isSearching: boolean;
     /** The data is the device's copy, which the server has not confirmed. */
     isUnconfirmed: boolean;
     /** The data is the fallback, or the previous input's. */
@@ -39,14 +47,14 @@ export interface UseReadOptions<Data> extends ReadSettings {
 
 export type ItemOf<E extends Endpoint> = ResponseOf<E> extends Collection<infer Item> ? Item : never;
 
-function useIsSlow(isFetching: boolean): boolean {
-    const [isSlow, setIsSlow] = useState(false);
+function useHasLasted(isSo: boolean, durationMs: number): boolean {
+    const [hasLasted, setHasLasted] = useState(false);
     useEffect(() => {
-        if (!isFetching) return setIsSlow(false);
-        const timer = setTimeout(() => setIsSlow(true), SLOW_AFTER_MS);
+        if (!isSo) return setHasLasted(false);
+        const timer = setTimeout(() => setHasLasted(true), durationMs);
         return () => clearTimeout(timer);
-    }, [isFetching]);
-    return isSlow && isFetching;
+    }, [isSo, durationMs]);
+    return hasLasted && isSo;
 }
 
 export function useReadState<Data>(
@@ -55,18 +63,21 @@ export function useReadState<Data>(
     fallback: Data | undefined
 ): Read<Data> {
     const isOnline = useIsOnline();
-    const isSlow = useIsSlow(query.isFetching);
+    const isSlow = useHasLasted(query.isFetching, SLOW_AFTER_MS);
+    const isAwaited = useHasLasted(query.isPlaceholderData && query.isFetching, SEARCHING_AFTER_MS);
     const isRefused = query.error !== null && !query.error.isTransient;
-    const isStruggling = !isOnline || query.isError || query.failureCount > 0;
+    const isOutOfReach = !isRefused && (!isOnline || isSlow || query.isError || query.failureCount > 0);
     // Another input's answer must not pose as this one's when none is coming.
-    const own = query.isPlaceholderData && isStruggling ? undefined : fetched;
+    const own = query.isPlaceholderData && isOutOfReach ? undefined : fetched;
     const data = isRefused ? undefined : (own ?? fallback);
     const statusWithoutData = !isOnline && !isRefused ? 'unavailable' : query.isError ? 'failed' : 'loading';
     return {
         data,
         status: data === undefined ? statusWithoutData : 'ready',
-        error: query.error,
-        isUnconfirmed: data !== undefined && (isStruggling || isSlow),
+        error: query.error ?? query.failureReason,
+        isOutOfReach,
+        isSearching: isAwaited && !isOutOfReach,
+        isUnconfirmed: data !== undefined && isOutOfReach,
         isStandIn: data !== undefined && (own === undefined || query.isPlaceholderData),
         fetchedAt: query.dataUpdatedAt || undefined,
         // Offline, a refetch waits for signal, and a spinner would wait with it.
@@ -81,7 +92,7 @@ function useObserverOptions(
     const user = useUser();
     return {
         enabled: enabled && (endpoint.access === 'public' || user !== undefined),
-        refetchInterval,
+        ...(refetchInterval !== undefined && { refetchInterval }),
         placeholderData: keepPrevious ? keepPreviousData : undefined
     };
 }

@@ -7,6 +7,7 @@ import { fontAssets } from '../constants/fonts';
 import { reportCrash } from '../platform/crashReports';
 import { host } from '../platform/host';
 import { watchConnection } from '../services/connection.service';
+import { upgradeDeviceData } from '../services/deviceFormat.service';
 import { restoreReads } from '../services/queryCache.service';
 import { restoreSession } from '../services/session.service';
 import { deviceStoresLoaded } from '../stores/deviceStore';
@@ -19,6 +20,7 @@ const prepareApp = once(async () => {
     watchConnection();
     const steps = [loadAsync(fontAssets), restoreSession(), restoreReads(), deviceStoresLoaded()];
     await Promise.all(steps.map((step) => step.catch(reportCrash)));
+    await upgradeDeviceData().catch(reportCrash);
 });
 
 export function useStartup(): boolean {

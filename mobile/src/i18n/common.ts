@@ -15,6 +15,8 @@ export const common = {
     offlineStrip: 'Offline. Showing what is on this device.',
     offlineLabel: 'Offline copy',
     offlineLabelFrom: (age: string): string => `Offline copy, saved ${age}`,
+    serverFailedLabel: 'Our server failed. Trying again.',
+    searching: 'Searching…',
     notOnDevice: 'Not on this device',
     notOnDeviceHint: 'This will load as soon as you have signal.',
     restNotOnDevice: 'The rest is not on this device.',

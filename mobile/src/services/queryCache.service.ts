@@ -16,6 +16,7 @@ import { pieceStorage } from './pieceStorage';
 const STORED_BYTES = 1_500_000;
 const IDLE_READS_IN_MEMORY = 300;
 const MAX_RETRIES = 4;
+const RETRY_FAILED_READ_MS = 10_000;
 
 /** `pinned` reads are never dropped to make room; `never` reads are not stored at all, nor a `guess` until it is shown. */
 export type Keeping = 'pinned' | 'never' | 'guess';
@@ -23,13 +24,17 @@ export type Keeping = 'pinned' | 'never' | 'guess';
 // The default, a timer, leaves an answer waiting behind a frame.
 notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
+const isTransient = (error: unknown): boolean => error instanceof RequestFailure && error.isTransient;
+
 export const queryClient = new QueryClient({
     defaultOptions: {
         queries: {
             gcTime: Infinity,
             staleTime: 30_000,
             networkMode: 'offlineFirst',
-            retry: (failures, error) => error instanceof RequestFailure && error.isTransient && failures < MAX_RETRIES
+            retry: (failures, error) => isTransient(error) && failures < MAX_RETRIES,
+            // A read that is on screen never stays failed once the server has recovered.
+            refetchInterval: ({ state }) => isTransient(state.error) && RETRY_FAILED_READ_MS
         }
     }
 });
@@ -76,8 +81,10 @@ const persistence: Parameters<typeof persistQueryClientSave>[0] = {
     dehydrateOptions: { shouldDehydrateQuery: (read) => read.state.data !== undefined && isWorthStoring(read) }
 };
 
+export const saveReads = (): Promise<void> => persistQueryClientSave(persistence);
+
 // Saving serialises the whole cache, so it waits until the screen that asked for an answer has drawn it.
-const saveSoon = debounce(() => persistQueryClientSave(persistence), 300, { maxWait: 1_500 });
+const saveSoon = debounce(saveReads, 300, { maxWait: 1_500 });
 
 function dropOldestIdleReads(): void {
     const cache = queryClient.getQueryCache();
@@ -105,5 +112,5 @@ export async function restoreReads(): Promise<void> {
 
 export async function forgetReadsOf(userId: string): Promise<void> {
     queryClient.removeQueries({ queryKey: [userId] });
-    await persistQueryClientSave(persistence);
+    await saveReads();
 }
