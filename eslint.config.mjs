@@ -31,7 +31,10 @@ export default defineConfig(
         }
     },
     {
-        files: ['{contract,src,mobile/src,mobile/viewer}/**/*.{ts,tsx}', 'mobile/*.{ts,tsx}'],
+        files: [
+            '{contract,recognition,src,mobile/src,mobile/viewer,mobile/plateReader}/**/*.{ts,tsx}',
+            'mobile/*.{ts,tsx}'
+        ],
         rules: {
             '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
             '@typescript-eslint/no-non-null-assertion': 'error'
@@ -54,7 +57,7 @@ export default defineConfig(
         }
     },
     layer(['contract/**'], ['catalogue', 'src', 'mobile']),
-    layer(['catalogue/**'], ['src', 'mobile']),
+    layer(['{catalogue,recognition}/**'], ['src', 'mobile']),
     layer(['src/services/**'], ['routes', 'middleware', 'cli', 'jobs', 'demo'], ['express', 'socket.io']),
     layer(['src/routes/**'], ['cli', 'jobs', 'demo'], ['kysely', 'pg']),
     layer(app('screens'), ['services', 'stores', 'platform']),

@@ -19,7 +19,7 @@ const steps = {
     },
     server: {
         title: 'Building the server',
-        inputs: [LOCKFILE, 'tsconfig.json', 'catalogue', 'contract', 'src'],
+        inputs: [LOCKFILE, 'tsconfig.json', 'catalogue', 'contract', 'recognition', 'src'],
         outputs: ['dist/src', 'dist/contract'],
         commands: ['npx tsc --noCheck']
     },
