@@ -17,6 +17,7 @@ import { downloadStatusOf, isShortOfSpace } from '../src/services/downloads/down
 import { useConnectionStore } from '../src/stores/connection.store';
 import { useDownloadsStore } from '../src/stores/downloads.store';
 import { ManualServer, sha256Of } from './support/manualServer';
+import { installPhoneFetch } from './support/nativeFetch';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({
@@ -86,7 +87,7 @@ beforeEach(async () => {
     jest.useFakeTimers();
     server = new ManualServer();
     manual = server.publish('1', SIZE);
-    globalThis.fetch = server.fetch as any;
+    installPhoneFetch(server.network);
     useConnectionStore.setState({ isOnline: true, isMetered: false });
     stopQueue = () => {};
     await restartApp(() => Paths.document.list().forEach((entry) => entry.delete()));

@@ -4,6 +4,7 @@ import { type Endpoint, type EndpointInput, type InputOf, pathOf, type ResponseO
 import { common } from '../i18n/common';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
+const NETWORK_SIGN_IN_REQUIRED = 511;
 
 export class RequestFailure extends Error {
     constructor(
@@ -35,7 +36,8 @@ const unreachable = (): RequestFailure => new RequestFailure(0, 'unreachable', c
 export function failureOf(status: number, body: unknown): RequestFailure {
     const problem = (body as { error?: Problem } | undefined)?.error;
     if (problem?.code) return new RequestFailure(status, problem.code, problem.message, problem.fields);
-    return status >= 500 ? new RequestFailure(status, 'server_error', common.serverError) : unreachable();
+    const isOurs = status >= 500 && status !== NETWORK_SIGN_IN_REQUIRED;
+    return isOurs ? new RequestFailure(status, 'server_error', common.serverError) : unreachable();
 }
 
 /** One call by the contract. It knows nothing of the app's state, so it also runs in Node. */

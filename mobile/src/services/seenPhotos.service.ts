@@ -1,10 +1,9 @@
 import type { Session } from '@contract/accounts.contract';
 import { uploadUrl } from '@contract/uploads.contract';
 
-import { absoluteUrl } from '../config/server';
 import { deviceFiles } from '../platform/files';
 import { currentSession } from '../stores/session.store';
-import { failureOf } from './apiClient';
+import { fetchBytes } from './fetchBytes';
 import { photoFolderOf } from './photos.service';
 
 // Uploads are kept as files of the account's own, not in the image cache, so that they show offline and leave at
@@ -26,15 +25,13 @@ export async function rememberUpload(accountId: string, url: string, jpeg: Uint8
 }
 
 async function download({ token, user }: Session, url: string, signal: AbortSignal): Promise<string> {
+    const headers = { Authorization: `Bearer ${token}` };
     // Parsed first, so that the token goes to no other address.
-    const response = await fetch(absoluteUrl(uploadUrl.parse(url)), {
-        headers: { Authorization: `Bearer ${token}` },
-        signal
-    });
-    if (response.headers.get('Content-Type') !== 'image/jpeg') {
-        throw failureOf(response.status, await response.json().catch(() => undefined));
-    }
-    return rememberUpload(user.id, url, new Uint8Array(await response.arrayBuffer()));
+    return rememberUpload(
+        user.id,
+        url,
+        await fetchBytes(uploadUrl.parse(url), { type: 'image/jpeg', headers, signal })
+    );
 }
 
 /** Where an upload is among `deviceFiles`, once fetched if need be. */

@@ -2,6 +2,8 @@ import { createHash } from 'node:crypto';
 
 import { CHECKSUM_BLOCK_BYTES, type Manual } from '@contract/manuals.contract';
 
+import { answerWith, answerWithJson, type Network } from './nativeFetch';
+
 const CHUNK_BYTES = 100_000;
 
 export const sha256Of = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex');
@@ -18,29 +20,17 @@ export interface Mishap {
     ignoresRange?: boolean;
 }
 
-function bodyOf(bytes: Uint8Array, from: number, mishap: Mishap, signal: AbortSignal) {
+async function* bodyOf(bytes: Uint8Array, from: number, mishap: Mishap) {
     const stop = mishap.breakAt ?? mishap.stallAt ?? mishap.endAt ?? bytes.length;
-    const sent = Uint8Array.from(bytes);
+    const sent = new Uint8Array(bytes);
     if (mishap.corruptAt !== undefined) sent[mishap.corruptAt] ^= 1;
-    let position = from;
-
-    async function read() {
-        if (signal.aborted) throw new Error('Aborted');
-        if (position < stop) {
-            return { done: false, value: sent.slice(position, (position = Math.min(position + CHUNK_BYTES, stop))) };
-        }
-        if (mishap.stallAt !== undefined) await new Promise((resolve) => signal.addEventListener('abort', resolve));
-        if ((mishap.stallAt ?? mishap.breakAt) !== undefined) throw new Error('The network connection was lost');
-        return { done: true };
-    }
-    return { getReader: () => ({ read }) };
+    for (let at = from; at < stop; at += CHUNK_BYTES) yield sent.slice(at, Math.min(at + CHUNK_BYTES, stop));
+    if (mishap.stallAt !== undefined) await new Promise(() => {});
+    if (mishap.breakAt !== undefined)
+        await new Promise((_, reject) => setTimeout(reject, 1, new Error('Connection reset')));
 }
 
-function answer(status: number, contentType: string, content: object) {
-    return { status, ok: status < 300, headers: new Map([['Content-Type', contentType]]), ...content };
-}
-
-/** The manual routes as `fetch` sees them. The browser tests run the same downloads against the real server. */
+/** The manual routes as the network carries them. The browser tests run the same downloads against the real server. */
 export class ManualServer {
     readonly mishaps: Mishap[] = [];
     /** The first byte asked for, by each request for a file. */
@@ -66,19 +56,23 @@ export class ManualServer {
         return manual;
     }
 
-    private file(bytes: Uint8Array, { headers, signal }: any) {
+    private file(bytes: Uint8Array, { headers }: any) {
         const mishap = this.mishaps.shift() ?? {};
         const offset = Number(/\d+/.exec(headers.Range ?? '0')?.[0]);
         const from = mishap.ignoresRange ? 0 : offset;
         this.offsets.push(offset);
-        return answer(mishap.status ?? (from > 0 ? 206 : 200), mishap.contentType ?? 'application/pdf', {
-            body: bodyOf(bytes, from, mishap, signal)
-        });
+        if (mishap.status && !mishap.contentType) return answerWithJson(mishap.status, { error: { code: 'no' } });
+        const status = mishap.status ?? (from > 0 ? 206 : 200);
+        return {
+            status,
+            headers: { 'Content-Type': mishap.contentType ?? 'application/pdf' },
+            body: bodyOf(bytes, from, mishap)
+        };
     }
 
     private record(id: string, part = '') {
         const found = this.withdrawn.has(id) ? undefined : this.current.get(id);
-        if (!found) return answer(404, 'application/json', { json: async () => ({ error: { code: 'not_found' } }) });
+        if (!found) return answerWithJson(404, { error: { code: 'not_found' } });
         const { manual, texts } = found;
         const bytes = this.files.get(manual.fileUrl)!;
         const blocks = Array.from({ length: Math.ceil(bytes.length / CHECKSUM_BLOCK_BYTES) }, (_, index) =>
@@ -89,17 +83,14 @@ export class ManualServer {
             text: { pages: texts },
             links: { items: this.links }
         };
-        return answer(200, 'application/json', {
-            json: async () => ({ sha256: manual.sha256, ...(parts[part] ?? manual) })
-        });
+        return answerWithJson(200, { sha256: manual.sha256, ...(parts[part] ?? manual) });
     }
 
-    fetch = async (url: string, options: object) => {
+    network: Network = async (url, options) => {
         const { pathname } = new URL(url);
         const bytes = this.files.get(pathname);
         if (bytes) return this.file(bytes, options);
-        if (pathname.endsWith('.webp'))
-            return answer(200, 'image/webp', { arrayBuffer: async () => new ArrayBuffer(8) });
+        if (pathname.endsWith('.webp')) return answerWith(200, 'image/webp', new Uint8Array(8));
         const [, , id, part] = pathname.split('/');
         return this.record(id, part);
     };

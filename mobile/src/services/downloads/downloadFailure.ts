@@ -13,7 +13,7 @@ export class DownloadFailure extends Error {
     }
 }
 
-export function setbackOfStatus(status: number): Setback {
+function setbackOfStatus(status: number): Setback {
     return PASSING_STATUSES.includes(status) ? 'interrupted' : status === 404 ? 'withdrawn' : 'refused';
 }
 

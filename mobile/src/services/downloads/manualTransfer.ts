@@ -1,17 +1,16 @@
 import { getManual, getManualChecksums, getManualLinks, getManualText, type Manual } from '@contract/manuals.contract';
 import throttle from 'lodash/throttle';
 
-import { absoluteUrl } from '../../config/server';
 import { deviceFiles } from '../../platform/files';
 import { largeFiles } from '../../platform/largeFiles';
 import { noteReceived, type StoredRevision } from '../../stores/downloads.store';
 import { callApi } from '../api.service';
+import { fetchBytes } from '../fetchBytes';
 import { type Setback, setbackOf } from './downloadFailure';
 import { fetchFrom, verifyFile } from './fileTransfer';
 import { coverPathOf, readCompanion, writeCompanion } from './manualFolder';
 
 const PROGRESS_EVERY_MS = 200;
-const COVER_TIMEOUT_MS = 10_000;
 const COMPANION_TIMEOUT_MS = 180_000;
 
 export type Outcome = 'verified' | Setback | { supersededBy: Manual };
@@ -27,12 +26,9 @@ async function fetchCompanions(manual: Manual, signal: AbortSignal): Promise<str
     ]);
     if ([checksums, text, links].some(({ sha256 }) => sha256 !== manual.sha256)) return undefined;
 
-    const path = coverPathOf(manual);
     // A manual is still worth having without its cover.
-    await fetch(absoluteUrl(manual.coverUrl), {
-        signal: AbortSignal.any([signal, AbortSignal.timeout(COVER_TIMEOUT_MS)])
-    })
-        .then(async (cover) => cover.ok && deviceFiles.write(path, new Uint8Array(await cover.arrayBuffer())))
+    await fetchBytes(manual.coverUrl, { type: 'image/', signal })
+        .then((cover) => deviceFiles.write(coverPathOf(manual), cover))
         .catch(() => undefined);
     await writeCompanion(manual, 'texts', text.pages);
     await writeCompanion(manual, 'links', links.items);
@@ -50,7 +46,13 @@ export async function transferManual({ manual, localPath }: StoredRevision, sign
 
         const { size } = await largeFiles.open(localPath);
         if (size < manual.sizeBytes)
-            await fetchFrom(size, { url: manual.fileUrl, path: localPath, signal, onProgress });
+            await fetchFrom(size, {
+                url: manual.fileUrl,
+                type: 'application/pdf',
+                path: localPath,
+                signal,
+                onProgress
+            });
         onProgress.flush();
         await verifyFile(localPath, manual.sizeBytes, checksums, signal);
         return 'verified';
