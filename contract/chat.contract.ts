@@ -114,6 +114,8 @@ export interface ServerEvents {
     'chat:stale'(): void;
     /** Answers a refused event that asked for no acknowledgement. */
     'chat:error'(error: EventProblem): void;
+    /** Another of the account's devices has changed a list. */
+    'lists:changed'(): void;
     /** For agents only: a conversation's holder, state or notes changed. */
     'inbox:changed'(change: { channelId: string }): void;
 }

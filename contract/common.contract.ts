@@ -45,6 +45,15 @@ export type Problem = z.infer<typeof problemSchema>;
 
 export const IDEMPOTENCY_HEADER = 'Idempotency-Key';
 
+export const withdrawWrite = defineEndpoint({
+    method: 'post',
+    path: '/withdrawals',
+    summary: 'Call back a write that may be on its way. Unless it has already arrived, it will be refused when it does',
+    access: 'account',
+    body: z.object({ key: text(200).min(1).describe("The write's Idempotency-Key, or a chat message's id") }),
+    response: z.object({ hadArrived: z.boolean() })
+});
+
 export const getHealth = defineEndpoint({
     method: 'get',
     path: '/health',

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { phoneField } from './accounts.contract';
 import { catalogueId, collectionOf, recordId, recordIdParams, text, timestamp } from './common.contract';
 import { defineEndpoint } from './endpoint';
+import { itemNoteField, itemQuantityField, MAX_LIST_ITEMS } from './lists.contract';
 import { partSummarySchema } from './parts.contract';
 import { REQUEST_KINDS, REQUEST_STATUSES } from './requestStatus';
 import { uploadUrl } from './uploads.contract';
@@ -10,6 +11,7 @@ import { uploadUrl } from './uploads.contract';
 export const MAX_REQUEST_PHOTOS = 3;
 export const MAX_REQUEST_QUANTITY = 99;
 export const MAX_AGENT_NOTE_LENGTH = 2000;
+export const MAX_QUOTE_NAME_LENGTH = 200;
 export const QUOTE_INTERVAL_SECONDS = 60;
 
 export const CONTACT_PREFS = ['phone', 'email'] as const;
@@ -70,7 +72,14 @@ export const quoteRequestSchema = z
         kind: z.literal('quote'),
         listId: recordId.nullable().describe('The list may since have been deleted'),
         listName: z.string(),
-        snapshot: z.array(quoteLineSchema)
+        manufacturer: z.string(),
+        model: z.string(),
+        serial: z.string().nullable(),
+        snapshot: z.array(quoteLineSchema),
+        withdrawnPartIds: z
+            .array(catalogueId)
+            .optional()
+            .describe("Those of the snapshot's parts that are no longer supplied")
     })
     .meta({ id: 'QuoteRequest' });
 export type QuoteRequest = z.infer<typeof quoteRequestSchema>;
@@ -208,12 +217,36 @@ export const listQuoteRequests = defineEndpoint({
     response: collectionOf(quoteRequestSchema)
 });
 
+const requestedLineSchema = z.object({
+    partId: catalogueId,
+    quantity: itemQuantityField,
+    note: itemNoteField.default('')
+});
+export type RequestedLine = z.infer<typeof requestedLineSchema>;
+
 export const createQuoteRequest = defineEndpoint({
     method: 'post',
     path: '/quote-requests',
-    summary: `Send a list, as it stands, for a quote. The same list again within ${QUOTE_INTERVAL_SECONDS} seconds is a 409`,
+    summary: `Ask for a quote of the given lines, or else of a list as it stands. The same list again within ${QUOTE_INTERVAL_SECONDS} seconds is a 409`,
     access: 'account',
-    body: z.object({ id: recordId.optional(), listId: recordId }),
+    body: z
+        .object({
+            id: recordId,
+            listId: recordId.describe('With `lines`, the list need not exist any more'),
+            listName: text(MAX_QUOTE_NAME_LENGTH).describe("What to call the quote, in place of the list's own name"),
+            lines: z
+                .array(requestedLineSchema)
+                .max(MAX_LIST_ITEMS, `A quote holds at most ${MAX_LIST_ITEMS} parts`)
+                .refine(
+                    (lines) => new Set(lines.map(({ partId }) => partId)).size === lines.length,
+                    'Give each part once'
+                ),
+            manufacturer: text(120).describe('With `model` and `serial`, the machine that the parts are for'),
+            model: text(200),
+            serial: text(100).nullable()
+        })
+        .partial()
+        .refine(({ listId, lines }) => listId ?? lines, { path: ['listId'], message: 'Give a listId or lines' }),
     response: quoteRequestSchema,
     status: 201
 });

@@ -7,10 +7,9 @@ import { setBadgeCountAsync } from 'expo-notifications';
 import { ConversationView } from '../src/components/chat/ConversationView';
 import { useChatWork } from '../src/hooks/chat/useChatWork';
 import { callApi } from '../src/services/api.service';
-import { messageWrite } from '../src/services/chat/chat.service';
 import { deservesBanner } from '../src/services/notifications.service';
 import { queryClient } from '../src/services/queryCache.service';
-import { addWriteKinds, useWritesStore } from '../src/services/writes/writes.service';
+import { useWritesStore } from '../src/services/writes/writes.service';
 import { useSessionStore } from '../src/stores/session.store';
 
 // A suspended phone's socket hears nothing, so this one never connects.
@@ -28,7 +27,6 @@ jest.mock('../src/hooks/useNow', () => ({ useNow: Date.now }));
 jest.mock('../src/hooks/usePushPermission');
 
 configure({ asyncUtilTimeout: 30_000 });
-addWriteKinds(messageWrite);
 const Stack = createNativeStackNavigator();
 
 function serverHas(replies: number, readSeq = 0) {

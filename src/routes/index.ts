@@ -14,6 +14,7 @@ import { spinsRoutes } from './spins.routes';
 import { supplierRoutes } from './supplier.routes';
 import { uploadsRoutes } from './uploads.routes';
 import { viewerRoutes } from './viewer.routes';
+import { withdrawalsRoutes } from './withdrawals.routes';
 
 /** Every route, by the heading that it has at /docs. */
 export const routesBySubject: Record<string, Route[]> = {
@@ -27,7 +28,7 @@ export const routesBySubject: Record<string, Route[]> = {
     Requests: requestsRoutes,
     Uploads: uploadsRoutes,
     Push: pushRoutes,
-    Server: [route(getHealth, ({ db }) => checkDatabase(db)), ...supplierRoutes]
+    Server: [route(getHealth, ({ db }) => checkDatabase(db)), ...supplierRoutes, ...withdrawalsRoutes]
 };
 
 export const allRoutes: Route[] = Object.values(routesBySubject).flat();

@@ -8,23 +8,38 @@ import {
     removeListItem,
     renameList
 } from '../../contract/lists.contract';
+import type { Caller } from '../services/accounts/sessions.service';
 import { addItem, changeItem, findItem, removeItem } from '../services/lists/listItems.service';
 import { eraseList, findList, findLists, insertList, setListName } from '../services/lists/lists.service';
+import { accountRoom, type ChatServer, sessionRoom } from './chat/rooms';
 import { route, type Route } from './route';
+
+/** A route that also tells the account's other devices, so that a list open on one of them follows. */
+const editRoute: typeof route = (endpoint, handle, options) =>
+    route(
+        endpoint,
+        (call) => {
+            const io: ChatServer = call.context.io;
+            const { id, sessionId } = call.caller as Caller;
+            call.afterCommit(() => io.to(accountRoom(id)).except(sessionRoom(sessionId)).emit('lists:changed'));
+            return handle(call);
+        },
+        options
+    );
 
 export const listsRoutes: Route[] = [
     route(getLists, ({ db, query }) => findLists(db, query.page)),
-    route(createList, ({ db, body }) => insertList(db, body), { replay: ({ db }, id) => findList(db, id) }),
+    editRoute(createList, ({ db, body }) => insertList(db, body), { replay: ({ db }, id) => findList(db, id) }),
     route(getList, ({ db, params }) => findList(db, params.id)),
-    route(renameList, ({ db, params, body }) => setListName(db, params.id, body.name), {
+    editRoute(renameList, ({ db, params, body }) => setListName(db, params.id, body.name), {
         replay: ({ db }, id) => findList(db, id)
     }),
-    route(deleteList, ({ db, params }) => eraseList(db, params.id)),
-    route(addListItem, ({ db, params, body }) => addItem(db, params.id, body), {
+    editRoute(deleteList, ({ db, params }) => eraseList(db, params.id)),
+    editRoute(addListItem, ({ db, params, body }) => addItem(db, params.id, body), {
         replay: ({ db, params, body }) => findItem(db, params.id, body.partId)
     }),
-    route(changeListItem, ({ db, params, body }) => changeItem(db, params.id, params.itemId, body), {
+    editRoute(changeListItem, ({ db, params, body }) => changeItem(db, params.id, params.itemId, body), {
         replay: ({ db, params }) => findItem(db, params.id, params.itemId)
     }),
-    route(removeListItem, ({ db, params }) => removeItem(db, params.id, params.itemId))
+    editRoute(removeListItem, ({ db, params }) => removeItem(db, params.id, params.itemId))
 ];

@@ -18,6 +18,9 @@ import { route, type Route } from './route';
 
 const rateRules = [{ name: 'submit-request', limit: 60, windowMinutes: 60 }];
 
+// A full list, with the longest note on every line.
+const MAX_QUOTE_BYTES = 1_000_000;
+
 export const requestsRoutes: Route[] = [
     route(listMyRequests, ({ db, caller, query }) =>
         listSummaries(db, { ...query, ownerId: caller.id, order: 'newest' })
@@ -36,7 +39,8 @@ export const requestsRoutes: Route[] = [
     }),
 
     route(listQuoteRequests, ({ db, caller, query }) => listRequests(db, caller, { ...query, kind: 'quote' })),
-    route(createQuoteRequest, ({ db, body }) => submitQuoteRequest(db, body), {
+    route(createQuoteRequest, ({ db, caller, body }) => submitQuoteRequest(db, caller.id, body), {
+        maxJsonBytes: MAX_QUOTE_BYTES,
         rateRules,
         replay: ({ db }, id) => findRequest(db, id, 'quote')
     }),

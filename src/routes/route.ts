@@ -37,6 +37,7 @@ export type Call<E extends Endpoint> = ParsedInputOf<E> & {
 
 export interface RouteOptions<E extends Endpoint> {
     rateRules?: RateRule[];
+    maxJsonBytes?: number;
     /** Runs after sign-in is checked and before the transaction opens: the place for slow work. */
     prepare?(context: ServerContext): RequestHandler[];
     /** Answers a repeated Idempotency-Key, given the `id` of the first answer. Needed when a write answers with a body. */
@@ -53,7 +54,14 @@ export interface Route {
 }
 
 const MAX_JSON_BYTES = 100_000;
-const readJson = withinSize(MAX_JSON_BYTES, new Refusal(413, 'too_large', 'Send at most 100 KB of JSON.'), json());
+
+function readJson(limit: number): RequestHandler {
+    return withinSize(
+        limit,
+        new Refusal(413, 'too_large', `Send at most ${limit / 1000} KB of JSON.`),
+        json({ limit })
+    );
+}
 
 const idempotencyKey = z.object({ [IDEMPOTENCY_HEADER]: z.string().min(1).max(200).optional() });
 
@@ -94,7 +102,14 @@ function send(endpoint: Endpoint, response: Response, reply: unknown): void {
 export function route<E extends Endpoint>(
     endpoint: E,
     handle: (call: Call<E>) => Promise<Reply<E>>,
-    { rateRules = [], prepare, replay, fingerprint, ownTransactions }: RouteOptions<E> = {}
+    {
+        rateRules = [],
+        maxJsonBytes = MAX_JSON_BYTES,
+        prepare,
+        replay,
+        fingerprint,
+        ownTransactions
+    }: RouteOptions<E> = {}
 ): Route {
     const isKeyed = endpoint.method !== 'get' && endpoint.access !== 'public' && !ownTransactions;
     if (isKeyed && endpoint.response && !replay) throw new Error(`${endpoint.method} ${endpoint.path} needs a replay`);
@@ -133,7 +148,7 @@ export function route<E extends Endpoint>(
         endpoint,
         handlers: (context) => [
             ...(endpoint.access === 'public' ? [] : [requireAccess(endpoint, context)]),
-            ...(endpoint.body ? [readJson] : []),
+            ...(endpoint.body ? [readJson(maxJsonBytes)] : []),
             ...rateRules.map((rule) => limitRate(context, rule)),
             ...(prepare?.(context) ?? []),
             answer(context)

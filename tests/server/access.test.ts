@@ -43,6 +43,7 @@ const attempts: Record<string, Attempt> = {
         204
     ],
     'post /devices': [() => ({ body: { token: randomUUID(), platform: 'android' } }), 204, 204],
+    'post /withdrawals': [() => ({ body: { key: SECRET } }), 200, 200],
     'post /uploads': [plain, 201, 201],
     'get /uploads/:id': [() => ({ path: records.photos[0] }), 404, 200],
 

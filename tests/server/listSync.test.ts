@@ -22,7 +22,7 @@ beforeAll(async () => {
     for (const partNumber of ['A-1', 'B-2', 'C-3', 'D-4']) await seedPart(server.db, { partNumber });
     parts.push(...(await server.db.selectFrom('partSummaries').selectAll().orderBy('id').execute()));
 });
-afterEach(() => devices.splice(0).forEach((device) => device.queue.stop()));
+afterEach(() => devices.splice(0).forEach((device) => device.stop()));
 
 async function deviceOf(account: TestAccount) {
     const device = await new ListDevice(server.url, account).launch();
@@ -176,7 +176,7 @@ test('a list whose name another device took is kept with its items, and goes onc
     await device.edit({ ...about(mine), type: 'create', ownerId: account.user.id });
     await device.edit({ ...about(mine), ...adding(parts[1]) });
     await device.sendAll();
-    expect(device.unsent.map(({ state }) => state)).toEqual(['refused', 'waiting']);
+    expect(device.unsent.map(({ state }) => state)).toEqual(['refused', 'held']);
 
     await device.edit({ ...about(theirs), type: 'rename', name: 'Old van' });
     await device.sendAll();

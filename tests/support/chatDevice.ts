@@ -2,28 +2,39 @@ import { randomUUID } from 'node:crypto';
 
 import type { Session } from '../../contract/accounts.contract';
 import { listMessages } from '../../contract/chat.contract';
-import { sendRequest } from '../../mobile/src/services/apiClient';
+import type { Endpoint, InputOf } from '../../contract/endpoint';
+import { type SendOptions, sendRequest } from '../../mobile/src/services/apiClient';
 import { ChatClient } from '../../mobile/src/services/chat/chatClient';
-import { messageWriteKind, type OutgoingMessage } from '../../mobile/src/services/chat/messageWrite';
+import { messageWrite, type OutgoingMessage } from '../../mobile/src/services/chat/messageWrite';
 import { type Transcript, unreadBy } from '../../mobile/src/services/chat/transcript';
+import type { WriteContext } from '../../mobile/src/services/writes/writeContext';
+import { WRITE_KINDS } from '../../mobile/src/services/writes/writeKinds';
 import { WriteQueue } from '../../mobile/src/services/writes/writeQueue';
+import { PACKAGE_ROOT } from '../../src/config/paths';
 import { memoryStorage } from './memoryStorage';
+
+// The app's own copy, which is installed in its workspace.
+const { QueryClient } = jest.requireActual(
+    require.resolve('@tanstack/react-query', { paths: [`${PACKAGE_ROOT}/mobile`] })
+);
 
 export interface ChatDeviceOptions {
     /** The conversations that an agent has open. */
     watching?: string[];
-    uploadPhoto?(photo: string): Promise<string>;
+    uploadPhoto?: WriteContext['uploadPhoto'];
     acknowledgementTimeoutMs?: number;
 }
 
 /** A phone in Node: the app's own write queue and chat client, over storage that outlives a restart. */
 export class ChatDevice {
     chat!: ChatClient;
-    queue!: WriteQueue<{ chat: ChatClient }>;
+    queue!: WriteQueue<WriteContext>;
     isSignedOut = false;
-    private readonly storage = memoryStorage();
+    /** What its user has been told. */
+    readonly announcements: string[] = [];
+    readonly queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+    readonly storage = memoryStorage();
     private readonly transcripts = new Map<string, Transcript>();
-    private readonly kind;
 
     constructor(
         /** Read at each start, so that a restart can move the device to another node. */
@@ -31,11 +42,6 @@ export class ChatDevice {
         readonly session: Session,
         private readonly options: ChatDeviceOptions = {}
     ) {
-        this.kind = messageWriteKind<string, { chat: ChatClient }>({
-            chatOf: ({ chat }) => chat,
-            uploadPhoto: options.uploadPhoto ?? (() => Promise.reject(new Error('This device has no camera'))),
-            discardPhoto: async () => undefined
-        });
         this.start();
     }
 
@@ -57,12 +63,24 @@ export class ChatDevice {
         this.queue = new WriteQueue({
             accountId: user.id,
             storage,
-            kinds: [this.kind],
-            context: { chat },
+            kinds: WRITE_KINDS,
+            contextFor: (signal): WriteContext => ({
+                accountId: user.id,
+                queryClient: this.queryClient,
+                call: (endpoint, input, idempotencyKey) => this.call(endpoint, input, { idempotencyKey, signal }),
+                sendMessage: (event) => chat.send(event),
+                uploadPhoto: this.options.uploadPhoto ?? (() => Promise.reject(new Error('This device has no camera'))),
+                discardPhoto: async () => undefined,
+                announce: (message) => this.announcements.push(message)
+            }),
             newId: randomUUID
         });
         void this.queue.load();
         this.options.watching?.forEach((channelId) => chat.watch(channelId));
+    }
+
+    call<E extends Endpoint>(endpoint: E, input: InputOf<E>, options: SendOptions = {}) {
+        return sendRequest(this.url, endpoint, input, { ...options, token: this.session.token });
     }
 
     /** As when the app is killed: only storage is left. */
@@ -77,8 +95,8 @@ export class ChatDevice {
     }
 
     /** Gives the message's id once it is queued. */
-    write(message: Partial<OutgoingMessage<string>>) {
-        return this.queue.enqueue(this.kind, { channelId: this.session.user.id, text: '', ...message });
+    write(message: Partial<OutgoingMessage>) {
+        return this.queue.enqueue(messageWrite, { channelId: this.session.user.id, text: '', ...message });
     }
 
     get unsent() {

@@ -1,93 +1,64 @@
-import { randomUUID } from 'node:crypto';
-
-import type { Session } from '../../contract/accounts.contract';
+import type { Endpoint, InputOf } from '../../contract/endpoint';
 import type { PartsList } from '../../contract/lists.contract';
-import { failureOf, sendRequest } from '../../mobile/src/services/apiClient';
+import { failureOf, type SendOptions } from '../../mobile/src/services/apiClient';
 import { type ListEdit, withUnsentEdits } from '../../mobile/src/services/lists/listEdits';
 import { listsKey, syncLists } from '../../mobile/src/services/lists/listSync';
-import { listWriteKind } from '../../mobile/src/services/lists/listWrite';
+import { listWrite, queueListEdit } from '../../mobile/src/services/lists/listWrite';
 import { writesOfKind } from '../../mobile/src/services/writes/write';
-import type { WriteContext } from '../../mobile/src/services/writes/writeContext';
-import { WriteQueue } from '../../mobile/src/services/writes/writeQueue';
-import { PACKAGE_ROOT } from '../../src/config/paths';
+import { ChatDevice } from './chatDevice';
 import { eventually } from './eventually';
-import { memoryStorage } from './memoryStorage';
-
-// The app's own copy, which is installed in its workspace.
-const { QueryClient } = jest.requireActual(
-    require.resolve('@tanstack/react-query', { paths: [`${PACKAGE_ROOT}/mobile`] })
-);
 
 export const SIGNALS = ['good', 'none', 'answers lost'] as const;
 
-/** A phone in Node: the app's own write queue, cache and list sync, over storage that outlives a restart. */
-export class ListDevice {
+/** A phone in Node that also keeps lists, with the app's own cache and list sync. */
+export class ListDevice extends ChatDevice {
     signal: (typeof SIGNALS)[number] = 'good';
-    queue!: WriteQueue<WriteContext>;
-    private context!: WriteContext;
-    private readonly storage = memoryStorage();
-    private readonly kind = listWriteKind(() => this.queue.store.getState().writes);
 
-    constructor(
-        private readonly url: string,
-        private readonly session: Session
-    ) {}
+    override async call<E extends Endpoint>(endpoint: E, input: InputOf<E>, options?: SendOptions) {
+        if (this.signal === 'none') throw failureOf(0, undefined);
+        const answer = super.call(endpoint, input, options);
+        if (this.signal === 'good' || endpoint.method === 'get') return answer;
+        await answer.catch(() => undefined);
+        throw failureOf(0, undefined);
+    }
 
-    /** Starts the app. If it was running, it is killed first, and only what it had stored is left. */
+    /** Kills the app and starts it again, with only what it had stored. */
     async launch() {
-        const { token, user } = this.session;
-        const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
-        if (this.context) {
-            this.queue.stop();
-            queryClient.setQueryData(listsKey(user.id), this.synced());
-        }
-        const noAnswer = () => Promise.reject(failureOf(0, undefined));
-        const call: WriteContext['call'] = async (endpoint, input, idempotencyKey) => {
-            if (this.signal === 'none') return noAnswer();
-            const isLost = this.signal === 'answers lost' && endpoint.method !== 'get';
-            const answer = sendRequest(this.url, endpoint, input, { token, idempotencyKey });
-            await answer.catch(() => undefined);
-            return isLost || this.context.queryClient !== queryClient ? noAnswer() : answer;
-        };
-        this.context = { accountId: user.id, token, queryClient, call };
-        const { storage, kind, context } = this;
-        this.queue = new WriteQueue({ accountId: user.id, storage, kinds: [kind], context, newId: randomUUID });
+        this.restart();
         await this.queue.load();
         return this;
     }
 
-    get unsent() {
-        return writesOfKind(this.queue.store.getState().writes, this.kind);
+    get unsentEdits() {
+        return writesOfKind(this.unsent, listWrite);
     }
 
     /** What its screens show. */
     get lists() {
-        return withUnsentEdits(this.synced() ?? [], this.unsent);
+        return withUnsentEdits(this.synced() ?? [], this.unsentEdits);
     }
 
     edit(edit: ListEdit) {
-        return this.queue.enqueue(this.kind, edit);
+        return queueListEdit(this.queue, edit);
     }
 
     sync() {
-        const { queryClient, accountId, call } = this.context;
-        return queryClient.prefetchQuery({
-            queryKey: listsKey(accountId),
-            queryFn: () => syncLists(call, this.synced())
+        return this.queryClient.prefetchQuery({
+            queryKey: listsKey(this.session.user.id),
+            queryFn: () => syncLists((endpoint, input) => this.call(endpoint, input), this.synced())
         });
     }
 
-    /** Gets signal, and waits until every edit is sent or refused. */
+    /** Gets signal, and waits until every write is sent, refused or held by a refusal. */
     async sendAll() {
         this.signal = 'good';
         await eventually(() => {
             this.queue.resume();
-            const stuck = this.unsent.filter(({ refusal }) => refusal).map(({ lane }) => lane);
-            expect(this.unsent.filter(({ lane }) => !stuck.includes(lane))).toEqual([]);
+            expect(this.unsent.filter(({ refusal, heldBy }) => !refusal && !heldBy)).toEqual([]);
         });
     }
 
-    private synced() {
-        return this.context.queryClient.getQueryData<PartsList[]>(listsKey(this.context.accountId));
+    private synced(): PartsList[] | undefined {
+        return this.queryClient.getQueryData(listsKey(this.session.user.id));
     }
 }

@@ -7,7 +7,7 @@ import { ToastView } from './ToastView';
 /** Draws toasts and questions. Each modal holds one, since iOS shows nothing over a modal but its own children. */
 export function OverlayHost(): ReactElement | null {
     const id = useId();
-    const { hosts, toast, question } = useOverlaysStore();
+    const { hosts, question } = useOverlaysStore();
 
     useEffect(() => {
         useOverlaysStore.setState((state) => ({ hosts: [...state.hosts, id] }));
@@ -17,7 +17,7 @@ export function OverlayHost(): ReactElement | null {
     if (hosts.at(-1) !== id) return null;
     return (
         <>
-            {toast && <ToastView toast={toast} />}
+            <ToastView />
             {question && <ConfirmDialog question={question} onAnswer={question.answer} />}
         </>
     );

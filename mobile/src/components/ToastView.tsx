@@ -1,46 +1,68 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, space, TOUCH_TARGET } from '../constants/theme';
 import { themedStyles } from '../hooks/usePalette';
+import { common } from '../i18n/common';
 import { type ToastContent, useOverlaysStore } from '../stores/overlays.store';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
-import { Row } from './Stack';
+import { Column, Row } from './Stack';
+
+const SHORT_TOAST_MS = 3_000;
+const LONG_TOAST_MS = 6_000;
 
 const ICONS = { success: 'checkmark-circle', danger: 'alert-circle', info: 'information-circle' } as const;
 
 const dismiss = (): void => useOverlaysStore.setState({ toast: undefined });
 
-export function ToastView({ toast }: { toast: ToastContent }): ReactElement {
-    const { message, tone = 'success', action } = toast;
-    const styles = useStyles();
-    const { top } = useSafeAreaInsets();
+const acknowledge = {
+    label: common.ok,
+    onPress: () => useOverlaysStore.setState(({ announcements }) => ({ announcements: announcements.slice(1) }))
+};
 
+/** It lets taps through unless it has a button of its own. */
+export function ToastCard({ message, tone = 'success', action }: ToastContent): ReactElement {
+    const styles = useStyles();
+    useEffect(() => void AccessibilityInfo.announceForAccessibility(message), [message]);
+    return (
+        <Row role="status" style={[styles.toast, !action && styles.untouchable]}>
+            <Icon name={ICONS[tone]} ink={tone} />
+            <AppText variant="label" style={styles.message}>
+                {message}
+            </AppText>
+            {action && <Button title={action.label} look="plain" onPress={action.onPress} />}
+        </Row>
+    );
+}
+
+function PassingToast({ toast }: { toast: ToastContent }): ReactElement {
+    const { action } = toast;
     useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(toast.message);
-        const timer = setTimeout(dismiss, toast.action || toast.tone === 'danger' ? 6_000 : 3_000);
+        const timer = setTimeout(dismiss, toast.action || toast.tone === 'danger' ? LONG_TOAST_MS : SHORT_TOAST_MS);
         return () => clearTimeout(timer);
     }, [toast]);
 
-    const act = (): void => {
+    function onPress(): void {
         dismiss();
         action?.onPress();
-    };
+    }
+    return <ToastCard {...toast} action={action && { ...action, onPress }} />;
+}
 
-    // It sits below the header, and lets taps through unless it has a button of its own.
+/** The oldest announcement and the latest toast, below the header. */
+export function ToastView(): ReactElement | null {
+    const styles = useStyles();
+    const { top } = useSafeAreaInsets();
+    const { toast, announcements } = useOverlaysStore();
+    if (!toast && !announcements[0]) return null;
     return (
-        <View style={[styles.anchor, { top: top + 60 }]}>
-            <Row role="status" style={[styles.toast, !action && styles.untouchable]}>
-                <Icon name={ICONS[tone]} ink={tone} />
-                <AppText variant="label" style={styles.message}>
-                    {message}
-                </AppText>
-                {action && <Button title={action.label} look="plain" onPress={act} />}
-            </Row>
-        </View>
+        <Column style={[styles.anchor, { top: top + 60 }]}>
+            {announcements[0] && <ToastCard tone="info" message={announcements[0]} action={acknowledge} />}
+            {toast && <PassingToast toast={toast} />}
+        </Column>
     );
 }
 
@@ -58,5 +80,5 @@ const useStyles = themedStyles((palette) => ({
         boxShadow: palette.shadow
     },
     untouchable: { pointerEvents: 'none' },
-    message: { flex: 1, paddingVertical: space.sm, paddingRight: space.sm }
+    message: { flex: 1, minWidth: 0, paddingVertical: space.sm, paddingRight: space.sm }
 }));

@@ -1,26 +1,35 @@
 import type { ReactElement } from 'react';
 
-import type { QueuedWrite } from '../hooks/useWrites';
+import { confirmDiscard, type QueuedWrite, retryWrites } from '../hooks/useWrites';
 import { writes } from '../i18n/writes';
-import { discardWrite, retryWrite } from '../services/writes/writes.service';
-import { askToConfirm } from '../stores/overlays.store';
 import { Button } from './Button';
 import { Callout } from './Callout';
 import { Row } from './Stack';
 
-export async function confirmDiscard(writeId: string): Promise<void> {
-    const question = { title: writes.discardTitle, message: writes.discardHint, confirmLabel: writes.discard };
-    if (await askToConfirm({ ...question, destructive: true })) await discardWrite(writeId);
+export interface UnsentWriteNoticeProps {
+    write: QueuedWrite | undefined;
+    /** Later writes that were refused for the same cause. They are retried or discarded with it. */
+    alike?: QueuedWrite[];
+    /** How to put it right. */
+    advice?: string;
+    /** What discarding it loses, when that is more than the write itself. */
+    discardHint?: string;
 }
 
 /** Why the server refused a write, with Retry and Discard. Nothing is drawn for one that is still on its way. */
-export function UnsentWriteNotice({ write }: { write: QueuedWrite | undefined }): ReactElement | null {
+export function UnsentWriteNotice({
+    write,
+    alike = [],
+    advice = '',
+    discardHint
+}: UnsentWriteNoticeProps): ReactElement | null {
     if (!write?.refusal) return null;
+    const all = [write, ...alike];
     return (
-        <Callout message={writes.refused(write.refusal.message)}>
+        <Callout message={`${writes.refused(write.refusal.message)} ${advice}`.trim()}>
             <Row wrap>
-                <Button title={writes.retry} icon="refresh" onPress={() => void retryWrite(write.id)} />
-                <Button title={writes.discard} look="danger" onPress={() => void confirmDiscard(write.id)} />
+                <Button title={writes.retry} icon="refresh" onPress={() => retryWrites(all)} />
+                <Button title={writes.discard} look="danger" onPress={() => void confirmDiscard(all, discardHint)} />
             </Row>
         </Callout>
     );

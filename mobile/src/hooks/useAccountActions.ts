@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import { accounts } from '../i18n/accounts';
 import { changeAccount, eraseAccount, refreshAccount, signOut } from '../services/account.service';
 import { callApi } from '../services/api.service';
+import { watchHistoryOwner } from '../services/privacy/leaving.service';
 import { revokeWaitingTokens } from '../services/revocation.service';
 import { askToConfirm, showToast } from '../stores/overlays.store';
 import { currentSession } from '../stores/session.store';
@@ -65,6 +66,7 @@ export function useLeaveAccount(): Record<'confirmSignOut' | 'confirmDeletion', 
 /** Whenever there is signal, settles what the device and the server each know of the account. */
 export function useAccountSync(): void {
     const isOnline = useIsOnline();
+    useEffect(() => watchHistoryOwner(), []);
     useEffect(() => {
         if (isOnline) Promise.all([revokeWaitingTokens(), refreshAccount()]).catch(noop);
     }, [isOnline]);

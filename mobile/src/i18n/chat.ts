@@ -28,6 +28,8 @@ export const chat = {
     sent: 'Sent',
     read: 'Read',
     uploading: 'Uploading photo',
+    yourMessage: 'Your message',
+    yourPhoto: 'Your photo',
     copy: 'Copy',
     copied: 'Copied',
     linkFailed: 'Nothing on this device can open that link.',

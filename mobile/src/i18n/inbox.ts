@@ -37,6 +37,7 @@ export const inbox = {
     details: 'Customer details',
     note: 'Private note',
     notePlaceholder: 'Only the team sees this',
+    yourNote: 'Your note',
     addNote: 'Add note',
     noteBy: (name: string): string => `Private note by ${name}`,
     savedReplies: 'Saved replies',

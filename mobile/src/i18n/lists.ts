@@ -30,6 +30,17 @@ export const lists = {
     gone: 'This list is no longer here',
     goneHint: 'It may have been deleted on another device.',
     changeTo: (name: string): string => `A change to ${name}`,
+    changeToPart: (partNumber: string, name: string): string => `A change to ${partNumber} in ${name}`,
+    newListNamed: (name: string): string => `New list ${name}`,
+    refusedList: {
+        advice: 'Rename this one, and it will go with its parts.',
+        discardHint: 'The list and the parts that you put in it will be removed.'
+    },
+    moreRefused: (count: number): string => `${countOf(count, 'other change')} not sent either`,
+    discardUnsent: (count: number): string => `Discard ${countOf(count, 'unsent change')}`,
+    quoteRefused: 'Quote not sent',
+    copied: 'List copied',
+    share: 'Share as text',
     gestureHint: 'Drag a handle to reorder. Swipe left to remove.',
     addToList: 'Add to list',
     holds: (count: number, quantity: number | undefined): string =>

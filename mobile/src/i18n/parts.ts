@@ -10,7 +10,6 @@ export const parts = {
     title: 'Part details',
     share: 'Share part number',
     numberCopied: 'Part number copied',
-    notShared: 'The part number could not be shared.',
     picture: (name: string, position: number, count: number): string => `${name}, picture ${position} of ${count}`,
     enlarge: 'Enlarge picture',
     previousPicture: 'Previous picture',

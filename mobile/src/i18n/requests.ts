@@ -81,6 +81,7 @@ export const partsId = {
         `We will ${pref === 'phone' ? 'ring' : 'e-mail'} you once we have looked at it.`,
     waitingHint: 'It is saved on this device, and will go as soon as you have signal.',
     sendingHint: 'You can leave this screen. Your reference will be in My Requests.',
+    yourRequest: 'Your Parts ID request',
     discarded: 'Request discarded',
     photoSent: 'Uploaded',
     photoWaiting: 'Waiting',
@@ -90,13 +91,25 @@ export const partsId = {
     withoutFailed: 'Send without the failed photos'
 };
 
+const LINES_CONFIRMED = 8;
+
 export const quotes = {
     request: 'Request quote',
     confirmTitle: 'Request a quote?',
-    confirmMessage: (name: string, count: number): string =>
-        `We will price the ${countOf(count, 'part')} in “${name}” as the list stands now.`,
+    confirmMessage: (name: string, lines: string[]): string =>
+        [
+            `We will price ${countOf(lines.length, 'part')} from “${name}”:`,
+            ...lines.slice(0, LINES_CONFIRMED),
+            ...(lines.length > LINES_CONFIRMED ? [`and ${lines.length - LINES_CONFIRMED} more`] : [])
+        ].join('\n'),
+    line: (quantity: number, part: string, isSupplied: boolean): string =>
+        `${quantity} × ${part}${isSupplied ? '' : ' (no longer supplied)'}`,
+    yourRequest: (name: string): string => `Your quote request for ${name}`,
     confirm: 'Send request',
     waiting: 'Quote request waiting to send',
+    thisPart: 'Quote this part',
+    share: 'Share quote as text',
+    copied: 'Quote copied',
     sentAs: (ref: string): string => `Quote requested: ${ref}`
 };
 

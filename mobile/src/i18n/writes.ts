@@ -5,7 +5,9 @@ export const writes = {
     retry: 'Retry',
     discard: 'Discard',
     discardTitle: 'Discard this?',
-    discardHint: 'It has not been sent, and will be removed from this device.',
+    discardHint: 'It will not be sent. If it has already reached us, you will be told.',
+    hadArrived: (subject: string): string => `${subject} had already arrived, so it could not be discarded.`,
+    needsAttention: 'something was not sent',
     notStored: 'That could not be saved on this device. Free some space and try again.',
     signedOut: 'Sign in to carry on.'
 };

@@ -16,6 +16,8 @@ export interface StackScreen<Name extends keyof StackParams> extends ScreenRules
 export interface TabScreen extends Omit<ScreenRules, 'title'> {
     component: ComponentType;
     useBadge?(): number;
+    /** Whether a write that is settled from this tab has been refused. */
+    useNeedsAttention?(): boolean;
 }
 
 /** What one subject adds to the app. */

@@ -1,4 +1,5 @@
 import type { IconName } from '../components/Icon';
+import { useRequestsNeedAttention } from '../hooks/requests/useUnsentRequests';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { accountsFeature } from './accounts.feature';
 import { catalogueFeature } from './catalogue.feature';
@@ -36,7 +37,12 @@ interface Tab {
 }
 
 export const tabs: Tab[] = [
-    { name: 'Home', path: '', icon: 'home-outline', screen: { component: HomeScreen } },
+    {
+        name: 'Home',
+        path: '',
+        icon: 'home-outline',
+        screen: { component: HomeScreen, useNeedsAttention: useRequestsNeedAttention }
+    },
     { name: 'Lists', path: 'lists', icon: 'list-outline', screen: listsFeature.tab },
     { name: 'Manuals', path: 'manuals', icon: 'book-outline', screen: manualsFeature.tab },
     { name: 'Chat', path: 'chat', icon: 'chatbubbles-outline', screen: chatFeature.tab }

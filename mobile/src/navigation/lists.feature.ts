@@ -1,21 +1,17 @@
-import { useListSync } from '../hooks/lists/useLists';
+import { useListsNeedAttention, useListSync } from '../hooks/lists/useLists';
 import { lists } from '../i18n/lists';
 import { ListScreen } from '../screens/lists/ListScreen';
 import { MyListsScreen } from '../screens/lists/MyListsScreen';
-import { listWrite } from '../services/lists/lists.service';
-import { addWriteKinds } from '../services/writes/writes.service';
 import type { FeatureWithTab } from './feature';
 
 export type ListsParams = {
     List: { id: string };
 };
 
-addWriteKinds(listWrite);
-
 const forAccounts = { access: 'account', signInHint: lists.signInHint } as const;
 
 export const listsFeature: FeatureWithTab = {
     screens: { List: { component: ListScreen, path: 'lists/:id', title: lists.list, ...forAccounts } },
-    tab: { component: MyListsScreen, ...forAccounts },
+    tab: { component: MyListsScreen, useNeedsAttention: useListsNeedAttention, ...forAccounts },
     useBackgroundWork: useListSync
 };

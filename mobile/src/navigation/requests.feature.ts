@@ -1,4 +1,5 @@
 import type { PartsIdPrefill } from '../hooks/requests/usePartsIdForm';
+import { refreshRequestAt } from '../hooks/requests/useRequest';
 import { usePushes } from '../hooks/usePushes';
 import { partsId, queue, requests } from '../i18n/requests';
 import { MyRequestsScreen } from '../screens/requests/MyRequestsScreen';
@@ -7,10 +8,6 @@ import { PartsIdScreen } from '../screens/requests/PartsIdScreen';
 import { RequestHandlingScreen } from '../screens/requests/RequestHandlingScreen';
 import { RequestQueueScreen } from '../screens/requests/RequestQueueScreen';
 import { RequestScreen } from '../screens/requests/RequestScreen';
-import { partIdWrite } from '../services/requests/partIdWrite';
-import { quoteWrite } from '../services/requests/quoteWrite';
-import { refreshRequestAt } from '../services/requests/requestCache';
-import { addWriteKinds } from '../services/writes/writes.service';
 import type { Feature } from './feature';
 
 export type RequestsParams = {
@@ -21,8 +18,6 @@ export type RequestsParams = {
     RequestQueue: undefined;
     RequestHandling: { id: string };
 };
-
-addWriteKinds(partIdWrite, quoteWrite);
 
 const asking = { access: 'account', title: partsId.title, signInHint: partsId.signInHint } as const;
 const following = { access: 'account', signInHint: requests.mineSignInHint } as const;

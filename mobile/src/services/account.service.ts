@@ -15,22 +15,13 @@ import {
 
 import { currentSession } from '../stores/session.store';
 import { callApi } from './api.service';
-import { forgetReadsOf } from './queryCache.service';
+import { eraseFromDevice } from './privacy/leaving.service';
 import { revokeLater, revokeWaitingTokens } from './revocation.service';
 import { dropSession, keepSession } from './session.service';
 
-type AccountEraser = (userId: string) => Promise<unknown> | void;
-
-const erasers: AccountEraser[] = [forgetReadsOf];
-
-/** Registers how a feature clears an account's private data from this device, at sign-out and at deletion. */
-export function onAccountLeaving(erase: AccountEraser): void {
-    erasers.push(erase);
-}
-
 async function leaveDevice({ token, user }: Session): Promise<void> {
     await dropSession(token);
-    await Promise.all(erasers.map((erase) => erase(user.id)));
+    await eraseFromDevice(user.id);
 }
 
 async function keepUser(user: User): Promise<void> {

@@ -52,6 +52,7 @@ export async function sendRequest<E extends Endpoint>(
     const abort = (): void => request.abort();
     const timer = setTimeout(abort, timeoutMs);
     signal?.addEventListener('abort', abort);
+    if (signal?.aborted) abort();
     try {
         const response = await fetch(baseUrl + pathOf(endpoint, input as EndpointInput), {
             method: endpoint.method.toUpperCase(),

@@ -2,11 +2,8 @@ import { pushDataSchema } from '@contract/push.contract';
 
 import { type Notice, push } from '../platform/push';
 import { currentSession } from '../stores/session.store';
-import { onAccountLeaving } from './account.service';
 
 const linksOnScreen: string[] = [];
-
-onAccountLeaving(() => push.leave());
 
 /** The path that a push opens. Anything that is not a plain path inside the app is ignored. */
 export function linkIn(data: unknown): string | undefined {

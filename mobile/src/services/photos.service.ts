@@ -5,7 +5,6 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { deviceFiles } from '../platform/files';
 import { newId } from '../platform/ids';
 import { photoFiles } from '../platform/photoFiles';
-import { onAccountLeaving } from './account.service';
 
 /** A compressed photo on this device. It is plain JSON, and stays valid across restarts and app updates. */
 export interface KeptPhoto {
@@ -18,8 +17,6 @@ export interface KeptPhoto {
 export function photoFolderOf(accountId: string): string {
     return `photos/${accountId}`;
 }
-
-onAccountLeaving((accountId) => deviceFiles.remove(photoFolderOf(accountId)));
 
 /** The system's picker, which needs no permission. Gives the addresses of temporary copies. */
 export async function pickFromGallery(limit: number): Promise<string[]> {

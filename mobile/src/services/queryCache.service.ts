@@ -110,7 +110,8 @@ export async function restoreReads(): Promise<void> {
     setInterval(dropOldestIdleReads, 60_000);
 }
 
-export async function forgetReadsOf(userId: string): Promise<void> {
-    queryClient.removeQueries({ queryKey: [userId] });
+/** Takes reads out of memory and off the device at once. */
+export async function forgetReads(predicate: (read: Query) => boolean): Promise<void> {
+    queryClient.removeQueries({ predicate });
     await saveReads();
 }

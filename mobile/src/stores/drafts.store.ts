@@ -1,3 +1,4 @@
+import isEmpty from 'lodash/isEmpty';
 import omit from 'lodash/omit';
 import pickBy from 'lodash/pickBy';
 
@@ -8,12 +9,14 @@ export const useDraftsStore = createDeviceStore<{ accounts: Record<string, Recor
     accounts: {}
 });
 
-export function keepDraft(accountId: string, composer: string, text: string): void {
+export function keepComposerText(accountId: string, composer: string, text: string): void {
     useDraftsStore.setState(({ accounts }) => ({
         accounts: { ...accounts, [accountId]: pickBy({ ...accounts[accountId], [composer]: text }) }
     }));
 }
 
-export function forgetDrafts(accountId: string): void {
-    useDraftsStore.setState(({ accounts }) => ({ accounts: omit(accounts, accountId) }));
+export async function forgetComposerTexts(accountId: string): Promise<void> {
+    const accounts = omit(useDraftsStore.getState().accounts, accountId);
+    if (isEmpty(accounts)) await useDraftsStore.erase();
+    else useDraftsStore.setState({ accounts });
 }

@@ -1,3 +1,4 @@
+import union from 'lodash/union';
 import { create } from 'zustand';
 
 export interface ToastContent {
@@ -16,15 +17,26 @@ export interface Question {
 
 interface OverlaysState {
     toast?: ToastContent;
+    /** Each stays until it is acknowledged, oldest first. */
+    announcements: string[];
     question?: Question & { answer(confirmed: boolean): void };
     /** Mounted hosts, innermost last. Only that one draws, since a modal covers all beneath it. */
     hosts: string[];
 }
 
-export const useOverlaysStore = create<OverlaysState>(() => ({ hosts: [] }));
+export const useOverlaysStore = create<OverlaysState>(() => ({ hosts: [], announcements: [] }));
 
 export function showToast(toast: ToastContent): void {
     useOverlaysStore.setState({ toast });
+}
+
+export function showFailure({ message }: Error): void {
+    showToast({ tone: 'danger', message });
+}
+
+/** For news that may come while nobody is looking, and must not be missed. */
+export function announce(message: string): void {
+    useOverlaysStore.setState(({ announcements }) => ({ announcements: union(announcements, [message]) }));
 }
 
 export function askToConfirm(question: Question): Promise<boolean> {

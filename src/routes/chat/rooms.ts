@@ -13,15 +13,15 @@ export type ChatSocket = Socket<DefaultEventsMap, ServerEvents, DefaultEventsMap
 
 export const AGENTS_ROOM = 'agents';
 
-const customerRoom = (customerId: string): string => `customer:${customerId}`;
+export const accountRoom = (accountId: string): string => `account:${accountId}`;
 
 export const sessionRoom = (sessionId: string): string => `session:${sessionId}`;
 
 /** Only the server chooses rooms, from the handshake: they are what keeps broadcasts private. */
 export function roomsOf({ id, role, sessionId }: Member): string[] {
-    return [sessionRoom(sessionId), role === 'agent' ? AGENTS_ROOM : customerRoom(id)];
+    return [sessionRoom(sessionId), accountRoom(id), ...(role === 'agent' ? [AGENTS_ROOM] : [])];
 }
 
 export function audienceOf(channelId: string): string[] {
-    return [customerRoom(channelId), AGENTS_ROOM];
+    return [accountRoom(channelId), AGENTS_ROOM];
 }

@@ -31,6 +31,10 @@ function wholeRequests(db: Db): RequestsQuery<{ kind: RequestKind }> {
         .selectAll()
         .select((eb) => [
             partSummaryOf(eb.ref('identifiedPartId')).as('identifiedPart'),
+            sql<string[]>`to_jsonb(array(
+                select line ->> 'partId' from jsonb_array_elements(snapshot) line
+                where not coalesce((select active from parts where id = (line ->> 'partId')::bigint), false)
+            ))`.as('withdrawnPartIds'),
             jsonObjectFrom(
                 eb
                     .selectFrom('users')

@@ -8,20 +8,22 @@ import { Button } from '../Button';
 import { Callout } from '../Callout';
 import { Sheet } from '../Sheet';
 
-interface FormSheetProps<Values extends FieldValues> {
+interface FormSheetProps<Values extends FieldValues, Output> {
     title: string;
-    form: ContractForm<Values, Values>;
+    submitTitle?: string;
+    form: ContractForm<Values, Output>;
     onClose(): void;
     children: ReactNode;
 }
 
 /** Asks before closing on what was typed. */
-export function FormSheet<Values extends FieldValues>({
+export function FormSheet<Values extends FieldValues, Output>({
     title,
+    submitTitle = common.save,
     form,
     onClose,
     children
-}: FormSheetProps<Values>): ReactElement {
+}: FormSheetProps<Values, Output>): ReactElement {
     const { isDirty } = form.form.formState;
     async function close(): Promise<void> {
         if (!isDirty || (await askToConfirm({ ...common.discardChanges, destructive: true }))) onClose();
@@ -30,7 +32,7 @@ export function FormSheet<Values extends FieldValues>({
         <Sheet visible title={title} onClose={() => void close()}>
             {children}
             <Callout message={form.failure} />
-            <Button title={common.save} busy={form.isSubmitting} onPress={form.submit} />
+            <Button title={submitTitle} busy={form.isSubmitting} onPress={form.submit} />
         </Sheet>
     );
 }

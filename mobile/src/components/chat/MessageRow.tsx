@@ -2,24 +2,22 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, space } from '../../constants/theme';
-import type { KeptPhoto, PhotoSource } from '../../hooks/usePhotoUri';
+import type { PhotoSource } from '../../hooks/usePhotoUri';
 import { chat } from '../../i18n/chat';
-import { writes } from '../../i18n/writes';
 import type { Bubble } from '../../services/chat/timeline';
-import { retryWrite } from '../../services/writes/writes.service';
 import { AppText } from '../AppText';
-import { Chip } from '../Chip';
 import { PrivateImage } from '../photos/PrivateImage';
 import { ProgressBar } from '../ProgressBar';
-import { Column, Row } from '../Stack';
+import { Column } from '../Stack';
 import { Touchable } from '../Touchable';
-import { confirmDiscard, UnsentWriteNotice } from '../UnsentWriteNotice';
+import { UnsentWriteNotice } from '../UnsentWriteNotice';
 import { DeliveryMark } from './DeliveryMark';
+import { LateWriteChips } from './LateWriteChips';
 import { MessageCards } from './MessageCards';
 import { TextBubble } from './TextBubble';
 
 export interface MessageRowProps {
-    bubble: Bubble<KeptPhoto>;
+    bubble: Bubble;
     onOpenPhoto(source: PhotoSource): void;
 }
 
@@ -53,13 +51,7 @@ export function MessageRow({ bubble, onOpenPhoto }: MessageRowProps): ReactEleme
             ) : (
                 <DeliveryMark createdAt={createdAt} write={write} isRead={isOurs ? isRead : undefined} />
             )}
-            {/* A photo that will not go on a weak signal holds up every message behind it. */}
-            {photo && write?.state === 'waiting' && (
-                <Row wrap>
-                    <Chip icon="refresh" text={writes.retry} onPress={() => void retryWrite(write.id)} />
-                    <Chip icon="trash-outline" text={writes.discard} onPress={() => void confirmDiscard(write.id)} />
-                </Row>
-            )}
+            {write && <LateWriteChips write={write} canRetry={Boolean(photo)} />}
         </Column>
     );
 }

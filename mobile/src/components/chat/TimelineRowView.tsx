@@ -13,6 +13,7 @@ import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
 import { UnsentWriteNotice } from '../UnsentWriteNotice';
 import { DeliveryMark } from './DeliveryMark';
+import { LateWriteChips } from './LateWriteChips';
 import { LinkedText } from './LinkedText';
 import { MessageRow, type MessageRowProps } from './MessageRow';
 
@@ -53,6 +54,7 @@ function NoteRow({ row: { text, note, write } }: { row: Extract<ChatRow, { type:
             </Row>
             <LinkedText text={text} />
             <UnsentWriteNotice write={write} />
+            {write && <LateWriteChips write={write} />}
         </Column>
     );
 }

@@ -4,15 +4,18 @@ import { StyleSheet } from 'react-native';
 
 import { space } from '../../constants/theme';
 import { useUnreadCount } from '../../hooks/chat/useUnreadCount';
+import { useRequestsNeedAttention } from '../../hooks/requests/useUnsentRequests';
 import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useSignInGate } from '../../hooks/useSignInGate';
 import { useUser } from '../../hooks/useUser';
 import { home } from '../../i18n/home';
+import { requests } from '../../i18n/requests';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { CountBadge } from '../CountBadge';
 import { Icon, IconDisc, type IconName } from '../Icon';
 import { Column, Row } from '../Stack';
+import { Tag } from '../Tag';
 
 interface TileProps {
     icon: IconName;
@@ -36,7 +39,13 @@ function Tile({ icon, words, count = 0, onPress }: TileProps): ReactElement {
     );
 }
 
-function WideTile({ icon, words, size, onPress }: TileProps & { size: number }): ReactElement {
+function WideTile({
+    icon,
+    words,
+    size,
+    hasRefusal,
+    onPress
+}: TileProps & { size: number; hasRefusal?: boolean }): ReactElement {
     return (
         <Card style={styles.wideTile} onPress={onPress}>
             {!useIsTextLarge() && <IconDisc name={icon} size={size} />}
@@ -45,6 +54,7 @@ function WideTile({ icon, words, size, onPress }: TileProps & { size: number }):
                 <AppText variant="small" ink="quiet">
                     {words.hint}
                 </AppText>
+                {hasRefusal && <Tag icon="alert-circle" tone="danger" text={requests.notSent} />}
             </Column>
             <Icon name="chevron-forward" size={18} ink="quiet" />
         </Card>
@@ -57,6 +67,7 @@ export function HomeTiles(): ReactElement {
     const user = useUser();
     const isAgent = user?.role === 'agent';
     const unreadCount = useUnreadCount();
+    const hasRefusal = useRequestsNeedAttention();
     return (
         <Row wrap style={styles.grid}>
             <WideTile icon="business-outline" size={64} words={home.browse} onPress={() => navigate('Manufacturers')} />
@@ -77,11 +88,12 @@ export function HomeTiles(): ReactElement {
                 count={unreadCount}
                 onPress={() => navigate('Tabs', { screen: 'Chat' })}
             />
-            {user && !isAgent && (
+            {user && (!isAgent || hasRefusal) && (
                 <WideTile
                     icon="receipt-outline"
                     size={44}
                     words={home.requests}
+                    hasRefusal={hasRefusal}
                     onPress={() => navigate('MyRequests')}
                 />
             )}

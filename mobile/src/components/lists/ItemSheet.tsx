@@ -1,8 +1,7 @@
-import { itemNoteField, itemQuantityField, type ListItem, MAX_ITEM_NOTE_LENGTH } from '@contract/lists.contract';
+import type { ListItem } from '@contract/lists.contract';
 import isEmpty from 'lodash/isEmpty';
 import pickBy from 'lodash/pickBy';
 import { type ReactElement, useState } from 'react';
-import { z } from 'zod';
 
 import type { ItemActions } from '../../hooks/lists/useListActions';
 import { useContractForm } from '../../hooks/useContractForm';
@@ -13,11 +12,9 @@ import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Sheet } from '../Sheet';
 import { Column, Row } from '../Stack';
-import { FormField } from '../TextField';
+import { LineFields, lineFormSchema } from './LineFields';
 
-const itemForm = z.object({ quantity: z.string().transform(Number).pipe(itemQuantityField), note: itemNoteField });
-
-export type ItemField = keyof z.infer<typeof itemForm>;
+export type ItemField = keyof typeof lineFormSchema.shape;
 
 export interface ItemSheetProps {
     item: ListItem;
@@ -31,7 +28,7 @@ export interface ItemSheetProps {
 export function ItemSheet({ item, itemCount, focus, actions, onClose }: ItemSheetProps): ReactElement {
     const [opened] = useState(item);
     const defaults = { quantity: String(opened.quantity), note: opened.note };
-    const { control, submit } = useContractForm(itemForm, defaults, async (values) => {
+    const form = useContractForm(lineFormSchema, defaults, async (values) => {
         // Only what was typed is sent, so that another device's change to the other field stands.
         const changes = pickBy(values, (value, field) => value !== opened[field as ItemField]);
         if (!isEmpty(changes)) await actions.change(item, changes);
@@ -41,18 +38,9 @@ export function ItemSheet({ item, itemCount, focus, actions, onClose }: ItemShee
 
     // Closing saves too, so that nothing typed is lost.
     return (
-        <Sheet visible title={item.part.partNumber} onClose={submit}>
-            <FormField
-                control={control}
-                name="quantity"
-                label={lists.quantity}
-                inputMode="numeric"
-                autoFocus={focus === 'quantity'}
-                selectTextOnFocus
-                onSubmitEditing={submit}
-            />
-            <FormField control={control} name="note" label={lists.note} maxLength={MAX_ITEM_NOTE_LENGTH} multiline />
-            <Button title={common.save} onPress={submit} />
+        <Sheet visible title={item.part.partNumber} onClose={form.submit}>
+            <LineFields form={form} focusQuantity={focus === 'quantity'} />
+            <Button title={common.save} onPress={form.submit} />
             <Row gap="xs">
                 <Column grow>
                     <AppText variant="label" aria-live="polite">

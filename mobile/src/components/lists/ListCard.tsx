@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { space } from '../../constants/theme';
+import { useRefusedQuoteListIds } from '../../hooks/lists/useLists';
 import { lists } from '../../i18n/lists';
 import { writes } from '../../i18n/writes';
 import { formatDay } from '../../utils/format';
@@ -19,6 +20,7 @@ const PICTURED_ITEMS = 5;
 
 export function ListCard({ list, isWaiting }: { list: PartsList; isWaiting: boolean }): ReactElement {
     const navigation = useNavigation();
+    const isQuoteRefused = useRefusedQuoteListIds().includes(list.id);
     return (
         <Card flush style={styles.card}>
             <Touchable style={styles.summary} onPress={() => navigation.navigate('List', { id: list.id })}>
@@ -35,6 +37,7 @@ export function ListCard({ list, isWaiting }: { list: PartsList; isWaiting: bool
                         ))}
                     </Row>
                 )}
+                {isQuoteRefused && <Tag icon="alert-circle" tone="danger" text={lists.quoteRefused} />}
                 {isWaiting && <Tag icon="time-outline" tone="info" text={writes.waiting} />}
             </Touchable>
             <ListOptions key={list.id} list={list} fill="transparent" />
@@ -44,5 +47,5 @@ export function ListCard({ list, isWaiting }: { list: PartsList; isWaiting: bool
 
 const styles = StyleSheet.create({
     card: { flexDirection: 'row', alignItems: 'flex-start', paddingRight: space.xs },
-    summary: { flex: 1, gap: space.sm, paddingLeft: space.md, paddingVertical: space.md - space.xs }
+    summary: { flex: 1, minWidth: 0, gap: space.sm, paddingLeft: space.md, paddingVertical: space.md - space.xs }
 });

@@ -14,6 +14,7 @@ import { itemFor } from '../../services/lists/listEdits';
 import { AppText } from '../AppText';
 import { CardList } from '../CardList';
 import { StateMessage } from '../StateMessage';
+import { ToastCard } from '../ToastView';
 import { ItemCard, type ItemCardProps } from './ItemCard';
 import { type ItemField, ItemSheet } from './ItemSheet';
 import { SwipeToRemove } from './SwipeToRemove';
@@ -33,7 +34,7 @@ const ItemRow = memo(function ItemRow({ isLifted, ...card }: ItemCardProps & { i
 export function ListItems({ list, read }: { list: PartsList; read: ListsRead }): ReactElement {
     const styles = useStyles();
     const navigation = useNavigation();
-    const actions = useItemActions(list);
+    const { actions, undo } = useItemActions(list);
     const { listRef, items, dragged, top, events } = useDragToReorder(list.items, actions.change);
     const underFinger = useAnimatedStyle(() => ({ transform: [{ translateY: top.value }] }));
     const [editing, setEditing] = useState<{ partId: string; field?: ItemField }>();
@@ -66,6 +67,12 @@ export function ListItems({ list, read }: { list: PartsList; read: ListsRead }):
                     ) : null
                 }
             />
+            {/* In room of its own, since a toast would cover an item. */}
+            {undo && (
+                <View style={styles.undo}>
+                    <ToastCard {...undo} />
+                </View>
+            )}
             {dragged && (
                 <Animated.View aria-hidden style={[styles.lifted, underFinger]}>
                     <ItemCard item={dragged} {...card} />
@@ -86,6 +93,7 @@ export function ListItems({ list, read }: { list: PartsList; read: ListsRead }):
 
 const useStyles = themedStyles((palette) => ({
     window: { flex: 1, overflow: 'hidden' },
+    undo: { alignItems: 'center', paddingHorizontal: space.md, paddingVertical: space.sm },
     vacated: { opacity: 0 },
     lifted: {
         position: 'absolute',

@@ -1,10 +1,13 @@
 import type { PartsList } from '@contract/lists.contract';
 import { type ReactElement, useState } from 'react';
 
+import { shareList } from '../../hooks/lists/shareParts';
 import { deleteAfterAsking } from '../../hooks/lists/useListActions';
+import { confirmDiscard, useQueuedWrites } from '../../hooks/useWrites';
 import { common } from '../../i18n/common';
 import { lists } from '../../i18n/lists';
 import { giveListName } from '../../services/lists/lists.service';
+import { listWrite } from '../../services/lists/listWrite';
 import { Card } from '../Card';
 import { IconButton, type IconButtonProps } from '../IconButton';
 import { ListRow } from '../ListRow';
@@ -16,10 +19,11 @@ export interface ListOptionsProps extends Pick<IconButtonProps, 'fill'> {
     onDeleted?(): void;
 }
 
-/** A button that opens Rename and Delete. */
+/** A button that opens what can be done to a whole list. */
 export function ListOptions({ list, fill, onDeleted }: ListOptionsProps): ReactElement {
     const [shown, setShown] = useState<'menu' | 'rename'>();
     const close = (): void => setShown(undefined);
+    const unsent = useQueuedWrites(listWrite).filter(({ payload }) => payload.listId === list.id);
 
     async function remove(): Promise<void> {
         if (!(await deleteAfterAsking(list))) return;
@@ -45,6 +49,18 @@ export function ListOptions({ list, fill, onDeleted }: ListOptionsProps): ReactE
                 ) : (
                     <Card flush>
                         <ListRow icon="create-outline" title={lists.rename} onPress={() => setShown('rename')} />
+                        <ListRow
+                            icon="share-outline"
+                            title={lists.share}
+                            onPress={() => void shareList(list).then(close)}
+                        />
+                        {unsent.length > 0 && (
+                            <ListRow
+                                icon="arrow-undo-outline"
+                                title={lists.discardUnsent(unsent.length)}
+                                onPress={() => void confirmDiscard(unsent).then(close)}
+                            />
+                        )}
                         <ListRow
                             icon="trash-outline"
                             tone="danger"

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { radius } from '../../constants/theme';
 import type { PhotoUpload, UnsentPartId } from '../../hooks/requests/useUnsentRequests';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { confirmDiscard } from '../../hooks/useWrites';
 import { partsId, requests } from '../../i18n/requests';
 import { writes } from '../../i18n/writes';
 import { AppText } from '../AppText';
@@ -15,7 +16,7 @@ import { ProgressBar } from '../ProgressBar';
 import { Column, Row } from '../Stack';
 import { StateMessage } from '../StateMessage';
 import { Tag, type TagProps } from '../Tag';
-import { confirmDiscard, UnsentWriteNotice } from '../UnsentWriteNotice';
+import { UnsentWriteNotice } from '../UnsentWriteNotice';
 
 const PHOTO_TAGS: Record<Exclude<PhotoUpload['state'], 'uploading'>, TagProps> = {
     uploaded: { icon: 'checkmark-circle', tone: 'success', text: partsId.photoSent },
@@ -79,8 +80,8 @@ export function PartIdProgress({ unsent }: { unsent: UnsentPartId }): ReactEleme
                 </Card>
             )}
             {sendWithoutFailed && <Button title={partsId.withoutFailed} look="secondary" onPress={sendWithoutFailed} />}
-            {!write.refusal && !isOnline && (
-                <Button title={writes.discard} look="plain" onPress={() => void confirmDiscard(write.id)} />
+            {!write.refusal && (
+                <Button title={writes.discard} look="plain" onPress={() => void confirmDiscard([write])} />
             )}
         </>
     );

@@ -1,6 +1,7 @@
 import { getRequest } from '@contract/requests.contract';
 import type { ReactElement } from 'react';
 
+import { useIsPartIdWithdrawn } from '../../hooks/requests/useUnsentRequests';
 import { useRead } from '../../hooks/useRead';
 import { partsId } from '../../i18n/requests';
 import { AppText } from '../AppText';
@@ -10,8 +11,10 @@ import { StateMessage } from '../StateMessage';
 
 /** For a request that has left the write queue: either the server has it, or it was discarded. */
 export function PartIdReceipt({ id }: { id: string }): ReactElement {
-    const read = useRead(getRequest, { params: { id } });
-    if (read.error?.status === 404) return <StateMessage icon="trash-outline" tone="quiet" title={partsId.discarded} />;
+    const isWithdrawn = useIsPartIdWithdrawn(id);
+    const read = useRead(getRequest, { params: { id } }, { enabled: !isWithdrawn });
+    if (isWithdrawn || read.error?.status === 404)
+        return <StateMessage icon="trash-outline" tone="quiet" title={partsId.discarded} />;
     return (
         <ReadView read={read}>
             {(request) => (

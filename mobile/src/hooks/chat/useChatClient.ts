@@ -4,9 +4,9 @@ import { useSyncExternalStore } from 'react';
 import { createStore, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useChatStore } from '../../services/chat/chat.service';
 import type { ChatClient, ChatStatus } from '../../services/chat/chatClient';
 import { type ConversationState, startingState } from '../../services/chat/conversation';
+import { useChatStore } from '../../stores/chat.store';
 import { useIsOnline } from '../useIsOnline';
 
 // What a guest's screens read, and everyone's until the client has started.

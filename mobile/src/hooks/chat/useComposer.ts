@@ -1,18 +1,16 @@
 import { MAX_MESSAGE_LENGTH } from '@contract/chat.contract';
 import { useState } from 'react';
 
-import { messageWrite } from '../../services/chat/chat.service';
-import { noteWrite } from '../../services/chat/inbox.service';
-import type { OutgoingMessage } from '../../services/chat/messageWrite';
+import { messageWrite, type OutgoingMessage } from '../../services/chat/messageWrite';
+import { noteWrite } from '../../services/chat/noteWrite';
 import { enqueueWrite } from '../../services/writes/writes.service';
-import { keepDraft, useDraftsStore } from '../../stores/drafts.store';
+import { keepComposerText, useDraftsStore } from '../../stores/drafts.store';
 import { showToast } from '../../stores/overlays.store';
-import type { KeptPhoto } from '../usePhotoUri';
 import { offerPush } from '../usePushPermission';
 import { useUser } from '../useUser';
 import { useChatClient } from './useChatClient';
 
-export type Attachment = Pick<OutgoingMessage<KeptPhoto>, 'photo' | 'part' | 'model' | 'manual' | 'page'>;
+export type Attachment = Pick<OutgoingMessage, 'photo' | 'part' | 'model' | 'manual' | 'page'>;
 
 export interface ComposerState {
     draft: string;
@@ -40,7 +38,7 @@ async function reportingFailure(queued: Promise<unknown>): Promise<boolean> {
     }
 }
 
-export async function queueMessage(message: OutgoingMessage<KeptPhoto>): Promise<boolean> {
+export async function queueMessage(message: OutgoingMessage): Promise<boolean> {
     const isQueued = await reportingFailure(enqueueWrite(messageWrite, message));
     if (isQueued) offerPush();
     return isQueued;
@@ -54,13 +52,14 @@ export function useComposer(channelId: string): ComposerState {
     const draft = useDraftsStore((state) => state.accounts[accountId]?.[name] ?? '');
     // Two quick presses can come before the next render.
     const latestDraft = (): string => useDraftsStore.getState().accounts[accountId]?.[name] ?? '';
-    const insert = (text: string): void => keepDraft(accountId, name, `${latestDraft().trimEnd()} ${text}`.trimStart());
+    const insert = (text: string): void =>
+        keepComposerText(accountId, name, `${latestDraft().trimEnd()} ${text}`.trimStart());
     const isSendable = (text: string): boolean => text !== '' && text.length <= MAX_MESSAGE_LENGTH;
 
     async function send(): Promise<void> {
         const text = latestDraft().trim();
         if (!isSendable(text)) return;
-        keepDraft(accountId, name, '');
+        keepComposerText(accountId, name, '');
         const payload = { channelId, text };
         if (!(await (isNote ? reportingFailure(enqueueWrite(noteWrite, payload)) : queueMessage(payload))))
             insert(text);
@@ -74,7 +73,7 @@ export function useComposer(channelId: string): ComposerState {
         setIsNote,
         insert,
         type(text) {
-            keepDraft(accountId, name, text);
+            keepComposerText(accountId, name, text);
             if (text && !isNote) client?.reportTyping(channelId);
         },
         send: () => void send(),

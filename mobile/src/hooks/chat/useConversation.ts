@@ -3,18 +3,17 @@ import { useIsFocused } from '@react-navigation/native';
 import identity from 'lodash/identity';
 import { useEffect, useMemo, useState } from 'react';
 
-import { messageWrite } from '../../services/chat/chat.service';
+import { messageWrite } from '../../services/chat/messageWrite';
 import type { ConversationState } from '../../services/chat/conversation';
-import { noteWrite } from '../../services/chat/inbox.service';
+import { noteWrite } from '../../services/chat/noteWrite';
 import { buildTimeline, type TimelineRow } from '../../services/chat/timeline';
 import { unreadBy } from '../../services/chat/transcript';
-import type { KeptPhoto } from '../usePhotoUri';
 import { useRead } from '../useRead';
 import { useUser } from '../useUser';
 import { useQueuedWrites } from '../useWrites';
 import { useChatClient, useConversationState, useIsAppInFront } from './useChatClient';
 
-export type ChatRow = TimelineRow<KeptPhoto>;
+export type ChatRow = TimelineRow;
 
 export interface OpenConversation extends Pick<ConversationState, 'source' | 'isBehind' | 'older'> {
     rows: ChatRow[];

@@ -1,7 +1,7 @@
 import { type InboxChange, type InboxEntry, type InboxView, listInbox } from '@contract/inbox.contract';
 import { useState } from 'react';
 
-import { messageWrite } from '../../services/chat/chat.service';
+import { messageWrite } from '../../services/chat/messageWrite';
 import { changeConversation } from '../../services/chat/inbox.service';
 import { showToast } from '../../stores/overlays.store';
 import { useDebounced } from '../useDebounced';

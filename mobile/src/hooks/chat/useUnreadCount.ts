@@ -1,8 +1,11 @@
 import { getInboxCounts } from '@contract/inbox.contract';
 
+import { messageWrite } from '../../services/chat/messageWrite';
+import { noteWrite } from '../../services/chat/noteWrite';
 import { unreadBy } from '../../services/chat/transcript';
 import { useRead } from '../useRead';
 import { useUser } from '../useUser';
+import { useHasRefusal } from '../useWrites';
 import { useConversationState } from './useChatClient';
 
 /** For every badge: a customer's unread replies, or for an agent the conversations that need a reply. */
@@ -12,4 +15,8 @@ export function useUnreadCount(): number {
     const replies = useConversationState(isAgent ? undefined : user?.id, (state) => unreadBy('customer', state).length);
     const { data: counts } = useRead(getInboxCounts, {}, { enabled: isAgent });
     return isAgent ? (counts?.needsReply ?? 0) : replies;
+}
+
+export function useChatNeedsAttention(): boolean {
+    return useHasRefusal(messageWrite, noteWrite);
 }

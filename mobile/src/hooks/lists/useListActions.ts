@@ -1,6 +1,6 @@
 import type { ItemChanges, ListItem } from '@contract/lists.contract';
 import type { PartSummary } from '@contract/parts.contract';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { lists } from '../../i18n/lists';
 import { haptics } from '../../platform/haptics';
@@ -12,30 +12,38 @@ import {
     removeItem,
     restoreItem
 } from '../../services/lists/lists.service';
-import { askToConfirm, showToast } from '../../stores/overlays.store';
-
-function showFailure({ message }: Error): void {
-    showToast({ tone: 'danger', message });
-}
+import { askToConfirm, showFailure, showToast, type ToastContent } from '../../stores/overlays.store';
 
 export interface ItemActions {
     change(item: ListItem, changes: ItemChanges): Promise<void>;
     remove(item: ListItem): Promise<void>;
 }
 
-/** None of these rejects: a failure is shown as a toast. */
-export function useItemActions({ id, name }: ListRef): ItemActions {
-    return useMemo(() => {
-        const list = { id, name };
-        function offerUndo(item: ListItem): void {
-            const action = { label: lists.undo, onPress: () => void restoreItem(list, item).catch(showFailure) };
-            showToast({ tone: 'info', message: lists.removed(item.part.partNumber), action });
-        }
-        return {
-            change: (item, changes) => changeItem(list, item, changes).catch(showFailure),
-            remove: (item) => removeItem(list, item).then(() => offerUndo(item), showFailure)
-        };
-    }, [id, name]);
+const UNDO_OFFERED_MS = 8_000;
+
+/** None of the actions rejects: a failure is shown as a toast. `undo` is offered for a while after a removal. */
+export function useItemActions({ id, name }: ListRef): { actions: ItemActions; undo: ToastContent | undefined } {
+    const [removed, setRemoved] = useState<ListItem>();
+    useEffect(() => {
+        const timer = removed && setTimeout(() => setRemoved(undefined), UNDO_OFFERED_MS);
+        return () => clearTimeout(timer);
+    }, [removed]);
+
+    const actions = useMemo(
+        (): ItemActions => ({
+            change: (item, changes) => changeItem({ id, name }, item, changes).catch(showFailure),
+            remove: (item) => removeItem({ id, name }, item).then(() => setRemoved(item), showFailure)
+        }),
+        [id, name]
+    );
+    if (!removed) return { actions, undo: undefined };
+
+    const onPress = (): void => {
+        setRemoved(undefined);
+        restoreItem({ id, name }, removed).catch(showFailure);
+    };
+    const message = lists.removed(removed.part.partNumber);
+    return { actions, undo: { tone: 'info', message, action: { label: lists.undo, onPress } } };
 }
 
 export function addToList(list: ListRef, part: PartSummary): Promise<void> {

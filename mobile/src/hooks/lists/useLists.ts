@@ -4,12 +4,14 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 
 import { type ListEdit, withUnsentEdits } from '../../services/lists/listEdits';
-import { listsOptions, listWrite } from '../../services/lists/lists.service';
+import { listsOptions } from '../../services/lists/lists.service';
+import { listWrite } from '../../services/lists/listWrite';
+import { quoteWrite } from '../../services/requests/quoteWrite';
 import { useListsStore } from '../../stores/lists.store';
 import { byName } from '../../utils/naturalOrder';
 import { type Read, useReadState } from '../useRead';
 import { useUser } from '../useUser';
-import { type QueuedWrite, useQueuedWrites } from '../useWrites';
+import { type QueuedWrite, useHasRefusal, useQueuedWrites } from '../useWrites';
 
 export type UnsentListEdit = QueuedWrite<ListEdit>;
 
@@ -46,7 +48,7 @@ export function useLists(openListId?: string): ListsRead {
     }, [synced, unsent]);
     const read = useReadState(query, lists, undefined);
     function isWaiting(listId: string): boolean {
-        const next = unsent.find(({ payload }) => payload.listId === listId);
+        const next = unsent.find(({ payload, refusal, heldBy }) => payload.listId === listId && !refusal && !heldBy);
         return next !== undefined && (read.isUnconfirmed || next.state !== 'sending');
     }
     return { ...read, unsent, isSyncing: query.isFetching, isWaiting };
@@ -58,4 +60,17 @@ export function useList(id: string): { read: ListsRead; list: PartsList | undefi
     if (list || !read.data || !(read.isSyncing || read.isUnconfirmed)) return { read, list };
     // Only the server can say that a list is gone.
     return { list, read: { ...read, data: undefined, status: read.isUnconfirmed ? 'unavailable' : 'loading' } };
+}
+
+export function useRefusedQuoteListIds(): string[] {
+    return useQueuedWrites(quoteWrite).flatMap(({ refusal, payload }) => (refusal && payload.listId) || []);
+}
+
+/** A refused quote whose list has gone is shown only in My Requests. */
+export function useListsNeedAttention(): boolean {
+    useUser();
+    const listIds = useRefusedQuoteListIds();
+    const select = (lists: PartsList[]): boolean => lists.some(({ id }) => listIds.includes(id));
+    const { data: hasRefusedQuote = false } = useQuery({ ...listsOptions(), refetchOnMount: false, select });
+    return useHasRefusal(listWrite) || hasRefusedQuote;
 }

@@ -8,7 +8,12 @@ import type { z } from 'zod';
 import { partsId } from '../../i18n/requests';
 import { newId } from '../../platform/ids';
 import { discardPhoto, type KeptPhoto } from '../../services/photos.service';
-import { discardDraft, draftOf, forgetDraft, keepDraft } from '../../services/requests/partIdDraft';
+import {
+    discardPartIdDraft,
+    partIdDraftOf,
+    forgetPartIdDraft,
+    keepPartIdDraft
+} from '../../services/requests/partIdDraft';
 import { partIdWrite } from '../../services/requests/partIdWrite';
 import { enqueueWrite } from '../../services/writes/writes.service';
 import { currentSession } from '../../stores/session.store';
@@ -35,7 +40,7 @@ export function usePartsIdForm({ manufacturer = '', model = '', description = ''
     const user = useUser();
     const accountId = user?.id ?? '';
     const phone = user?.phone ?? '';
-    const [restored, setRestored] = useState(() => draftOf(accountId));
+    const [restored, setRestored] = useState(() => partIdDraftOf(accountId));
     const [photos, setPhotos] = useState(restored?.photos ?? []);
     const isSent = useRef(false);
 
@@ -47,7 +52,7 @@ export function usePartsIdForm({ manufacturer = '', model = '', description = ''
             await enqueueWrite(partIdWrite, { id, details, photos: photos.map((kept) => ({ kept })) });
             // The photos are now the write queue's to delete.
             isSent.current = true;
-            forgetDraft(accountId);
+            forgetPartIdDraft(accountId);
             navigation.dispatch(StackActions.replace('PartsIdReceipt', { id }));
             offerPush();
         }
@@ -59,11 +64,11 @@ export function usePartsIdForm({ manufacturer = '', model = '', description = ''
 
     useEffect(() => reset(restored?.details, { keepDefaultValues: true }), [restored, reset]);
     useEffect(() => {
-        if (hasWork && !isSent.current) keepDraft(accountId, { details: getValues(), photos });
-        else forgetDraft(accountId);
+        if (hasWork && !isSent.current) keepPartIdDraft(accountId, { details: getValues(), photos });
+        else forgetPartIdDraft(accountId);
     }, [accountId, hasWork, typed, photos, getValues]);
     // A form that closes because its session ended waits for the same account.
-    useEffect(() => () => void (currentSession()?.user.id === accountId && discardDraft(accountId)), [accountId]);
+    useEffect(() => () => void (currentSession()?.user.id === accountId && discardPartIdDraft(accountId)), [accountId]);
 
     return {
         ...form,
@@ -75,7 +80,7 @@ export function usePartsIdForm({ manufacturer = '', model = '', description = ''
             void discardPhoto(photo);
         },
         startAgain() {
-            discardDraft(accountId);
+            discardPartIdDraft(accountId);
             setPhotos([]);
             setRestored(undefined);
         }

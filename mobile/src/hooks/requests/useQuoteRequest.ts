@@ -1,47 +1,60 @@
 import type { PartsList } from '@contract/lists.contract';
+import { QUOTE_INTERVAL_SECONDS, type RequestedLine } from '@contract/requests.contract';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useReducer } from 'react';
 
 import { quotes } from '../../i18n/requests';
-import { type QuoteSubmission, quoteWrite } from '../../services/requests/quoteWrite';
+import { type LastQuote, lastQuoteKey, type QuoteSubmission, quoteWrite } from '../../services/requests/quoteWrite';
 import type { QueuedWrite } from '../../services/writes/write';
 import { enqueueWrite } from '../../services/writes/writes.service';
-import { askToConfirm, showToast } from '../../stores/overlays.store';
-import { msUntilQuotable, type RecentQuote, useRecentQuotesStore } from '../../stores/recentQuotes.store';
+import { askToConfirm, showFailure } from '../../stores/overlays.store';
 import { offerPush } from '../usePushPermission';
+import { useUser } from '../useUser';
 import { useQueuedWrites } from '../useWrites';
 
 export interface QuoteRequesting {
     unsent: QueuedWrite<QuoteSubmission> | undefined;
-    recent: RecentQuote | undefined;
+    recent: LastQuote | undefined;
     request(): void;
 }
 
-function useRecentQuote(listId: string): RecentQuote | undefined {
-    const quote = useRecentQuotesStore((state) => state.quotes.find((each) => each.listId === listId));
+/** The list's last quote, for as long as the server would refuse another. */
+function useRecentQuote(listId: string): LastQuote | undefined {
+    const queryKey = lastQuoteKey(useUser()?.id, listId);
+    const { data: quote, dataUpdatedAt } = useQuery<LastQuote>({ queryKey, queryFn: skipToken });
     const [, redraw] = useReducer((count: number) => count + 1, 0);
-    const waitMs = quote ? msUntilQuotable(quote) : 0;
+    const age = Date.now() - dataUpdatedAt;
+    // A clock that was put back must not lock the list for longer.
+    const waitMs = age < 0 ? 0 : QUOTE_INTERVAL_SECONDS * 1000 - age;
     useEffect(() => {
-        if (waitMs === 0) return undefined;
+        if (waitMs <= 0) return undefined;
         const timer = setTimeout(redraw, waitMs);
         return () => clearTimeout(timer);
     });
     return waitMs > 0 ? quote : undefined;
 }
 
+export async function queueQuote(
+    subject: Omit<QuoteSubmission, 'lines' | 'itemCount'>,
+    items: RequestedLine[]
+): Promise<void> {
+    const lines = items.map(({ partId, quantity, note }) => ({ partId, quantity, note }));
+    await enqueueWrite(quoteWrite, { ...subject, lines, itemCount: lines.length });
+    offerPush();
+}
+
 export function useQuoteRequest({ id: listId, name, items }: PartsList): QuoteRequesting {
     const unsent = useQueuedWrites(quoteWrite).find(({ payload }) => payload.listId === listId);
     const recent = useRecentQuote(listId);
 
+    // The question and the quote are made from the same items, however the list changes meanwhile.
     async function request(): Promise<void> {
-        const message = quotes.confirmMessage(name, items.length);
-        if (!(await askToConfirm({ title: quotes.confirmTitle, message, confirmLabel: quotes.confirm }))) return;
-        await enqueueWrite(quoteWrite, { listId, listName: name, itemCount: items.length });
-        offerPush();
+        const lines = items.map(({ quantity, part }) => quotes.line(quantity, part.partNumber, part.active));
+        const message = quotes.confirmMessage(name, lines);
+        if (await askToConfirm({ title: quotes.confirmTitle, message, confirmLabel: quotes.confirm })) {
+            await queueQuote({ listId, listName: name }, items);
+        }
     }
 
-    return {
-        unsent,
-        recent,
-        request: () => void request().catch(({ message }: Error) => showToast({ tone: 'danger', message }))
-    };
+    return { unsent, recent, request: () => void request().catch(showFailure) };
 }

@@ -1,6 +1,7 @@
-import { getRequest, type SupplierRequest } from '@contract/requests.contract';
+import { getRequest, listMyRequests, type SupplierRequest } from '@contract/requests.contract';
 import { useIsFocused } from '@react-navigation/native';
 
+import { refreshReads } from '../../services/reads.service';
 import { type Read, useRead } from '../useRead';
 
 const POLL_MS = 20_000;
@@ -12,4 +13,12 @@ export function useKeptFresh(): { staleTime: number; refetchInterval?: number } 
 
 export function useRequest(id: string): Read<SupplierRequest> {
     return useRead(getRequest, { params: { id } }, useKeptFresh());
+}
+
+/** A push about a request means that the device's copy is out of date. */
+export function refreshRequestAt(link: string): void {
+    const [subject, id] = link.split('/');
+    if (subject !== 'requests' || !id) return;
+    void refreshReads(getRequest, { params: { id } });
+    void refreshReads(listMyRequests);
 }

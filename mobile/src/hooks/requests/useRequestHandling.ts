@@ -8,9 +8,11 @@ import { common } from '../../i18n/common';
 import { queue } from '../../i18n/requests';
 import { callApi } from '../../services/api.service';
 import type { RequestFailure } from '../../services/apiClient';
+import { queryClient } from '../../services/queryCache.service';
 import { refreshReads } from '../../services/reads.service';
 import { rememberRequest } from '../../services/requests/requestCache';
 import { showToast } from '../../stores/overlays.store';
+import { currentSession } from '../../stores/session.store';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { useUser } from '../useUser';
 
@@ -60,7 +62,7 @@ export function useRequestHandling(request: SupplierRequest): RequestHandling {
         mutationFn: () =>
             callApi(request.kind === 'quote' ? updateQuoteRequest : updatePartIdRequest, { params, body }),
         onSuccess(saved) {
-            rememberRequest(agentId, saved);
+            if (currentSession()?.user.id === agentId) rememberRequest({ accountId: agentId, queryClient }, saved);
             showToast({ tone: 'success', message: queue.saved });
         },
         onError: () => void refreshReads(getRequest, { params })

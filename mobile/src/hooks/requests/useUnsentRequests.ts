@@ -1,20 +1,21 @@
 import type { RequestSummary } from '@contract/requests.contract';
 import sortBy from 'lodash/sortBy';
 
-import { type PartIdSubmission, partIdWrite, type QueuedPhoto } from '../../services/requests/partIdWrite';
+import { partIdLane, type PartIdSubmission, partIdWrite, type QueuedPhoto } from '../../services/requests/partIdWrite';
 import { quoteWrite } from '../../services/requests/quoteWrite';
-import { discardWrite, enqueueWrite, retryWrite } from '../../services/writes/writes.service';
-import { showToast } from '../../stores/overlays.store';
+import { withdrawalWrite } from '../../services/writes/withdrawalWrite';
+import { discardWrites, enqueueWrite, retryWrite } from '../../services/writes/writes.service';
+import { showFailure } from '../../stores/overlays.store';
 import { useIsOnline } from '../useIsOnline';
-import { type QueuedWrite, useQueuedWrites } from '../useWrites';
+import { type QueuedWrite, useHasRefusal, useQueuedWrites } from '../useWrites';
 
 export interface UnsentRequest extends Pick<
     RequestSummary,
     'kind' | 'subject' | 'equipment' | 'itemCount' | 'createdAt'
 > {
     write: QueuedWrite;
-    /** Of the request to be, or of a quote's list. */
-    id: string;
+    /** Of a Parts ID request. The server gives a quote its id. */
+    id?: string;
 }
 
 /** Newest first. */
@@ -36,8 +37,8 @@ export function useUnsentRequests(): UnsentRequest[] {
         };
     });
     const quotes = useQueuedWrites(quoteWrite).map((write): UnsentRequest => {
-        const { listId, listName, itemCount } = write.payload;
-        return { ...common(write), kind: 'quote', id: listId, subject: listName, equipment: '', itemCount };
+        const { listName, itemCount } = write.payload;
+        return { ...common(write), kind: 'quote', subject: listName, equipment: '', itemCount };
     });
     return sortBy([...partIds, ...quotes], ({ write }) => -write.queuedAt);
 }
@@ -55,9 +56,10 @@ export interface UnsentPartId {
     sendWithoutFailed?(): void;
 }
 
-async function dropFailedPhotos({ id, payload }: QueuedWrite<PartIdSubmission>): Promise<void> {
+async function dropFailedPhotos(write: QueuedWrite<PartIdSubmission>): Promise<void> {
+    const { payload } = write;
     await enqueueWrite(partIdWrite, { ...payload, photos: payload.photos.filter(({ url }) => url) });
-    await discardWrite(id);
+    await discardWrites([write]);
 }
 
 export function useUnsentPartId(requestId: string): UnsentPartId | undefined {
@@ -74,12 +76,20 @@ export function useUnsentPartId(requestId: string): UnsentPartId | undefined {
     }
 
     const isPhotoRefused = write.refusal && photos.some(({ hasFailed }) => hasFailed);
-    const sendWithoutFailed = (): void =>
-        void dropFailedPhotos(write).catch(({ message }: Error) => showToast({ tone: 'danger', message }));
+    const sendWithoutFailed = (): void => void dropFailedPhotos(write).catch(showFailure);
     return {
         write,
         photos: photos.map((photo) => ({ ...photo, state: stateOf(photo) })),
         retry: () => void retryWrite(write.id),
         sendWithoutFailed: isPhotoRefused ? sendWithoutFailed : undefined
     };
+}
+
+/** It was discarded, and the server has yet to confirm that it never arrived. */
+export function useIsPartIdWithdrawn(requestId: string): boolean {
+    return useQueuedWrites(withdrawalWrite).some(({ lane }) => lane === partIdLane(requestId));
+}
+
+export function useRequestsNeedAttention(): boolean {
+    return useHasRefusal(partIdWrite, quoteWrite);
 }

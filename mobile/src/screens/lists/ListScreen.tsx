@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ListItems } from '../../components/lists/ListItems';
 import { ListOptions } from '../../components/lists/ListOptions';
-import { RefusedEdit } from '../../components/lists/RefusedEdit';
+import { RefusedEdits } from '../../components/lists/RefusedEdits';
 import { ReadView } from '../../components/ReadView';
 import { RequestQuoteButton } from '../../components/requests/RequestQuoteButton';
 import { Screen } from '../../components/Screen';
@@ -25,7 +25,7 @@ export function ListScreen({ route, navigation }: ScreenProps<'List'>): ReactEle
             actions={list && <ListOptions list={list} onDeleted={showAll.onPress} />}
             footer={list && <RequestQuoteButton list={list} />}
         >
-            <RefusedEdit unsent={read.unsent.filter(({ payload }) => payload.listId === route.params.id)} />
+            <RefusedEdits read={read} listId={route.params.id} />
             <ReadView read={read}>
                 {() =>
                     list ? (

@@ -4,7 +4,7 @@ import { CardList } from '../../components/CardList';
 import { IconButton } from '../../components/IconButton';
 import { ListCard } from '../../components/lists/ListCard';
 import { NewListSheet } from '../../components/lists/NewListSheet';
-import { RefusedEdit } from '../../components/lists/RefusedEdit';
+import { RefusedEdits } from '../../components/lists/RefusedEdits';
 import { ReadView } from '../../components/ReadView';
 import { Screen } from '../../components/Screen';
 import { StateMessage } from '../../components/StateMessage';
@@ -24,7 +24,7 @@ export function MyListsScreen(): ReactElement {
             read={read}
             actions={<IconButton icon="add" label={lists.newList} ink="onBrand" fill="brandFill" onPress={startList} />}
         >
-            <RefusedEdit unsent={read.unsent} />
+            <RefusedEdits read={read} />
             <ReadView read={read}>
                 {(all) => (
                     <CardList

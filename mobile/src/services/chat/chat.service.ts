@@ -2,37 +2,19 @@ import type { Session } from '@contract/accounts.contract';
 import { listMessages } from '@contract/chat.contract';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import once from 'lodash/once';
-import { create } from 'zustand';
 
 import { API_URL } from '../../config/server';
-import { forgetDrafts } from '../../stores/drafts.store';
+import { useChatStore } from '../../stores/chat.store';
 import { currentSession, useSessionStore } from '../../stores/session.store';
-import { onAccountLeaving } from '../account.service';
 import { callApi } from '../api.service';
 import { recheckConnection } from '../connection.service';
-import { discardPhoto, type KeptPhoto } from '../photos.service';
+import { listsKey } from '../lists/listSync';
 import { queryClient } from '../queryCache.service';
 import { expireSession } from '../session.service';
-import { uploadPhoto } from '../uploads.service';
-import type { WriteContext } from '../writes/writeContext';
 import { resumeWrites } from '../writes/writes.service';
 import { ChatClient, type ChatClientOptions } from './chatClient';
 import { noticeMessage } from './chatNotices';
 import { refreshInbox } from './inbox.service';
-import { messageWriteKind } from './messageWrite';
-
-/** The signed-in account's client, and the token that it was opened with. */
-export const useChatStore = create<{ client?: ChatClient; token?: string }>(() => ({}));
-
-export const messageWrite = messageWriteKind<KeptPhoto, WriteContext>({
-    uploadPhoto,
-    discardPhoto,
-    chatOf({ token }) {
-        const current = useChatStore.getState();
-        if (!current.client || current.token !== token) throw new Error('That account has no chat open');
-        return current.client;
-    }
-});
 
 // Kept with the account's other reads, and erased with them. An agent's many conversations may make room for others.
 function transcriptsOf({ user }: Session): ChatClientOptions['transcripts'] {
@@ -50,6 +32,7 @@ function transcriptsOf({ user }: Session): ChatClientOptions['transcripts'] {
 function openClient(session: Session): ChatClient {
     const { token, user } = session;
     const isAgent = user.role === 'agent';
+    const refreshLists = (): void => void queryClient.invalidateQueries({ queryKey: listsKey(user.id) });
     const client = new ChatClient({
         url: API_URL,
         token,
@@ -59,11 +42,13 @@ function openClient(session: Session): ChatClient {
         onSignedOut: () => void expireSession(token),
         onRejoined() {
             resumeWrites();
+            refreshLists();
             if (isAgent) refreshInbox();
         }
     });
     const { socket } = client.link;
     socket.on('message:new', (message) => void noticeMessage(session, message));
+    socket.on('lists:changed', refreshLists);
     // The socket is the first to know that the server has gone.
     socket.on('connect_error', () => recheckConnection());
     if (isAgent) {
@@ -87,5 +72,4 @@ export const startChat = once(() => {
     useSessionStore.subscribe(followSession);
     onlineManager.subscribe(wakeIf);
     focusManager.subscribe(wakeIf);
-    onAccountLeaving(forgetDrafts);
 });

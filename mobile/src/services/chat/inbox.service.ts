@@ -1,22 +1,17 @@
 import {
-    addNote,
     changeInboxEntry,
     getInboxCounts,
     getInboxEntry,
     type InboxChange,
     type InboxEntry,
     listInbox,
-    listNotes,
-    type Note
+    listNotes
 } from '@contract/inbox.contract';
 import type { QueryKey } from '@tanstack/react-query';
-import uniqBy from 'lodash/uniqBy';
 
 import { callApi } from '../api.service';
 import { queryClient } from '../queryCache.service';
 import { readKey } from '../reads.service';
-import type { AppWriteKind } from '../writes/writes.service';
-import type { OutgoingNote } from './timeline';
 
 const REFRESH_REST_MS = 400;
 
@@ -64,16 +59,3 @@ export async function changeConversation({ id }: InboxEntry, body: InboxChange):
         refreshInbox(id);
     }
 }
-
-export const noteWrite: AppWriteKind<OutgoingNote> = {
-    name: 'chat.note',
-    laneOf: ({ channelId }) => `notes:${channelId}`,
-    async send({ id, payload }, { call, accountId }) {
-        const params = { id: payload.channelId };
-        const note = await call(addNote, { params, body: { id, text: payload.text } }, id);
-        queryClient.setQueryData<{ items: Note[] }>(
-            [accountId, listNotes.path, { params }],
-            (notes) => notes && { ...notes, items: uniqBy([...notes.items, note], 'id') }
-        );
-    }
-};

@@ -5,15 +5,11 @@ import groupBy from 'lodash/groupBy';
 
 import type { QueuedWrite } from '../writes/write';
 import type { OutgoingMessage } from './messageWrite';
+import type { OutgoingNote } from './noteWrite';
 import { firstSeqOf, lastSeqOf, type Transcript } from './transcript';
 
-export interface OutgoingNote {
-    channelId: string;
-    text: string;
-}
-
-export interface Bubble<Photo> {
-    content: OutgoingMessage<Photo>;
+export interface Bubble {
+    content: OutgoingMessage;
     /** From the reader's side of the conversation. */
     isOurs: boolean;
     /** The server's time. A message has none until it is sent. */
@@ -22,17 +18,17 @@ export interface Bubble<Photo> {
     write?: QueuedWrite;
 }
 
-export type TimelineRow<Photo> = { key: string } & (
+export type TimelineRow = { key: string } & (
     | { type: 'day'; time: string }
     | { type: 'unread' }
     | { type: 'author'; name: string; isOurs: boolean }
-    | ({ type: 'message' } & Bubble<Photo>)
+    | ({ type: 'message' } & Bubble)
     | { type: 'note'; text: string; note?: Note; write?: QueuedWrite }
 );
 
-export interface TimelineSources<Photo> extends Transcript {
+export interface TimelineSources extends Transcript {
     side: Side;
-    unsent: QueuedWrite<OutgoingMessage<Photo>>[];
+    unsent: QueuedWrite<OutgoingMessage>[];
     /** The message that the unread divider stands above. */
     dividerSeq?: number;
     notes: Note[];
@@ -40,13 +36,13 @@ export interface TimelineSources<Photo> extends Transcript {
 }
 
 /** Days and names are rows of their own, so that loading older messages changes the height of nothing on screen. */
-function headingsOf<Photo>(
+function headingsOf(
     message: Message,
     previous: Message | undefined,
-    { side, dividerSeq }: TimelineSources<Photo>
-): TimelineRow<Photo>[] {
+    { side, dividerSeq }: TimelineSources
+): TimelineRow[] {
     const { id, seq, createdAt, senderId, senderName } = message;
-    const rows: TimelineRow<Photo>[] = [];
+    const rows: TimelineRow[] = [];
     if (previous ? !isSameDay(previous.createdAt, createdAt) : seq === 1) {
         rows.push({ type: 'day', key: `day ${id}`, time: createdAt });
     }
@@ -59,7 +55,7 @@ function headingsOf<Photo>(
 }
 
 /** The server's messages in its order, each followed by the notes made after it, then what is still to be sent. */
-export function buildTimeline<Photo>(sources: TimelineSources<Photo>): TimelineRow<Photo>[] {
+export function buildTimeline(sources: TimelineSources): TimelineRow[] {
     const { messages, readSeq, side, notes, unsent, unsentNotes } = sources;
     const readByThem = readSeq[side === 'team' ? 'customer' : 'team'];
     const shownNotes = notes.filter(({ afterSeq }) => afterSeq >= firstSeqOf(messages));
@@ -69,7 +65,7 @@ export function buildTimeline<Photo>(sources: TimelineSources<Photo>): TimelineR
     const isUnsent = ({ id }: QueuedWrite): boolean => !stored.has(id);
 
     return [
-        ...messages.flatMap((message, index): TimelineRow<Photo>[] => [
+        ...messages.flatMap((message, index): TimelineRow[] => [
             ...headingsOf(message, messages[index - 1], sources),
             {
                 type: 'message',

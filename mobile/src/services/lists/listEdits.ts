@@ -2,13 +2,15 @@ import type { ItemChanges, ListItem, PartsList } from '@contract/lists.contract'
 import type { PartSummary } from '@contract/parts.contract';
 import uniq from 'lodash/uniq';
 
+import type { StoredWrite } from '../writes/write';
+
 /** `listName` is what the list was called when the edit was made. */
 export type ListEdit = { listId: string; listName: string } & (
     | { type: 'create'; ownerId: string }
     | { type: 'rename'; name: string }
     | { type: 'delete' }
     | { type: 'add'; itemId: string; part: PartSummary; quantityAfter: number }
-    | { type: 'change'; partId: string; changes: ItemChanges }
+    | { type: 'change'; partId: string; partNumber?: string; changes: ItemChanges }
     | { type: 'remove'; partId: string }
 );
 
@@ -70,6 +72,9 @@ export function applyEdit(lists: PartsList[], edit: ListEdit, time: number): Par
     });
 }
 
-export function withUnsentEdits(lists: PartsList[], unsent: { payload: ListEdit; queuedAt: number }[]): PartsList[] {
-    return unsent.reduce((edited, { payload, queuedAt }) => applyEdit(edited, payload, queuedAt), lists);
+/** A refused edit is not shown as made. A refused new list is, so that it keeps its parts and can be renamed. */
+export function withUnsentEdits(lists: PartsList[], unsent: StoredWrite<ListEdit>[]): PartsList[] {
+    return unsent
+        .filter(({ refusal, payload }) => !refusal || payload.type === 'create')
+        .reduce((edited, { payload, queuedAt }) => applyEdit(edited, payload, queuedAt), lists);
 }

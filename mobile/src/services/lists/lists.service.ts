@@ -17,14 +17,14 @@ import { callApi } from '../api.service';
 import { RequestFailure } from '../apiClient';
 import { queryClient } from '../queryCache.service';
 import { writesOfKind } from '../writes/write';
-import { enqueueWrite, useWritesStore } from '../writes/writes.service';
-import { foldName, itemFor, withUnsentEdits } from './listEdits';
+import { changeQueue, useWritesStore } from '../writes/writes.service';
+import { foldName, itemFor, type ListEdit, withUnsentEdits } from './listEdits';
 import { listsKey, syncLists } from './listSync';
-import { listWriteKind } from './listWrite';
+import { listWrite, queueListEdit } from './listWrite';
 
 export type ListRef = Pick<PartsList, 'id' | 'name'>;
 
-export const listWrite = listWriteKind(() => useWritesStore.getState().writes);
+const queueEdit = (edit: ListEdit): Promise<void> => changeQueue((queue) => queueListEdit(queue, edit));
 
 const about = ({ id, name }: ListRef): { listId: string; listName: string } => ({ listId: id, listName: name });
 
@@ -60,17 +60,17 @@ function checkNameIsFree(name: string, ownId?: string): void {
 export async function makeList(name: string): Promise<ListRef> {
     checkNameIsFree(name);
     const list = { id: newId(), name };
-    await enqueueWrite(listWrite, { ...about(list), type: 'create', ownerId: currentSession()?.user.id ?? '' });
+    await queueEdit({ ...about(list), type: 'create', ownerId: currentSession()?.user.id ?? '' });
     return list;
 }
 
 export async function giveListName(list: ListRef, name: string): Promise<void> {
     checkNameIsFree(name, list.id);
-    if (name !== list.name) await enqueueWrite(listWrite, { ...about(list), type: 'rename', name });
+    if (name !== list.name) await queueEdit({ ...about(list), type: 'rename', name });
 }
 
 export async function dropList(list: ListRef): Promise<void> {
-    await enqueueWrite(listWrite, { ...about(list), type: 'delete' });
+    await queueEdit({ ...about(list), type: 'delete' });
 }
 
 /** Gives the quantity that the list then holds. */
@@ -81,16 +81,16 @@ export async function addPart(ref: ListRef, part: PartSummary): Promise<number> 
     const quantityAfter = Math.min((item?.quantity ?? 0) + 1, MAX_ITEM_QUANTITY);
     // A part's own page knows much more of it than a list needs to store.
     const summary = partSummarySchema.parse(part);
-    await enqueueWrite(listWrite, { ...about(ref), type: 'add', itemId: newId(), part: summary, quantityAfter });
+    await queueEdit({ ...about(ref), type: 'add', itemId: newId(), part: summary, quantityAfter });
     return quantityAfter;
 }
 
-export async function changeItem(list: ListRef, { partId }: ListItem, changes: ItemChanges): Promise<void> {
-    await enqueueWrite(listWrite, { ...about(list), type: 'change', partId, changes });
+export async function changeItem(list: ListRef, { partId, part }: ListItem, changes: ItemChanges): Promise<void> {
+    await queueEdit({ ...about(list), type: 'change', partId, partNumber: part.partNumber, changes });
 }
 
 export async function removeItem(list: ListRef, { partId }: ListItem): Promise<void> {
-    await enqueueWrite(listWrite, { ...about(list), type: 'remove', partId });
+    await queueEdit({ ...about(list), type: 'remove', partId });
 }
 
 export async function restoreItem(list: ListRef, item: ListItem): Promise<void> {

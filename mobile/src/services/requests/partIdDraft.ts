@@ -1,8 +1,8 @@
 import type { PartIdDetails } from '@contract/requests.contract';
+import isEmpty from 'lodash/isEmpty';
 import omit from 'lodash/omit';
 
 import { createDeviceStore } from '../../stores/deviceStore';
-import { onAccountLeaving } from '../account.service';
 import { discardPhoto, type KeptPhoto } from '../photos.service';
 
 export interface PartIdDraft {
@@ -13,22 +13,22 @@ export interface PartIdDraft {
 // A phone short of memory closes the app while its gallery is open, or while the engineer takes a call.
 const drafts = createDeviceStore('parts-id-drafts', { byAccount: {} as Record<string, PartIdDraft> });
 
-export function draftOf(accountId: string): PartIdDraft | undefined {
+export function partIdDraftOf(accountId: string): PartIdDraft | undefined {
     return drafts.getState().byAccount[accountId];
 }
 
-export function keepDraft(accountId: string, draft: PartIdDraft): void {
+export function keepPartIdDraft(accountId: string, draft: PartIdDraft): void {
     drafts.setState(({ byAccount }) => ({ byAccount: { ...byAccount, [accountId]: draft } }));
 }
 
-export function forgetDraft(accountId: string): void {
-    drafts.setState(({ byAccount }) => ({ byAccount: omit(byAccount, accountId) }));
+export function forgetPartIdDraft(accountId: string): void {
+    const byAccount = omit(drafts.getState().byAccount, accountId);
+    if (isEmpty(byAccount)) void drafts.erase();
+    else drafts.setState({ byAccount });
 }
 
 /** Forgets it, and deletes its photos. */
-export function discardDraft(accountId: string): void {
-    draftOf(accountId)?.photos.forEach((photo) => void discardPhoto(photo));
-    forgetDraft(accountId);
+export function discardPartIdDraft(accountId: string): void {
+    partIdDraftOf(accountId)?.photos.forEach((photo) => void discardPhoto(photo));
+    forgetPartIdDraft(accountId);
 }
-
-onAccountLeaving(forgetDraft);

@@ -1,8 +1,8 @@
 import { createPartIdRequest, type PartIdDetails } from '@contract/requests.contract';
 import compact from 'lodash/compact';
 
-import { discardPhoto, type KeptPhoto } from '../photos.service';
-import { uploadPhoto } from '../uploads.service';
+import { partsId } from '../../i18n/requests';
+import type { KeptPhoto } from '../photos.service';
 import type { SendTools, WriteKind } from '../writes/write';
 import type { WriteContext } from '../writes/writeContext';
 import { rememberRequest } from './requestCache';
@@ -19,6 +19,8 @@ export interface PartIdSubmission {
     photos: QueuedPhoto[];
 }
 
+export const partIdLane = (requestId: string): string => `request:${requestId}`;
+
 /** Tries each photo that is not yet uploaded, so that one bad photo does not hold back the others. */
 async function uploadPhotos(
     submission: PartIdSubmission,
@@ -33,7 +35,7 @@ async function uploadPhotos(
         if (url) continue;
         tools.reportProgress(0);
         try {
-            photos[index] = { kept, url: await uploadPhoto(kept, tools) };
+            photos[index] = { kept, url: await tools.uploadPhoto(kept, tools.reportProgress) };
         } catch (failure) {
             photos[index] = { kept, hasFailed: true };
             failures.push(failure);
@@ -46,12 +48,13 @@ async function uploadPhotos(
 
 export const partIdWrite: WriteKind<PartIdSubmission, WriteContext> = {
     name: 'part-id-request',
-    laneOf: ({ id }) => `request:${id}`,
+    laneOf: ({ id }) => partIdLane(id),
+    describe: () => partsId.yourRequest,
     async send({ id: idempotencyKey, payload }, tools) {
         const body = { ...payload.details, id: payload.id, photoUrls: await uploadPhotos(payload, tools) };
-        rememberRequest(tools.accountId, await tools.call(createPartIdRequest, { body }, idempotencyKey));
+        rememberRequest(tools, await tools.call(createPartIdRequest, { body }, idempotencyKey));
     },
-    async release({ photos }) {
+    async release({ photos }, { discardPhoto }) {
         await Promise.all(photos.map(({ kept }) => discardPhoto(kept)));
     }
 };

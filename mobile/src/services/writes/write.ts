@@ -19,7 +19,9 @@ export interface StoredWrite<Payload = unknown> {
 }
 
 export interface QueuedWrite<Payload = unknown> extends StoredWrite<Payload> {
-    state: 'waiting' | 'sending' | 'refused';
+    /** `held`: it depends on a refused write, whose id is `heldBy`. */
+    state: 'waiting' | 'sending' | 'refused' | 'held';
+    heldBy?: string;
     /** From 0 to 1, while a kind that reports it is sending. */
     progress?: number;
 }
@@ -28,7 +30,9 @@ export interface SendTools<Payload> {
     /** Saves a step that need not be repeated, such as the address of an uploaded photo. */
     checkpoint(payload: Payload): Promise<void>;
     reportProgress(fraction: number): void;
-    /** Aborted when the account's session ends. */
+    /** All of the account's unsent writes, this one included. */
+    unsent(): QueuedWrite[];
+    /** Aborted when the write is discarded, or the account's session ends. */
     signal: AbortSignal;
 }
 
@@ -38,13 +42,26 @@ export interface WriteKind<Payload, Context = unknown> {
     name: string;
     /** Writes in one lane are sent one at a time, in order. */
     laneOf(payload: Payload): string;
+    /** Names the write at the start of a sentence, such as "Your photo". */
+    describe(payload: Payload): string;
+    /** Whether a later write in the lane must wait while this one is refused. Left out, none does. */
+    holdsUp?(payload: Payload, later: StoredWrite): boolean;
     /**
      * May run more than once for one write, so it must send `write.id` as the key. It puts the answer in the cache
      * before it resolves, since the write then leaves the queue. An error's numeric `status` says whether to try again.
      */
     send(write: StoredWrite<Payload>, tools: SendTools<Payload> & Context): Promise<void>;
     /** Frees what the write kept on the device, once it is sent or discarded. */
-    release?(payload: Payload): Promise<void>;
+    release?(payload: Payload, context: Context): Promise<void>;
+}
+
+/** The kind of write that takes a discarded one's place. */
+export const WITHDRAWAL = 'withdrawal';
+
+export interface Withdrawal {
+    writeId: string;
+    /** How its kind described the discarded write. */
+    subject: string;
 }
 
 // A 401 waits for the same account to sign in again.

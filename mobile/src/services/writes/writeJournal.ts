@@ -54,6 +54,15 @@ export class WriteJournal {
         });
     }
 
+    /** Puts `next` in a write's place, whether or not that write is still here. */
+    replace(id: string, next: StoredWrite): Promise<void> {
+        return this.inTurn(async () => {
+            await this.storage.setItem(this.prefix + next.id, JSON.stringify(next));
+            await this.storage.removeItem(this.prefix + id);
+            return sortBy([...this.without(id), next], 'queuedAt', 'id');
+        });
+    }
+
     remove(id: string): Promise<void> {
         return this.inTurn(async () => {
             await this.storage.removeItem(this.prefix + id);

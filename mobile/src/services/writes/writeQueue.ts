@@ -1,7 +1,16 @@
+import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 import { createStore } from 'zustand/vanilla';
 
-import { type QueuedWrite, refusalIn, type SendTools, type StoredWrite, type WriteKind } from './write';
+import {
+    type QueuedWrite,
+    refusalIn,
+    type SendTools,
+    type StoredWrite,
+    WITHDRAWAL,
+    type Withdrawal,
+    type WriteKind
+} from './write';
 import { type KeyValueStorage, WriteJournal } from './writeJournal';
 
 const FIRST_RETRY_MS = 500;
@@ -14,16 +23,26 @@ export interface WriteQueueOptions<Context> {
     accountId: string;
     storage: KeyValueStorage;
     kinds: WriteKind<unknown, Context>[];
-    context: Context;
+    /** What it gives must stop using the network once the signal is aborted. */
+    contextFor(signal: AbortSignal): Context;
     newId(): string;
 }
 
-/** One account's writes, kept until the server has them. A slow or refused write holds up only its own lane. */
+interface Attempt {
+    writeId: string;
+    progress?: number;
+    abort(): void;
+}
+
+/**
+ * One account's writes, kept until the server has them. A slow write holds up only its own lane, and a refused one
+ * only the writes that depend on it.
+ */
 export class WriteQueue<Context> {
     readonly store = createStore<{ writes: QueuedWrite[] }>(() => ({ writes: [] }));
     private readonly journal: WriteJournal;
-    private readonly stopping = new AbortController();
-    private readonly attempts = new Map<string, { writeId: string; progress?: number }>();
+    private isStopped = false;
+    private readonly attempts = new Map<string, Attempt>();
     private readonly pauses = new Map<string, ReturnType<typeof setTimeout>>();
     private readonly failures = new Map<string, number>();
 
@@ -38,6 +57,7 @@ export class WriteQueue<Context> {
 
     /** Resolves with the write's id once it is safe on the device, and rejects when it could not be stored. */
     async enqueue<Payload>(kind: WriteKind<Payload, Context>, payload: Payload): Promise<string> {
+        if (!this.options.kinds.includes(kind)) throw new Error(`${kind.name} is not among the write kinds`);
         const id = this.options.newId();
         await this.journal.append({ id, kind: kind.name, lane: kind.laneOf(payload), payload });
         return id;
@@ -54,15 +74,27 @@ export class WriteQueue<Context> {
         return this.journal.amend(id, { refusal: undefined });
     }
 
-    /** A write that is being sent cannot be called back. */
-    async discard(id: string): Promise<void> {
-        const write = this.store.getState().writes.find((each) => each.id === id);
-        if (write && write.state !== 'sending') await this.forget(write);
+    /**
+     * Discards these writes and any that they hold up. An attempt may be on its way, or may have arrived unanswered, so
+     * each gives way to a withdrawal: the server then either refuses the write for good or says that it has it.
+     */
+    async discard(chosen: StoredWrite[]): Promise<void> {
+        const held = this.unsent().filter(({ heldBy }) => chosen.some(({ id }) => id === heldBy));
+        // The newest first, so that none starts to send when the one before it goes.
+        for (const write of orderBy(uniqBy([...chosen, ...held], 'id'), 'queuedAt', 'desc')) {
+            const { id, lane, queuedAt } = write;
+            const payload: Withdrawal = { writeId: id, subject: this.kindOf(write)?.describe(write.payload) ?? '' };
+            await this.journal.replace(id, { id: this.options.newId(), kind: WITHDRAWAL, lane, queuedAt, payload });
+            if (this.attempts.get(lane)?.writeId === id) this.attempts.get(lane)?.abort();
+            await this.release(write);
+        }
+        this.resume();
     }
 
     /** Sends nothing more. The writes stay in storage for this account's next sign-in. */
     stop(): void {
-        this.stopping.abort();
+        this.isStopped = true;
+        this.attempts.forEach((attempt) => attempt.abort());
         this.endPauses();
     }
 
@@ -85,32 +117,41 @@ export class WriteQueue<Context> {
 
     private async forget(write: StoredWrite): Promise<void> {
         await this.journal.remove(write.id);
-        await this.kindOf(write)?.release?.(write.payload);
+        await this.release(write);
+    }
+
+    private async release(write: StoredWrite): Promise<void> {
+        await this.kindOf(write)?.release?.(write.payload, this.options.contextFor(new AbortController().signal));
     }
 
     private advance(): void {
-        for (const head of uniqBy(this.journal.writes, 'lane')) {
-            if (this.stopping.signal.aborted || this.attempts.size >= MAX_LANES_AT_ONCE) break;
-            const isHeld = head.refusal || this.attempts.has(head.lane) || this.pauses.has(head.lane);
+        const free = this.unsent().filter(({ refusal, heldBy }) => !refusal && !heldBy);
+        for (const head of uniqBy(free, 'lane')) {
+            if (this.isStopped || this.attempts.size >= MAX_LANES_AT_ONCE) break;
             // A kind that this version does not know was queued by a newer tab, which will send it.
             const kind = this.kindOf(head);
-            if (kind && !isHeld) void this.attempt(head, kind);
+            if (kind && !this.attempts.has(head.lane) && !this.pauses.has(head.lane)) void this.attempt(head, kind);
         }
         this.publish();
     }
 
     private async attempt(write: StoredWrite, kind: WriteKind<unknown, Context>): Promise<void> {
-        const attempt: { writeId: string; progress?: number } = { writeId: write.id };
+        const aborting = new AbortController();
+        const { signal } = aborting;
+        const attempt: Attempt = { writeId: write.id, abort: () => aborting.abort() };
         this.attempts.set(write.lane, attempt);
         const tools: SendTools<unknown> = {
-            signal: this.stopping.signal,
+            signal,
+            unsent: () => this.unsent(),
             checkpoint: (payload) => this.journal.amend(write.id, { payload }),
             reportProgress: (fraction) => {
                 attempt.progress = fraction;
                 this.publish();
             }
         };
-        await this.sendAndSettle(write, kind, tools).then(
+        // A socket's acknowledgement cannot be aborted, and the lane must not wait for it.
+        const aborted = new Promise((resolve) => signal.addEventListener('abort', resolve));
+        await Promise.race([aborted, this.sendAndSettle(write, kind, tools)]).then(
             () => this.failures.delete(write.lane),
             () => this.pause(write.lane)
         );
@@ -124,7 +165,7 @@ export class WriteQueue<Context> {
         tools: SendTools<unknown>
     ): Promise<void> {
         try {
-            await kind.send(write, { ...this.options.context, ...tools });
+            await kind.send(write, { ...this.options.contextFor(tools.signal), ...tools });
         } catch (error) {
             const refusal = refusalIn(error);
             if (!refusal) throw error;
@@ -134,7 +175,7 @@ export class WriteQueue<Context> {
     }
 
     private pause(lane: string): void {
-        if (this.stopping.signal.aborted) return;
+        if (this.isStopped) return;
         const failures = this.failures.get(lane) ?? 0;
         this.failures.set(lane, failures + 1);
         // The jitter spreads out the phones that lost the server together.
@@ -146,13 +187,24 @@ export class WriteQueue<Context> {
         this.pauses.set(lane, timer);
     }
 
-    private publish(): void {
-        const writes = this.journal.writes.map((write): QueuedWrite => {
+    private unsent(): QueuedWrite[] {
+        const refused: StoredWrite[] = [];
+        return this.journal.writes.map((write): QueuedWrite => {
+            if (write.refusal) {
+                refused.push(write);
+                return { ...write, state: 'refused' };
+            }
+            const heldBy = refused.find(
+                (earlier) => earlier.lane === write.lane && this.kindOf(earlier)?.holdsUp?.(earlier.payload, write)
+            )?.id;
+            if (heldBy) return { ...write, state: 'held', heldBy };
             const attempt = this.attempts.get(write.lane);
-            if (write.refusal) return { ...write, state: 'refused' };
             if (attempt?.writeId === write.id) return { ...write, state: 'sending', progress: attempt.progress };
             return { ...write, state: 'waiting' };
         });
-        this.store.setState({ writes });
+    }
+
+    private publish(): void {
+        this.store.setState({ writes: this.unsent() });
     }
 }

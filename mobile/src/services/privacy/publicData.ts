@@ -1,0 +1,14 @@
+/** The stored keys that may outlast a sign-out, since they say nothing of the account. Any other needs an eraser. */
+export const PUBLIC_KEYS = [
+    // The cache of reads, once the account's own have been taken out. A long one goes on in `reads.1` and so on.
+    'reads',
+    // The version of what is stored.
+    'format',
+    // Whether this device has been asked to allow notifications.
+    'notifications',
+    // Sign-outs that the server has yet to hear of.
+    'tokens-to-revoke'
+];
+
+/** The same for the top folders of `deviceFiles`. */
+export const PUBLIC_FOLDERS = ['manuals', 'models'];
