@@ -12,7 +12,7 @@ interface Entry {
     value: number;
     uploaded?: boolean;
     /** The value of the entry that it depends on. */
-    needs?: number;
+    needs?: number | 'all';
 }
 type Send = WriteKind<Entry>['send'];
 
@@ -25,7 +25,7 @@ function openQueue(send: Send, storage = memoryStorage(), accountId = 'ana') {
         name: 'entry',
         laneOf: ({ lane }) => lane,
         describe: ({ value }) => `Entry ${value}`,
-        holdsUp: ({ value }, later) => (later.payload as Entry).needs === value,
+        holdsUp: ({ value }, later) => [value, 'all'].includes((later.payload as Entry).needs ?? ''),
         send,
         release: async ({ value }) => void released.push(value)
     };
@@ -41,7 +41,7 @@ function openQueue(send: Send, storage = memoryStorage(), accountId = 'ana') {
         queue,
         released,
         withdrawn,
-        add: (lane: string, value: number, needs?: number) => queue.enqueue(kind, { lane, value, needs }),
+        add: (lane: string, value: number, needs?: Entry['needs']) => queue.enqueue(kind, { lane, value, needs }),
         discard: (id: string) => queue.discard(queue.store.getState().writes.filter((write) => write.id === id)),
         states: () => queue.store.getState().writes.map(({ state }) => state)
     };
@@ -201,8 +201,8 @@ test('through failures, restarts and two tabs, the server gets every write once 
 
         for (const { act, tab, lane, ms } of steps) {
             if (act === 'write') {
-                written.push({ lane, value: written.length });
-                await tabs[tab].add(lane, written.length - 1);
+                written.push({ lane, value: written.length, needs: 'all' });
+                await tabs[tab].add(lane, written.length - 1, 'all');
                 // The browser tells the other tab.
                 await tabs[1 - tab].queue.load();
             } else if (act === 'restart') {

@@ -8,7 +8,7 @@ import { useSignInGate } from '../../hooks/useSignInGate';
 import { useUser } from '../../hooks/useUser';
 import { quotes } from '../../i18n/requests';
 import { FormSheet } from '../accounts/FormSheet';
-import { Button, type ButtonProps } from '../Button';
+import { Button } from '../Button';
 import { PartLine } from '../catalogue/PartCard';
 import { LineFields, lineFormSchema } from '../lists/LineFields';
 
@@ -28,10 +28,7 @@ function QuotePartSheet({ part, onClose }: { part: PartSummary; onClose(): void 
 }
 
 /** Asks for a quote of one part, with no list. A guest signs in first. */
-export function QuotePartButton({
-    part,
-    style
-}: { part: PartSummary } & Pick<ButtonProps, 'style'>): ReactElement | null {
+export function QuotePartButton({ part }: { part: PartSummary }): ReactElement | null {
     const whenSignedIn = useSignInGate();
     const [isOpen, setIsOpen] = useState(false);
     const isFocused = useIsFocused();
@@ -42,7 +39,7 @@ export function QuotePartButton({
                 title={quotes.thisPart}
                 icon="document-text-outline"
                 look="secondary"
-                style={style}
+
                 onPress={() => whenSignedIn(() => setIsOpen(true))}
             />
             {isOpen && isFocused && <QuotePartSheet part={part} onClose={() => setIsOpen(false)} />}

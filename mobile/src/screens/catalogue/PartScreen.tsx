@@ -11,6 +11,7 @@ import { PartGallery } from '../../components/parts/PartGallery';
 import { PartIdentity } from '../../components/parts/PartIdentity';
 import { PartSkeleton } from '../../components/parts/PartSkeleton';
 import { ReadView } from '../../components/ReadView';
+import { QuotePartButton } from '../../components/requests/QuotePartButton';
 import { Screen } from '../../components/Screen';
 import { SpinPreview } from '../../components/spins/SpinPreview';
 import { sharePartNumber } from '../../hooks/catalogue/sharePartNumber';
@@ -47,6 +48,7 @@ export function PartScreen({ route }: ScreenProps<'Part'>): ReactElement {
                         <PartGallery part={part} />
                         <PartIdentity part={part} />
                         <PartAvailability part={part} hasDetails={knowledge !== 'summary'} />
+                        {part.active && <QuotePartButton part={part} />}
                         <SpinPreview part={part} />
                         {isFirstFrame ? null : knowledge === 'summary' ? (
                             awaitedDetails
