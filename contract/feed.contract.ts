@@ -34,11 +34,12 @@ const partRow = z
         z.boolean(),
         z.array(z.string()),
         z.array(id),
-        z.record(catalogueId, z.string()).nullable()
+        z.record(catalogueId, z.string()).nullable(),
+        optionalText
     ])
     .describe(
         'id, manufacturerId, partNumber, name, description, category, barcodes, imageUrls, spinSetId, active, ' +
-            'the old numbers that it replaces, the ids of all the models that it fits, fitment notes by model id'
+            'the old numbers that it replaces, the ids of all the models that it fits, fitment notes by model id, stockCode'
     );
 
 const stockRow = z

@@ -11,7 +11,8 @@ import { databaseUrl, withClient } from './postgresCluster';
 
 export const schemaVersion = createHash('sha256')
     .update(
-        readdirSync(MIGRATIONS_DIR)
+        readdirSync(MIGRATIONS_DIR, { recursive: true, encoding: 'utf8' })
+            .filter((file) => file.endsWith('.sql'))
             .map((file) => readFileSync(path.join(MIGRATIONS_DIR, file)))
             .join()
     )

@@ -35,6 +35,7 @@ export interface CatalogueTables {
         imageUrls: Generated<string[]>;
         spinSetId: string | null;
         active: Generated<boolean>;
+        stockCode: string | null;
         numberKey: GeneratedAlways<string>;
     };
     partReplacements: { partId: string; oldNumber: string; oldKey: GeneratedAlways<string> };
@@ -46,5 +47,6 @@ export interface CatalogueTables {
         updatedAt: Generated<string>;
         state: GeneratedAlways<StockState>;
     };
+    synonyms: { id: Generated<string>; terms: string[] };
     partSummaries: PartSummary;
 }

@@ -1,0 +1,65 @@
+-- The only way to write a message, in one round trip. It takes the session's token, so an open socket can do nothing
+-- once its session has ended. A message already stored gives no row. Exceptions are named in messages.service.ts.
+create or replace function send_chat_message(token_hash bytea, draft chat_messages, node text) returns setof chat_messages
+language plpgsql security definer as $$
+declare
+    sender record;
+    channel chat_channels;
+    from_team boolean;
+begin
+    select * into sender from session_caller(token_hash);
+    if not found then
+        raise 'signed_out';
+    end if;
+    perform set_config('spares.caller_id', sender.id::text, true);
+    from_team := sender.role = 'agent';
+
+    -- The row lock puts a conversation's messages in order, and makes a simultaneous repeat wait for the first.
+    select * into channel from chat_channels
+    where id = draft.channel_id and (from_team or id = sender.id) for no key update;
+    if not found then
+        if from_team or draft.channel_id <> sender.id then
+            raise 'no_conversation';
+        end if;
+        insert into chat_channels (id) values (sender.id)
+        on conflict (id) do update set last_seq = chat_channels.last_seq returning * into channel;
+    end if;
+
+    draft.seq := channel.last_seq + 1;
+    draft.sender_id := sender.id;
+    draft.sender_name := (select display_name from users where id = sender.id);
+    draft.created_at := greatest(clock_timestamp(), channel.last_message_at);
+    draft.read_at := null;
+    insert into chat_messages select draft.* on conflict (id) do nothing;
+    if not found then
+        return;
+    end if;
+
+    if draft.image_url is not null then
+        if not attach_upload(draft.image_url, channel.id) then
+            raise 'not_own_upload';
+        end if;
+    end if;
+    if draft.manual_id is not null then
+        if not exists (select from manuals where id = draft.manual_id and listed and pages >= coalesce(draft.page, 1)) then
+            raise 'no_page';
+        end if;
+    end if;
+
+    update chat_channels set
+        last_seq = draft.seq,
+        last_message_at = draft.created_at,
+        customer_unread = customer_unread + from_team::integer,
+        team_unread = team_unread + (not from_team)::integer,
+        assignee_id = coalesce(assignee_id, case when from_team then sender.id end),
+        waiting_since = case when not from_team then coalesce(waiting_since, draft.created_at) end,
+        resolved_at = null
+    where id = channel.id returning * into channel;
+
+    perform push_chat_message(draft, channel);
+    -- In the transaction, so that the other nodes hear of it even if this one dies as it commits.
+    perform pg_notify('chat_message', node || ' ' || draft.id);
+    return next draft;
+end $$;
+
+grant execute on function send_chat_message to spares_app;
