@@ -53,7 +53,6 @@ export function EquipmentFields({ control }: FieldsProps): ReactElement {
 }
 
 export function PartFields({ control }: FieldsProps): ReactElement {
-    const { field: quantity } = useController({ control, name: 'quantity' });
     return (
         <Section title={partsId.part}>
             <FormField
@@ -68,10 +67,7 @@ export function PartFields({ control }: FieldsProps): ReactElement {
                 name="quantity"
                 label={partsId.quantity}
                 inputMode="numeric"
-                maxLength={3}
                 selectTextOnFocus
-                value={String(quantity.value || '')}
-                onChangeText={(text) => quantity.onChange(Number(text.replace(/\D/g, '')))}
             />
         </Section>
     );

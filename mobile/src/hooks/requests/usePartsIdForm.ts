@@ -3,28 +3,35 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import without from 'lodash/without';
 import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { partsId } from '../../i18n/requests';
 import { newId } from '../../platform/ids';
 import { discardPhoto, type KeptPhoto } from '../../services/photos.service';
 import {
     discardPartIdDraft,
-    partIdDraftOf,
     forgetPartIdDraft,
-    keepPartIdDraft
+    keepPartIdDraft,
+    partIdDraftOf,
+    type TypedPartIdDetails
 } from '../../services/requests/partIdDraft';
 import { partIdWrite } from '../../services/requests/partIdWrite';
 import { enqueueWrite } from '../../services/writes/writes.service';
 import { currentSession } from '../../stores/session.store';
+import { typedWholeNumber } from '../../utils/typedNumber';
 import { type ContractForm, useContractForm } from '../useContractForm';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { offerPush } from '../usePushPermission';
 import { useUser } from '../useUser';
 
+const formSchema = z
+    .custom<TypedPartIdDetails>()
+    .transform((typed): PartIdDetails => ({ ...typed, quantity: typedWholeNumber(String(typed.quantity)) }))
+    .pipe(partIdDetailsSchema);
+
 export type PartsIdControl = PartsIdForm['control'];
 
-export interface PartsIdForm extends ContractForm<PartIdDetails, z.output<typeof partIdDetailsSchema>> {
+export interface PartsIdForm extends ContractForm<TypedPartIdDetails, z.output<typeof partIdDetailsSchema>> {
     photos: KeptPhoto[];
     /** It holds what was typed before the app was closed, in place of any prefill. */
     isRestored: boolean;
@@ -45,8 +52,8 @@ export function usePartsIdForm({ manufacturer = '', model = '', description = ''
     const isSent = useRef(false);
 
     const form = useContractForm(
-        partIdDetailsSchema,
-        { manufacturer, model, serial: '', description, quantity: 1, contactPref: phone ? 'phone' : 'email', phone },
+        formSchema,
+        { manufacturer, model, serial: '', description, quantity: '1', contactPref: phone ? 'phone' : 'email', phone },
         async (details) => {
             const id = newId();
             await enqueueWrite(partIdWrite, { id, details, photos: photos.map((kept) => ({ kept })) });

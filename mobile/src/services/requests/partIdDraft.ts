@@ -5,8 +5,11 @@ import omit from 'lodash/omit';
 import { createDeviceStore } from '../../stores/deviceStore';
 import { discardPhoto, type KeptPhoto } from '../photos.service';
 
+/** The quantity is kept as it was typed. Drafts of version 1.1 hold a number. */
+export type TypedPartIdDetails = Omit<PartIdDetails, 'quantity'> & { quantity: string | number };
+
 export interface PartIdDraft {
-    details: PartIdDetails;
+    details: TypedPartIdDetails;
     photos: KeptPhoto[];
 }
 
