@@ -22,7 +22,8 @@ export const pageMessageSchema = z.discriminatedUnion('type', [
     z.object({ type: z.literal('outline'), entries: z.array(outlineEntrySchema) }),
     z.object({ type: z.literal('partPressed'), key: z.string() }),
     z.object({ type: z.literal('linkPressed'), url: z.string().regex(/^(https?|mailto|tel):/i) }),
-    z.object({ type: z.literal('unreadable') })
+    z.object({ type: z.literal('unreadable') }),
+    z.object({ type: z.literal('outdatedWebView') })
 ]);
 export type PageMessage = z.infer<typeof pageMessageSchema>;
 

@@ -35,8 +35,8 @@ const config: ExpoConfig = {
     web: { favicon: './assets/icon.png', themeColor: BRAND, lang: 'en-GB' },
     experiments: { baseUrl: process.env.WEB_BASE_URL },
     plugins: [
-        // The manual viewer's pdf.js needs Safari 18. Built with the iOS 27 SDK, an app without scenes cannot launch.
-        ['expo-build-properties', { ios: { deploymentTarget: '18.0', enableSceneSupport: true } }],
+        // The manual viewer's pdf.js needs Safari 16.4. Built with the iOS 27 SDK, an app without scenes cannot launch.
+        ['expo-build-properties', { ios: { deploymentTarget: '16.4', enableSceneSupport: true } }],
         ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
         [
             'expo-image-picker',

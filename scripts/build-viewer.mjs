@@ -14,6 +14,8 @@ async function bundle(entry) {
         entryPoints: [entry],
         bundle: true,
         format: 'iife',
+        // The oldest WebViews that the app runs in, which are the oldest that pdf.js supports.
+        target: ['safari16.4', 'chrome118'],
         minify: true,
         write: false,
         loader: { '.css': 'text' },

@@ -1,5 +1,6 @@
 // The real WebView component, bridge and file reading, over stand-ins for the native view and the network.
 import { randomBytes } from 'node:crypto';
+import { runInNewContext } from 'node:vm';
 
 import type { Manual } from '@contract/manuals.contract';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
@@ -210,4 +211,17 @@ test('the page has no file access, cannot navigate, and is heard only when it ma
     await requestRange({ begin: 0, end: BYTES.length + 1 });
     await until(() => expect(viewerPage.status).toBe('failed'));
     expect(network).not.toHaveBeenCalled();
+});
+
+test.each([
+    ['Linux; Android 9; wv) Version/4.0 Chrome/74.0.3729.186 Mobile Safari/537.36', 'outdatedWebView'],
+    ['Linux; Android 13; wv) Version/4.0 Chrome/118.0.5993.65 Mobile Safari/537.36', 'reading'],
+    ['iPhone; CPU iPhone OS 16_4 like Mac OS X) AppleWebKit/605.1.15 Mobile/15E148', 'reading']
+])('in the WebView of %s, the viewer is %s', async (userAgent, status) => {
+    await open();
+    const [, check] = /<script>(.*?)<\/script>/s.exec(nativeView().newSource.html)!;
+    const postMessage = jest.fn();
+    runInNewContext(check, { navigator: { userAgent }, ReactNativeWebView: { postMessage } });
+    for (const [data] of postMessage.mock.calls) await emit('onMessage', { data });
+    expect(viewerPage.status).toBe(status);
 });

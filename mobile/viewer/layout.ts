@@ -27,6 +27,7 @@ export function clamp(value: number, least: number, most: number): number {
 export class Layout {
     zoom = 1;
     viewWidth = 0;
+    viewHeight = 0;
     private readonly aspects = new Map<number, number>();
     private usualAspect = A4_ASPECT;
 
@@ -40,8 +41,9 @@ export class Layout {
         return Math.max(this.viewWidth, this.fittedWidth * this.zoom + 2 * GAP);
     }
 
+    /** With room for every page to reach the top of the view, or the last few short ones could never be current. */
     get height(): number {
-        return this.topOf(this.pages + 1);
+        return Math.max(this.topOf(this.pages + 1), this.scrollTopOf(this.pages) + this.viewHeight);
     }
 
     /** Says whether anything moved. */

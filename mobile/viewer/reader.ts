@@ -29,7 +29,7 @@ export class Reader {
     private readonly layout: Layout;
     private readonly sheets = new Map<number, Sheet>();
     private readonly context: SheetContext;
-    /** The page jumped to counts as current until the reader scrolls, even if it cannot reach the top. */
+    /** The page jumped to counts as current until the reader scrolls. */
     private pinned?: { page: number; scrollTop: number; isAtTop: boolean };
     /** Kept from before a resize, which may itself move the scroll position. */
     private scrolledTo = TOP_LEFT;
@@ -99,6 +99,7 @@ export class Reader {
     private fitToView(): void {
         // A screen that another has covered has no size for a while.
         if (this.scroller.clientWidth === 0) return;
+        this.layout.viewHeight = this.scroller.clientHeight;
         const change = (): boolean => Boolean((this.layout.viewWidth = this.scroller.clientWidth));
         this.rearrange(change, TOP_LEFT, TOP_LEFT, this.scrolledTo);
     }
@@ -156,9 +157,9 @@ export class Reader {
     private currentPage({ y, height }: Box): number {
         if (this.pinned?.scrollTop === y) return this.pinned.page;
         this.pinned = undefined;
-        if (y <= 0) return 1;
-        if (y + height >= this.layout.height - 1) return this.layout.pages;
-        return this.layout.pageAt(y + height * READING_LINE);
+        // A short page at the top of the view may end above the reading line.
+        const topmost = this.layout.boxOf(this.layout.pageAt(y));
+        return this.layout.pageAt(y + Math.min(height * READING_LINE, topmost.height / 2));
     }
 
     private report(page: number): void {

@@ -9,7 +9,7 @@ export const TEXT_LAYER_WIDTH = 1000;
 
 type TextContent = Awaited<ReturnType<PDFPageProxy['getTextContent']>>;
 
-/** pdf.js's own `getTextContent` iterates a stream with `for await`, which iOS 18 cannot do. */
+/** pdf.js's own `getTextContent` iterates a stream with `for await`, which Safari cannot do. */
 async function readTextContent(page: PDFPageProxy): Promise<TextContent> {
     const reader = (page.streamTextContent() as ReadableStream<TextContent>).getReader();
     const content: TextContent = { items: [], styles: {}, lang: null };

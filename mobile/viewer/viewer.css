@@ -32,6 +32,8 @@ section {
 }
 
 section::before {
+    /* The second form hides the note from screen readers. Safari before 17.4 knows only the first. */
+    content: attr(data-note);
     content: attr(data-note) / '';
     position: absolute;
     inset: 0;

@@ -82,6 +82,10 @@ describe('the native projects', () => {
         expect(read('ios/SpareParts/SpareParts.entitlements')).toContain('aps-environment');
     });
 
+    test('iOS 16.4 is enough', () => {
+        expect(JSON.parse(read('ios/Podfile.properties.json'))['ios.deploymentTarget']).toBe('16.4');
+    });
+
     test('iOS starts the app from a scene, as the iOS 27 SDK requires', () => {
         expect(read('ios/SpareParts/Info.plist')).toContain('<string>EXExpoAppSceneDelegate</string>');
         const appDelegate = read('ios/SpareParts/AppDelegate.swift');

@@ -12,10 +12,16 @@ export interface TestPage {
     draw?(pdf: PDFKit.PDFDocument): void;
 }
 
+export interface PdfOptions {
+    password?: string;
+    layout?: 'landscape';
+}
+
 /** An A4 PDF. A string is a page of that text. The same pages always give the same bytes. */
-export function makePdf(pages: (string | TestPage)[], { password }: { password?: string } = {}) {
+export function makePdf(pages: (string | TestPage)[], { password, layout }: PdfOptions = {}) {
     const pdf = new PDFDocument({
         size: 'A4',
+        layout,
         autoFirstPage: false,
         bufferPages: true,
         userPassword: password,

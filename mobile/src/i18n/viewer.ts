@@ -15,6 +15,8 @@ export const viewer = {
     contents: 'Contents',
     noContents: 'This manual has no contents list',
     noContentsHint: 'Drag the slider or go to a page, then bookmark the ones you need.',
+    contentsNeedSignal: 'The contents need signal',
+    contentsNeedSignalHint: 'They will show as soon as you have it. Download the manual to have them anywhere.',
     bookmarks: 'Bookmarks',
     bookmark: 'Bookmark',
     bookmarked: 'Bookmarked',
@@ -52,6 +54,10 @@ export const viewer = {
     waiting: 'Waiting for signal to load more pages',
     unavailable: 'This manual is not on this device',
     unavailableHint: 'It will open as soon as you have signal. Download it to read it anywhere.',
+    outdatedWebView: 'This phone needs an update to show manuals',
+    outdatedWebViewHint: (version: number): string =>
+        `Update Android System WebView and Chrome to version ${version} or later, then open the manual again.`,
+    updateWebView: 'Open the Play Store',
     failed: 'The manual could not be read',
     failedHint: 'Check your signal and try again.',
     failedCopyHint: 'If this keeps happening, delete the download and download it again.'

@@ -2,7 +2,7 @@ import { type ReactElement, type Ref, useImperativeHandle, useMemo, useRef } fro
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 
-import { viewerHtml } from './viewerHtml';
+import { viewerHtml, WEB_VIEW_CHECK } from './viewerHtml';
 
 // Never fetched. Workers need the page to have an origin, and no host can have this one.
 const PAGE_ADDRESS = 'https://viewer.invalid/';
@@ -25,7 +25,7 @@ export interface ViewerFrameProps {
 
 export function ViewerFrame({ script, label, onMessage, onProcessGone, ref }: ViewerFrameProps): ReactElement {
     const webView = useRef<WebView>(null);
-    const source = useMemo(() => ({ html: viewerHtml(script), baseUrl: PAGE_ADDRESS }), [script]);
+    const source = useMemo(() => ({ html: viewerHtml(WEB_VIEW_CHECK, script), baseUrl: PAGE_ADDRESS }), [script]);
     useImperativeHandle(ref, () => ({ postMessage: (text) => webView.current?.postMessage(text) }), []);
     return (
         <WebView

@@ -18,6 +18,7 @@ import { Sheet } from '../Sheet';
 import { Row } from '../Stack';
 import { StateMessage } from '../StateMessage';
 import { Touchable } from '../Touchable';
+import { hasTrouble, Trouble } from './ManualPages';
 
 const MAX_INDENTS = 4;
 
@@ -33,14 +34,33 @@ function sectionAt(outline: OutlineEntry[] | undefined, page: number): OutlineEn
     return maxBy(outline?.filter((entry) => entry.page <= page).reverse(), 'page');
 }
 
-function OutlineList({ reader: { outline, page }, onPick }: ListProps): ReactElement {
+/** Why there is no list to show. */
+function NoOutline({ reader }: { reader: ManualReader }): ReactElement {
     const styles = useStyles();
     const { brand } = usePalette();
-    if (!outline) return <ActivityIndicator aria-label={common.loading} color={brand} style={styles.loading} />;
-    if (outline.length === 0) {
+    if (reader.outline)
+        return <StateMessage icon="list-outline" title={viewer.noContents} hint={viewer.noContentsHint} />;
+    if (reader.status === 'waiting' || reader.status === 'unavailable') {
+        return (
+            <StateMessage
+                icon="cloud-offline-outline"
+                tone="quiet"
+                title={viewer.contentsNeedSignal}
+                hint={viewer.contentsNeedSignalHint}
+            />
+        );
+    }
+    if (hasTrouble(reader)) return <Trouble reader={reader} />;
+    return <ActivityIndicator aria-label={common.loading} color={brand} style={styles.loading} />;
+}
+
+function OutlineList({ reader, onPick }: ListProps): ReactElement {
+    const styles = useStyles();
+    const { outline, page } = reader;
+    if (!outline?.length) {
         return (
             <ScrollView>
-                <StateMessage icon="list-outline" title={viewer.noContents} hint={viewer.noContentsHint} />
+                <NoOutline reader={reader} />
             </ScrollView>
         );
     }

@@ -1,3 +1,4 @@
+import * as Linking from 'expo-linking';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
@@ -7,10 +8,33 @@ import { themedStyles, usePalette } from '../../hooks/usePalette';
 import { common } from '../../i18n/common';
 import { viewer } from '../../i18n/viewer';
 import { ViewerFrame } from '../../platform/ViewerFrame';
+import { LEAST_WEB_VIEW } from '../../platform/viewerHtml';
+import { showToast } from '../../stores/overlays.store';
 import { StateMessage } from '../StateMessage';
 import { Tag } from '../Tag';
 
-function Trouble({ reader: { status, copy, restart } }: { reader: ManualReader }): ReactElement {
+const WEB_VIEW_IN_STORE = 'market://details?id=com.google.android.webview';
+
+function updateWebView(): void {
+    Linking.openURL(WEB_VIEW_IN_STORE).catch(() => showToast({ message: viewer.linkFailed, tone: 'danger' }));
+}
+
+export function hasTrouble({ status }: ManualReader): boolean {
+    return status === 'unavailable' || status === 'outdatedWebView' || status === 'failed';
+}
+
+/** Why no page can be shown. */
+export function Trouble({ reader: { status, copy, restart } }: { reader: ManualReader }): ReactElement {
+    if (status === 'outdatedWebView') {
+        return (
+            <StateMessage
+                icon="logo-android"
+                title={viewer.outdatedWebView}
+                hint={viewer.outdatedWebViewHint(LEAST_WEB_VIEW)}
+                action={{ title: viewer.updateWebView, onPress: updateWebView }}
+            />
+        );
+    }
     if (status === 'unavailable') {
         return (
             <StateMessage
@@ -53,7 +77,7 @@ export function ManualPages({ reader }: { reader: ManualReader }): ReactElement 
                     <Tag icon="cloud-offline-outline" tone="warning" text={viewer.waiting} />
                 </View>
             )}
-            {(status === 'unavailable' || status === 'failed') && (
+            {hasTrouble(reader) && (
                 <ScrollView style={[StyleSheet.absoluteFill, styles.cover]} tabIndex={0}>
                     <Trouble reader={reader} />
                 </ScrollView>

@@ -19,9 +19,11 @@ export type BridgeStatus =
     | 'waiting'
     /** There is no signal, and none of it has. */
     | 'unavailable'
+    /** Android's WebView is too old to run the page. */
+    | 'outdatedWebView'
     | 'failed';
 
-export type PageEvent = Exclude<PageMessage, { type: 'request' | 'unreadable' }>;
+export type PageEvent = Exclude<PageMessage, { type: 'request' | 'unreadable' | 'outdatedWebView' }>;
 
 export interface BridgeEnds {
     manual: Manual;
@@ -50,6 +52,7 @@ export class ViewerBridge {
         const message = pageMessageSchema.safeParse(attempt(JSON.parse, text)).data;
         if (!message || this.life.signal.aborted) return;
         if (message.type === 'unreadable') this.fail();
+        else if (message.type === 'outdatedWebView') this.fail(message.type);
         else if (message.type !== 'request') this.ends.onEvent(message);
         else if (message.resource.kind !== 'range') void this.answer(message.id, message.resource);
         else {
@@ -63,8 +66,8 @@ export class ViewerBridge {
         this.queuedRanges.length = 0;
     }
 
-    private fail(): void {
-        if (!this.life.signal.aborted) this.ends.onStatus('failed');
+    private fail(status: BridgeStatus = 'failed'): void {
+        if (!this.life.signal.aborted) this.ends.onStatus(status);
         this.close();
     }
 
