@@ -1,6 +1,6 @@
 import { findLines } from './findLines';
 import { type Box, type Model, type Pixels, planesOf, wholeOf, withFullContrast } from './pixels';
-import type { LineReader } from './readLine';
+import type { LineReader, LineReading } from './readLine';
 
 export const PLATE_CHARACTERS = /^[ -~À-ÿ°]+$/;
 
@@ -32,8 +32,7 @@ export interface TextModels {
     readLine: LineReader;
 }
 
-export interface TextLine {
-    text: string;
+export interface TextLine extends LineReading {
     box: Box;
 }
 
@@ -92,7 +91,7 @@ export async function readPicture(
         let [sum, length] = [0, 0];
         for (const box of boxes.slice(0, TRIAL_LINES)) {
             const { text, confidence } = await readLine(picture, box);
-            if (confidence >= MIN_CONFIDENCE) lines.push({ text, box });
+            if (confidence >= MIN_CONFIDENCE) lines.push({ text, confidence, box });
             sum += confidence * lengthOf(box);
             length += lengthOf(box);
         }
@@ -109,7 +108,7 @@ export async function readPicture(
         total += lengthOf(box);
         if (total > MAX_TOTAL_LENGTH || (total > USUAL_TOTAL_LENGTH && isEnough(lines))) break;
         const { text, confidence } = await readLine(picture, box);
-        if (confidence >= MIN_CONFIDENCE) lines.push({ text, box });
+        if (confidence >= MIN_CONFIDENCE) lines.push({ text, confidence, box });
     }
     return lines;
 }

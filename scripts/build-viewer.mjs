@@ -4,26 +4,10 @@ import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import { build } from 'esbuild';
+import { bundle } from './bundle.mjs';
 
 const MOBILE = path.join(import.meta.dirname, '..', 'mobile');
 const PDFJS = path.dirname(fileURLToPath(import.meta.resolve('pdfjs-dist/package.json')));
-
-async function bundle(entry) {
-    const { outputFiles } = await build({
-        entryPoints: [entry],
-        bundle: true,
-        format: 'iife',
-        // The oldest WebViews that the app runs in, which are the oldest that pdf.js supports.
-        target: ['safari16.4', 'chrome118'],
-        minify: true,
-        write: false,
-        loader: { '.css': 'text' },
-        // pdf.js reads its own address only to find files under Node.
-        define: { 'import.meta.url': '""' }
-    });
-    return outputFiles[0].text;
-}
 
 function pack(folder, wanted) {
     const names = readdirSync(path.join(PDFJS, folder)).filter((name) => wanted.test(name));

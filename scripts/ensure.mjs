@@ -1,4 +1,4 @@
-// Installs and builds what is out of date: `node scripts/ensure.mjs [server] [console] [viewer] [web]`.
+// Installs and builds what is out of date: `node scripts/ensure.mjs [server] [console] [viewer] [plateReader] [web]`.
 // It runs before anything is installed, so it uses only Node's own modules.
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
@@ -31,13 +31,19 @@ const steps = {
     },
     viewer: {
         title: 'Building the manual viewer',
-        inputs: [LOCKFILE, 'scripts/build-viewer.mjs', 'mobile/viewer', 'contract', 'mobile/src/constants'],
+        inputs: [LOCKFILE, 'scripts', 'mobile/viewer', 'contract', 'mobile/src/constants'],
         outputs: ['mobile/generated'],
         commands: ['node scripts/build-viewer.mjs']
     },
+    plateReader: {
+        title: 'Building the plate reader',
+        inputs: [LOCKFILE, 'scripts', 'mobile/plateReader', 'mobile/viewer/app.ts', 'recognition'],
+        outputs: ['dist/plate-reader'],
+        commands: ['node scripts/build-plate-reader.mjs']
+    },
     web: {
         title: 'Building the app',
-        after: ['viewer'],
+        after: ['viewer', 'plateReader'],
         inputs: [
             ...[LOCKFILE, 'catalogue', 'contract', 'scripts/build-service-worker.mjs'],
             ...['App.tsx', 'index.ts', 'app.config.ts', 'metro.config.js'].map((file) => `mobile/${file}`),

@@ -1,6 +1,8 @@
 import compression from 'compression';
 import express, { type Express } from 'express';
 
+import { PLATE_READER_FOLDER } from '../contract/plateReader.contract';
+import { PLATE_READER_DIR } from './config/paths';
 import { notFound } from './errors';
 import { answerProblems } from './middleware/problems.middleware';
 import { limitRate } from './middleware/rateLimit.middleware';
@@ -24,11 +26,10 @@ export function createApp(context: ServerContext): Express {
     app.use('/docs', pageHeaders(), docsRouter());
 
     app.use(dataHeaders());
-    app.use(
-        '/files',
-        limitRate(context, { name: 'files', limit: 20_000, windowMinutes: 1 }),
-        express.static(publicDir, { immutable: true, maxAge: '1y', index: false, redirect: false })
-    );
+    const limitFiles = limitRate(context, { name: 'files', limit: 20_000, windowMinutes: 1 });
+    const namedByContent = { immutable: true, maxAge: '1y', index: false, redirect: false };
+    app.use('/files', limitFiles, express.static(publicDir, namedByContent));
+    app.use(PLATE_READER_FOLDER, limitFiles, express.static(`${PLATE_READER_DIR}/files`, namedByContent));
     app.use(limitRate(context, { name: 'api', limit: 3_000, windowMinutes: 1 }));
     for (const { endpoint, handlers } of allRoutes) app[endpoint.method](endpoint.path, handlers(context));
 

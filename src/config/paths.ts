@@ -4,6 +4,7 @@ import path from 'node:path';
 export const PACKAGE_ROOT = path.dirname(require.resolve('spare-parts-catalog/package.json'));
 export const MIGRATIONS_DIR = path.join(PACKAGE_ROOT, 'migrations');
 export const WEB_APP_DIR = path.join(PACKAGE_ROOT, 'dist', 'web');
+export const PLATE_READER_DIR = path.join(PACKAGE_ROOT, 'dist', 'plate-reader');
 
 /** Every stored file is under here, so that nodes can share one volume and a backup can copy one folder. */
 export function mediaDirOf(dataDir: string): string {

@@ -6,6 +6,7 @@ import { chatRoutes } from './chat.routes';
 import { listsRoutes } from './lists.routes';
 import { machinesRoutes } from './machines.routes';
 import { manualsRoutes } from './manuals.routes';
+import { plateReaderRoutes } from './plateReader.routes';
 import { pushRoutes } from './push.routes';
 import { requestsRoutes } from './requests.routes';
 import { route, type Route } from './route';
@@ -24,7 +25,7 @@ export const routesBySubject: Record<string, Route[]> = {
     Accounts: accountsRoutes,
     Chat: chatRoutes,
     Lists: listsRoutes,
-    Machines: machinesRoutes,
+    Machines: [...machinesRoutes, ...plateReaderRoutes],
     Requests: requestsRoutes,
     Uploads: uploadsRoutes,
     Push: pushRoutes,

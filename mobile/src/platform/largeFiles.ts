@@ -8,6 +8,8 @@ export interface LargeFile {
     size: number;
     /** `end` is exclusive. */
     read(begin: number, end: number): Promise<Uint8Array<ArrayBuffer>>;
+    /** All of it, encoded by the platform, which is far quicker at that than JavaScript on a phone. */
+    base64(): Promise<string>;
 }
 
 /** Files that are written and read in pieces. Their paths are those of `deviceFiles`, which also removes them. */
@@ -33,7 +35,8 @@ export const largeFiles: LargeFiles = {
         const file = fileAt(path);
         return {
             size: file.exists ? file.size : 0,
-            read: async (begin, end) => atOffset(path, FileMode.ReadOnly, begin, (at) => at.readBytes(end - begin))
+            read: async (begin, end) => atOffset(path, FileMode.ReadOnly, begin, (at) => at.readBytes(end - begin)),
+            base64: () => file.base64()
         };
     },
     async writeAt(path, offset, bytes) {

@@ -22,12 +22,22 @@ async function joinPieces(path: string): Promise<Blob> {
     return new Blob(parts, { type: 'application/pdf' });
 }
 
+function base64Of(blob: Blob): Promise<string> {
+    return new Promise((resolve, reject) => {
+        const reader = new FileReader();
+        reader.onload = () => resolve(String(reader.result).replace(/^[^,]*,/, ''));
+        reader.onerror = () => reject(reader.error);
+        reader.readAsDataURL(blob);
+    });
+}
+
 export const largeFiles: LargeFiles = {
     async open(path) {
         const blob = await joinPieces(path);
         return {
             size: blob.size,
-            read: async (begin, end) => new Uint8Array(await blob.slice(begin, end).arrayBuffer())
+            read: async (begin, end) => new Uint8Array(await blob.slice(begin, end).arrayBuffer()),
+            base64: () => base64Of(blob)
         };
     },
     writeAt: (path, offset, bytes) => deviceFiles.write(`${path}/${offset}`, bytes),

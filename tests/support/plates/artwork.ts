@@ -101,7 +101,11 @@ export function plateArtwork({ manufacturer, model, serial }: PlateFacts, random
             }
             const indent = Math.min(270, width * 0.45);
             const box = isFramed ? frame(x + indent - 10, y - size - 2, width - indent, size + 20) : '';
-            return text(label, x, y, 28, indent - 16) + text(value, x + indent, y, size, width - indent - 20, stamped) + box;
+            return (
+                text(label, x, y, 28, indent - 16) +
+                text(value, x + indent, y, size, width - indent - 20, stamped) +
+                box
+            );
         });
     }
 

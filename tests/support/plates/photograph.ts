@@ -50,7 +50,10 @@ export async function photographPlate(facts: PlateFacts, seed: number, { hardshi
             const grain = (random.next() - 0.5) * noise;
             for (let channel = 0; channel < 3; channel++) {
                 const dimmed = 110 + ((isPlate ? plate[source + channel] : brushed) - 110) * contrast;
-                photo[(y * WIDTH + x) * 3 + channel] = Math.max(0, Math.min(255, dimmed + (255 - dimmed) * shine + grain));
+                photo[(y * WIDTH + x) * 3 + channel] = Math.max(
+                    0,
+                    Math.min(255, dimmed + (255 - dimmed) * shine + grain)
+                );
             }
         }
     }

@@ -5,6 +5,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { absoluteUrl } from '../../config/server';
 import { radius, space } from '../../constants/theme';
@@ -18,10 +19,12 @@ import { EnlargedPicture } from './EnlargedPicture';
 
 const HEIGHT = 200;
 const SWIPE_THRESHOLD = 12;
+const RESTING_SPEED = 80;
 
 export function PartGallery({ part }: { part: PartDetail }): ReactElement | null {
     const styles = useStyles();
     const carousel = useRef<CarouselRef>(null);
+    const nearest = useRef(0);
     const [position, setPosition] = useState(0);
     const [isEnlarged, setIsEnlarged] = useState(false);
     const isOnline = useIsOnline();
@@ -49,6 +52,8 @@ export function PartGallery({ part }: { part: PartDetail }): ReactElement | null
         .runOnJS(true)
         .maxDistance(SWIPE_THRESHOLD)
         .onStart(() => setIsEnlarged(true));
+    // Paging goes by the finger's speed, and would take back a long drag that ended at rest.
+    const settleOnNearest = (): void => carousel.current?.scrollTo({ index: nearest.current, animated: true });
     const hasSeveral = urls.length > 1;
     const onPaper = { ink: 'onPaper', fill: 'transparent' } as const;
 
@@ -61,16 +66,21 @@ export function PartGallery({ part }: { part: PartDetail }): ReactElement | null
                             ref={carousel}
                             data={urls}
                             loop={false}
-                            snapMode="nearest"
+                            snapMode="page"
                             renderWindowSize={3}
                             style={styles.pictures}
                             onConfigurePanGesture={(pan) => {
                                 // An upward drag must still scroll the page.
                                 pan.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD]).config.touchAction = 'pan-y';
+                                pan.onEnd(({ velocityX }) => {
+                                    'worklet';
+                                    if (Math.abs(velocityX) < RESTING_SPEED) scheduleOnRN(settleOnNearest);
+                                });
                             }}
-                            onProgressChange={(progress) =>
-                                setPosition(clamp(Math.round(progress), 0, urls.length - 1))
-                            }
+                            onProgressChange={(progress) => {
+                                nearest.current = clamp(Math.round(progress), 0, urls.length - 1);
+                                setPosition(nearest.current);
+                            }}
                             renderItem={({ index }) => pictureAt(index)}
                         />
                     ) : (
