@@ -6,9 +6,11 @@ export const PUBLIC_KEYS = [
     'format',
     // Whether this device has been asked to allow notifications.
     'notifications',
+    // Which files of the plate reader are kept.
+    'plate-reader',
     // Sign-outs that the server has yet to hear of.
     'tokens-to-revoke'
 ];
 
 /** The same for the top folders of `deviceFiles`. */
-export const PUBLIC_FOLDERS = ['manuals', 'models'];
+export const PUBLIC_FOLDERS = ['manuals', 'models', 'plate-reader'];
