@@ -1,0 +1,96 @@
+import { sql } from 'kysely';
+
+import { FEED_KINDS, type FeedPage } from '../../../contract/feed.contract';
+import type { Db } from '../../database/schema';
+import { canResume, headOfLog, latestMark, walkAfter } from './changeLog.service';
+import { confirmationsFor } from './confirmations.service';
+import { type Cursor, readCursor, ROW_KINDS, type RowKind, scopeOf, type Walk, writeCursor } from './feedCursor';
+import { changedIds, everyId, type FeedRow, feedRows, ROWS_PER_READ } from './feedRows';
+
+const MAX_PAGE_CHARACTERS = 1_000_000;
+
+export interface FeedRequest {
+    cursor?: string;
+    makers?: string[];
+}
+
+export interface FeedAnswer extends Pick<FeedPage, 'cursor' | 'more' | 'afresh'> {
+    /** The contract's FeedPage. Its rows come from PostgreSQL as text and are never parsed here. */
+    json: string;
+    /** What `latestMark` gives for as long as nothing more changes. */
+    mark: string;
+}
+
+type PageRows = Partial<Record<RowKind, FeedRow[]>>;
+
+/** Takes a page's worth of a walk, and gives what is left of it. */
+async function takeRows(db: Db, from: string, walk: Walk, makers?: string[]): Promise<{ rows: PageRows; rest?: Walk }> {
+    const rows: PageRows = {};
+    let room = MAX_PAGE_CHARACTERS;
+    for (const [place, kind] of walk.kinds.entries()) {
+        const ids = walk.through ? changedIds(kind, from, walk.through) : everyId(kind, makers);
+        const after = place === 0 ? walk.after : '0';
+        const next = sql`select id from (${ids}) ids where id > ${after} order by id limit ${ROWS_PER_READ[kind]}`;
+        const taken: FeedRow[] = (rows[kind] = []);
+        for (const row of await feedRows(db, kind, next, walk.through ? makers : undefined)) {
+            taken.push(row);
+            room -= (row.json?.length ?? 0) + (row.stock?.length ?? 0);
+            if (room <= 0 || taken.length === ROWS_PER_READ[kind]) {
+                return { rows, rest: { ...walk, kinds: walk.kinds.slice(place), after: row.id } };
+            }
+        }
+    }
+    return { rows };
+}
+
+/** Parts are nearly all of a catalogue, and come last. */
+async function progressOf(db: Db, { kinds, after }: Walk): Promise<number> {
+    if (kinds[0] !== 'parts') return 0;
+    const { rows } = await sql<{ share: number }>`select least(${after}::float / max(id), 1) as share from parts`.execute(db);
+    return rows[0]?.share ?? 1;
+}
+
+function rowFields(rows: PageRows): string {
+    const sent = (kind: RowKind): FeedRow[] => (rows[kind] ?? []).filter(({ json, isOutside }) => json && !isOutside);
+    const idsWhere = (kind: RowKind, test: (row: FeedRow) => unknown): string[] =>
+        (rows[kind] ?? []).filter(test).map(({ id }) => id);
+
+    const lists = ROW_KINDS.map((kind) => {
+        const withParts = kind === 'stock' ? sent('parts').map(({ stock }) => stock) : [];
+        return `"${kind}":[${[...new Set([...withParts, ...sent(kind).map(({ json }) => json)])]}]`;
+    });
+    const deleted = FEED_KINDS.map((kind) => `"${kind}":[${idsWhere(kind, ({ json }) => !json)}]`);
+    const outside = idsWhere('parts', ({ json, isOutside }) => json && isOutside);
+    return `${lists},"deleted":{${deleted}},"outside":[${outside}]`;
+}
+
+async function pageInSnapshot(db: Db, request: FeedRequest, asOf: string): Promise<FeedAnswer> {
+    const head = await headOfLog(db);
+    const scope = scopeOf(request.makers);
+    const given = readCursor(request.cursor);
+    const resumed = given?.scope === scope && (await canResume(db, given)) ? given : undefined;
+    const { position, confirmedPosition } = resumed ?? { position: head.position, confirmedPosition: head.position };
+    const walk: Walk = resumed ? (resumed.walk ?? (await walkAfter(db, position))) : { kinds: FEED_KINDS, after: '0' };
+
+    const { rows, rest } = await takeRows(db, position, walk, request.makers);
+    const next: Cursor = { scope, head, confirmedPosition, position: rest ? position : (walk.through ?? position), walk: rest };
+    const more = rest !== undefined || next.position !== head.position || (await latestMark(db)) !== head.mark;
+    // Sent any sooner, a confirmation could make an outdated figure look fresh.
+    const confirmed = more ? '[]' : await confirmationsFor(db, next);
+
+    const cursor = writeCursor(more ? next : { ...next, confirmedPosition: head.position });
+    const progress = rest && !rest.through ? await progressOf(db, rest) : null;
+    const heading = { cursor, more, afresh: !resumed, progress, asOf };
+    const json = `${JSON.stringify(heading).slice(0, -1)},${rowFields(rows)},"confirmed":${confirmed}}`;
+    return { ...heading, json, mark: head.mark };
+}
+
+/** docs/catalogue-feed.md explains the feed. `db` must not be in a transaction. */
+export async function readFeed(db: Db, request: FeedRequest): Promise<FeedAnswer> {
+    const asOf = new Date().toISOString();
+    await sql`select number_catalogue_changes()`.execute(db);
+    return db
+        .transaction()
+        .setIsolationLevel('repeatable read')
+        .execute((snapshot) => pageInSnapshot(snapshot, request, asOf));
+}

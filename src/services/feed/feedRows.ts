@@ -1,0 +1,102 @@
+import { type RawBuilder, sql } from 'kysely';
+import omit from 'lodash/omit';
+
+import type { Db } from '../../database/schema';
+import type { RowKind } from './feedCursor';
+
+type Sql = RawBuilder<unknown>;
+
+/** One record, as the JSON text that the page will hold. */
+export interface FeedRow {
+    id: string;
+    /** Null when the record has been deleted. */
+    json: string | null;
+    /** A part's stock row. */
+    stock?: string;
+    /** For a part or its stock, when it is not the chosen makers'. */
+    isOutside?: boolean;
+}
+
+export const ROWS_PER_READ: Record<RowKind, number> = {
+    makers: 5_000,
+    synonyms: 2_000,
+    models: 5_000,
+    manuals: 1_000,
+    parts: 3_000,
+    stock: 10_000
+};
+
+/** The ids of the parts that those makers make, or that fit their models. */
+export function partsOfMakers(makers: string[] | undefined): Sql {
+    if (!makers) return sql`select id from parts`;
+    return sql`
+        select id from parts where manufacturer_id = any(${makers})
+        union
+        select part_id from part_models join models on id = model_id where manufacturer_id = any(${makers})`;
+}
+
+export function everyId(kind: RowKind, makers: string[] | undefined): Sql {
+    if (kind === 'parts' || kind === 'stock') return partsOfMakers(makers);
+    if (kind === 'manuals') return sql`select id from manuals where listed`;
+    return sql`select id from ${sql.table(kind === 'makers' ? 'manufacturers' : kind)}`;
+}
+
+export function changedIds(kind: RowKind, from: string, through: string): Sql {
+    return sql`
+        select distinct unnest(ids) as id from catalogue_changes
+        where position > ${from} and position <= ${through} and kind = ${kind}`;
+}
+
+// A subquery for each id keeps to the indexes, whatever the planner believes of a table that an import has just filled.
+function tupleFrom(table: string, columns: Sql): Sql {
+    return sql`(select json_build_array(${columns})::text from ${sql.table(table)} t where t.id = wanted.id)`;
+}
+
+const stockTuple = sql`coalesce(
+    (
+        select json_build_array(part_id, quantity, expected_date, (extract(epoch from updated_at) * 1000)::bigint)
+        from stock where part_id = wanted.id
+    ),
+    (select json_build_array(id, 0, null, null) from parts where id = wanted.id)
+)::text`;
+
+const TUPLES = {
+    makers: tupleFrom('manufacturers', sql`id, name, sector, logo_url, model_count, manual_count`),
+    synonyms: tupleFrom('synonyms', sql`id, terms`),
+    models: tupleFrom('models', sql`id, manufacturer_id, name, code, equipment_type, part_count, manual_count`),
+    parts: tupleFrom(
+        'parts',
+        sql`id, manufacturer_id, part_number, name, description, category, barcodes, image_urls, spin_set_id, active,
+            array(
+                select old_number from part_replacements
+                where part_id = t.id and fold_case(old_number) <> fold_case(part_number)
+                order by old_number collate natural_order
+            ),
+            array(select model_id from part_models where part_id = t.id order by model_id),
+            (select jsonb_object_agg(model_id, note) from part_models where part_id = t.id and note is not null),
+            stock_code`
+    ),
+    stock: stockTuple
+};
+
+async function manualRows(db: Db, wanted: Sql): Promise<FeedRow[]> {
+    const ids = (await wanted.$castTo<{ id: string }>().execute(db)).rows.map(({ id }) => id);
+    const listed = await db
+        .selectFrom('manualSummaries')
+        .selectAll()
+        .where('id', '=', sql<string>`any(${ids})`)
+        .execute();
+    const texts = new Map(listed.map((manual) => [manual.id, JSON.stringify(omit(manual, 'manufacturer', 'models'))]));
+    return ids.map((id) => ({ id, json: texts.get(id) ?? null }));
+}
+
+/** The present state of the records whose ids a query gives, in order of id. */
+export async function feedRows(db: Db, kind: RowKind, wanted: Sql, makers?: string[]): Promise<FeedRow[]> {
+    if (kind === 'manuals') return manualRows(db, wanted);
+    const columns = [sql`id`, sql`${TUPLES[kind]} as json`];
+    if (kind === 'parts') columns.push(sql`${stockTuple} as stock`);
+    if (makers && (kind === 'parts' || kind === 'stock')) {
+        columns.push(sql`(select id from (${partsOfMakers(makers)}) chosen where id = wanted.id) is null as is_outside`);
+    }
+    return (await sql<FeedRow>`select ${sql.join(columns)} from (${wanted}) wanted order by id`.execute(db)).rows;
+}
