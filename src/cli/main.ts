@@ -11,6 +11,7 @@ const commandFiles: [names: string[], load: () => AddCommands][] = [
     [['serve'], () => require('./serve.command').addServeCommand],
     [['demo'], () => require('./demo.command').addDemoCommand],
     [['import'], () => require('./import.command').addImportCommand],
+    [['report'], () => require('./report.command').addReportCommand],
     [['console'], () => require('./console.command').addConsoleCommand],
     [['agent', 'reset-code'], () => require('./accounts.command').addAccountsCommands],
     [['backup', 'restore'], () => require('./backup.command').addBackupCommands]

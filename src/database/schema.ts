@@ -3,10 +3,12 @@ import type { Kysely } from 'kysely';
 import type { AccountsTables } from '../services/accounts/accounts.tables';
 import type { CatalogueTables } from '../services/catalogue/catalogue.tables';
 import type { ChatTables } from '../services/chat/chat.tables';
+import type { FeedTables } from '../services/feed/feed.tables';
 import type { IdempotencyTables } from '../services/idempotency/idempotency.tables';
 import type { ListsTables } from '../services/lists/lists.tables';
 import type { MachinesTables } from '../services/machines/machines.tables';
 import type { ManualsTables } from '../services/manuals/manuals.tables';
+import type { MissesTables } from '../services/misses/misses.tables';
 import type { PushTables } from '../services/push/push.tables';
 import type { RateLimitsTables } from '../services/rateLimits/rateLimits.tables';
 import type { RequestsTables } from '../services/requests/requests.tables';
@@ -16,10 +18,12 @@ import type { UploadsTables } from '../services/uploads/uploads.tables';
 export type Schema = AccountsTables &
     CatalogueTables &
     ChatTables &
+    FeedTables &
     IdempotencyTables &
     ListsTables &
     MachinesTables &
     ManualsTables &
+    MissesTables &
     PushTables &
     RateLimitsTables &
     RequestsTables &

@@ -1,3 +1,4 @@
+import { catalogueJobs } from './catalogue.job';
 import { dropFolderJobs } from './dropFolder.job';
 import type { Job } from './job';
 import { manualsJobs } from './manuals.job';
@@ -5,4 +6,11 @@ import { pushJobs } from './push.job';
 import { rateLimitsJob } from './rateLimits.job';
 import { uploadsJobs } from './uploads.job';
 
-export const allJobs: Job[] = [...dropFolderJobs, ...manualsJobs, ...pushJobs, ...uploadsJobs, rateLimitsJob];
+export const allJobs: Job[] = [
+    ...catalogueJobs,
+    ...dropFolderJobs,
+    ...manualsJobs,
+    ...pushJobs,
+    ...uploadsJobs,
+    rateLimitsJob
+];

@@ -6,5 +6,8 @@ begin
 end $$;
 
 create or replace trigger restock before update on stock
-for each row when (old.quantity = 0 and new.quantity > 0 and new.expected_date = old.expected_date)
+for each row when (
+    new.quantity > old.quantity and new.expected_date = old.expected_date
+    and (old.quantity = 0 or old.expected_date <= current_date)
+)
 execute function clear_expected_date();

@@ -46,7 +46,9 @@ async function takeRows(db: Db, from: string, walk: Walk, makers?: string[]): Pr
 /** Parts are nearly all of a catalogue, and come last. */
 async function progressOf(db: Db, { kinds, after }: Walk): Promise<number> {
     if (kinds[0] !== 'parts') return 0;
-    const { rows } = await sql<{ share: number }>`select least(${after}::float / max(id), 1) as share from parts`.execute(db);
+    const { rows } = await sql<{
+        share: number;
+    }>`select least(${after}::float / max(id), 1) as share from parts`.execute(db);
     return rows[0]?.share ?? 1;
 }
 
@@ -73,7 +75,13 @@ async function pageInSnapshot(db: Db, request: FeedRequest, asOf: string): Promi
     const walk: Walk = resumed ? (resumed.walk ?? (await walkAfter(db, position))) : { kinds: FEED_KINDS, after: '0' };
 
     const { rows, rest } = await takeRows(db, position, walk, request.makers);
-    const next: Cursor = { scope, head, confirmedPosition, position: rest ? position : (walk.through ?? position), walk: rest };
+    const next: Cursor = {
+        scope,
+        head,
+        confirmedPosition,
+        position: rest ? position : (walk.through ?? position),
+        walk: rest
+    };
     const more = rest !== undefined || next.position !== head.position || (await latestMark(db)) !== head.mark;
     // Sent any sooner, a confirmation could make an outdated figure look fresh.
     const confirmed = more ? '[]' : await confirmationsFor(db, next);

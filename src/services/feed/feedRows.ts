@@ -96,7 +96,9 @@ export async function feedRows(db: Db, kind: RowKind, wanted: Sql, makers?: stri
     const columns = [sql`id`, sql`${TUPLES[kind]} as json`];
     if (kind === 'parts') columns.push(sql`${stockTuple} as stock`);
     if (makers && (kind === 'parts' || kind === 'stock')) {
-        columns.push(sql`(select id from (${partsOfMakers(makers)}) chosen where id = wanted.id) is null as is_outside`);
+        columns.push(
+            sql`(select id from (${partsOfMakers(makers)}) chosen where id = wanted.id) is null as is_outside`
+        );
     }
     return (await sql<FeedRow>`select ${sql.join(columns)} from (${wanted}) wanted order by id`.execute(db)).rows;
 }
