@@ -1,6 +1,6 @@
 module.exports = {
     roots: ['<rootDir>/tests'],
-    testMatch: ['<rootDir>/tests/{server,contract}/**/*.test.ts'],
+    testMatch: ['<rootDir>/tests/{server,contract,catalogue}/**/*.test.ts'],
     transform: { '\\.tsx?$': ['@swc/jest', { module: { type: 'commonjs', ignoreDynamic: true } }] },
     moduleNameMapper: { '^@(catalogue|contract)/(.*)$': '<rootDir>/$1/$2' },
     testTimeout: 120_000,

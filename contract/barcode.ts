@@ -28,7 +28,7 @@ function hasCheckDigit(digits: string): boolean {
     return digits.endsWith(checkDigitOf(digits.slice(0, -1)));
 }
 
-/** The form in which codes are compared: a GTIN has 14 digits. The database's `barcode_keys` gives the same. */
+/** The form in which codes are compared: a GTIN has 14 digits. */
 export function barcodeKey(code: string): string {
     const key = searchKey(code);
     return GTIN_SHAPE.test(key) ? key.padStart(GTIN_LENGTH, '0') : key;

@@ -5,7 +5,8 @@ import { defineEndpoint } from './endpoint';
 import { manualMentionSchema, manualSchema } from './manuals.contract';
 import { namedRefSchema, partSummarySchema, SECTORS, stockSchema } from './parts.contract';
 
-export const MAX_FILTER_LENGTH = 100;
+/** Room for all that a rating plate says. */
+export const MAX_FILTER_LENGTH = 1000;
 export const MAX_STOCK_BATCH = 100;
 
 export const manufacturerSchema = z
@@ -34,12 +35,21 @@ export const modelSummarySchema = z
     .meta({ id: 'ModelSummary' });
 export type ModelSummary = z.infer<typeof modelSummarySchema>;
 
+/** How a model answers to a plate. `beginning`: the text begins its name. `partial`: they agree only in part. */
+export const MODEL_MATCHES = ['exact', 'look_alike', 'beginning', 'slip', 'partial'] as const;
+export type ModelMatch = (typeof MODEL_MATCHES)[number];
+
+const foundModelSchema = modelSummarySchema.extend({
+    match: z.enum(MODEL_MATCHES).optional().describe('How it matched, when the text was read as a rating plate')
+});
+export type FoundModel = z.infer<typeof foundModelSchema>;
+
 const fitment = { note: z.string().nullable().describe('Limits the fit, such as "230 V only" or a serial range') };
 
 const fittedPartSchema = partSummarySchema.extend(fitment);
 export type FittedPart = z.infer<typeof fittedPartSchema>;
 
-const fittedModelSchema = modelSummarySchema.extend(fitment);
+const fittedModelSchema = foundModelSchema.extend(fitment);
 export type FittedModel = z.infer<typeof fittedModelSchema>;
 
 const partRecordSchema = partSummarySchema.extend({
@@ -70,7 +80,7 @@ export type ModelDetail = z.infer<typeof modelDetailSchema>;
 const modelCopySchema = modelDetailSchema.extend({ parts: z.array(partRecordSchema.extend(fitment)) });
 export type ModelCopy = z.infer<typeof modelCopySchema>;
 
-const modelPageSchema = collectionOf(modelSummarySchema).extend({
+const modelPageSchema = collectionOf(foundModelSchema).extend({
     manufacturer: manufacturerSchema.optional().describe('Sent with the unfiltered first page'),
     equipmentTypes: z.array(z.string()).optional().describe('Sent with the unfiltered first page'),
     nearest: z.boolean().describe('True when no model contains `q`, and the items are the closest to it instead')
@@ -85,13 +95,13 @@ export type PartStock = z.infer<typeof partStockSchema>;
 
 export const nameMatchesSchema = z.object({
     manufacturers: z.array(manufacturerSchema),
-    models: z.array(modelSummarySchema)
+    models: z.array(foundModelSchema)
 });
 export type NameMatches = z.infer<typeof nameMatchesSchema>;
 
 const modelFilter = text(MAX_FILTER_LENGTH)
     .default('')
-    .describe('Any part of a name or code. Case, accents, spaces and punctuation are ignored');
+    .describe('Any part of a name or code, or a whole rating plate. Case, accents and punctuation are ignored');
 
 export const listManufacturers = defineEndpoint({
     method: 'get',
@@ -112,7 +122,7 @@ export const listModels = defineEndpoint({
         equipmentType: text(100).optional(),
         page: z
             .string()
-            .regex(/^(1|after-[\w-]{1,1100})$/, 'Send the nextPage of the page before')
+            .regex(/^(1|after-[\w-]{1,1600})$/, 'Send the nextPage of the page before')
             .default('1')
     }),
     response: modelPageSchema

@@ -8,12 +8,7 @@ export const MAX_NEAREST_MODELS = 10;
 /** Fewer characters in common than this is chance. */
 export const MIN_SHARED_LENGTH = 3;
 
-/** Whether any of the texts contains the filter, ignoring case, accents, spaces and punctuation. */
-export function matchesFilter(filter: string, texts: (string | null)[]): boolean {
-    if (filter.trim() === '') return true;
-    const key = searchKey(filter);
-    return key !== '' && texts.some((text) => text !== null && searchKey(text).includes(key));
-}
+export { matchesFilter } from './textFilter';
 
 /** The plate's key from each of its words onwards, since a plate may begin with a maker's name or "Type". */
 export function plateEndings(plate: string): string[] {

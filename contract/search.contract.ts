@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { nameMatchesSchema } from './catalogue.contract';
-import { catalogueId, text } from './common.contract';
+import { MAX_FILTER_LENGTH, nameMatchesSchema } from './catalogue.contract';
+import { catalogueId, catalogueIdParams, text } from './common.contract';
 import { defineEndpoint } from './endpoint';
 import { partSummarySchema } from './parts.contract';
 import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from './searchQuery';
@@ -14,14 +14,17 @@ export const MAX_SCAN_LENGTH = 1000;
 export const MATCH_KINDS = [
     'number',
     'old_number',
+    'stock_code',
     'number_prefix',
     'barcode',
     'name',
+    'spelling',
+    'synonym',
     'name_prefix',
     'fragment',
     'maker',
     'model',
-    'spelling',
+    'description',
     'look_alike',
     'near_number'
 ] as const;
@@ -31,8 +34,15 @@ export const foundPartSchema = partSummarySchema
     .extend({
         match: z.object({
             kind: z.enum(MATCH_KINDS),
-            detail: z.string().nullable().describe('The old number, the model, or the words as this part spells them')
+            detail: z
+                .string()
+                .nullable()
+                .describe(
+                    'For a match on a number, the old number or stock code, if that is what matched. For `model`, the model. ' +
+                        'For `spelling` and `synonym`, the words as this part has them. For `description`, the words found outside its name'
+                )
         }),
+        fits: z.boolean().optional().describe('With `modelId`: whether the part is listed for that model'),
         replacedBy: z
             .array(z.object({ id: catalogueId, partNumber: z.string() }))
             .describe('What is sold in its place, when it is no longer supplied')
@@ -60,22 +70,41 @@ export const searchParts = defineEndpoint({
     query: z.object({
         q,
         page,
-        manufacturerId: catalogueId.optional(),
+        manufacturerId: catalogueId.optional().describe('Only parts that it makes, or that fit its models'),
+        modelId: catalogueId.optional().describe('Among equal matches, those that fit this model come first'),
         inStock: z.stringbool().optional()
     }),
     response: foundPartsSchema.extend({
-        correctedQuery: z.string().nullable().describe('The words that were found, when those typed were not')
+        correctedQuery: z.string().nullable().describe('The words that were found, when those typed were not'),
+        ignoredWords: z.array(z.string()).optional().describe('Words left out, because no part has every word'),
+        hiddenByFilters: z
+            .array(foundPartSchema)
+            .optional()
+            .describe('Parts with exactly that number, which `manufacturerId` or `inStock` leaves out')
     })
 });
 export type SearchRequest = z.output<typeof searchParts.query>;
 export type SearchResults = z.infer<typeof searchParts.response>;
+
+export const searchModelParts = defineEndpoint({
+    method: 'get',
+    path: '/models/:id/search',
+    summary: "The ids of all of a model's parts that match, withdrawn ones included, best first",
+    access: 'public',
+    params: catalogueIdParams,
+    query: z.object({ q: text(MAX_QUERY_LENGTH) }),
+    response: searchParts.response
+        .pick({ correctedQuery: true, ignoredWords: true })
+        .extend({ partIds: z.array(catalogueId) })
+});
+export type ModelPartMatches = z.infer<typeof searchModelParts.response>;
 
 export const searchNames = defineEndpoint({
     method: 'get',
     path: '/search/names',
     summary: 'The few manufacturers and models whose names best match',
     access: 'public',
-    query: z.object({ q }),
+    query: z.object({ q: text(MAX_FILTER_LENGTH).describe('A name, its beginning, or all that a rating plate says') }),
     response: nameMatchesSchema
 });
 

@@ -1,34 +1,47 @@
-import { foldText, searchKey } from './searchKey';
+import { searchKey, wordsOf } from './searchKey';
+
+export { wordsOf };
 
 export const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 200;
 export const MIN_FRAGMENT_LENGTH = 4;
 
-const MAX_WORDS = 10;
-const FILLER_WORDS = new Set(['and', 'for', 'of', 'the', 'with']);
-const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
+export const MAX_QUERY_WORDS = 10;
+export const FILLER_WORDS = new Set(['and', 'for', 'of', 'the', 'with']);
+
+const LATIN = 'abcdefghijklmnopqrstuvwxyz';
+const OTHER_ALPHABETS = ['абвгдежзиклмнопрстуфхцчшщъыьэюяіє', 'αβγδεζηθικλνξοπρστυφχψω'];
 const DIGITS = '0123456789';
-const LOOK_ALIKES: Record<string, string> = { o: '0', i: '1', l: '1', s: '5', b: '8' };
+
+// Each group passes for its first character on a worn label. Cyrillic and Greek letters go by their capitals.
+const LOOK_ALIKES = '0oоο 1ilіι 5sѕ 8bвβ aаα cс eеε hнη kкκ mм nν pрρ tтτ xхχ yуυ zζ'.split(' ');
+const GROUP_BY_CHARACTER = new Map(LOOK_ALIKES.flatMap((group) => [...group].map((it) => [it, group] as const)));
+const PASSES_FOR_ANOTHER = new RegExp(`[${LOOK_ALIKES.map((group) => group.slice(1)).join('')}]`, 'g');
 
 export function isSearchable(query: string): boolean {
     return query.trim().length >= MIN_QUERY_LENGTH && searchKey(query) !== '';
-}
-
-/** The database's `words_of` gives the same, joined by spaces. */
-export function wordsOf(text: string): string[] {
-    return foldText(text).match(/[a-z0-9]+/g) ?? [];
 }
 
 /** The words that a result must have. "Gasket for Hobart" asks for two. */
 export function queryWordsOf(query: string): string[] {
     const words = wordsOf(query);
     const telling = words.filter((word) => !FILLER_WORDS.has(word));
-    return (telling.length > 0 ? telling : words).slice(0, MAX_WORDS);
+    return (telling.length > 0 ? telling : words).slice(0, MAX_QUERY_WORDS);
 }
 
-/** A search key in which characters that pass for each other on a worn label are equal. Mirrors `look_alike_key`. */
+/** A search key in which characters that pass for each other on a worn label are equal. */
 export function lookAlikeKey(key: string): string {
-    return key.replace(/[oilsb]/g, (letter) => LOOK_ALIKES[letter] ?? letter);
+    return key.replace(PASSES_FOR_ANOTHER, (letter) => lookAlikesOf(letter).charAt(0));
+}
+
+/** The character and all that pass for it. */
+export function lookAlikesOf(character: string): string {
+    return GROUP_BY_CHARACTER.get(character) ?? character;
+}
+
+/** Equal for a word and its plural in s. It need not be a word itself. */
+export function stemOf(word: string): string {
+    return /^[a-z]{3,}s$/.test(word) ? word.replace(/(ch|sh|ss|x)es$|([^s])s$/, '$1$2') : word;
 }
 
 /** What the word would be in the singular or plural. Forms that are not words match nothing, so they do no harm. */
@@ -48,6 +61,10 @@ export function pluralFormsOf(word: string): string[] {
     return [...forms].filter((form) => form !== word && form.length >= 3);
 }
 
+function alphabetOf(text: string): string {
+    return OTHER_ALPHABETS.find((letters) => [...text].some((letter) => letters.includes(letter))) ?? LATIN;
+}
+
 /** Everything one slip away: a character missed, added, changed, or swapped with the next. */
 function slipsOf(text: string, alphabet: string): string[] {
     const slips = new Set<string>();
@@ -64,11 +81,11 @@ function slipsOf(text: string, alphabet: string): string[] {
 
 /** What a mistyped word may have been. Short words are left alone: one slip turns them into too many others. */
 export function typoFormsOf(word: string): string[] {
-    return /^[a-z]{4,24}$/.test(word) ? slipsOf(word, LETTERS) : [];
+    return /^\D{4,24}$/.test(word) ? slipsOf(word, alphabetOf(word)) : [];
 }
 
 /** "icemaker", "oring" and "230v" as two words. Two letters alone are too often a word by chance. */
-function splitFormsOf(word: string): string[][] {
+export function splitFormsOf(word: string): string[][] {
     const rating = /^(\d+)([a-z]{1,3})$/.exec(word);
     if (rating) return [rating.slice(1)];
     if (!/^[a-z]{4,24}$/.test(word)) return [];
@@ -88,5 +105,5 @@ export function spellingsOf(words: string[], place: number, withTypos: boolean):
 /** What a part number with one wrong character may have been, as search keys. */
 export function nearNumbersOf(query: string): string[] {
     const key = searchKey(query);
-    return /^(?=.*\d).{5,20}$/.test(key) ? slipsOf(key, LETTERS + DIGITS) : [];
+    return /^(?=.*\d).{5,20}$/.test(key) ? slipsOf(key, alphabetOf(key) + DIGITS) : [];
 }

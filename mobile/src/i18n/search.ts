@@ -6,6 +6,7 @@ import { countOf } from './common';
 const reasons: Record<MatchKind, ((detail: string | null) => string) | null> = {
     number: null,
     old_number: (oldNumber) => `Replaces ${oldNumber}`,
+    stock_code: (code) => `Stock code ${code}`,
     number_prefix: null,
     barcode: () => 'Barcode match',
     name: null,
@@ -14,6 +15,8 @@ const reasons: Record<MatchKind, ((detail: string | null) => string) | null> = {
     maker: () => 'Matches the manufacturer',
     model: (model) => `Fits ${model}`,
     spelling: (words) => (words ? `Matches “${words}”` : 'Similar spelling'),
+    synonym: (words) => `Matches “${words}”`,
+    description: (words) => `Matches “${words}” in its details`,
     look_alike: () => 'Near match: look-alike characters',
     near_number: () => 'Near match: one character differs'
 };

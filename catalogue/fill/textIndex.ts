@@ -1,0 +1,40 @@
+import { type CatalogueDb, selectRows, Sql, sql } from '../database';
+import type { TEXT_INDEXES } from '../schema';
+import { entryOf } from '../terms';
+
+/** Whether records are entering the indexes or leaving them. They leave under the terms that they entered with. */
+export type Change = 'add' | 'remove';
+
+export type IndexEntry = [id: number, rank: number, terms: string];
+
+export async function changeTextIndex(
+    db: CatalogueDb,
+    index: (typeof TEXT_INDEXES)[number],
+    change: Change,
+    entries: IndexEntry[]
+): Promise<void> {
+    if (entries.length === 0) return;
+    const table = new Sql(index);
+    // FTS5 writes a new segment whenever a row comes out of order.
+    entries.sort((a, b) => a[1] - b[1] || a[0] - b[0]);
+    await sql`
+        insert into ${table} (${table}, rowid, terms)
+        select ${change === 'remove' ? 'delete' : null}, ${entryOf(sql`c1`, sql`c0`)}, c2
+        from (${selectRows(entries)})`.run(db);
+}
+
+/** For a table that is itself an index. `columns` are all of its columns. */
+export async function changeRows(
+    db: CatalogueDb,
+    table: string,
+    columns: string,
+    change: Change,
+    rows: unknown[][]
+): Promise<void> {
+    if (rows.length === 0) return;
+    const statement =
+        change === 'add'
+            ? sql`insert or ignore into ${new Sql(table)} (${new Sql(columns)}) ${selectRows(rows)}`
+            : sql`delete from ${new Sql(table)} where (${new Sql(columns)}) in (${selectRows(rows)})`;
+    await statement.run(db);
+}

@@ -1,0 +1,174 @@
+import sortBy from 'lodash/sortBy';
+
+import { barcodeKeysOf } from '../../contract/barcode';
+import { foldText, searchKey } from '../../contract/searchKey';
+import {
+    lookAlikeKey,
+    lookAlikesOf,
+    MIN_FRAGMENT_LENGTH,
+    MIN_QUERY_LENGTH,
+    nearNumbersOf
+} from '../../contract/searchQuery';
+import { anyOf, type Sql, sql } from '../database';
+import { type ChainLink, chainFrom, LINK_COLUMNS } from '../read/successors';
+import { CODE } from '../schema';
+import { holdingFragment } from '../terms';
+import type { HitList } from './hitList';
+
+// The steps that find parts by a number. `also` is a further condition over `parts p`.
+
+const ANY_PART = sql`true`;
+const CODED_PARTS = sql`codes c cross join parts p on p.id = c.part_id`;
+
+// Pairs that are often misread, though too unlike to count as the same character.
+const EASY_SLIPS = ['g9', 'g6', 'q9', 'q0', 'd0', 'z2', 't7', 'a4', 'b6', 'uv'];
+
+const hasDigit = (key: string): boolean => /\d/.test(key);
+
+/** A part that has a key as its number, as an old number or as its stock code. */
+export interface Holder extends ChainLink {
+    kind: number;
+    heldKey: string;
+    replaces: string;
+}
+
+export function holdersOf({ db }: HitList, keys: string[]): Promise<Holder[]> {
+    return sql`
+        select ${LINK_COLUMNS}, c.kind, c.key as heldKey, p.replaces from ${CODED_PARTS}
+        where c.kind in (${CODE.number}, ${CODE.oldNumber}, ${CODE.stockCode}) and c.key in ${anyOf(keys)}`.all(db);
+}
+
+/** Selects the parts that pass, by their standing and then with those that fit first. */
+function byStanding(list: HitList, standings: [id: number, standing: number][], also: Sql): Sql {
+    return sql`
+        select p.id from json_each(${standings}) ranked cross join parts p on p.id = ranked.value->>0
+        where ${list.passesFilters} and ${also} order by ranked.value->>1, not ${list.fits}, p.id`;
+}
+
+/** Parts with that number, the literal spelling first; then those that replace it; then those with that stock code. */
+export async function addExact(
+    list: HitList,
+    holders: Holder[],
+    key: string,
+    typed: string,
+    also = ANY_PART
+): Promise<void> {
+    const [numbered = [], replacing = [], coded = []] = [CODE.number, CODE.oldNumber, CODE.stockCode].map((kind) =>
+        holders.filter((holder) => holder.kind === kind && holder.heldKey === key)
+    );
+    if (numbered.length > 0) {
+        const standingOf = ({ number, active }: Holder): number =>
+            (` ${typed} `.includes(` ${foldText(number)} `) ? 0 : 2) + (active ? 0 : 1);
+        await list.take(
+            byStanding(
+                list,
+                numbered.map((part) => [part.id, standingOf(part)]),
+                also
+            ),
+            { kind: 'number' }
+        );
+    }
+    if (replacing.length > 0) {
+        const spellings = replacing.flatMap(({ replaces }) => JSON.parse(replaces) as string[]);
+        const [oldNumber] = sortBy(spellings.filter((old) => searchKey(old) === key));
+        const chain = (await chainFrom(list.db, replacing)).filter(({ active }) => active || list.filters.partIds);
+        await list.take(
+            byStanding(
+                list,
+                chain.map(({ id, isCurrent }) => [id, isCurrent ? 0 : 1]),
+                also
+            ),
+            { kind: 'old_number', oldNumber }
+        );
+    }
+    if (coded.length > 0) {
+        await list.take(
+            byStanding(
+                list,
+                coded.map(({ id, active }) => [id, active ? 0 : 1]),
+                also
+            ),
+            { kind: 'stock_code' }
+        );
+    }
+}
+
+export function addBarcodes(list: HitList, scanned: string): Promise<void> {
+    return list.take(
+        sql`
+            select distinct p.id from ${CODED_PARTS}
+            where c.kind = ${CODE.barcode} and c.key in ${anyOf(barcodeKeysOf(scanned))} and ${list.passesFilters}
+            order by not p.active, not ${list.fits}, p.id`,
+        { kind: 'barcode' }
+    );
+}
+
+/** Codes of one kind that begin with the key. For any but a part's own number, a few letters would be chance. */
+export async function addBeginnings(list: HitList, key: string, kind: number): Promise<void> {
+    const isTelling =
+        kind === CODE.number ? key.length >= MIN_QUERY_LENGTH : key.length >= MIN_FRAGMENT_LENGTH && hasDigit(key);
+    if (!isTelling) return;
+    for (const also of list.filters.modelId ? [list.fits, ANY_PART] : [ANY_PART]) {
+        await list.take(
+            sql`
+                select distinct p.id from ${CODED_PARTS}
+                where c.kind = ${kind} and c.key > ${key} and c.key < ${`${key}\uffff`} and ${list.isCandidate} and ${also}
+                order by c.key, c.part_id`,
+            { kind: kind === CODE.stockCode ? 'stock_code' : 'number_prefix', isKey: (other) => other.startsWith(key) }
+        );
+    }
+}
+
+/** Numbers that hold a GLOB pattern: a part's own before its old ones, and those that end with it first. */
+function holding(list: HitList, fragment: string, pattern: string, also: Sql): Sql {
+    const [anywhere, atEnd] = [`*${pattern}*`, `*${pattern}`];
+    return sql`
+        select p.id from part_fragments(${fragment}) f cross join parts p on p.id = f.rowid
+        where p.key || ' ' || p.old_keys glob ${anywhere} and ${list.isCandidate} and ${also}
+        order by p.key not glob ${anywhere}, p.key not glob ${atEnd}, not ${list.fits}, length(p.key), p.key, p.id`;
+}
+
+export async function addFragments(list: HitList, key: string, also = ANY_PART): Promise<void> {
+    const fragment = holdingFragment(key);
+    if (fragment)
+        await list.take(holding(list, fragment, key, also), {
+            kind: 'fragment',
+            isKey: (other) => other.includes(key)
+        });
+}
+
+/** A word must look like the whole of a number, since "boil" looks like a piece of too many. */
+export async function addLookAlikes(list: HitList, key: string, also = ANY_PART): Promise<void> {
+    const fragment = holdingFragment(key);
+    if (!fragment) return;
+    const pattern = [...key].map((character) => `[${lookAlikesOf(character)}]`).join('');
+    const condition = hasDigit(key) ? also : sql`+p.key glob ${pattern} and ${also}`;
+    await list.take(holding(list, fragment, pattern, condition), {
+        kind: 'look_alike',
+        isKey: (other) => lookAlikeKey(other).includes(lookAlikeKey(key))
+    });
+}
+
+function easySlipsOf(key: string): string[] {
+    return key
+        .split('')
+        .flatMap((character, at) =>
+            EASY_SLIPS.filter((pair) => pair.includes(character)).map(
+                (pair) => key.slice(0, at) + pair.replace(character, '') + key.slice(at + 1)
+            )
+        );
+}
+
+/** Numbers and old numbers that are one slip away. */
+export async function addNearNumbers(list: HitList, key: string, also = ANY_PART): Promise<void> {
+    const slips = nearNumbersOf(key);
+    if (slips.length === 0) return;
+    await list.take(
+        sql`
+            select p.id from ${CODED_PARTS}
+            where c.kind in (${CODE.number}, ${CODE.oldNumber}) and c.key in ${anyOf(slips)} and ${list.isCandidate} and ${also}
+            group by p.id
+            order by min(c.key not in ${anyOf(easySlipsOf(key))}), min(c.kind), not ${list.fits}, min(c.key), p.id`,
+        { kind: 'near_number', isKey: (other) => slips.includes(other) }
+    );
+}

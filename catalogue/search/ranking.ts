@@ -1,0 +1,197 @@
+import sortBy from 'lodash/sortBy';
+
+import { foldText, searchKey } from '../../contract/searchKey';
+import { MIN_FRAGMENT_LENGTH } from '../../contract/searchQuery';
+import type { Sql } from '../database';
+import { CODE } from '../schema';
+import { QUALIFIERS } from '../terms';
+import { havingAll } from './expressions';
+import { HitList } from './hitList';
+import {
+    addBarcodes,
+    addBeginnings,
+    addExact,
+    addFragments,
+    addLookAlikes,
+    addNearNumbers,
+    type Holder,
+    holdersOf
+} from './numberSteps';
+import { countedWords, outside, type QueryWord, readQuery, type Run, runsOf, withoutLabels } from './query';
+import { type Slot, slotsFor, withTypos } from './wordForms';
+import { addModels, addWords, describedBy } from './wordSteps';
+
+// A number this long is no accident, whatever stands beside it. A shorter one may be a size or a model.
+const MIN_UNMISTAKABLE_LENGTH = 5;
+// A search for fewer words must keep one of this length.
+const MIN_TELLING_LENGTH = 3;
+
+/** A query, and what the catalogue has for its words and numbers. */
+export interface Question {
+    typed: string;
+    /** Of the query without its labels. */
+    key: string;
+    slots: Slot[];
+    /** The whole query is a size, which is no piece of a number. */
+    isMeasure: boolean;
+    /** Runs that may be a number, with other words beside them. */
+    codes: Run[];
+    /** Those of them that are exactly some part's number. */
+    exactCodes: (Run & { isUnmistakable: boolean })[];
+    holders: Holder[];
+}
+
+/** A number is never cut where it was typed without a space. */
+function codesIn(words: QueryWord[]): Run[] {
+    return runsOf(words).filter(
+        ({ from, to, key }) =>
+            to - from < words.length &&
+            !words[from]?.isJoined &&
+            !words[to]?.isJoined &&
+            (key.length >= MIN_FRAGMENT_LENGTH || /\d\D|\D\d/.test(key))
+    );
+}
+
+export async function readQuestion(list: HitList, typed: string): Promise<Question> {
+    const text = withoutLabels(typed);
+    const key = searchKey(text);
+    const words = readQuery(text);
+    const runs = codesIn(words);
+    const [holders, slots] = await Promise.all([
+        holdersOf(list, [searchKey(typed), key, ...runs.map((run) => run.key)]),
+        slotsFor(list.db, countedWords(words))
+    ]);
+    const isHeld = (other: string): boolean => holders.some(({ heldKey }) => heldKey === other);
+    const hasMeasure = ({ from, to }: Run): boolean => words.slice(from, to).some(({ kind }) => kind === 'measure');
+    // The pieces of a number mean nothing apart.
+    const pieces = isHeld(key) || isHeld(searchKey(typed)) ? [] : runs;
+    const held = pieces.filter((run) => isHeld(run.key));
+    const isInsideHeld = (run: Run): boolean =>
+        held.some((other) => other !== run && other.from <= run.from && run.to <= other.to);
+    const isCode = (run: Run): boolean => /\d/.test(run.key) && !hasMeasure(run);
+    return {
+        typed,
+        key,
+        slots,
+        holders,
+        isMeasure: words.every(({ kind }) => kind === 'measure'),
+        codes: pieces.filter((run) => isCode(run) && !isInsideHeld(run)),
+        exactCodes: held
+            .filter((run) => !isInsideHeld(run))
+            .map((run) => ({ ...run, isUnmistakable: isCode(run) && run.key.length >= MIN_UNMISTAKABLE_LENGTH }))
+    };
+}
+
+/** Tries a step on each number that has other words beside it, for the parts that have those words. */
+async function besideWords(
+    list: HitList,
+    runs: Run[],
+    slots: Slot[],
+    step: (list: HitList, key: string, also: Sql) => Promise<void>
+): Promise<void> {
+    for (const run of runs) {
+        const isDescribed = list.room > 0 && describedBy(outside(run, slots));
+        if (isDescribed) await step(list, run.key, isDescribed);
+    }
+}
+
+export async function addExactNumbers(
+    list: HitList,
+    { typed, key, slots, exactCodes, holders }: Question
+): Promise<void> {
+    const folded = foldText(typed).trim();
+    for (const whole of new Set([searchKey(typed), key])) await addExact(list, holders, whole, folded);
+    const numbers = exactCodes.filter((run) => /\d/.test(run.key));
+    await besideWords(list, numbers, slots, (_, code, also) => addExact(list, holders, code, folded, also));
+    for (const run of exactCodes) if (run.isUnmistakable) await addExact(list, holders, run.key, folded);
+}
+
+async function addBeyondNames(list: HitList, slots: Slot[]): Promise<void> {
+    await addWords(list, slots, 'maker', 'name');
+    await addModels(list, slots);
+    await addWords(list, slots, 'details', 'maker');
+}
+
+async function addByWords(list: HitList, slots: Slot[]): Promise<void> {
+    await addWords(list, slots, 'name');
+    await addBeyondNames(list, slots);
+}
+
+async function addAsTyped(list: HitList, question: Question): Promise<void> {
+    const { typed, key, slots, codes, isMeasure } = question;
+    // "12A" may begin a number, but 1/2 does not mean 12.
+    const canBegin = !isMeasure || /^[\w-]+$/.test(typed);
+    await addExactNumbers(list, question);
+    if (canBegin) await addBeginnings(list, key, CODE.number);
+    await addBarcodes(list, typed);
+    if (canBegin) for (const kind of [CODE.oldNumber, CODE.stockCode]) await addBeginnings(list, key, kind);
+    await addWords(list, slots, 'name');
+    if (list.room === 0) return;
+    if (canBegin) await addFragments(list, key);
+    await besideWords(list, codes, slots, addFragments);
+    await addBeyondNames(list, slots);
+    if (!isMeasure) await addLookAlikes(list, key);
+}
+
+/** Unknown words go first, the last typed first; then those that say least about what the thing is. */
+function weakestFirst(slots: Slot[]): Slot[] {
+    const subject = slots.filter((slot) => slot.canBeSubject && havingAll([slot], 'name', 'synonym')).at(-1);
+    function strengthOf(slot: Slot): number {
+        if (slot.wordings.length === 0) return -slots.indexOf(slot);
+        if (QUALIFIERS.has(slot.text) || slot.text.length < MIN_TELLING_LENGTH) return 1;
+        if (!havingAll([slot], 'maker', 'synonym')) return 2;
+        if (slot === subject) return 5;
+        return havingAll([slot], 'name', 'synonym') ? 3 : 4;
+    }
+    // A size is never dropped, since that would offer other sizes.
+    return sortBy(
+        slots.filter(({ kind }) => kind === 'word'),
+        strengthOf
+    );
+}
+
+/** Searches without the weakest word that it can, or failing that without several. Gives the words left out. */
+async function addWithFewerWords(list: HitList, slots: Slot[]): Promise<string[]> {
+    const weakest = weakestFirst(slots);
+    const singly = weakest.map((slot) => [slot]);
+    const together = weakest.slice(2).map((_, place) => weakest.slice(0, place + 2));
+    const isOnlyMaker = (slot: Slot): boolean =>
+        !havingAll([slot], 'name', 'synonym') && havingAll([slot], 'maker', 'literal') !== null;
+    const isTelling = (slot: Slot): boolean =>
+        slot.kind === 'word' &&
+        slot.text.length >= MIN_TELLING_LENGTH &&
+        !QUALIFIERS.has(slot.text) &&
+        !isOnlyMaker(slot);
+    for (const dropped of [...singly.slice(0, -1), ...together, ...singly.slice(-1)]) {
+        const kept = slots.filter((slot) => !dropped.includes(slot));
+        if (kept.some(isTelling)) await addByWords(list, kept);
+        if (!list.isEmpty) return slots.filter((slot) => dropped.includes(slot)).map(({ text }) => text);
+    }
+    return [];
+}
+
+async function addGuesses(list: HitList, question: Question): Promise<string[]> {
+    const { typed, key, exactCodes, holders, isMeasure } = question;
+    const corrected = await withTypos(list.db, question.slots);
+    const slots = corrected ?? question.slots;
+    if (corrected) await addByWords(list, corrected);
+    if (!isMeasure) await addNearNumbers(list, key);
+    // Four digits beside a word are more likely a size than a number misread.
+    const codes = question.codes.filter((run) => run.key.length >= MIN_UNMISTAKABLE_LENGTH);
+    if (list.isEmpty) await besideWords(list, codes, slots, addLookAlikes);
+    if (list.isEmpty) for (const run of exactCodes) await addExact(list, holders, run.key, foldText(typed));
+    if (list.isEmpty) await besideWords(list, codes, slots, addNearNumbers);
+    return list.isEmpty ? addWithFewerWords(list, slots) : [];
+}
+
+/** Fills the list, best match first. Gives the words that it had to leave out. */
+export async function rankParts(list: HitList, question: Question): Promise<string[]> {
+    await addAsTyped(list, question);
+    if (!list.isEmpty) return [];
+    // What a filter hides was not mistyped.
+    const { manufacturerId, inStock, partIds } = list.filters;
+    const unfiltered = new HitList(list.db, {}, 1);
+    if (manufacturerId || inStock) await addAsTyped(unfiltered, question);
+    if (partIds) await addExactNumbers(unfiltered, question);
+    return unfiltered.isEmpty ? addGuesses(list, question) : [];
+}

@@ -1,0 +1,195 @@
+import { wordsOf } from '../../contract/searchKey';
+import { FILLER_WORDS, pluralFormsOf, splitFormsOf, typoFormsOf } from '../../contract/searchQuery';
+import { termKey, tradeSynonymsOf } from '../../contract/thesaurus';
+import { readingsOf } from '../../contract/tokens';
+import { anyOf, type CatalogueDb, sql } from '../database';
+import { type QueryWord, runsOf } from './query';
+
+// A beginning with more completions than this is left for the text index to complete, which is slower.
+const MAX_COMPLETIONS = 60;
+const MIN_BEGINNING_LENGTH = 2;
+
+/** The ways in which a part may have a word, closest first. */
+export const FORMS = ['literal', 'spelling', 'synonym', 'beginning', 'typo'] as const;
+export type Form = (typeof FORMS)[number];
+
+/** A word of the catalogue, and how many parts have it in each field. */
+export interface KnownWord {
+    word: string;
+    names: number;
+    heads: number;
+    details: number;
+    makerIds: number[];
+    /** It stands for every word that begins with it. */
+    isOpen?: boolean;
+}
+
+/** One way to have a word of the query: by having all of these. */
+export interface Wording {
+    form: Form;
+    words: KnownWord[];
+}
+
+/** A word of the query, with the wordings that the catalogue has for it. */
+export interface Slot extends QueryWord {
+    wordings: Wording[];
+    isTradeTerm: boolean;
+}
+
+interface Guess {
+    form: Form;
+    words: string[];
+}
+
+const guessed = (form: Form, phrases: string[][]): Guess[] => phrases.map((words) => ({ form, words }));
+const alone = (words: string[]): string[][] => words.map((word) => [word]);
+
+/** For each word, the synonyms of every phrase that it is in. */
+async function synonymsOf(db: CatalogueDb, words: QueryWord[]): Promise<string[][]> {
+    const phrases = runsOf(words).map((run) => ({ ...run, key: termKey(run.key) }));
+    const added = await sql`
+        select key, terms from synonyms where key in ${anyOf(phrases.map(({ key }) => key))}`.all<{
+        key: string;
+        terms: string;
+    }>(db);
+    const termsFor = (key: string): string[] => [
+        ...tradeSynonymsOf(key),
+        ...added.filter((row) => row.key === key).flatMap(({ terms }) => JSON.parse(terms) as string[])
+    ];
+    return words.map((_, place) => [
+        ...new Set(phrases.filter(({ from, to }) => from <= place && place < to).flatMap(({ key }) => termsFor(key)))
+    ]);
+}
+
+function withPlurals(term: string): string[][] {
+    const words = wordsOf(term).filter((word) => !FILLER_WORDS.has(word));
+    const last = words.pop();
+    return last ? [last, ...pluralFormsOf(last)].map((form) => [...words, form]) : [];
+}
+
+function guessesFor(
+    { text, kind }: QueryWord,
+    before: QueryWord | undefined,
+    after: QueryWord | undefined,
+    synonyms: string[]
+): Guess[] {
+    // "PT 100" may be written PT100, but 1 and 2 are not 12.
+    const canJoin = (other?: QueryWord): other is QueryWord =>
+        other !== undefined && [kind, other.kind].includes('word');
+    const joined = [...(canJoin(before) ? [before.text + text] : []), ...(canJoin(after) ? [text + after.text] : [])];
+    return [
+        ...guessed('literal', readingsOf(text)),
+        ...guessed('spelling', [
+            ...alone([...pluralFormsOf(text), ...joined]),
+            ...(kind === 'word' ? splitFormsOf(text) : [])
+        ]),
+        ...guessed('synonym', synonyms.flatMap(withPlurals))
+    ];
+}
+
+/** The bounds of the words that complete this one. Digits are completed only by letters: 6203 by 6203ZZ, not 62030. */
+function completionBoundsOf({ text, kind }: QueryWord): [string, string] {
+    if (kind === 'measure' || text.length < MIN_BEGINNING_LENGTH) return ['', ''];
+    return [kind === 'number' ? `${text}\`` : text, `${text}\uffff`];
+}
+
+/** Looks words up, and finds those between each pair of bounds, which are listed by the pair's place. */
+async function lookUp(
+    db: CatalogueDb,
+    words: string[],
+    bounds: [string, string][]
+): Promise<{ known: Map<string, KnownWord>; between: string[][] }> {
+    const isBetween = sql`word > bound.value->>0 and word < bound.value->>1`;
+    const found = await sql`
+        with asked as materialized (select value as word from json_each(${[...new Set(words)]})),
+            bound as materialized (select key as place, value from json_each(${bounds}))
+        select json_group_array(json_array(place, word, names, heads, details, maker_id)) as words from (
+            select null as place, word, names, heads, details, null as maker_id from asked cross join vocabulary using (word)
+            union all
+            select null, word, 0, 0, 0, maker_id from asked cross join maker_words using (word)
+            union all
+            select place, word, names, heads, details, null from bound cross join vocabulary
+            where word in (select word from vocabulary where ${isBetween} order by word limit ${MAX_COMPLETIONS + 1})
+            union all
+            select place, word, 0, 0, 0, maker_id from bound cross join maker_words where ${isBetween}
+        )`.first<{ words: string }>(db);
+
+    type Row = [
+        place: number | null,
+        word: string,
+        names: number,
+        heads: number,
+        details: number,
+        makerId: number | null
+    ];
+    const known = new Map<string, KnownWord>();
+    const between = bounds.map(() => new Set<string>());
+    for (const [place, word, names, heads, details, makerId] of JSON.parse(found?.words ?? '[]') as Row[]) {
+        const entry = known.get(word) ?? { word, names, heads, details, makerIds: [] };
+        if (makerId === null) Object.assign(entry, { names, heads, details });
+        else entry.makerIds.push(makerId);
+        known.set(word, entry);
+        if (place !== null) between[place]?.add(word);
+    }
+    return { known, between: between.map((set) => [...set]) };
+}
+
+function wordingsOf(guesses: Guess[], known: Map<string, KnownWord>): Wording[] {
+    const wordings: Wording[] = [];
+    for (const { form, words } of guesses) {
+        if (!words.every((word) => known.has(word))) continue;
+        // "Heating element" finds nothing that "element" does not.
+        const isCovered = wordings.some((earlier) => earlier.words.every(({ word }) => words.includes(word)));
+        if (!isCovered) wordings.push({ form, words: words.flatMap((word) => known.get(word) ?? []) });
+    }
+    return wordings;
+}
+
+export async function slotsFor(db: CatalogueDb, words: QueryWord[]): Promise<Slot[]> {
+    const synonyms = await synonymsOf(db, words);
+    const guesses = words.map((word, place) =>
+        guessesFor(word, words[place - 1], words[place + 1], synonyms[place] ?? [])
+    );
+    const { known, between } = await lookUp(
+        db,
+        guesses.flat().flatMap((guess) => guess.words),
+        words.map(completionBoundsOf)
+    );
+    return words.map((word, place) => {
+        const completions = between[place] ?? [];
+        const isOpen = completions.length > MAX_COMPLETIONS && word.kind === 'word';
+        const wordings = wordingsOf(
+            [...(guesses[place] ?? []), ...guessed('beginning', isOpen ? [] : alone(completions))],
+            known
+        );
+        if (isOpen) {
+            const makerIds = completions.flatMap((completion) => known.get(completion)?.makerIds ?? []);
+            wordings.push({
+                form: 'beginning',
+                words: [{ word: word.text, names: 1, heads: 1, details: 1, makerIds, isOpen }]
+            });
+        }
+        return { ...word, wordings, isTradeTerm: (synonyms[place] ?? []).length > 0 };
+    });
+}
+
+/**
+ * The slots with what each unknown word may have been, or each word if all are known. A term of the trade is never
+ * taken for a mistake. Null if that adds nothing.
+ */
+export async function withTypos(db: CatalogueDb, slots: Slot[]): Promise<Slot[] | null> {
+    const isUnknown = ({ wordings }: Slot): boolean =>
+        wordings.every(({ form, words }) => form === 'spelling' && words.length > 1);
+    const suspects = slots.some(isUnknown) ? slots.filter(isUnknown) : slots;
+    const forms = slots.map((slot) => (suspects.includes(slot) && !slot.isTradeTerm ? typoFormsOf(slot.text) : []));
+    if (forms.every(({ length }) => length === 0)) return null;
+    const { known } = await lookUp(db, forms.flat(), []);
+    if (known.size === 0) return null;
+    return slots.map((slot, place) => ({
+        ...slot,
+        wordings: [
+            ...slot.wordings,
+            ...wordingsOf(guessed('typo', alone((forms[place] ?? []).filter((form) => known.has(form)))), known)
+        ]
+    }));
+}

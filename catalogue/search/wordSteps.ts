@@ -1,0 +1,129 @@
+import sortBy from 'lodash/sortBy';
+
+import type { MatchKind } from '../../contract/search.contract';
+import { wordsOf } from '../../contract/searchKey';
+import { MIN_FRAGMENT_LENGTH, MIN_QUERY_LENGTH } from '../../contract/searchQuery';
+import { anyOf, type Sql, sql } from '../database';
+import { either, entryOf, every, FIELD, partIdOf, term } from '../terms';
+import { havingAll, type Scope, tiersOf } from './expressions';
+import type { HitList, Reason } from './hitList';
+import { outside, type Run, runsOf } from './query';
+import type { Slot } from './wordForms';
+
+// The steps that find parts by words.
+
+// The parts of more models than this are read from `fitment`, since the text index seeks each term in turn.
+const MAX_MODEL_TERMS = 24;
+
+const KINDS: Record<Scope, MatchKind> = { name: 'name', maker: 'maker', details: 'description' };
+
+const fitting = (modelId: string | number): string => term(FIELD.model + modelId);
+
+/** Over `parts p`: it has all these words somewhere. Null if no part can. */
+export function describedBy(slots: Slot[]): Sql | null {
+    const expression = havingAll(slots, 'details');
+    if (!expression) return null;
+    return sql`exists (select 1 from part_words(${expression}) where rowid = ${entryOf(sql`p.rank`, sql`p.id`)})`;
+}
+
+/** SQLite reads each tier only when those before it have left room. */
+async function takeTiers(list: HitList, tiers: (string | null)[], reason: Reason, also = sql`true`): Promise<void> {
+    if (tiers.length === 0) return;
+    const { manufacturerId, modelId } = list.filters;
+    const ofMaker = manufacturerId
+        ? [either([FIELD.maker, FIELD.fittedMaker].map((field) => term(field + manufacturerId)))]
+        : [];
+    const expressions = tiers
+        .flatMap((tier) => (modelId ? [every([fitting(modelId), tier]), tier] : [tier]))
+        .map((tier) => every([...ofMaker, tier]));
+    await list.take(
+        sql`
+            select distinct p.id from json_each(${expressions}) tier cross join part_words(tier.value) w
+            cross join parts p on p.id = ${partIdOf(sql`w.rowid`)}
+            where ${also} and ${list.isCandidate}`,
+        reason
+    );
+}
+
+/** Adds nothing if the scope finds only what the narrower one did. */
+export async function addWords(list: HitList, slots: Slot[], scope: Scope, narrower?: Scope): Promise<void> {
+    if (list.room === 0 || (narrower && havingAll(slots, scope) === havingAll(slots, narrower))) return;
+    await takeTiers(list, tiersOf(slots, scope), { kind: KINDS[scope], slots });
+}
+
+/** Matches the models that have each word of a run, or begin as it does. A size counts only as a whole name: 500A. */
+function namingModel(run: Run, slots: Slot[]): string | null {
+    const own = slots.slice(run.from, run.to);
+    const texts = own.map(({ text }) => text);
+    if (own.every(({ kind, text }) => kind !== 'word' && /\D/.test(text)))
+        return /^m?[\d-]+[a-z]?$/.test(texts.join(' ')) ? term(run.key) : null;
+    const isOpen = run.key.length >= MIN_FRAGMENT_LENGTH;
+    return either([every(wordsOf(texts.join(' ')).map(term)), term(run.key) + (isOpen ? '*' : '')]);
+}
+
+interface NamedModels {
+    run: Run;
+    /** The models of which the run is the whole name or code, and the others, shortest name first. */
+    groups: [whole: number[], others: number[]];
+}
+
+async function modelsNamedIn({ db }: HitList, slots: Slot[], runs: Run[]): Promise<NamedModels[]> {
+    const asked = runs.map((run) => [namingModel(run, slots), ` ${run.key} `]);
+    const rows = await sql`
+        select run.key as place, instr(' ' || m.keys || ' ', run.value->>1) > 0 as isWhole,
+            json_group_array(m.id order by length(m.name), m.id) as ids
+        from json_each(${asked}) run cross join model_words(run.value->>0) w cross join models m on m.id = w.rowid
+        group by 1, 2`.all<{ place: number; isWhole: number; ids: string }>(db);
+    const idsOf = (place: number, isWhole: number): number[] =>
+        JSON.parse(rows.find((row) => row.place === place && row.isWhole === isWhole)?.ids ?? '[]') as number[];
+    return runs.map((run, place) => ({ run, groups: [idsOf(place, 1), idsOf(place, 0)] }));
+}
+
+async function addFitted(list: HitList, slots: Slot[], run: Run, ids: number[]): Promise<void> {
+    if (ids.length === 0 || list.room === 0) return;
+    const reason: Reason = { kind: 'model', slots, model: { slots: slots.slice(run.from, run.to), ids } };
+    const rest = outside(run, slots);
+    if (rest.length === 0) {
+        const fitted = sql`
+            select distinct p.id from json_each(${ids}) model cross join fitment on model_id = model.value
+            cross join parts p on p.id = part_id where ${list.isCandidate}`;
+        return list.take(fitted, reason);
+    }
+    const tiers = [...new Set([...tiersOf(rest, 'maker'), ...tiersOf(rest, 'details')])];
+    if (ids.length <= MAX_MODEL_TERMS) {
+        return takeTiers(
+            list,
+            tiers.map((tier) => every([either(ids.map(fitting)), tier])),
+            reason
+        );
+    }
+    const isFitted = sql`${partIdOf(sql`w.rowid`)} in (select part_id from fitment where model_id in ${anyOf(ids)})`;
+    return takeTiers(list, tiers, reason, isFitted);
+}
+
+/**
+ * Parts that fit a model which some of the words name, and have the other words. Once a run is a model's whole name and
+ * finds parts, no other is tried.
+ */
+export async function addModels(list: HitList, slots: Slot[]): Promise<void> {
+    if (list.room === 0) return;
+    const unknown = slots.filter(({ wordings }) => wordings.length === 0);
+    const runs = runsOf(slots).filter(
+        (run) =>
+            run.key.length >= MIN_QUERY_LENGTH &&
+            !outside(run, slots).some((slot) => unknown.includes(slot)) &&
+            namingModel(run, slots)
+    );
+    if (runs.length === 0) return;
+    const named = await modelsNamedIn(list, slots, runs);
+    for (const {
+        run,
+        groups: [whole, others]
+    } of sortBy(named, ({ groups }) => groups[0].length === 0)) {
+        const room = list.room;
+        await addFitted(list, slots, run, whole);
+        const isNamed = list.room < room;
+        await addFitted(list, slots, run, others);
+        if (isNamed) return;
+    }
+}

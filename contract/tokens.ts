@@ -1,0 +1,152 @@
+import { foldText, WORD_CHARACTERS, WORD_PATTERN } from './searchKey';
+
+/** The unit in which values are compared, how many of it this one is, and its spellings in folded text. */
+const UNITS: [base: string, factor: number, spellings: string][] = [
+    ['w', 1, 'w|watt|watts|вт'],
+    ['w', 1000, 'kw|kilowatt|kilowatts|квт'],
+    ['v', 1, 'v|volt|volts|vac|vdc|в'],
+    ['v', 1000, 'kv'],
+    ['v', 0.001, 'mv|millivolt|millivolts'],
+    ['a', 1, 'a|amp|amps|ampere|amperes'],
+    ['a', 0.001, 'ma|milliamp|milliamps'],
+    ['uf', 1, 'uf|ufd|mf|mfd|microfarad|microfarads|micro farad|мкф'],
+    ['mm', 1, 'mm|millimetre|millimetres|millimeter|millimeters|мм'],
+    ['mm', 10, 'cm|см'],
+    ['mm', 1000, 'm|mtr|metre|metres|meter|meters'],
+    ['in', 1, `in|ins|inch|inches|"|”|“|''|’’|′′`],
+    ['ft', 1, 'ft'],
+    ['c', 1, 'c|°c|° c|oc|degc|deg c|degree c|degrees c|celsius'],
+    ['f', 1, 'f|°f|° f|degf|deg f|degree f|degrees f|fahrenheit'],
+    ['mbar', 1, 'mbar|millibar'],
+    ['mbar', 1000, 'bar'],
+    ['psi', 1, 'psi'],
+    ['hz', 1, 'hz|hertz'],
+    ['hp', 1, 'hp|horsepower'],
+    ['ph', 1, 'ph|phase'],
+    ['rpm', 1, 'rpm'],
+    ['ohm', 1, 'ohm|ohms|ω'],
+    ['ohm', 1000, 'k|kohm|kohms|k ohm|kω'],
+    ['l', 1, 'l|lt|ltr|litre|litres|liter|liters'],
+    ['l', 0.001, 'ml'],
+    ['kg', 1, 'kg'],
+    ['oz', 1, 'oz|ounce|ounces']
+];
+const UNIT_BY_SPELLING = new Map(
+    UNITS.flatMap(([base, factor, spellings]) => spellings.split('|').map((it) => [it, { base, factor }] as const))
+);
+const LENGTH_UNITS = ['mm', 'in'];
+
+// Only the fractions that sizes come in, since 50/60 Hz and 12/24 V are two values each.
+const FRACTION = '(?:1/(?:[1-7]\\d|[2-9])|2/3|3/4|[357]/8|[1-6]?[13579]/(?:16|32|64))(?!\\d)';
+const NUMBER = `(?:\\d{1,2}[ -]{1,2})?${FRACTION}|(?:\\d+(?:[.,]\\d+)?|(?<![a-z0-9.])\\.\\d+)(?![.,]?\\d)`;
+const UNIT = [...UNIT_BY_SPELLING.keys()].sort((a, b) => b.length - a.length).join('|');
+// Ø folds to "o", and M marks a thread. The "V" of "2 V-belts" is no unit.
+const VALUE = `(o ?|m)?(${NUMBER})(?:(?:[ -](?![a-z]-[a-z]))?(${UNIT}))?`;
+const SEPARATOR = ' ?[x×*] ?|[-/]';
+const END = `(?:(?<![${WORD_CHARACTERS}])|(?![${WORD_CHARACTERS}])|(?=bsp|npt|unf|unc|dia|od\\b|id\\b))`;
+const SIZE = `${VALUE}(?:(?:${SEPARATOR})${VALUE}){0,3}`;
+// A pipe thread or a gastronorm size may touch its fraction: G1/2, GN1/1.
+const SIZE_LABEL = '(?:g|gn|r|rp)(?=\\d/\\d)';
+
+const TOKEN = new RegExp(`${SIZE}${END}|${SIZE_LABEL}|${WORD_PATTERN}`, 'g');
+const WHOLE_SIZE = new RegExp(`^${SIZE}$`);
+const VALUE_IN_SIZE = new RegExp(`${VALUE}(${SEPARATOR}|$)`, 'g');
+
+/** A word, or a size however many words it is written in. `start` and `end` are places in the folded text. */
+export interface Token {
+    text: string;
+    start: number;
+    end: number;
+}
+
+/** A value, a range or a set of dimensions, as terms. Two sizes that are equal have the same terms. */
+export interface Size {
+    /** Whatever their unit: "2.5" for 2,5 kW. */
+    numbers: string[];
+    /** In the base unit: "2500w". Null when no unit is given. */
+    values: string[] | null;
+    isLength: boolean;
+}
+
+function amountOf(written: string, factor: number): number {
+    const fraction = /^(?:(\d+)[ -]+)?(\d+)\/(\d+)$/.exec(written);
+    if (fraction) return Number(fraction[1] ?? 0) + Number(fraction[2]) / Number(fraction[3]);
+    // 1,500 W has a thousands comma, and 1,500 kW a decimal one.
+    const hasThousands = factor === 1 && /^[1-9]\d{0,2},\d{3}$/.test(written);
+    return Number(written.replace(',', hasThousands ? '' : '.'));
+}
+
+function rounded(amount: number): string {
+    return String(Math.round(amount * 1000) / 1000);
+}
+
+/** Neighbours also make a term together, so that 530x530 is not found in 530x325. Dimensions go either way round. */
+function withPairs(terms: string[], separators: string[]): string[] {
+    const pairs = separators.flatMap((separator, place) => {
+        const pair = terms.slice(place, place + 2);
+        if (separator === 'x') return pair.sort().join('x');
+        return separator === '/' && /^\d\/\d$/.test(pair.join('/')) ? pair.join('/') : [];
+    });
+    return [...terms, ...pairs];
+}
+
+/** Null for a token that is a word. */
+export function sizeOf(token: string): Size | null {
+    if (!WHOLE_SIZE.test(token)) return null;
+    const [numbers, values, separators]: [string[], string[], string[]] = [[], [], []];
+    const bases = new Set<string>();
+    let unit: { base: string; factor: number } | undefined;
+    // From the right, since a unit is written once, at the end: 50-300 °C. "2 x 1.5 kW" counts two of them.
+    for (const [, mark, written = '', spelling = '', after = ''] of [...token.matchAll(VALUE_IN_SIZE)].reverse()) {
+        const separator = /[x×*]/.test(after) ? 'x' : after;
+        const isCount = separator === 'x' && !LENGTH_UNITS.includes(unit?.base ?? '');
+        unit = UNIT_BY_SPELLING.get(spelling) ?? (isCount ? undefined : unit);
+        const amount = amountOf(written, unit?.factor ?? 1);
+        const isThread = mark === 'm';
+        const number =
+            (isThread ? mark : '') + (/[.,]/.test(written) ? rounded(amount) : written.replace(/[ -]+/, '+'));
+        numbers.unshift(number);
+        values.unshift(unit && !isThread ? rounded(amount * unit.factor) + unit.base : number);
+        separators.unshift(separator);
+        if (unit) bases.add(unit.base);
+    }
+    return {
+        numbers: withPairs(numbers, separators),
+        values: bases.size > 0 ? withPairs(values, separators) : null,
+        isLength: LENGTH_UNITS.some((base) => bases.has(base))
+    };
+}
+
+/** The words and sizes of text that is already folded. */
+export function tokensIn(folded: string): Token[] {
+    return Array.from(folded.matchAll(TOKEN), ({ 0: text, index }) => ({
+        text,
+        start: index,
+        end: index + text.length
+    }));
+}
+
+/** The text of each token. */
+export function tokensOf(text: string): string[] {
+    return foldText(text).match(TOKEN) ?? [];
+}
+
+const withoutUnit = (number: string): string => `${number}?`;
+
+/** The terms under which a token of stored text is found. */
+export function termsOf(token: string): string[] {
+    const size = sizeOf(token);
+    return size ? [...size.numbers, ...(size.values ?? size.numbers.map(withoutUnit))] : [token];
+}
+
+/**
+ * The ways in which stored text can hold a token of a query. Each is a list of terms that must all be there.
+ * A length also matches the same number with no unit, which is how names often give it.
+ */
+export function readingsOf(token: string): string[][] {
+    const size = sizeOf(token);
+    if (!size) return [[token]];
+    if (size.values) return size.isLength ? [size.values, size.numbers.map(withoutUnit)] : [size.values];
+    const inInches = /[./]/.test(token) ? sizeOf(`${token}in`)?.values : null;
+    return inInches ? [size.numbers, inInches] : [size.numbers];
+}

@@ -1,0 +1,26 @@
+import Database from 'libsql';
+import memoize from 'lodash/memoize';
+
+import type { CatalogueDb, SqlValue } from '../../catalogue';
+
+// Nothing else waits on the thread that writes, so a whole page of the feed is indexed at once.
+const BATCH_SIZE = 10_000;
+
+export interface SqliteFile extends CatalogueDb {
+    close(): void;
+}
+
+/** A connection for a catalogue copy. Every call blocks its thread, so a server makes them in a worker. */
+export function openSqlite(file: string): SqliteFile {
+    const connection = new Database(file);
+    // Readers do not wait for the writer. A power cut may lose the last pages, which the feed then sends again.
+    connection.exec(
+        'pragma busy_timeout = 10000; pragma journal_mode = wal; pragma synchronous = normal; pragma cache_size = -32000'
+    );
+    const prepared = memoize((statement: string) => connection.prepare(statement));
+    return {
+        batchSize: BATCH_SIZE,
+        query: async <Row>(statement: string, parameters: SqlValue[]) => prepared(statement).all(parameters) as Row[],
+        close: () => void connection.close()
+    };
+}
