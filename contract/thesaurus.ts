@@ -7,10 +7,21 @@ export function termKey(term: string): string {
     return stemOf(wordsOf(term).join(''));
 }
 
+/** For each entry, the terms that may be searched for and those that they then find. */
+export function thesaurusEntries(): [asked: string[], meant: string[]][] {
+    return TRADE_TERMS.split(/[;\n]/)
+        .filter((entry) => entry.trim())
+        .map((entry) => {
+            const [asked = [], meant = asked] = entry
+                .split('>')
+                .map((side) => side.split(',').map((term) => term.trim()));
+            return [asked, meant];
+        });
+}
+
 function readThesaurus(): Map<string, string[]> {
     const synonyms = new Map<string, string[]>();
-    for (const entry of TRADE_TERMS.split(/[;\n]/).filter((line) => line.trim())) {
-        const [asked = [], meant = asked] = entry.split('>').map((side) => side.split(',').map((term) => term.trim()));
+    for (const [asked, meant] of thesaurusEntries()) {
         for (const key of new Set(asked.map(termKey))) synonyms.set(key, [...(synonyms.get(key) ?? []), ...meant]);
     }
     return synonyms;
