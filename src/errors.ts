@@ -12,6 +12,18 @@ export class Refusal extends Error {
     }
 }
 
+export class TooManyRequests extends Refusal {
+    constructor(
+        readonly retryAfterSeconds: number,
+        message = 'Too many attempts. Wait a little, then try again.'
+    ) {
+        super(429, 'too_many_requests', message);
+    }
+}
+
+export const SIGNED_OUT = new Refusal(401, 'signed_out', 'Sign in to carry on.');
+export const DATABASE_DOWN = new Refusal(503, 'database_down', 'The database is not answering. Try again shortly.');
+
 export function notFound(thing: string): Refusal {
     return new Refusal(404, 'not_found', `That ${thing} was not found.`);
 }

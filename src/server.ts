@@ -9,6 +9,7 @@ import { OperatorError } from './errors';
 import { allJobs } from './jobs';
 import { startJobs } from './jobs/job';
 import { serveChat, socketOptions } from './routes/chat.socket';
+import { HeavyAnswers } from './routes/heavyAnswers';
 import type { ServerContext } from './routes/route';
 import type { Runtime } from './runtime';
 
@@ -32,7 +33,7 @@ function hostInUrl(host: string): string {
 export async function startServer(runtime: Runtime): Promise<RunningServer> {
     const { HOST, PORT } = runtime.settings;
     const io = new Server(socketOptions);
-    const context: ServerContext = { ...runtime, io };
+    const context: ServerContext = { ...runtime, io, heavyAnswers: new HeavyAnswers() };
     const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(context));
     io.attach(http);
     await serveChat(context);

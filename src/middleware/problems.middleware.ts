@@ -4,7 +4,7 @@ import pick from 'lodash/pick';
 import type { Logger } from 'pino';
 
 import type { Problem } from '../../contract/common.contract';
-import { notFound, Refusal } from '../errors';
+import { notFound, Refusal, TooManyRequests } from '../errors';
 
 // Errors that Express, its body parser and its file sender raise carry a status.
 const REFUSALS_BY_STATUS: Record<number, Refusal> = {
@@ -30,6 +30,7 @@ export function answerProblems(logger: Logger): ErrorRequestHandler {
     return (failure: unknown, _request, response, next) => {
         if (response.headersSent) return next(failure);
         const { status, error } = describeProblem(failure, response.locals.traceId, logger);
+        if (failure instanceof TooManyRequests) response.set('Retry-After', String(failure.retryAfterSeconds));
         response.status(status).type('json').set('Cache-Control', 'no-store').json({ error });
     };
 }

@@ -1,4 +1,4 @@
-import type { Request, RequestHandler } from 'express';
+import type { Request, RequestHandler, Response } from 'express';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 
 import { Refusal } from '../errors';
@@ -23,6 +23,11 @@ export function addressOf(request: Request): string {
     return ipKeyGenerator(request.ip ?? '');
 }
 
+/** The account that made a request, or its address when it is a guest's. */
+export function requesterOf(request: Request, { locals }: Response): string {
+    return locals.caller?.id ?? addressOf(request);
+}
+
 export function limitRate({ settings, database }: Runtime, rule: RateRule): RequestHandler {
     const limit = Math.ceil(rule.limit * settings.RATE_LIMIT_FACTOR);
     const windowMs = rule.windowMinutes * 60_000;
@@ -36,7 +41,7 @@ export function limitRate({ settings, database }: Runtime, rule: RateRule): Requ
                 ? exactStore(add)
                 : batchedStore(add, { limit, batch, windowMs }),
         skipSuccessfulRequests: rule.failuresOnly,
-        keyGenerator: (request, response) => rule.keyOf?.(request) ?? response.locals.caller?.id ?? addressOf(request),
+        keyGenerator: (request, response) => rule.keyOf?.(request) ?? requesterOf(request, response),
         standardHeaders: true,
         legacyHeaders: false,
         validate: false,

@@ -8,22 +8,21 @@ import type { Endpoint, ParsedInputOf, ResponseOf } from '../../contract/endpoin
 import type { Db } from '../database/schema';
 import { notFound, parseOrRefuse, Refusal } from '../errors';
 import { withinSize } from '../middleware/bodyLimit.middleware';
-import { limitRate, type RateRule } from '../middleware/rateLimit.middleware';
+import { limitRate, type RateRule, requesterOf } from '../middleware/rateLimit.middleware';
 import type { Runtime } from '../runtime';
 import { type Caller, identifyCaller } from '../services/accounts/sessions.service';
 import { applyOnce } from '../services/idempotency/idempotency.service';
+import type { JsonText } from '../work/jsonText';
+import type { Asker } from '../work/workQueue';
+import type { HeavyAnswers } from './heavyAnswers';
+import { type FileReply, sendReply } from './sendReply';
 
 export interface ServerContext extends Runtime {
     io: Server;
+    heavyAnswers: HeavyAnswers;
 }
 
-/** The answer of an endpoint that `produces` a file. Ranges and revalidation are handled for it. */
-export interface FileReply {
-    file: string;
-    cacheControl: string;
-}
-
-export type Reply<E extends Endpoint> = E extends { produces: string } ? FileReply : ResponseOf<E>;
+export type Reply<E extends Endpoint> = E extends { produces: string } ? FileReply : ResponseOf<E> | JsonText;
 
 export type Call<E extends Endpoint> = ParsedInputOf<E> & {
     /** For a public endpoint, the guest's view. Otherwise one transaction as the caller. */
@@ -31,6 +30,8 @@ export type Call<E extends Endpoint> = ParsedInputOf<E> & {
     caller: E['access'] extends 'public' ? undefined : Caller;
     context: ServerContext;
     request: Request;
+    /** For work that waits in a queue. Its signal is aborted when the caller has gone. */
+    asker: Asker;
     /** For effects outside the database, such as broadcasts, which must not happen if the write rolls back. */
     afterCommit(effect: () => void): void;
 };
@@ -46,6 +47,11 @@ export interface RouteOptions<E extends Endpoint> {
     fingerprint?(call: Call<E>): unknown;
     /** For the rare route that manages its own transactions. It ignores Idempotency-Key, and its `db` is the guest's. */
     ownTransactions?: boolean;
+    /**
+     * For a catalogue answer that can run to megabytes: it waits its turn, and its `db` is the guest's. `versionOf` is a
+     * cheap value that changes whenever the answer would. With it the answer is made once, and a 304 costs nothing.
+     */
+    heavy?: { versionOf?(call: Call<E>): Promise<unknown> };
 }
 
 export interface Route {
@@ -54,6 +60,7 @@ export interface Route {
 }
 
 const MAX_JSON_BYTES = 100_000;
+const ABANDONED = new Refusal(408, 'abandoned', 'The connection closed before the answer was ready.');
 
 function readJson(limit: number): RequestHandler {
     return withinSize(
@@ -86,16 +93,12 @@ function requireAccess({ access }: Endpoint, { database }: ServerContext): Reque
     };
 }
 
-function send(endpoint: Endpoint, response: Response, reply: unknown): void {
-    if (endpoint.produces) {
-        const { file, cacheControl } = reply as FileReply;
-        const headers = { 'Content-Type': endpoint.produces, 'Cache-Control': cacheControl };
-        response.sendFile(file, { dotfiles: 'allow', headers });
-        return;
-    }
-    response.set('Cache-Control', endpoint.access === 'public' && endpoint.method === 'get' ? 'no-cache' : 'no-store');
-    if (endpoint.response) response.status(endpoint.status ?? 200).json(reply);
-    else response.status(204).end();
+function askerOf(request: Request, response: Response): Asker {
+    const gone = new AbortController();
+    const abortIfUnanswered = (): void => void (response.writableEnded || gone.abort(ABANDONED));
+    if (response.closed) abortIfUnanswered();
+    response.once('close', abortIfUnanswered);
+    return { owner: requesterOf(request, response), signal: gone.signal };
 }
 
 /** Binds an endpoint of the contract to its handler, with validation, access, row-level security and idempotency. */
@@ -108,7 +111,8 @@ export function route<E extends Endpoint>(
         prepare,
         replay,
         fingerprint,
-        ownTransactions
+        ownTransactions,
+        heavy
     }: RouteOptions<E> = {}
 ): Route {
     const isKeyed = endpoint.method !== 'get' && endpoint.access !== 'public' && !ownTransactions;
@@ -129,19 +133,29 @@ export function route<E extends Endpoint>(
         });
     }
 
-    function answer(context: ServerContext): RequestHandler {
-        return async (request, response) => {
-            const { caller } = response.locals;
-            const effects: (() => void)[] = [];
-            const afterCommit = (effect: () => void): void => void effects.push(effect);
-            const call = { ...parseInput(endpoint, request), caller, context, request, afterCommit } as Call<E>;
-            const reply =
-                caller && !ownTransactions
-                    ? await context.database.asCaller(caller.id, (db) => handleOnce({ ...call, db }, caller.id))
-                    : await handle({ ...call, db: context.database.guest });
-            effects.forEach((effect) => effect());
-            send(endpoint, response, reply);
-        };
+    async function answer(context: ServerContext, request: Request, response: Response): Promise<void> {
+        const { database, heavyAnswers } = context;
+        const { caller } = response.locals;
+        const effects: (() => void)[] = [];
+        const afterCommit = (effect: () => void): void => void effects.push(effect);
+        const input = parseInput(endpoint, request);
+        const asker = askerOf(request, response);
+        const call = { ...input, db: database.guest, caller, context, request, asker, afterCommit } as Call<E>;
+        response.set(
+            'Cache-Control',
+            endpoint.access === 'public' && endpoint.method === 'get' ? 'no-cache' : 'no-store'
+        );
+
+        if (heavy) {
+            const identity = heavy.versionOf && JSON.stringify([endpoint.path, input, await heavy.versionOf(call)]);
+            return heavyAnswers.send(request, response, { identity, asker, compute: () => handle(call) });
+        }
+        const reply =
+            caller && !ownTransactions
+                ? await database.asCaller(caller.id, (db) => handleOnce({ ...call, db }, caller.id))
+                : await handle(call);
+        effects.forEach((effect) => effect());
+        sendReply(endpoint, request, response, reply);
     }
 
     return {
@@ -151,7 +165,7 @@ export function route<E extends Endpoint>(
             ...(endpoint.body ? [readJson(maxJsonBytes)] : []),
             ...rateRules.map((rule) => limitRate(context, rule)),
             ...(prepare?.(context) ?? []),
-            answer(context)
+            (request, response) => answer(context, request, response)
         ]
     };
 }

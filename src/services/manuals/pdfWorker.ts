@@ -1,40 +1,22 @@
-// A child process of pdfEngine.ts. pdf.js is slow and meets files from anywhere, so it never runs beside the API.
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
-
+// A worker process of pdfEngine.ts.
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs' with { 'resolution-mode': 'import' };
 import sharp from 'sharp';
 
 import { joinPageText } from '../../../contract/pageText';
+import { serveTasks } from '../../work/serveTasks';
+import { openPdf, renderPixels } from './pdfPages';
 
 export type PdfTask = { kind: 'text'; file: string } | { kind: 'image'; file: string; page: number; width: number };
-export type PdfFault = 'locked' | 'broken';
-export type PdfOutcome = { value: string[] | Uint8Array } | { fault: PdfFault; detail: string };
 
-/** The part of pdf.js's own canvas factory that its types leave out. */
-interface CanvasFactory {
-    create(width: number, height: number): { canvas: { data(): Buffer } };
-}
-
-const PDFJS_DIR = path.dirname(require.resolve('pdfjs-dist/package.json'));
+const MAX_PAGES = 10_000;
 const MAX_HEIGHT_IN_WIDTHS = 4;
 
-async function openPdf(file: string): Promise<PDFDocumentProxy> {
-    const { getDocument, VerbosityLevel } = await import('pdfjs-dist/legacy/build/pdf.mjs');
-    const { buffer, byteOffset, length } = await readFile(file);
-    return getDocument({
-        data: new Uint8Array(buffer, byteOffset, length),
-        // Without the decoders in wasm/, a scanned page renders blank and reports success.
-        wasmUrl: `${PDFJS_DIR}/wasm/`,
-        standardFontDataUrl: `${PDFJS_DIR}/standard_fonts/`,
-        cMapUrl: `${PDFJS_DIR}/cmaps/`,
-        iccUrl: `${PDFJS_DIR}/iccs/`,
-        isEvalSupported: false,
-        verbosity: VerbosityLevel.ERRORS
-    }).promise;
+class TooManyPages extends Error {
+    override readonly name = 'TooManyPages';
 }
 
 async function readText(pdf: PDFDocumentProxy): Promise<string[]> {
+    if (pdf.numPages > MAX_PAGES) throw new TooManyPages(`the PDF has over ${MAX_PAGES} pages`);
     const texts: string[] = [];
     for (let number = 1; number <= pdf.numPages; number++) {
         const page = await pdf.getPage(number);
@@ -48,16 +30,9 @@ async function readText(pdf: PDFDocumentProxy): Promise<string[]> {
 async function renderImage(pdf: PDFDocumentProxy, number: number, wantedWidth: number): Promise<Buffer> {
     const page = await pdf.getPage(number);
     const size = page.getViewport({ scale: 1 });
-    const viewport = page.getViewport({
-        scale: wantedWidth / Math.max(size.width, size.height / MAX_HEIGHT_IN_WIDTHS)
-    });
-    const width = Math.max(1, Math.round(viewport.width));
-    const height = Math.max(1, Math.round(viewport.height));
-    const { canvas } = (pdf.canvasFactory as CanvasFactory).create(width, height);
-    await page.render({ canvas: canvas as never, viewport }).promise;
-    page.cleanup();
-    // A copy: the canvas frees this memory when collected, which may be before sharp has read it.
-    return sharp(Buffer.from(canvas.data()), { raw: { width, height, channels: 4 } })
+    const scale = wantedWidth / Math.max(size.width, size.height / MAX_HEIGHT_IN_WIDTHS);
+    const { data, width, height } = await renderPixels(pdf, page, scale);
+    return sharp(data, { raw: { width, height, channels: 4 } })
         .removeAlpha()
         .webp({ quality: 55, effort: 2 })
         .toBuffer();
@@ -75,15 +50,5 @@ async function perform(task: PdfTask): Promise<string[] | Buffer> {
     return task.kind === 'text' ? readText(lastOpened.pdf) : renderImage(lastOpened.pdf, task.page, task.width);
 }
 
-function answer(outcome: PdfOutcome): void {
-    process.send?.(outcome);
-}
-
-process.on('message', (task: PdfTask) => {
-    perform(task).then(
-        (value) => answer({ value }),
-        (error: Error) =>
-            answer({ fault: error.name === 'PasswordException' ? 'locked' : 'broken', detail: error.message })
-    );
-});
-process.on('disconnect', () => process.exit());
+sharp.cache(false);
+serveTasks(perform);

@@ -1,16 +1,16 @@
 import { existsSync } from 'node:fs';
 
+import { LRUCache } from 'lru-cache';
+
 import { PAGE_IMAGE_WIDTHS, type PageImageSize } from '../../../contract/viewer.contract';
 import type { Db } from '../../database/schema';
 import { notFound, Refusal } from '../../errors';
+import { SharedWork } from '../../work/sharedWork';
 import { manualFileOf } from '../manuals/manualFiles';
 import { manualById } from '../manuals/manuals.service';
 import { renderPdfPage, UnreadablePdf } from '../manuals/pdfEngine';
 import { writeWholeFile } from '../media/images.service';
 import { pageImageFileOf } from './pageImageFiles';
-
-/** Past this a picture would arrive later than the PDF's own page, so it is refused at once. */
-export const MAX_PAGES_WAITING = 16;
 
 export interface PageImageWanted {
     id: string;
@@ -19,33 +19,34 @@ export interface PageImageWanted {
     size: PageImageSize;
 }
 
-const rendering = new Map<string, Promise<void>>();
+const UNDRAWABLE = new Refusal(422, 'unreadable_page', 'That page cannot be drawn.');
 
-async function render(publicDir: string, { sha256, page, size }: PageImageWanted, file: string): Promise<void> {
-    try {
-        await writeWholeFile(file, await renderPdfPage(manualFileOf(publicDir, sha256), page, PAGE_IMAGE_WIDTHS[size]));
-    } catch (error) {
-        throw error instanceof UnreadablePdf
-            ? new Refusal(422, 'unreadable_page', 'That page cannot be drawn.')
-            : error;
-    } finally {
-        rendering.delete(file);
-    }
-}
+const drawings = new SharedWork<void>();
+// A page that passed a limit would pass it again, at the same cost.
+const undrawable = new LRUCache<string, true>({ max: 10_000, ttl: 3_600_000 });
 
 /** The file that holds a page's picture. It is drawn when first asked for, and kept. */
-export async function pageImage(db: Db, publicDir: string, wanted: PageImageWanted): Promise<string> {
+export async function pageImage(
+    db: Db,
+    publicDir: string,
+    wanted: PageImageWanted,
+    signal?: AbortSignal
+): Promise<string> {
     const { sha256, pages } = await manualById(db, wanted.id);
-    if (wanted.sha256 !== sha256 || wanted.page > pages) throw notFound('page');
-    const file = pageImageFileOf(publicDir, sha256, wanted.page, wanted.size);
+    const { page, size } = wanted;
+    if (wanted.sha256 !== sha256 || page > pages) throw notFound('page');
+    const file = pageImageFileOf(publicDir, sha256, page, size);
     if (existsSync(file)) return file;
+    if (undrawable.has(file)) throw UNDRAWABLE;
 
-    if (!rendering.has(file)) {
-        if (rendering.size >= MAX_PAGES_WAITING) {
-            throw new Refusal(429, 'too_many_requests', 'Too many pages are being drawn. Try again shortly.');
-        }
-        rendering.set(file, render(publicDir, wanted, file));
-    }
-    await rendering.get(file);
+    await drawings.join(file, signal, async (unwanted) => {
+        const pdf = manualFileOf(publicDir, sha256);
+        const picture = await renderPdfPage(pdf, page, PAGE_IMAGE_WIDTHS[size], unwanted).catch((error: unknown) => {
+            if (!(error instanceof UnreadablePdf)) throw error;
+            undrawable.set(file, true);
+            throw UNDRAWABLE;
+        });
+        await writeWholeFile(file, picture);
+    });
     return file;
 }

@@ -1,0 +1,57 @@
+import { createHash } from 'node:crypto';
+import { promisify } from 'node:util';
+import { createGunzip, gzip } from 'node:zlib';
+
+import type { Request, Response } from 'express';
+import { LRUCache } from 'lru-cache';
+
+import { jsonOf } from '../work/jsonText';
+import { SharedWork } from '../work/sharedWork';
+import { type Asker, WorkQueue } from '../work/workQueue';
+
+const MAX_KEPT_BYTES = 48_000_000;
+
+export interface HeavyAnswer {
+    /** Names the content: two calls with one identity have the same answer. Without it, nothing is kept. */
+    identity?: string;
+    asker: Asker;
+    compute(): Promise<unknown>;
+}
+
+async function pack(compute: HeavyAnswer['compute']): Promise<Buffer> {
+    return promisify(gzip)(jsonOf(await compute()));
+}
+
+/** Answers that can run to megabytes. Each is made in turn and kept compressed, so a repeat costs nothing. */
+export class HeavyAnswers {
+    private readonly queue = new WorkQueue({ atOnce: 2, maxQueued: 1000, maxQueuedPerOwner: 100 });
+    private readonly making = new SharedWork<Buffer>();
+    private readonly kept = new LRUCache<string, Buffer>({
+        max: 2000,
+        maxSize: MAX_KEPT_BYTES,
+        sizeCalculation: (packed) => packed.buffer.byteLength
+    });
+
+    async send(request: Request, response: Response, { identity, asker, compute }: HeavyAnswer): Promise<void> {
+        const tag = identity && `W/"${createHash('sha1').update(identity).digest('base64url')}"`;
+        if (tag && request.get('If-None-Match') === tag) return void response.set('ETag', tag).status(304).end();
+        const packed = await (tag ? this.keptOrMade(tag, asker, compute) : this.queue.run(asker, () => pack(compute)));
+
+        if (tag) response.set('ETag', tag);
+        response.type('json').vary('Accept-Encoding');
+        if (request.acceptsEncodings('gzip')) response.set('Content-Encoding', 'gzip').end(packed);
+        else createGunzip().end(packed).pipe(response);
+    }
+
+    private async keptOrMade(tag: string, { owner, signal }: Asker, compute: HeavyAnswer['compute']): Promise<Buffer> {
+        const make = async (): Promise<Buffer> => {
+            const packed = this.kept.get(tag) ?? (await pack(compute));
+            this.kept.set(tag, packed);
+            return packed;
+        };
+        return (
+            this.kept.get(tag) ??
+            this.making.join(tag, signal, (unwanted) => this.queue.run({ owner, signal: unwanted }, make))
+        );
+    }
+}

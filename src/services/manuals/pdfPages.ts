@@ -1,0 +1,59 @@
+// For worker processes only: pdf.js is slow and meets files from anywhere, so it never runs beside the API.
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs' with {
+    'resolution-mode': 'import'
+};
+
+import { shrinkIfHuge } from './hugeImages';
+
+/** The part of pdf.js's own canvas factory that its types leave out. */
+interface CanvasFactory {
+    create(width: number, height: number): { canvas: { data(): Buffer } };
+}
+
+export interface PagePixels {
+    /** Red, green, blue and alpha. */
+    data: Buffer;
+    width: number;
+    height: number;
+}
+
+const PDFJS_DIR = path.dirname(require.resolve('pdfjs-dist/package.json'));
+const READ_BYTES = 1024 * 1024;
+
+/** Reads only the parts of the file that are asked for. */
+export async function openPdf(file: string): Promise<PDFDocumentProxy> {
+    const { getDocument, VerbosityLevel } = await import('pdfjs-dist/legacy/build/pdf.mjs');
+    return getDocument({
+        url: pathToFileURL(file),
+        disableStream: true,
+        disableAutoFetch: true,
+        rangeChunkSize: READ_BYTES,
+        // Without the decoders in wasm/, a scanned page renders blank and reports success.
+        wasmUrl: `${PDFJS_DIR}/wasm/`,
+        standardFontDataUrl: `${PDFJS_DIR}/standard_fonts/`,
+        cMapUrl: `${PDFJS_DIR}/cmaps/`,
+        iccUrl: `${PDFJS_DIR}/iccs/`,
+        isEvalSupported: false,
+        verbosity: VerbosityLevel.ERRORS
+    }).promise;
+}
+
+/** The upright page, at `scale` pixels to the point. */
+export async function renderPixels(pdf: PDFDocumentProxy, page: PDFPageProxy, scale: number): Promise<PagePixels> {
+    const viewport = page.getViewport({ scale });
+    const width = Math.max(1, Math.round(viewport.width));
+    const height = Math.max(1, Math.round(viewport.height));
+    const { canvas } = (pdf.canvasFactory as CanvasFactory).create(width, height);
+
+    // In Node, pdf.js gives each picture a canvas of its full size: 560 MB for an A0 scan, and then copies of that.
+    const { resolve } = Object.getPrototypeOf(page.objs) as PDFPageProxy['objs'];
+    page.objs.resolve = (id, value) => resolve.call(page.objs, id, shrinkIfHuge(value, width * height));
+
+    await page.render({ canvas: canvas as never, viewport }).promise;
+    page.cleanup();
+    // A copy: the canvas frees this memory when collected, which may be before the caller has read it.
+    return { data: Buffer.from(canvas.data()), width, height };
+}
