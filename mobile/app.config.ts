@@ -1,3 +1,7 @@
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import type { ExpoConfig } from 'expo/config';
 import { withAppDelegate, withGradleProperties } from 'expo/config-plugins';
 
@@ -5,20 +9,47 @@ const BRAND = '#8D1B3D';
 const APP_ID = process.env.APP_ID ?? 'com.example.spareparts';
 const cameraPermission = 'Scan part barcodes and photograph parts for the support team.';
 
+const supplierName = process.env.SUPPLIER_NAME || undefined;
+
+interface Artwork {
+    /** Holds icon.png and mark.png. */
+    folder: string;
+    backgroundColor: string;
+    logoUrl?: string;
+}
+
+/** Expo reads this file synchronously, so the drawing is done by another process. */
+function artworkFrom(logo: string): Artwork {
+    const folder = './.expo/brand';
+    const output = path.join(__dirname, folder);
+    execFileSync(process.execPath, [path.join(__dirname, '../scripts/draw-brand.mjs'), logo, output]);
+    const logoUrl = `data:image/webp;base64,${readFileSync(path.join(output, 'logo.webp'), 'base64')}`;
+    return { folder, backgroundColor: '#FFFFFF', logoUrl };
+}
+
+const { folder, backgroundColor, logoUrl }: Artwork = process.env.SUPPLIER_LOGO
+    ? artworkFrom(process.env.SUPPLIER_LOGO)
+    : { folder: './assets', backgroundColor: BRAND };
+const icon = `${folder}/icon.png`;
+const mark = `${folder}/mark.png`;
+
 const config: ExpoConfig = {
-    name: 'Spare Parts',
+    name: supplierName ?? 'Spare Parts',
     slug: 'spare-parts-catalog',
     version: '1.1.0',
     scheme: 'spareparts',
-    icon: './assets/icon.png',
+    icon,
+    // Shown until the server has been reached.
+    extra: { brand: { name: supplierName, logoUrl } },
     userInterfaceStyle: 'automatic',
     ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
     android: {
         package: APP_ID,
         adaptiveIcon: {
-            foregroundImage: './assets/mark.png',
-            monochromeImage: './assets/mark.png',
-            backgroundColor: BRAND
+            foregroundImage: mark,
+            // A logo with a solid background would make a blank shape.
+            monochromeImage: logoUrl ? undefined : mark,
+            backgroundColor
         },
         googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
         // Queued messages and cached records are private, and belong to this phone alone.
@@ -32,7 +63,7 @@ const config: ExpoConfig = {
             'RECEIVE_BOOT_COMPLETED'
         ].map((name) => `android.permission.${name}`)
     },
-    web: { favicon: './assets/icon.png', themeColor: BRAND, lang: 'en-GB' },
+    web: { favicon: icon, themeColor: BRAND, lang: 'en-GB' },
     experiments: { baseUrl: process.env.WEB_BASE_URL },
     plugins: [
         // The manual viewer's pdf.js needs Safari 16.4. Built with the iOS 27 SDK, an app without scenes cannot launch.
@@ -49,7 +80,7 @@ const config: ExpoConfig = {
         ['expo-notifications', { icon: './assets/mark.png', color: BRAND, defaultChannel: 'messages' }],
         ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
         ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-        ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND }]
+        ['expo-splash-screen', { image: mark, imageWidth: 200, backgroundColor }]
     ]
 };
 

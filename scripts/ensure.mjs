@@ -80,6 +80,8 @@ function ensure(name) {
     console.error(`${title}…`);
     for (const stale of [stamp, ...outputs]) rmSync(stale, { recursive: true, force: true });
     const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', WEB_BASE_URL: '/app' };
+    // The web app takes its brand from the server as it runs, so that one build serves any supplier.
+    Object.assign(env, { SUPPLIER_NAME: '', SUPPLIER_LOGO: '' });
     for (const command of commands) {
         const { status } = spawnSync(command, { shell: true, env, stdio: ['ignore', 2, 2] });
         if (status !== 0) process.exit(status ?? 1);

@@ -3,14 +3,23 @@ import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync, symli
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import sharp from 'sharp';
+
 import { PACKAGE_ROOT } from '../../src/config/paths';
 
 const APP_DIR = path.join(PACKAGE_ROOT, 'mobile');
 const scratch = mkdtempSync(path.join(tmpdir(), 'spares-phone-'));
 afterAll(() => rmSync(scratch, { recursive: true }));
 
-function expo(args: string[], cwd: string) {
-    const env = { ...process.env, NODE_ENV: undefined, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
+function expo(args: string[], cwd: string, settings = {}) {
+    const env = {
+        ...process.env,
+        ...settings,
+        NODE_ENV: undefined,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        CI: '1'
+    };
     execFileSync(process.execPath, [path.join(PACKAGE_ROOT, 'node_modules/expo/bin/cli'), ...args], { cwd, env });
 }
 
@@ -23,18 +32,38 @@ test('the Android and iOS bundles export', () => {
     }
 });
 
+/** Prebuild rewrites package.json, so it runs on a copy. */
+function prebuild(project: string, settings = {}) {
+    for (const entry of ['package.json', 'app.config.ts', 'index.ts', 'assets']) {
+        cpSync(path.join(APP_DIR, entry), path.join(project, entry), { recursive: true });
+    }
+    symlinkSync(path.join(PACKAGE_ROOT, 'node_modules'), path.join(project, 'node_modules'));
+    expo(['prebuild', '--no-install', '--platform', 'all'], project, settings);
+}
+
+test("the native projects carry the supplier's name, and the whole of a wide logo", async () => {
+    const project = path.join(scratch, 'branded');
+    const logo = path.join(scratch, 'logo.png');
+    await sharp({ create: { width: 600, height: 200, channels: 3, background: 'blue' } }).toFile(logo);
+    symlinkSync(path.join(PACKAGE_ROOT, 'scripts'), path.join(scratch, 'scripts'));
+    prebuild(project, { SUPPLIER_NAME: 'Hob & Chill', SUPPLIER_LOGO: logo });
+
+    for (const file of ['android/app/src/main/res/values/strings.xml', 'ios/HobChill/Info.plist']) {
+        expect(readFileSync(path.join(project, file), 'utf8')).toContain('>Hob &amp; Chill<');
+    }
+    for (const icon of [
+        'android/app/src/main/res/mipmap-xxxhdpi/ic_launcher_foreground.webp',
+        'ios/HobChill/Images.xcassets/AppIcon.appiconset/App-Icon-1024x1024@1x.png'
+    ]) {
+        const { info } = await sharp(path.join(project, icon)).trim().toBuffer({ resolveWithObject: true });
+        expect(Math.round(info.width / info.height)).toBe(3);
+    }
+});
+
 describe('the native projects', () => {
     const project = path.join(scratch, 'app');
     const read = (file: string) => readFileSync(path.join(project, file), 'utf8');
-
-    // Prebuild rewrites package.json, so it runs on a copy.
-    beforeAll(() => {
-        for (const entry of ['package.json', 'app.config.ts', 'index.ts', 'assets']) {
-            cpSync(path.join(APP_DIR, entry), path.join(project, entry), { recursive: true });
-        }
-        symlinkSync(path.join(PACKAGE_ROOT, 'node_modules'), path.join(project, 'node_modules'));
-        expo(['prebuild', '--no-install', '--platform', 'all'], project);
-    });
+    beforeAll(() => prebuild(project));
 
     test('Android asks only for what the app uses, and opens its links', () => {
         const manifest = read('android/app/src/main/AndroidManifest.xml');

@@ -2,12 +2,14 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 
 import { ScreenGuard } from '../components/ScreenGuard';
 import { palettes } from '../constants/theme';
+import { useBrand } from '../hooks/useBrand';
 import { usePalette } from '../hooks/usePalette';
 import { common } from '../i18n/common';
+import { host } from '../platform/host';
 import { features, stackScreens, tabs } from './features';
 import { linking } from './linking';
 import type { RootParams, TabParams } from './params';
@@ -42,6 +44,10 @@ function BackgroundWork({ useWork }: { useWork(): void }): null {
 
 export function RootNavigator(): ReactElement {
     const palette = usePalette();
+    const { name: appName = common.appName, logoUrl } = useBrand();
+    useEffect(() => {
+        if (logoUrl) host.showTabIcon(logoUrl);
+    }, [logoUrl]);
     const [isReady, setIsReady] = useState(false);
     const theme = useMemo(() => {
         const { brand: primary, page: background, card, text, border, gold: notification } = palette;
@@ -56,7 +62,7 @@ export function RootNavigator(): ReactElement {
         <NavigationContainer
             theme={theme}
             linking={linking}
-            documentTitle={{ formatter: (options, route) => `${options?.title ?? route?.name} · ${common.appName}` }}
+            documentTitle={{ formatter: (options, route) => `${options?.title ?? route?.name} · ${appName}` }}
             onReady={() => setIsReady(true)}
         >
             <StatusBar style="auto" />

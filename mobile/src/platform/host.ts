@@ -10,6 +10,8 @@ export const host = {
     linkBase: undefined as string | undefined,
     /** Only browsers tell an app that the user has asked to save data. */
     savesData: (): boolean => false,
+    /** Only a browser has a tab. */
+    showTabIcon: (_url: string): void => undefined,
     prepare(): void {
         void ScreenOrientation.lockAsync(ScreenOrientation.OrientationLock.PORTRAIT_UP).catch(() => undefined);
     }

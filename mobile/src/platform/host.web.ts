@@ -12,6 +12,7 @@ export const host: typeof Native.host = {
     pressAtOnce: { delayPressIn: 0 },
     linkBase: 'app',
     savesData: () => (navigator as { connection?: { saveData: boolean } }).connection?.saveData ?? false,
+    showTabIcon: (url) => document.querySelector('link[rel~="icon"]')?.setAttribute('href', url),
     prepare: () =>
         document.head.append(Object.assign(document.createElement('style'), { textContent: COVERED_SCREENS }))
 };

@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, space } from '../../constants/theme';
+import { useBrand } from '../../hooks/useBrand';
 import { themedStyles } from '../../hooks/usePalette';
 import { common } from '../../i18n/common';
 import { AppText } from '../AppText';
@@ -24,6 +25,7 @@ export function SignInCard({
 }): ReactElement {
     const styles = useStyles();
     const navigation = useNavigation();
+    const { name } = useBrand();
     const { top, bottom } = useSafeAreaInsets();
     return (
         <BrandSurface style={[styles.page, { paddingTop: top }]}>
@@ -41,6 +43,11 @@ export function SignInCard({
                     onPress={navigation.goBack}
                 />
                 <LogoTile size={72} />
+                {name && (
+                    <AppText variant="heading" ink="onBrand" centred>
+                        {name}
+                    </AppText>
+                )}
                 <View style={styles.card}>
                     <View style={styles.strip} />
                     <Column gap="md" style={styles.form}>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_WIDTH, radius, space } from '../../constants/theme';
+import { useBrand } from '../../hooks/useBrand';
 import { useNow } from '../../hooks/useNow';
 import { themedStyles } from '../../hooks/usePalette';
 import { useUser } from '../../hooks/useUser';
@@ -22,25 +23,26 @@ export function HomeHeader(): ReactElement {
     const styles = useStyles();
     const navigation = useNavigation();
     const user = useUser();
-    const hour = new Date(useNow()).getHours();
+    const brand = useBrand();
+    const greeting = home.greeting(new Date(useNow()).getHours());
     return (
         <BrandSurface style={[styles.header, { paddingTop: useSafeAreaInsets().top }]}>
             <Column gap="md" style={styles.content}>
                 <Row>
                     <LogoTile size={44} />
                     <Column gap="none" grow>
-                        <AppText variant="caption" ink="onBrandQuiet">
-                            {home.greeting(hour)}
+                        <AppText variant="caption" ink="onBrandQuiet" numberOfLines={2}>
+                            {brand.name && user ? `${greeting}, ${user.displayName}` : greeting}
                         </AppText>
                         <AppText
                             variant="heading"
                             ink="onBrand"
                             role="heading"
                             aria-level={1}
-                            numberOfLines={1}
+                            numberOfLines={brand.name ? 2 : 1}
                             maxFontSizeMultiplier={1.5}
                         >
-                            {user?.displayName ?? common.appName}
+                            {brand.name ?? user?.displayName ?? common.appName}
                         </AppText>
                     </Column>
                     <IconButton
