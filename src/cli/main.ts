@@ -14,7 +14,8 @@ const commandFiles: [names: string[], load: () => AddCommands][] = [
     [['report'], () => require('./report.command').addReportCommand],
     [['console'], () => require('./console.command').addConsoleCommand],
     [['agent', 'reset-code'], () => require('./accounts.command').addAccountsCommands],
-    [['backup', 'restore'], () => require('./backup.command').addBackupCommands]
+    [['backup', 'restore'], () => require('./backup.command').addBackupCommands],
+    [['doctor'], () => require('./doctor.command').addDoctorCommand]
 ];
 
 function report(error: unknown): number {

@@ -20,6 +20,8 @@ const settingsSchema = z.object({
     RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
     TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    METRICS_TOKEN: z.string().optional(),
+    IMPORT_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(86_400).default(60),
     // The web app was built with it; the server only lets that page reach it.
     EXPO_PUBLIC_SENTRY_DSN: z.url().optional(),
     ...chatSettings,

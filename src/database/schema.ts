@@ -5,10 +5,12 @@ import type { CatalogueTables } from '../services/catalogue/catalogue.tables';
 import type { ChatTables } from '../services/chat/chat.tables';
 import type { FeedTables } from '../services/feed/feed.tables';
 import type { IdempotencyTables } from '../services/idempotency/idempotency.tables';
+import type { ImportTables } from '../services/import/import.tables';
 import type { ListsTables } from '../services/lists/lists.tables';
 import type { MachinesTables } from '../services/machines/machines.tables';
 import type { ManualsTables } from '../services/manuals/manuals.tables';
 import type { MissesTables } from '../services/misses/misses.tables';
+import type { MonitoringTables } from '../services/monitoring/monitoring.tables';
 import type { PushTables } from '../services/push/push.tables';
 import type { RateLimitsTables } from '../services/rateLimits/rateLimits.tables';
 import type { RequestsTables } from '../services/requests/requests.tables';
@@ -20,10 +22,12 @@ export type Schema = AccountsTables &
     ChatTables &
     FeedTables &
     IdempotencyTables &
+    ImportTables &
     ListsTables &
     MachinesTables &
     ManualsTables &
     MissesTables &
+    MonitoringTables &
     PushTables &
     RateLimitsTables &
     RequestsTables &

@@ -4,6 +4,7 @@ import type { Job } from './job';
 import { manualsJobs } from './manuals.job';
 import { pushJobs } from './push.job';
 import { rateLimitsJob } from './rateLimits.job';
+import { temporaryFilesJob } from './temporaryFiles.job';
 import { uploadsJobs } from './uploads.job';
 
 export const allJobs: Job[] = [
@@ -12,5 +13,6 @@ export const allJobs: Job[] = [
     ...manualsJobs,
     ...pushJobs,
     ...uploadsJobs,
+    temporaryFilesJob,
     rateLimitsJob
 ];

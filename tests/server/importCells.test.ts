@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { DateTime } from 'luxon';
 
+import { readCode, splitCodes } from '../../src/services/import/cells/code';
 import { CellError } from '../../src/services/import/cells/column';
 import { date } from '../../src/services/import/cells/date';
 import { quantity } from '../../src/services/import/cells/quantity';
@@ -50,6 +51,33 @@ describe('dates', () => {
     });
 });
 
+describe('codes', () => {
+    test.each(['03-Apr', 'Mar-21', '3-Apr-21', '03. Apr', '01/02/2027', '1/25/27', '01.02.2027', '2027-02-01'])(
+        '%s is a date, unless the file marks it as text',
+        (text) => {
+            expect(() => readCode(text, 100, {})).toThrow('was turned into a date');
+            expect(readCode(text, 100, { isMarkedAsText: true })).toBe(text);
+        }
+    );
+
+    test.each(['MAR-21', '40.00.091', '10-12-14', '1/2', '2001-1-1', '12E34', '40.05.2027'])('%s is kept', (text) =>
+        expect(readCode(text, 100, {})).toBe(text)
+    );
+
+    test('a list is read back whatever is typed between its codes', () => {
+        const codes = fc.array(fc.stringMatching(/^([A-Z]{1,3}[- ]?)?\d{4,8}([-./]\d\d)?$/), { minLength: 1 });
+        const property = fc.property(codes, fc.constantFrom(',', ', ', ';', ' ; ', ' / '), (given, separator) => {
+            expect(splitCodes(given.join(separator))).toEqual(given);
+        });
+        fc.assert(property, seeded);
+        expect(splitCodes('SEAL-8,5, n/a')).toEqual(['SEAL-8,5']);
+    });
+
+    test.each(['123,456', 'OLD-7701 OLD-7702'])('%s is not guessed at', (text) =>
+        expect(() => splitCodes(text)).toThrow('one number or several')
+    );
+});
+
 describe('quantities', () => {
     test.each([
         '1200',
@@ -70,7 +98,19 @@ describe('quantities', () => {
         expect(quantity.read('1.000', { decimal: 'comma' })).toBe(1000);
     });
 
-    test.each(['-3', '2.5', '1.2E+03', '0x10', '10+', '99999999999'])('%s is refused', (text) =>
+    test.each([
+        ...['-2', "'-2", '−2', '2-', '(2)', '-1.200'].map((text) => [text, 0, 'negative']),
+        ['2.5', 2, 'fraction'],
+        ['0,75', 0, 'fraction'],
+        ['10+', 10, 'atLeast'],
+        ['> 10 pcs', 10, 'atLeast'],
+        ['7E+00', 7, 'exponent']
+    ])('%s is %d, and is counted as %s', (text, value, what) => {
+        const tally = jest.fn();
+        expect([quantity.read(String(text), { tally }), tally.mock.calls]).toEqual([value, [[what]]]);
+    });
+
+    test.each(['1.2E+03', '0x10', '<5', '5-10', '-', 'yes', '99999999999'])('%s is refused', (text) =>
         expect(() => quantity.read(text, {})).toThrow(CellError)
     );
 

@@ -1,5 +1,8 @@
+import { appendFileSync, renameSync } from 'node:fs';
+
 import { Workbook } from 'exceljs';
 import fc from 'fast-check';
+import once from 'lodash/once';
 
 import type { ImportKind, ImportOptions } from '../../src/services/import/import.types';
 import { emptyCatalogue, importLines, importPath, storedParts, writeInput } from '../support/imports';
@@ -80,6 +83,50 @@ describe('text files', () => {
         expect(await storedParts(server.db)).toEqual([]);
     });
 
+    test.each([
+        ['windows-1252', Buffer.from(`${HEADER}\r\nNorvale,A1,Stat 30\x9690\xb0C\r\n`, 'latin1')],
+        ['utf-16le', Buffer.from('\ufeffMake\tSKU\tName\r\nNorvale\tA1\tStat 30–90°C\r\n', 'utf16le')]
+    ])('%s is read once it is named', async (encoding, content) => {
+        await expect(importParts(content)).rejects.toThrow(`--encoding ${encoding}`);
+        await expect(importParts(content, { encoding: 'ansi' })).rejects.toMatchObject({ exitCode: 2 });
+        await importParts(content, { encoding });
+        expect(await storedParts(server.db)).toMatchObject([{ name: 'Stat 30–90°C' }]);
+    });
+
+    test('a file that changes while it is read is refused, but one renamed over it does no harm', async () => {
+        const content = [HEADER, ...Array(60_000).fill('Norvale,A1,Door gasket')].join('\n');
+        const file = writeInput(server.runtime, 'parts.csv', '');
+        const appending = { onProgress: once(() => appendFileSync(file, '\nNorvale,A2,Fan')) };
+        await expect(importParts(content, appending)).rejects.toThrow('changed while it was being read');
+        expect(await storedParts(server.db)).toEqual([]);
+        const replacing = { onProgress: once(() => renameSync(writeInput(server.runtime, 'next.csv', HEADER), file)) };
+        expect(await importParts(content, replacing)).toMatchObject({ added: 1, unchanged: 59_999 });
+    });
+
+    test('--set gives every row a value, which is checked as a cell is', async () => {
+        await importParts('SKU,Name,Category\nA1,Latch,Doors', { set: { manufacturer: 'Norvale', category: 'Kits' } });
+        expect(await storedParts(server.db)).toMatchObject([{ maker: 'Norvale', category: 'Kits' }]);
+        for (const set of [{ active: 'maybe' }, { colour: 'red' }, { name: '' }] as Record<string, string>[]) {
+            await expect(importParts(HEADER, { set })).rejects.toMatchObject({ exitCode: 2 });
+        }
+    });
+
+    test("a shop's HTML becomes plain text, and its statuses are understood", async () => {
+        const { reasons } = await importLines(server.runtime, 'parts', [
+            'Brand,SKU,Name,Description,Status',
+            'N,A1,Nuts &amp; bolts,<p>Fits <b>all</b>&nbsp;doors</p>\\n<ul><li>M5</li></ul><script>x()</script>,Live',
+            'N,A2,Knob <black> R&D,Gap <3 mm and >1 mm,Discontinued',
+            'N,A3,Stat 90&deg;C <new>,&lt;p&gt;Boxed&lt;/p&gt;,OBSOLETE',
+            'N,A4,Fan,,Pending'
+        ]);
+        expect(Object.keys(reasons)).toEqual(['5']);
+        expect(await storedParts(server.db)).toMatchObject([
+            { name: 'Nuts & bolts', description: 'Fits all doors\n\n• M5', active: true },
+            { name: 'Knob <black> R&D', description: 'Gap <3 mm and >1 mm', active: false },
+            { name: 'Stat 90°C <new>', description: 'Boxed', active: false }
+        ]);
+    });
+
     test('headings that are unknown or could be either need --map', async () => {
         const content = 'Brand,Ref,EAN,UPC,Name\nNorvale,A1,5012345678900,712345678904,Latch';
         await expect(importParts(content)).rejects.toThrow('No column was found for part_number');
@@ -129,6 +176,50 @@ describe('workbooks', () => {
         expect(await storedParts(server.db)).toMatchObject(EXPECTED);
     });
 
+    test.each([
+        [4000091, '00\\.00\\.000', '40.00.091'],
+        [3014.1, '0.0000', '3014.1000'],
+        [5501, '"NV-"0000', 'NV-5501'],
+        [1234, '00\\/000', '01/234'],
+        [3014.125, '0.0', '3014.125'],
+        [12345678, '#,##0', '12345678']
+    ])('the code %d with the format %s is %s', async (value, format, partNumber) => {
+        const book = new Workbook();
+        book.addWorksheet('Parts').addRows([HEADER.split(','), ['N', value, 'Fan']]);
+        book.worksheets[0].getCell('B2').numFmt = format;
+        await importBook('parts', book);
+        expect(await storedParts(server.db)).toMatchObject([{ partNumber }]);
+    });
+
+    test('a merged cell gives its value to every row that it spans, and a merged heading makes no part', async () => {
+        const book = new Workbook();
+        const sheet = book.addWorksheet('Parts');
+        sheet.addRows([
+            [...HEADER.split(','), 'category'],
+            ['N', 'A1', 'Latch', 'Doors'],
+            [null, 'A2', 'Hinge'],
+            [null, 'A3', 'Fan'],
+            ['Pumps']
+        ]);
+        for (const range of ['A2:A4', 'D2:D3', 'A5:D5']) sheet.mergeCells(range);
+        await importBook('parts', book);
+        expect(await storedParts(server.db)).toMatchObject(
+            ['Doors', 'Doors', 'Other'].map((category) => ({ maker: 'N', category }))
+        );
+    });
+
+    test('an inline text is read once, and any prefix may name the relationships', async () => {
+        const cell = (text: string) => `<c t="inlineStr"><v>${text}</v><is><t>${text}</t></is></c>`;
+        const rows = [HEADER, 'N,932,Fan'].map((line) => `<row>${line.split(',').map(cell).join('')}</row>`);
+        const parts = { sheet: ['<sheetData>', ...rows, '</sheetData>'] };
+        await importPath(
+            server.runtime,
+            'parts',
+            await writeRawWorkbook(writeInput(server.runtime, 'raw.xlsx', ''), parts)
+        );
+        expect(await storedParts(server.db)).toMatchObject([{ partNumber: '932' }]);
+    });
+
     test.each([false, true])('a date cell is never ambiguous (1904 calendar: %s)', async (date1904) => {
         await importParts(`${HEADER}\nNorvale,A1,Latch`);
         const book = new Workbook();
@@ -137,7 +228,7 @@ describe('workbooks', () => {
             ['Make', 'SKU', 'Qty', 'ETA'],
             ['Norvale', 'A1', 1200, new Date('2027-02-01')]
         ]);
-        book.worksheets[0].getCell('C2').numFmt = '#,##0';
+        book.worksheets[0].getCell('C2').numFmt = '0.000';
         await importBook('stock', book);
         const stock = await server.db.selectFrom('stock').selectAll().execute();
         expect(stock).toMatchObject([{ quantity: 1200, expectedDate: '2027-02-01' }]);

@@ -1,27 +1,21 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { sql } from 'kysely';
 import sharp from 'sharp';
 
-import type { ImportKind, ImportOptions } from '../../src/services/import/import.types';
 import { seedPart } from '../support/catalogue';
-import { emptyCatalogue, importLines, plainPicture, storedParts, writeFrames, writeInput } from '../support/imports';
+import {
+    counts,
+    importLines,
+    importsForFile,
+    plainPicture,
+    storedParts,
+    writeFrames,
+    writeInput
+} from '../support/imports';
 import { makePdf } from '../support/pdfs';
-import { serverForFile } from '../support/serverForFile';
 
-const server = serverForFile();
-beforeEach(() => emptyCatalogue(server.db));
-
-const run = (kind: ImportKind, lines: string[], options?: ImportOptions) =>
-    importLines(server.runtime, kind, lines, options);
-const rowsOf = async (query: string) => (await sql.raw<any>(query).execute(server.db)).rows;
-const counts = (added: number, changed: number, unchanged: number, refused = 0) => ({
-    added,
-    changed,
-    unchanged,
-    refused
-});
+const { server, run, rowsOf } = importsForFile();
 
 test('manufacturers and models are added, then changed only where the file says', async () => {
     writeInput(server.runtime, 'logos/n.png', await plainPicture(40));
@@ -82,13 +76,16 @@ describe('parts', () => {
         expect(await rowsOf('select old_number from part_replacements')).toEqual([{ oldNumber: 'OLD-2' }]);
     });
 
-    test('repeated rows merge', async () => {
+    test('repeated rows merge, and a value that is lost is reported', async () => {
         const summary = await run('parts', [
             'manufacturer,part_number,name,description,barcodes',
             'Norvale,AB-1,Latch,Black,111|222',
             'norvale,ab-1,Door latch,,222|333'
         ]);
         expect(summary).toMatchObject(counts(1, 0, 1));
+        expect(summary.warnings).toEqual({
+            3: 'Repeated rows disagree on name: "Latch" on line 2, "Door latch" on line 3. The last was taken.'
+        });
         expect(await storedParts(server.db)).toMatchObject([
             {
                 maker: 'Norvale',
@@ -113,18 +110,24 @@ describe('parts', () => {
         ]);
     });
 
-    test('pictures are resized and served, and a bad one refuses its row', async () => {
+    test('pictures are resized and served, and a part is taken without a bad one', async () => {
         writeInput(server.runtime, 'big.png', await plainPicture(2400, 1200));
         writeInput(server.runtime, 'broken.png', 'not a picture');
-        const images = ['big.png', 'gone.png', 'big.png|broken.png', 'https://maker.example/a.png'];
+        const images = ['big.png', 'gone.png', 'big.png|broken.png', 'https://maker.example/a.png', 'a.heic'];
+        writeInput(server.runtime, 'a.heic', 'ftypheic');
         const lines = images.map((cell, index) => `Norvale,A${index},Latch,${cell}`);
-        const { reasons } = await run('parts', ['manufacturer,part_number,name,images', ...lines]);
-        expect(reasons).toEqual({
-            3: 'The picture "gone.png" was not found.',
+        const header = 'manufacturer,part_number,name,images';
+        const summary = await run('parts', [header, ...lines]);
+        expect(summary).toMatchObject({ ...counts(5, 0, 0), tallies: { refusedPicture: 4 } });
+        expect(summary.warnings).toEqual({
+            3: 'The picture "gone.png" was not found. The row was taken without it.',
             4: expect.stringContaining('"broken.png" cannot be read'),
-            5: expect.stringContaining('web address')
+            5: expect.stringContaining('web address'),
+            6: expect.stringContaining('HEIC')
         });
-        const [{ imageUrls }] = await rowsOf('select image_urls from parts');
+        const again = [header, 'Norvale,A0,Latch,moved.png', 'Norvale,A2,Latch,"big.png, big.png"'];
+        expect(await run('parts', again)).toMatchObject({ ...counts(0, 0, 2), tallies: { refusedPicture: 1 } });
+        const [{ imageUrls }] = await rowsOf('select image_urls from parts order by id');
         const served = await server.guest.get(imageUrls[0]);
         expect(await sharp(served.body).metadata()).toMatchObject({ format: 'webp', width: 1200, height: 600 });
     });
@@ -195,6 +198,37 @@ test('manuals are added and revised, and a locked PDF leaves nothing behind', as
     );
     const { body } = await server.guest.get('/manuals');
     expect(body.items).toMatchObject([{ title: 'Oven', pages: 2, models: [{ name: 'M1' }, { name: 'M2' }] }]);
+});
+
+test('two files never become one manual', async () => {
+    for (const name of ['washer', 'freezer']) writeInput(server.runtime, `${name}.pdf`, await makePdf([name]));
+    writeInput(server.runtime, 'copy.pdf', await makePdf(['washer']));
+    const header = 'manufacturer,title,type,file,models';
+    const [washer, freezer, copy] = ['washer.pdf,DW40', 'freezer.pdf,FZ1', 'copy.pdf,DW50'].map(
+        (rest) => `Norvale,User manual,user,${rest}`
+    );
+    const disagreement = expect.stringContaining('"washer.pdf" on line 2, "freezer.pdf" on line 3');
+    expect((await run('manuals', [header, washer, freezer])).reasons).toEqual({ 2: disagreement, 3: disagreement });
+    expect(await run('manuals', [header, washer, copy])).toMatchObject(counts(1, 0, 1));
+    expect((await run('manuals', [header, freezer])).reasons).toEqual({ 2: expect.stringContaining('other models') });
+
+    const listing = (models: string) => run('manuals', [header, `Norvale,User manual,user,washer.pdf,"${models}"`]);
+    expect(await listing('DW40, DW50')).toMatchObject(counts(0, 0, 1));
+    expect((await listing('DW40, DW60')).reasons).toEqual({ 2: expect.stringContaining('ambiguous') });
+    expect(await rowsOf('select name from models order by name')).toEqual([{ name: 'DW40' }, { name: 'DW50' }]);
+});
+
+test('synonyms are added once, whatever their order and case', async () => {
+    const lines = ['terms', 'whizzer|impeller', '"Impeller, whizzer"', 'lonely', 'boot|door seal|gaiter'];
+    expect(await run('synonyms', lines)).toMatchObject({
+        ...counts(2, 0, 1, 1),
+        reasons: { 4: expect.stringContaining('2 to 50') }
+    });
+    expect(await run('synonyms', lines)).toMatchObject(counts(0, 0, 3, 1));
+    expect(await rowsOf('select terms from synonyms order by id')).toEqual([
+        { terms: ['impeller', 'whizzer'] },
+        { terms: ['boot', 'door seal', 'gaiter'] }
+    ]);
 });
 
 test('spins give a known part its frames', async () => {

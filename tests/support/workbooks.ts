@@ -9,7 +9,7 @@ const SHEET = 'xl/worksheets/sheet1.xml';
 /** A workbook of one sheet from raw XML, for forms and sizes that no spreadsheet library would write. */
 export async function writeRawWorkbook(file: string, parts: { sheet: Iterable<string>; texts?: Iterable<string> }) {
     const contents = {
-        'xl/workbook.xml': ['<workbook><sheets><sheet name="Parts" r:id="rId1"/></sheets></workbook>'],
+        'xl/workbook.xml': ['<workbook><sheets><sheet name="Parts" rel:id="rId1"/></sheets></workbook>'],
         'xl/_rels/workbook.xml.rels': [`<Relationships><Relationship Id="rId1" Target="/${SHEET}"/></Relationships>`],
         'xl/sharedStrings.xml': parts.texts ?? ['<sst/>'],
         [SHEET]: parts.sheet

@@ -1,13 +1,16 @@
 import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { cp, mkdir, readdir, rename } from 'node:fs/promises';
+import { cp, mkdir, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
+import { sql } from 'kysely';
 import get from 'lodash/get';
 import { Client } from 'pg';
 
+import type { Db } from '../../database/schema';
 import { OperatorError } from '../../errors';
+import { isTemporary } from '../media/temporaryFiles';
 
 export interface Installation {
     databaseUrl: string;
@@ -16,6 +19,7 @@ export interface Installation {
 
 const DUMP = 'database.dump';
 const MEDIA = 'media';
+const NUMBERING_EPOCH = '2025-01-01';
 
 async function runPostgresTool(tool: string, databaseUrl: string, args: string[]): Promise<void> {
     // Anyone on the machine can read a command line, so the password goes by the environment.
@@ -37,6 +41,27 @@ async function isEmptyDatabase(databaseUrl: string): Promise<boolean> {
     return tables.rowCount === 0;
 }
 
+/** Throws if pg_dump is missing, or too old for the database. */
+export function checkBackupTools(databaseUrl: string): Promise<void> {
+    return runPostgresTool('pg_dump', databaseUrl, ['--schema-only', '--table=stock']);
+}
+
+/** Imports and clean-up jobs add and remove files all the while, and one that has gone is no longer needed. */
+function unlessGone(error: unknown): [] {
+    if (get(error, 'code') === 'ENOENT') return [];
+    throw error;
+}
+
+async function copyMedia(from: string, to: string): Promise<void> {
+    await mkdir(to, { recursive: true, mode: 0o700 });
+    for (const entry of await readdir(from, { withFileTypes: true }).catch(unlessGone)) {
+        const [source, copy] = [path.join(from, entry.name), path.join(to, entry.name)];
+        if (isTemporary(source)) continue;
+        if (entry.isDirectory()) await copyMedia(source, copy);
+        else await cp(source, copy).catch(unlessGone);
+    }
+}
+
 /** Safe while serving. Files are written before their rows, so copying them after the dump misses none that it names. */
 export async function backUp({ databaseUrl, mediaDir }: Installation, folder: string): Promise<void> {
     await mkdir(folder, { recursive: true, mode: 0o700 });
@@ -44,17 +69,37 @@ export async function backUp({ databaseUrl, mediaDir }: Installation, folder: st
     if (!existsSync(mediaDir))
         throw new OperatorError(`There is no ${mediaDir}. Set DATA_DIR as it is for the server.`);
     const unfinished = path.join(folder, `${DUMP}.unfinished`);
-    await runPostgresTool('pg_dump', databaseUrl, ['--format=custom', `--file=${unfinished}`]);
-    await cp(mediaDir, path.join(folder, MEDIA), { recursive: true });
+    try {
+        await runPostgresTool('pg_dump', databaseUrl, ['--format=custom', `--file=${unfinished}`]);
+        await copyMedia(mediaDir, path.join(folder, MEDIA));
+    } catch (error) {
+        for (const part of [unfinished, path.join(folder, MEDIA)]) await rm(part, { recursive: true, force: true });
+        throw error;
+    }
     await rename(unfinished, path.join(folder, DUMP));
 }
 
+/** Follow it with `settleRestored`. */
 export async function restore({ databaseUrl, mediaDir }: Installation, folder: string): Promise<void> {
     const dump = path.join(folder, DUMP);
-    if (!existsSync(dump)) throw new OperatorError(`${folder} holds no finished backup.`);
+    const media = path.join(folder, MEDIA);
+    if (![dump, media].every(existsSync)) throw new OperatorError(`${folder} holds no finished backup.`);
     if (!(await isEmptyDatabase(databaseUrl)))
         throw new OperatorError('The database has tables. Restore into an empty one.');
-    await cp(path.join(folder, MEDIA), mediaDir, { recursive: true });
+    await copyMedia(media, mediaDir);
     await runPostgresTool('pg_restore', databaseUrl, ['--single-transaction', '--no-owner', '--no-comments', dump]);
-    await runPostgresTool('vacuumdb', databaseUrl, ['--analyze', '--quiet']);
+}
+
+/** A restored database cannot know which sessions ended or which numbers were issued after its backup was taken. */
+export async function settleRestored(system: Db): Promise<void> {
+    await system.transaction().execute(async (db) => {
+        await sql`select restart_catalogue_feed()`.execute(db);
+        await db.deleteFrom('sessions').execute();
+        await db.updateTable('credentials').set({ resetCodeHash: null, resetExpiresAt: null }).execute();
+        // Far fewer than one a second are issued, so the clock is ahead of them all, even after an earlier restore.
+        await sql`
+            select setval(counter, greatest(nextval(counter), extract(epoch from now() - ${NUMBERING_EPOCH}::timestamptz)::bigint))
+            from pg_get_serial_sequence('requests', 'number') counter`.execute(db);
+    });
+    await sql`vacuum (analyze)`.execute(system);
 }

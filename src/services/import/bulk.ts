@@ -1,31 +1,45 @@
 import { sql } from 'kysely';
 
 import type { Db } from '../../database/schema';
+import { checkEveryPartIsNamed } from './complete';
 import type { ImportCounts } from './import.types';
 import type { ImportRun, Kind } from './kinds/kind';
 import { storePictures } from './pictures';
 import type { ImportBatch } from './reading/rows';
-import { createStaging, mergeRepeats, stageRows, type StagingPlan } from './staging';
+import { createRemarks, reportRemarks } from './remarks';
+import { mergeRepeats, type RepeatsPlan } from './repeats';
+import { createStaging, noteRefusedParts, stageRows, type StagingPlan } from './staging';
+import { type ImportQueue, takeTurn } from './turn';
 
-export interface BulkPlan extends StagingPlan {
+export interface StagedFile extends ImportRun {
+    rowsTaken: number;
+    /** How many of those repeated another row, and were merged into it. */
+    rowsMerged: number;
+}
+
+export interface BulkPlan extends StagingPlan, RepeatsPlan, Pick<Kind, 'canBeComplete'> {
     /** The column that names picture files. */
     pictures?: string;
-    /** A feed runs often, so it does not wait for other kinds of import. */
-    isFeed?: boolean;
+    queue?: ImportQueue;
+    /** Makes several staged rows of each that lists several things, and gives the number of rows gained. */
+    expand?(db: Db): Promise<number>;
     /** Brings the catalogue into line with `staged`. */
-    merge(db: Db, given: Set<string>, rowsTaken: number): Promise<Omit<ImportCounts, 'unchanged'>>;
+    merge(db: Db, file: StagedFile): Promise<Omit<ImportCounts, 'unchanged'>>;
 }
 
 /** Gives the number of rows taken. The database stages each batch while the next is read. */
-async function stageFile(db: Db, plan: BulkPlan, { runtime, batches, folder, report }: ImportRun): Promise<number> {
+async function stageFile(db: Db, plan: BulkPlan, batches: AsyncIterable<ImportBatch>, run: ImportRun): Promise<number> {
     let taken = 0;
 
-    async function stage(read: ImportBatch): Promise<void> {
-        const { publicDir } = runtime;
-        const batch = plan.pictures ? await storePictures(read, plan.pictures, { folder, publicDir }) : read;
-        const unknown = await stageRows(db, plan, batch.rows);
-        taken += batch.rows.length - unknown.length;
-        report([...batch.refusals, ...unknown], batch.share);
+    async function stage({ rows, refusals, share }: ImportBatch): Promise<void> {
+        if (plan.pictures) await storePictures(db, rows, plan.pictures, run);
+        const unclear = await stageRows(db, plan, run.given, rows);
+        taken += rows.length - unclear.length;
+        run.refuse([...refusals, ...unclear]);
+        checkEveryPartIsNamed(refusals, run.options);
+        const unread = refusals.map(({ values }) => values);
+        await noteRefusedParts(db, plan, run.given, unread);
+        run.options.onProgress?.(share);
     }
 
     let staging = Promise.resolve();
@@ -41,22 +55,24 @@ async function stageFile(db: Db, plan: BulkPlan, { runtime, batches, folder, rep
     return taken;
 }
 
-async function applyInBulk(plan: BulkPlan, run: ImportRun): Promise<ImportCounts> {
-    const { system } = run.runtime.database;
-    return system.transaction().execute(async (db) => {
-        await sql`select pg_advisory_xact_lock(hashtext(${plan.isFeed ? 'feed' : 'import'})),
-            set_config('work_mem', '64MB', true)`.execute(db);
-        await sql`savepoint untouched`.execute(db);
-        await createStaging(db, plan);
-        const taken = await stageFile(db, plan, run);
-        await mergeRepeats(db, plan);
-        const { added, changed } = await plan.merge(db, run.given, taken);
-        if (run.dryRun) await sql`rollback to savepoint untouched`.execute(db);
-        return { added, changed, unchanged: taken - added - changed };
-    });
-}
-
 /** A kind whose whole file is merged in one transaction, so that an interrupted import changes nothing. */
 export function bulkKind(plan: BulkPlan): Kind {
-    return { columns: plan.columns, apply: (run) => applyInBulk(plan, run) };
+    const { columns, canBeComplete, queue = 'import' } = plan;
+    return {
+        columns,
+        canBeComplete,
+        apply: (batches, run) =>
+            takeTurn(run.runtime, queue, async (db) => {
+                await sql`set local work_mem = '64MB'`.execute(db);
+                await sql`savepoint untouched`.execute(db);
+                await createStaging(db, plan);
+                await createRemarks(db);
+                const rowsTaken = (await stageFile(db, plan, batches, run)) + ((await plan.expand?.(db)) ?? 0);
+                const rowsMerged = await mergeRepeats(db, plan, run.given);
+                const { added, changed } = await plan.merge(db, { ...run, rowsTaken, rowsMerged });
+                const refused = await reportRemarks(db, run);
+                if (run.options.dryRun) await sql`rollback to savepoint untouched`.execute(db);
+                return { added, changed, unchanged: rowsTaken - refused - added - changed };
+            })
+    };
 }

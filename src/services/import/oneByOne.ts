@@ -1,67 +1,72 @@
 import groupBy from 'lodash/groupBy';
-import mergeWith from 'lodash/mergeWith';
-import union from 'lodash/union';
 
 import { OperatorError, Refusal } from '../../errors';
-import type { Columns } from './cells/column';
-import type { ImportCounts } from './import.types';
-import type { ImportRun, Kind } from './kinds/kind';
-import type { ImportRow } from './reading/rows';
+import { removeAbandonedFiles } from '../media/temporaryFiles';
+import { quoted } from './cells/column';
+import type { ImportCounts, Remark } from './import.types';
+import type { ImportRun } from './kinds/kind';
+import type { ImportBatch, ImportRow } from './reading/rows';
 
 const MAX_ROWS = 200_000;
 
 export type RowOutcome = keyof ImportCounts;
 
-export interface OneByOnePlan<Row> {
-    columns: Columns;
-    /** The columns that make a row unique, ignoring case. */
-    identity: string[];
-    /** Refuses the row by throwing OperatorError or Refusal. */
-    applyRow(row: Row, run: ImportRun): Promise<RowOutcome>;
-}
+/** The rows that repeat one record. */
+export type Repeats<Row> = [Row, ...Row[]];
 
-function mergeRepeats(repeats: ImportRow[]): unknown {
-    return mergeWith({}, ...repeats, (earlier: unknown, later: unknown) =>
-        Array.isArray(earlier) && Array.isArray(later) ? union(earlier, later) : undefined
-    );
-}
-
-async function applyOneByOne<Row>({ identity, applyRow }: OneByOnePlan<Row>, run: ImportRun): Promise<ImportCounts> {
+export async function readAllRows(batches: AsyncIterable<ImportBatch>, run: ImportRun): Promise<ImportRow[]> {
     const rows: ImportRow[] = [];
-    for await (const batch of run.batches) {
+    for await (const batch of batches) {
         if (rows.push(...batch.rows) > MAX_ROWS)
             throw new OperatorError(`The file has over ${MAX_ROWS} rows. Split it.`);
-        run.report(batch.refusals, 0);
+        run.refuse(batch.refusals);
     }
-    const groups = Object.values(
-        groupBy(rows, (row) =>
-            identity
-                .map((name) => row[name])
-                .join('\n')
-                .toLowerCase()
-        )
-    );
-    const counts = { added: 0, changed: 0, unchanged: 0 };
-    for (const [done, repeats] of groups.entries()) {
-        const share = (done + 1) / groups.length;
-        try {
-            const outcome = await applyRow(mergeRepeats(repeats) as Row, run);
-            counts[outcome]++;
-            counts.unchanged += repeats.length - 1;
-            run.report([], share);
-        } catch (error) {
-            if (!(error instanceof OperatorError || error instanceof Refusal)) throw error;
-            const reason = error.message;
-            run.report(
-                repeats.map(({ line }) => ({ line, reason })),
-                share
-            );
-        }
-    }
-    return counts;
+    return rows;
 }
 
-/** A kind whose rows name large files. Each row is saved whole, so running an interrupted import again resumes it. */
-export function oneByOneKind<Row>(plan: OneByOnePlan<Row>): Kind {
-    return { columns: plan.columns, apply: (run) => applyOneByOne(plan, run) };
+export function groupRepeats<Row>(rows: Row[], identityOf: (row: Row) => unknown[]): Repeats<Row>[] {
+    return Object.values(groupBy(rows, (row) => JSON.stringify(identityOf(row)).toLowerCase())) as Repeats<Row>[];
+}
+
+/** The content that repeated rows name in a column. Two paths to the same content agree, and others are refused. */
+export async function agreedContent<Name extends string>(
+    repeats: Repeats<{ line: number } & Record<Name, string>>,
+    column: Name,
+    contentOf: (given: string) => Promise<string>,
+    advice: string
+): Promise<string> {
+    const [first] = repeats;
+    const content = await contentOf(first[column]);
+    for (const other of repeats) {
+        if (other[column] === first[column] || (await contentOf(other[column])) === content) continue;
+        const both = [first, other].map((row) => `${quoted(row[column])} on line ${row.line}`).join(', ');
+        throw new OperatorError(`Repeated rows disagree on ${column}: ${both}. ${advice}`);
+    }
+    return content;
+}
+
+/**
+ * For rows that name large files. Each record is saved whole, so running an interrupted import again resumes it.
+ * `save` refuses a record's rows by throwing OperatorError or Refusal.
+ */
+export async function saveOneByOne<Row extends Omit<Remark, 'reason'>>(
+    records: Repeats<Row>[],
+    { runtime, options, refuse }: ImportRun,
+    save: (repeats: Repeats<Row>) => Promise<RowOutcome>
+): Promise<ImportCounts> {
+    const counts = { added: 0, changed: 0, unchanged: 0 };
+    await removeAbandonedFiles(runtime.settings);
+    for (const [done, repeats] of records.entries()) {
+        options.signal?.throwIfAborted();
+        try {
+            counts[await save(repeats)]++;
+            counts.unchanged += repeats.length - 1;
+        } catch (error) {
+            options.signal?.throwIfAborted();
+            if (!(error instanceof OperatorError || error instanceof Refusal)) throw error;
+            refuse(repeats.map(({ line, filedAs }) => ({ line, filedAs, reason: error.message })));
+        }
+        options.onProgress?.((done + 1) / records.length);
+    }
+    return counts;
 }

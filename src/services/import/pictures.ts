@@ -1,16 +1,22 @@
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
+import { sql } from 'kysely';
 import chunk from 'lodash/chunk';
 import memoize from 'lodash/memoize';
 
+import type { Db } from '../../database/schema';
 import { OperatorError } from '../../errors';
 import { storeImage } from '../media/images.service';
 import { quoted } from './cells/column';
-import type { ImportBatch, ImportRow } from './reading/rows';
+import type { ImportRun } from './kinds/kind';
+import type { ImportRow } from './reading/rows';
 
 const MAX_PICTURE_MEGABYTES = 50;
 const ROWS_AT_ONCE = 4;
+
+/** Is staged in place of a refused picture's URL, so that the pictures already stored are not cleared for it. */
+export const REFUSED_PICTURE = 'refused';
 
 /** Paths written on Windows have backslashes. */
 export function resolveGivenPath(folder: string, given: string): string {
@@ -30,33 +36,40 @@ export async function storePictureFile(publicDir: string, file: string, name: st
     } catch (error) {
         // A full disk is no fault of the picture's.
         if ((error as NodeJS.ErrnoException).syscall) throw error;
-        throw refusal(`cannot be read: ${(error as Error).message.split('\n')[0]}`);
+        if (/\.hei[cf]$/i.test(name)) throw refusal('is a HEIC photo, which cannot be read. Save it as JPEG or PNG');
+        throw refusal('cannot be read. Save it again as a JPEG, PNG or WebP of under 100 megapixels');
     }
 }
 
-/** Replaces the paths in one column by the URLs of the stored pictures, and refuses rows whose pictures fail. */
-export async function storePictures(
-    batch: ImportBatch,
-    column: string,
-    { folder, publicDir }: { folder: string; publicDir: string }
-): Promise<ImportBatch> {
-    const refusals = [...batch.refusals];
-    const store = memoize((given: string) => storePictureFile(publicDir, resolveGivenPath(folder, given), given));
+/** Replaces the paths in one column by the URLs of the stored pictures. A row is taken even if its picture is not. */
+export async function storePictures(db: Db, rows: ImportRow[], column: string, run: ImportRun): Promise<void> {
+    const { runtime, folder, options, tally } = run;
+    const store = memoize((given: string) =>
+        storePictureFile(runtime.publicDir, resolveGivenPath(folder, given), given)
+    );
+
+    async function urlOf(given: string, line: number): Promise<string> {
+        try {
+            return await store(given);
+        } catch (error) {
+            if (!(error instanceof OperatorError)) throw error;
+            options.onWarning?.({ line, reason: `${error.message} The row was taken without it.` });
+            tally('refusedPicture');
+            return REFUSED_PICTURE;
+        }
+    }
 
     async function storeRow(row: ImportRow): Promise<void> {
         const given = row[column] as string | string[];
         const urls = new Set<string>();
-        try {
-            for (const file of [given].flat()) urls.add(await store(file));
-            row[column] = Array.isArray(given) ? [...urls] : [...urls][0];
-        } catch (error) {
-            if (!(error instanceof OperatorError)) throw error;
-            refusals.push({ line: row.line, reason: error.message });
-        }
+        for (const file of [given].flat()) urls.add(await urlOf(file, row.line));
+        row[column] = Array.isArray(given) ? [...urls] : [...urls][0];
     }
 
-    const pictured = batch.rows.filter((row) => row[column]);
-    for (const rows of chunk(pictured, ROWS_AT_ONCE)) await Promise.all(rows.map(storeRow));
-    const refused = new Set(refusals.map(({ line }) => line));
-    return { ...batch, refusals, rows: batch.rows.filter(({ line }) => !refused.has(line)) };
+    const pictured = rows.filter((row) => row[column]);
+    for (const some of chunk(pictured, ROWS_AT_ONCE)) {
+        await Promise.all(some.map(storeRow));
+        // The database would take a long silence for a suspended import.
+        await sql`select`.execute(db);
+    }
 }

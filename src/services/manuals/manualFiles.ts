@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { chmod, copyFile, mkdir, open, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -6,6 +6,7 @@ import { CHECKSUM_BLOCK_BYTES } from '../../../contract/manuals.contract';
 import { PAGE_IMAGE_WIDTHS } from '../../../contract/viewer.contract';
 import { OperatorError } from '../../errors';
 import { storeImage, writeWholeFile } from '../media/images.service';
+import { temporaryPathIn } from '../media/temporaryFiles';
 import { pageImageFileOf } from '../viewer/pageImageFiles';
 import { readPdfText, renderPdfPage, UnreadablePdf } from './pdfEngine';
 
@@ -69,8 +70,7 @@ async function textsOf(file: string, source: string): Promise<string[]> {
 
 /** Everything is derived from a copy, since the source may change while it is read. */
 export async function storePdf(publicDir: string, source: string): Promise<StoredPdf> {
-    // Files whose names start with a dot are not served.
-    const copy = path.join(publicDir, 'manuals', `.${randomUUID()}`);
+    const copy = temporaryPathIn(path.join(publicDir, 'manuals'));
     await mkdir(path.dirname(copy), { recursive: true });
     try {
         await copyFile(source, copy);

@@ -1,9 +1,11 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import sharp from 'sharp';
+
+import { temporaryPathIn } from './temporaryFiles';
 
 const LONG_SIDE = { thumb: 192, full: 1200 };
 export type ImageSize = keyof typeof LONG_SIDE;
@@ -13,9 +15,14 @@ const MAX_SOURCE_PIXELS = 100_000_000;
 /** Writes under a temporary name first, so that a reader never meets half a file. */
 export async function writeWholeFile(file: string, content: Uint8Array): Promise<void> {
     await mkdir(path.dirname(file), { recursive: true });
-    const partial = path.join(path.dirname(file), `.${randomUUID()}`);
-    await writeFile(partial, content);
-    await rename(partial, file);
+    const partial = temporaryPathIn(path.dirname(file));
+    try {
+        await writeFile(partial, content);
+        await rename(partial, file);
+    } catch (error) {
+        await rm(partial, { force: true });
+        throw error;
+    }
 }
 
 /**

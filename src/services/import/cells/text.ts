@@ -1,14 +1,12 @@
 import { stripVTControlCharacters } from 'node:util';
 
 import { searchKey } from '../../../../contract/searchKey';
-import { CellError, type CellType, quoted } from './column';
+import { type CellContext, CellError, type CellType, quoted } from './column';
 
 const PLAIN = /^(?! *[=#])[ -~]*$/;
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]|(?![\t\n\r])\p{Cc}/gu;
 const TEXT_FORMULA = /^="(.*)"$/;
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|#{2,})$/;
-const EXPONENT = /^\d([.,]\d+)?e\+\d+$/i;
-const TIMESTAMP = /^\d{4}-\d\d-\d\d[ T]00:00:00/;
 const PLACEHOLDER = /^(-+|–|—|n\/?a|none|null|nan|\\N|tb[acd]|unknown)$/i;
 const MAX_LIST_VALUES = 500;
 
@@ -34,17 +32,6 @@ export function readLabel(text: string, maxLength: number): string {
     return limited(text.replace(/\s{2,}|[^\S ]/g, ' '), maxLength);
 }
 
-/** Codes stay as written. One that a spreadsheet has taken for a number or a date has lost characters, so it is refused. */
-export function readCode(text: string, maxLength: number): string {
-    const damage = (EXPONENT.test(text) && 'an exponent') || (TIMESTAMP.test(text) && 'a date');
-    if (damage) {
-        throw new CellError(
-            `${quoted(text)} was turned into ${damage} by a spreadsheet. Format the column as text and enter it again`
-        );
-    }
-    return readLabel(text, maxLength);
-}
-
 export const prose = (maxLength: number): CellType => ({
     sqlType: 'text',
     read: (text) => limited(text.replace(/\r\n?/g, '\n'), maxLength)
@@ -52,17 +39,16 @@ export const prose = (maxLength: number): CellType => ({
 
 export const label = (maxLength: number): CellType => ({ sqlType: 'text', read: (text) => readLabel(text, maxLength) });
 
-export const code = (maxLength: number): CellType => ({ sqlType: 'text', read: (text) => readCode(text, maxLength) });
-
 export const filePath: CellType = { sqlType: 'text', read: (text) => (isPlaceholder(text) ? undefined : text) };
 
-export function listOf(readValue: (text: string) => string | string[]): CellType {
+export function listOf(readValue: (text: string, context: CellContext) => string | string[]): CellType {
     return {
         sqlType: 'text[]',
-        read(text) {
+        read(text, context) {
             const given = text.split(/[|\r\n]/).map((value) => value.trim());
-            if (given.length > MAX_LIST_VALUES) throw new CellError(`has more than ${MAX_LIST_VALUES} values`);
-            return [...new Set(given.filter((value) => value && !isPlaceholder(value)).flatMap(readValue))];
+            const values = given.flatMap((value) => (value && !isPlaceholder(value) ? readValue(value, context) : []));
+            if (values.length > MAX_LIST_VALUES) throw new CellError(`has more than ${MAX_LIST_VALUES} values`);
+            return [...new Set(values)];
         }
     };
 }
@@ -82,9 +68,34 @@ export function oneOf(spellings: Record<string, string[]>): CellType {
     };
 }
 
-const yesOrNoWord = oneOf({ yes: ['y', 'true', 't', '1', 'active'], no: ['n', 'false', 'f', '0', 'inactive'] });
+const yesOrNoWord = oneOf({
+    yes: [
+        'y',
+        'true',
+        't',
+        '1',
+        'active',
+        'live',
+        'current',
+        'available',
+        'enabled',
+        'published',
+        'on sale',
+        'ja',
+        'wahr'
+    ],
+    no: [
+        ...['n', 'false', 'f', '0', 'inactive', 'discontinued', 'obsolete', 'withdrawn', 'end of life', 'eol'],
+        ...['no longer available', 'no longer supplied', 'nla', 'disabled', 'archived', 'deleted', 'retired'],
+        ...['draft', 'unpublished', 'nein', 'falsch']
+    ]
+});
 
 export const yesOrNo: CellType = {
     sqlType: 'boolean',
-    read: (text, options) => yesOrNoWord.read(text, options) === 'yes'
+    read(text, context) {
+        // Access writes -1 for yes, and WooCommerce for a draft.
+        if (/^'?-1$/.test(text)) throw new CellError('-1 could be yes or no. Write one of those');
+        return yesOrNoWord.read(text, context) === 'yes';
+    }
 };

@@ -1,29 +1,40 @@
+import { existsSync } from 'node:fs';
+
 import { sql } from 'kysely';
+import intersection from 'lodash/intersection';
 import xor from 'lodash/xor';
 
 import type { ManualType } from '../../../../contract/manuals.contract';
 import type { Db } from '../../../database/schema';
+import { OperatorError } from '../../../errors';
 import { addManual } from '../../manuals/ingest.service';
-import { checkManualFile, checksumsOf } from '../../manuals/manualFiles';
-import { filePath, label, listOf, oneOf, readCode } from '../cells/text';
-import { oneByOneKind } from '../oneByOne';
+import { checkManualFile, checksumsOf, manualFileOf } from '../../manuals/manualFiles';
+import { readCode } from '../cells/code';
+import { quoted } from '../cells/column';
+import { filePath, label, listOf, oneOf } from '../cells/text';
+import { agreedContent, groupRepeats, readAllRows, type Repeats, type RowOutcome, saveOneByOne } from '../oneByOne';
 import { resolveGivenPath } from '../pictures';
+import type { ImportRun, Kind } from './kind';
+import { modelsMeant, UNCLEAR_MODELS } from './modelLists';
 import { active, manufacturer } from './sharedColumns';
 
-interface ManualRow {
+export type GivenManual = {
     manufacturer: string;
     title: string;
     type: ManualType;
     file: string;
     models?: string[];
     active?: boolean;
-}
+};
 
-/** What the catalogue already holds of a row. */
+type ManualRow = GivenManual & { line: number };
+
+/** What the catalogue already holds of a manual. */
 interface Known {
     manufacturerId: string;
     /** Null for each model that it lacks. */
     modelIds: (string | null)[];
+    title: string | null;
     sha256: string | null;
     active: boolean | null;
     linkedModelIds: string[];
@@ -35,9 +46,9 @@ const TYPE_SPELLINGS: Record<ManualType, string[]> = {
     user: ['user manual', 'user guide']
 };
 
-async function findKnown(db: Db, row: ManualRow): Promise<Known | undefined> {
+async function findKnown(db: Db, row: GivenManual): Promise<Known | undefined> {
     const { rows } = await sql<Known>`
-        select maker.id as manufacturer_id, manual.sha256, manual.active,
+        select maker.id as manufacturer_id, manual.title, manual.sha256, manual.active,
             array(
                 select d.id from unnest(${row.models ?? []}::text[]) given
                 left join models d on d.manufacturer_id = maker.id and fold_case(d.name) = fold_case(given)
@@ -50,7 +61,7 @@ async function findKnown(db: Db, row: ManualRow): Promise<Known | undefined> {
     return rows[0];
 }
 
-async function addMakerAndModels(db: Db, row: ManualRow): Promise<Known> {
+async function addMakerAndModels(db: Db, row: GivenManual): Promise<Known> {
     await sql`insert into manufacturers (name) values (${row.manufacturer}) on conflict do nothing`.execute(db);
     await sql`
         insert into models (manufacturer_id, name)
@@ -60,35 +71,77 @@ async function addMakerAndModels(db: Db, row: ManualRow): Promise<Known> {
     return (await findKnown(db, row)) as Known;
 }
 
-export const manualsKind = oneByOneKind<ManualRow>({
+function isForOtherModels({ modelIds, linkedModelIds }: Known): boolean {
+    return modelIds.length > 0 && linkedModelIds.length > 0 && intersection(modelIds, linkedModelIds).length === 0;
+}
+
+/** Adds or revises a manual, whose `file` is a whole path with this checksum. */
+export async function saveManual(manual: GivenManual, sha256: string, run: ImportRun): Promise<RowOutcome> {
+    const { runtime, given, options } = run;
+    const { system } = runtime.database;
+    const { title, type, file, active } = manual;
+    const known = await findKnown(system, manual);
+    if (known?.sha256 && known.sha256 !== sha256 && isForOtherModels(known)) {
+        throw new OperatorError(
+            `${quoted(title)} is already the title of another file, for other models. Give this manual a title of its own.`
+        );
+    }
+    const isSame =
+        sha256 === known?.sha256 &&
+        title === known.title &&
+        (active ?? known.active) === known.active &&
+        (!given.has('models') || xor(known.modelIds, known.linkedModelIds).length === 0);
+    if (isSame && existsSync(manualFileOf(runtime.publicDir, sha256))) return 'unchanged';
+    const hasAllNames = known !== undefined && !known.modelIds.includes(null);
+
+    // A refused PDF must not leave a new manufacturer or model behind.
+    if (sha256 !== known?.sha256 && (options.dryRun || !hasAllNames)) await checkManualFile(file);
+    if (!options.dryRun) {
+        const { manufacturerId, modelIds } = hasAllNames ? known : await addMakerAndModels(system, manual);
+        const models = given.has('models') ? modelIds.filter((id) => id !== null) : undefined;
+        await addManual(runtime, { manufacturerId, title, type, file, active, modelIds: models });
+    }
+    if (isSame) return 'unchanged';
+    return known?.sha256 ? 'changed' : 'added';
+}
+
+async function modelsOf(db: Db, repeats: Repeats<ManualRow>): Promise<string[]> {
+    const { rows } = await sql<{ cell: string; names: string[] | null }>`
+        select cell, ${modelsMeant(sql`m.id`, sql`cell`)} as names
+        from unnest(${repeats.flatMap(({ models = [] }) => models)}::text[]) cell
+        left join manufacturers m on fold_case(m.name) = fold_case(${repeats[0].manufacturer})`.execute(db);
+    return rows.flatMap(({ cell, names }) => {
+        if (!names) throw new OperatorError(`models ${quoted(cell)} ${UNCLEAR_MODELS}`);
+        return names;
+    });
+}
+
+async function saveRows(repeats: Repeats<ManualRow>, run: ImportRun): Promise<RowOutcome> {
+    const [first] = repeats;
+    const checksumOf = async (file: string): Promise<string> =>
+        (await checksumsOf(resolveGivenPath(run.folder, file))).sha256;
+    const sha256 = await agreedContent(repeats, 'file', checksumOf, 'Give each manual a title of its own.');
+    const models = await modelsOf(run.runtime.database.system, repeats);
+    const last = repeats.findLast((row) => row.active !== undefined);
+    if (last && repeats.some((row) => row.active === !last.active)) {
+        run.options.onWarning?.({ line: last.line, reason: 'Repeated rows disagree on active. The last was taken.' });
+    }
+    const file = resolveGivenPath(run.folder, first.file);
+    return saveManual({ ...first, file, models, active: last?.active }, sha256, run);
+}
+
+export const manualsKind: Kind = {
     columns: {
         manufacturer,
         title: { ...label(300), required: true, headings: ['manual title'], looseHeadings: ['name'] },
         type: { ...oneOf(TYPE_SPELLINGS), required: true, headings: ['manual type', 'document type'] },
         file: { ...filePath, required: true, headings: ['pdf', 'file name', 'file path', 'path'] },
-        models: { ...listOf((text) => readCode(text, 200)), headings: ['model', 'model names'] },
+        models: { ...listOf((text, context) => readCode(text, 200, context)), headings: ['model', 'model names'] },
         active
     },
-    identity: ['manufacturer', 'title', 'type'],
-    async applyRow(row, { runtime, folder, given, dryRun }) {
-        const { system } = runtime.database;
-        const file = resolveGivenPath(folder, row.file);
-        const known = await findKnown(system, row);
-        const isSame =
-            (await checksumsOf(file)).sha256 === known?.sha256 &&
-            (row.active ?? known.active) === known.active &&
-            (!given.has('models') || xor(known.modelIds, known.linkedModelIds).length === 0);
-        const hasAllNames = known !== undefined && !known.modelIds.includes(null);
-
-        // A refused PDF must not leave a new manufacturer or model behind.
-        if (!isSame && (dryRun || !hasAllNames)) await checkManualFile(file);
-        if (!dryRun) {
-            const { manufacturerId, modelIds } = hasAllNames ? known : await addMakerAndModels(system, row);
-            const models = given.has('models') ? modelIds.filter((id) => id !== null) : undefined;
-            const { title, type, active } = row;
-            await addManual(runtime, { manufacturerId, title, type, file, active, modelIds: models });
-        }
-        if (isSame) return 'unchanged';
-        return known?.sha256 ? 'changed' : 'added';
+    async apply(batches, run) {
+        const rows = (await readAllRows(batches, run)) as ManualRow[];
+        const manuals = groupRepeats(rows, (row) => [row.manufacturer, row.title, row.type]);
+        return saveOneByOne(manuals, run, (repeats) => saveRows(repeats, run));
     }
-});
+};

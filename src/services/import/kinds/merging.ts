@@ -43,10 +43,11 @@ export async function unifySpellings(db: Db, column: string): Promise<void> {
         update staged set ${label} = usual from spellings where ${label} = given and given <> usual`.execute(db);
 }
 
-export async function addUnknownManufacturers(db: Db): Promise<void> {
+export async function addUnknownManufacturers(db: Db, ofRows: RawBuilder<unknown> = sql`true`): Promise<void> {
     await sql`
         insert into manufacturers (name)
-        select manufacturer from (select manufacturer, min(line) as line from staged group by manufacturer) s
+        select manufacturer
+        from (select manufacturer, min(line) as line from staged where ${ofRows} group by manufacturer) s
         where not exists (select from manufacturers m where fold_case(m.name) = fold_case(s.manufacturer))
         order by line
         on conflict do nothing`.execute(db);

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 
 import { bulkKind } from '../bulk';
-import { code, label } from '../cells/text';
+import { code } from '../cells/code';
+import { label } from '../cells/text';
 import {
     addUnknownManufacturers,
     rowsAffected,
@@ -19,7 +20,7 @@ export const modelsKind = bulkKind({
         equipment_type: { ...label(100), headings: ['equipment', 'machine type'], looseHeadings: ['type'] }
     },
     identity: ['manufacturer', 'model'],
-    async merge(db, given) {
+    async merge(db, { given }) {
         await addUnknownManufacturers(db);
         await unifySpellings(db, 'equipment_type');
         const update = updateWhereDifferent({

@@ -1,10 +1,13 @@
+import { code, readCode } from '../cells/code';
 import type { Column } from '../cells/column';
-import { code, label, yesOrNo } from '../cells/text';
+import { fromHtml } from '../cells/html';
+import { isPlaceholder, label, yesOrNo } from '../cells/text';
 
 export const manufacturer: Column = {
-    ...label(120),
+    ...fromHtml(label(120)),
     required: true,
-    headings: ['manufacturer name', 'maker', 'make', 'brand', 'brand name', 'mfr', 'mfg', 'manuf', 'oem', 'hersteller']
+    headings: ['manufacturer name', 'maker', 'make', 'brand', 'brand name', 'mfr', 'mfg', 'manuf', 'oem', 'hersteller'],
+    looseHeadings: ['brands']
 };
 
 export const model: Column = {
@@ -14,11 +17,27 @@ export const model: Column = {
     looseHeadings: ['model no', 'modell']
 };
 
+const SUPPLIERS_NUMBERS = ['sku', 'item no', 'item code', 'product code', 'stock code', 'article no', 'artikelnummer'];
+
 export const partNumber: Column = {
     ...code(100),
     required: true,
     headings: ['part code', 'pn', 'mpn', 'manufacturer part no', 'mfr part no', 'mfg part no', 'oem no', 'oem part no'],
-    looseHeadings: ['part', 'sku', 'item no', 'item code', 'product code', 'stock code', 'article no', 'artikelnummer']
+    looseHeadings: ['part', ...SUPPLIERS_NUMBERS]
 };
 
-export const active: Column = { ...yesOrNo, headings: ['is active', 'enabled'] };
+export const stockCode: Column = {
+    sqlType: 'text',
+    read: (text, context) => (isPlaceholder(text) ? undefined : readCode(text, 100, context)),
+    headings: ['our code', 'stock no', 'internal reference'],
+    looseHeadings: SUPPLIERS_NUMBERS
+};
+
+/** How a feed names a part that the catalogue already has. */
+export const knownPart = { part_number: { ...partNumber, unless: 'stock_code' }, stock_code: stockCode };
+
+export const active: Column = {
+    ...yesOrNo,
+    headings: ['is active', 'enabled'],
+    looseHeadings: ['status', 'item status', 'part status', 'product status']
+};

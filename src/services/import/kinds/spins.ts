@@ -1,44 +1,49 @@
-import { sql } from 'kysely';
+import partition from 'lodash/partition';
 
-import type { Db } from '../../../database/schema';
-import { OperatorError } from '../../../errors';
 import { findSpinFrames, storeFrames, storeSpinSet } from '../../spins/spins.service';
 import { filePath } from '../cells/text';
-import { oneByOneKind } from '../oneByOne';
+import { type NamedPart, whyNotOnePart } from '../namedParts';
+import { agreedContent, groupRepeats, readAllRows, type Repeats, type RowOutcome, saveOneByOne } from '../oneByOne';
 import { resolveGivenPath } from '../pictures';
-import { unknownPart } from '../staging';
-import { manufacturer, partNumber } from './sharedColumns';
+import { partsNamedBy } from '../staging';
+import type { ImportRun, Kind } from './kind';
+import { knownPart, manufacturer } from './sharedColumns';
 
-interface SpinRow {
-    manufacturer: string;
-    part_number: string;
+interface SpinRow extends NamedPart {
+    partIds: [string];
     folder: string;
 }
 
-function findPart(db: Db, row: SpinRow): Promise<{ id: string; frameUrlPattern: string | null }> {
-    return db
+const columns = {
+    manufacturer: { ...manufacturer, required: false },
+    ...knownPart,
+    folder: { ...filePath, required: true, headings: ['frames', 'frame folder', 'directory', 'path'] }
+};
+
+async function saveSpin(repeats: Repeats<SpinRow>, { runtime, folder, options }: ImportRun): Promise<RowOutcome> {
+    const patternOf = async (frames: string): Promise<string> =>
+        storeFrames(runtime.publicDir, await findSpinFrames(resolveGivenPath(folder, frames)));
+    const pattern = await agreedContent(repeats, 'folder', patternOf, 'A part has one 360° view.');
+    const [{ partIds, folder: frames }] = repeats;
+    const stored = await runtime.database.system
         .selectFrom('parts as p')
-        .innerJoin('manufacturers as m', 'm.id', 'p.manufacturerId')
-        .leftJoin('spinSets as s', 's.id', 'p.spinSetId')
-        .select(['p.id', 's.frameUrlPattern'])
-        .where(sql`fold_case(m.name)`, '=', sql`fold_case(${row.manufacturer})`)
-        .where(sql`fold_case(p.part_number)`, '=', sql`fold_case(${row.part_number})`)
-        .executeTakeFirstOrThrow(() => new OperatorError(unknownPart(row.manufacturer, row.part_number)));
+        .innerJoin('spinSets as s', 's.id', 'p.spinSetId')
+        .select('s.frameUrlPattern')
+        .where('p.id', '=', partIds[0])
+        .executeTakeFirst();
+    if (pattern === stored?.frameUrlPattern) return 'unchanged';
+    if (!options.dryRun) await storeSpinSet(runtime, partIds[0], resolveGivenPath(folder, frames));
+    return stored ? 'changed' : 'added';
 }
 
-export const spinsKind = oneByOneKind<SpinRow>({
-    columns: {
-        manufacturer,
-        part_number: partNumber,
-        folder: { ...filePath, required: true, headings: ['frames', 'frame folder', 'directory', 'path'] }
-    },
-    identity: ['manufacturer', 'part_number'],
-    async applyRow(row, { runtime, folder, dryRun }) {
-        const part = await findPart(runtime.database.system, row);
-        const frames = resolveGivenPath(folder, row.folder);
-        const pattern = await storeFrames(runtime.publicDir, await findSpinFrames(frames));
-        if (pattern === part.frameUrlPattern) return 'unchanged';
-        if (!dryRun) await storeSpinSet(runtime, part.id, frames);
-        return part.frameUrlPattern ? 'changed' : 'added';
+export const spinsKind: Kind = {
+    columns,
+    async apply(batches, run) {
+        const named = partsNamedBy(await readAllRows(batches, run), { columns }, run.given);
+        const { rows } = await named.execute(run.runtime.database.system);
+        const [clear, unclear] = partition(rows, (row): row is SpinRow => row.partIds.length === 1);
+        run.refuse(unclear.map((row) => ({ line: row.line, reason: whyNotOnePart(row) })));
+        const spins = groupRepeats(clear, ({ partIds }) => partIds);
+        return saveOneByOne(spins, run, (repeats) => saveSpin(repeats, run));
     }
-});
+};

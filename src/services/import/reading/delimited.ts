@@ -1,23 +1,50 @@
-import { createReadStream } from 'node:fs';
+import type { FileHandle } from 'node:fs/promises';
 import { pipeline, Readable } from 'node:stream';
+import { TextDecoder } from 'node:util';
 
 import { CsvError, parse, type Parser } from 'csv-parse';
 
-import { OperatorError } from '../../../errors';
+import { OperatorError, UsageError } from '../../../errors';
+import { quoted } from '../cells/column';
 import type { RowBatch, Sheet, SheetRow } from './sheet';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const MAX_ROW_CHARACTERS = 100_000;
+const CHUNK_BYTES = 65_536;
 const LINE_BREAKS = /\r\n?|\n/g;
 
-async function* decode(bytes: AsyncIterable<Buffer>): AsyncGenerator<string> {
-    const decoder = new TextDecoder('utf-8', { fatal: true });
+export interface TextFile {
+    handle: FileHandle;
+    size: number;
+    encoding?: string;
+}
+
+function decoderFor(encoding = 'utf-8'): TextDecoder {
     try {
-        for await (const chunk of bytes) yield decoder.decode(chunk, { stream: true });
+        return new TextDecoder(encoding, { fatal: true });
+    } catch {
+        throw new UsageError(`--encoding names ${quoted(encoding)}. Try windows-1252, utf-16le or utf-8.`);
+    }
+}
+
+/** Reads by position, since every attempt at a separator shares the one open file. */
+async function* decode({ handle, encoding }: TextFile, progress: { position: number }): AsyncGenerator<string> {
+    const decoder = decoderFor(encoding);
+    const buffer = Buffer.alloc(CHUNK_BYTES);
+    try {
+        for (;;) {
+            const { bytesRead } = await handle.read({ buffer, position: progress.position });
+            if (bytesRead === 0) break;
+            progress.position += bytesRead;
+            yield decoder.decode(buffer.subarray(0, bytesRead), { stream: true });
+        }
         yield decoder.decode();
     } catch (error) {
         if ((error as NodeJS.ErrnoException).code !== 'ERR_ENCODING_INVALID_ENCODED_DATA') throw error;
-        throw new OperatorError('The file is not UTF-8 text. Save it as "CSV UTF-8" or as an .xlsx workbook.');
+        throw new OperatorError(
+            `The file is not ${encoding ?? 'UTF-8'} text. Save it as "CSV UTF-8", or name its encoding: ` +
+                `--encoding windows-1252 reads Excel's plain "CSV", and --encoding utf-16le its "Unicode Text".`
+        );
     }
 }
 
@@ -37,8 +64,8 @@ function endlessRow(line: number): Error {
     );
 }
 
-async function* readRows(file: string, size: number, delimiter: string): AsyncGenerator<RowBatch> {
-    const bytes = createReadStream(file);
+async function* readRows(file: TextFile, delimiter: string): AsyncGenerator<RowBatch> {
+    const progress = { position: 0 };
     const records: Parser = parse({
         delimiter,
         record_delimiter: ['\r\n', '\n', '\r'],
@@ -51,7 +78,7 @@ async function* readRows(file: string, size: number, delimiter: string): AsyncGe
         skip_records_with_error: true,
         on_skip: (error) => void records.push(error)
     });
-    pipeline(Readable.from(decode(bytes), { highWaterMark: 1 }), records, () => undefined);
+    pipeline(Readable.from(decode(file, progress), { highWaterMark: 1 }), records, () => undefined);
 
     let line = 1;
     for await (const first of records) {
@@ -61,11 +88,11 @@ async function* readRows(file: string, size: number, delimiter: string): AsyncGe
             rows.push({ line, cells: cells.map(unwrap) });
             line += linesIn(cells);
         }
-        yield { rows, share: bytes.bytesRead / size };
+        yield { rows, share: progress.position / file.size };
     }
 }
 
 /** The file as each common separator would split it. */
-export function delimitedSheets(file: string, size: number): Sheet[] {
-    return SEPARATORS.map((separator) => ({ read: () => readRows(file, size, separator) }));
+export function delimitedSheets(file: TextFile): Sheet[] {
+    return SEPARATORS.map((separator) => ({ read: () => readRows(file, separator) }));
 }

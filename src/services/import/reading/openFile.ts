@@ -1,4 +1,5 @@
-import { access, constants, stat } from 'node:fs/promises';
+import type { Stats } from 'node:fs';
+import { type FileHandle, open, stat } from 'node:fs/promises';
 
 import { OperatorError, UsageError } from '../../../errors';
 import { quoted } from '../cells/column';
@@ -6,17 +7,51 @@ import { delimitedSheets } from './delimited';
 import type { Sheet, SheetFile } from './sheet';
 import { openWorkbook } from './workbook';
 
-export async function openSheetFile(file: string): Promise<SheetFile> {
-    const found = await access(file, constants.R_OK).then(
-        () => stat(file),
-        () => undefined
+/** A file that is renamed over this one does no harm, since the one that was opened is read to its end. */
+function refusingChange(sheet: Sheet, handle: FileHandle, before: Stats): Sheet {
+    return {
+        ...sheet,
+        async *read() {
+            try {
+                yield* sheet.read();
+            } finally {
+                await checkUnchanged(handle, before);
+            }
+        }
+    };
+}
+
+async function checkUnchanged(handle: FileHandle, before: Stats): Promise<void> {
+    const { size, mtimeMs } = await handle.stat();
+    if (size === before.size && mtimeMs === before.mtimeMs) return;
+    throw new OperatorError(
+        'The file changed while it was being read, so nothing was imported. ' +
+            'Have the feed write under another name, and rename the file once it is whole.'
     );
-    if (!found?.isFile()) throw new UsageError(`There is no file that can be read at ${file}.`);
-    if (/\.(xls|xlsb|ods|numbers)$/i.test(file)) {
-        throw new OperatorError('That kind of workbook cannot be read. Save it as .xlsx or "CSV UTF-8".');
+}
+
+export async function withSheetFile<T>(
+    file: string,
+    encoding: string | undefined,
+    work: (opened: SheetFile) => Promise<T>
+): Promise<T> {
+    const found = await stat(file).catch(() => undefined);
+    const handle = found?.isFile() && (await open(file).catch(() => undefined));
+    if (!handle) throw new UsageError(`There is no file that can be read at ${file}.`);
+    let opened: SheetFile | undefined;
+    try {
+        if (/\.(xls|xlsb|ods|numbers)$/i.test(file)) {
+            throw new OperatorError('That kind of workbook cannot be read. Save it as .xlsx or "CSV UTF-8".');
+        }
+        const before = await handle.stat();
+        opened = /\.xls[xm]$/i.test(file)
+            ? await openWorkbook(file)
+            : { sheets: delimitedSheets({ handle, size: before.size, encoding }) };
+        return await work({ sheets: opened.sheets.map((sheet) => refusingChange(sheet, handle, before)) });
+    } finally {
+        opened?.close?.();
+        await handle.close();
     }
-    if (/\.xls[xm]$/i.test(file)) return openWorkbook(file);
-    return { sheets: delimitedSheets(file, found.size), close: () => undefined };
 }
 
 /** The sheet that was asked for, or else all that a person would see. */

@@ -2,6 +2,8 @@ export interface SheetRow {
     /** Where the row starts, as an editor or a spreadsheet numbers it. */
     line: number;
     cells: string[];
+    /** The values of a workbook's numeric cells, by their place in `cells`. */
+    numbers?: (number | undefined)[];
 }
 
 export interface RowBatch {
@@ -20,5 +22,5 @@ export interface Sheet {
 
 export interface SheetFile {
     sheets: Sheet[];
-    close(): void;
+    close?(): void;
 }

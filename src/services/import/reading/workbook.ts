@@ -1,6 +1,10 @@
 import path from 'node:path';
 
+import find from 'lodash/find';
+import once from 'lodash/once';
+
 import { OperatorError } from '../../../errors';
+import { fillMergedCells, findMergedCells } from './mergedCells';
 import type { SheetFile } from './sheet';
 import { CellText, type CellStyles, readWorksheet, type SharedTexts } from './worksheet';
 import { openXmlArchive, type XmlArchive, type XmlHandlers } from './xmlArchive';
@@ -37,10 +41,12 @@ async function readOutline(archive: XmlArchive): Promise<Outline> {
     });
     const outline: Outline = { sheets: [], countsFrom1904: false };
     await readPart(archive, 'xl/workbook.xml', MAX_OUTLINE_MEGABYTES, {
-        open(element, { name = '', state = 'visible', date1904, 'r:id': id }) {
+        open(element, { name = '', state = 'visible', date1904, ...others }) {
             if (element === 'workbookPr') outline.countsFrom1904 ||= date1904 === '1' || date1904 === 'true';
-            if (element === 'sheet')
-                outline.sheets.push({ name, part: parts.get(id) ?? '', isHidden: state !== 'visible' });
+            if (element !== 'sheet') return;
+            // Excel calls it r:id, but the prefix is each writer's own choice.
+            const id = find(others, (_value, attribute) => attribute.endsWith(':id'));
+            outline.sheets.push({ name, part: parts.get(id) ?? '', isHidden: state !== 'visible' });
         }
     });
     if (outline.sheets.length > MAX_SHEETS) refuseSize(`${MAX_SHEETS} sheets`);
@@ -93,10 +99,16 @@ export async function openWorkbook(file: string): Promise<SheetFile> {
         const styles = { countsFrom1904, formats: await readFormats(archive) };
         const sharedTexts = await readSharedTexts(archive);
         return {
-            sheets: sheets.map(({ part, ...sheet }) => ({
-                ...sheet,
-                read: () => readWorksheet((handlers) => archive.scan(part, handlers), sharedTexts, styles)
-            })),
+            sheets: sheets.map(({ part, ...sheet }) => {
+                const mergedCells = once(() => findMergedCells(archive.textOf(part)));
+                return {
+                    ...sheet,
+                    async *read() {
+                        const batches = readWorksheet((handlers) => archive.scan(part, handlers), sharedTexts, styles);
+                        yield* fillMergedCells(batches, await mergedCells());
+                    }
+                };
+            }),
             close: archive.close
         };
     } catch (error) {

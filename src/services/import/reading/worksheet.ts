@@ -1,3 +1,4 @@
+import attempt from 'lodash/attempt';
 import { format as formatNumber, get_table as builtInFormats, is_date as isDateFormat } from 'ssf';
 
 import type { RowBatch, SheetRow } from './sheet';
@@ -7,10 +8,15 @@ const MAX_CELL_CHARACTERS = 32_767;
 const MAX_ROW_CHARACTERS = 1_000_000;
 const LAST_COLUMN = 256;
 const EXACT_DIGITS = 15;
-const PADDED_FORMAT = /^0[0\\\- ]*0$|^0\.00?$/;
+const FORMAT_LITERAL = /"[^"]*"|\\./g;
+const CODE_FORMAT = /^[0#\-. ]+$/;
+// ssf takes even a literal slash for a fraction's, so it is given another character in its place.
+const SLASH_STAND_IN = '\ue000';
 
 /** Cells refer to their text by its number. */
 export type SharedTexts = (index: number) => string;
+
+type CellContent = [text: string, number?: number];
 
 export interface CellStyles {
     formats: (string | number)[];
@@ -24,6 +30,8 @@ export class CellText {
     private isInHint = false;
 
     open(element: string): void {
+        // Some writers give an inline text a copy of its value too.
+        if (element === 'is') this.text = '';
         this.isInHint ||= element === 'rPh';
         this.isInValue = !this.isInHint && (element === 't' || element === 'v');
     }
@@ -44,21 +52,40 @@ export class CellText {
     }
 }
 
-/** A number with all of its digits, and the zeros that its format adds: 123 shown as 00123 is that code. */
-function numberText(value: number, format: string | number, { countsFrom1904 }: CellStyles): string {
+/** What a format for codes shows, such as 00\.00\.000 or "NV-"0000. Formats for amounts and money show nothing. */
+function shownAsCode(value: number, pattern: string): string {
+    if (!CODE_FORMAT.test(pattern.replace(FORMAT_LITERAL, ''))) return '';
+    const shown = attempt(() => formatNumber(pattern.replaceAll('/', SLASH_STAND_IN), value));
+    return typeof shown === 'string' ? shown.replaceAll(SLASH_STAND_IN, '/') : '';
+}
+
+/** A number as a code's format shows it, unless that would hide a digit: 123 shown as 00123 is that code. */
+function numberText(value: number, pattern: string): string {
+    if (Math.abs(value) >= 10 ** EXACT_DIGITS) return value.toExponential();
+    const digitsOf = (text: string): string => text.replace(/\D/g, '');
+    const shown = shownAsCode(value, pattern);
+    return digitsOf(shown).includes(digitsOf(String(value))) ? shown : String(value);
+}
+
+function numericCell(stored: number, style: number, { formats, countsFrom1904 }: CellStyles): CellContent {
+    const format = formats[style] ?? 0;
     const pattern = typeof format === 'string' ? format : (builtInFormats()[format] ?? '');
     if (isDateFormat(pattern)) {
-        return formatNumber('yyyy-mm-dd hh:mm:ss', value, { date1904: countsFrom1904 }) || String(value);
+        return [formatNumber('yyyy-mm-dd hh:mm:ss', stored, { date1904: countsFrom1904 }) || String(stored)];
     }
-    if (Math.abs(value) >= 10 ** EXACT_DIGITS) return value.toExponential();
-    const shown = PADDED_FORMAT.test(pattern) ? formatNumber(pattern, value) : '';
-    const isExact = shown !== '' && Number(shown.replace(/[- ]/g, '')) === value;
-    return isExact ? shown : String(Number(value.toPrecision(EXACT_DIGITS)));
+    const value = Number(stored.toPrecision(EXACT_DIGITS));
+    return [numberText(value, pattern), value];
 }
 
 /** "A1" is 0 and "AB7" is 27. */
-function columnOf(reference: string): number {
+export function columnOf(reference: string): number {
     return [...reference.replace(/\d+$/, '')].reduce((column, letter) => column * 26 + parseInt(letter, 36) - 9, 0) - 1;
+}
+
+export function putCell(row: SheetRow, column: number, text = '', number?: number): void {
+    while (row.cells.length < column) row.cells.push('');
+    row.cells[column] = text;
+    if (number !== undefined) (row.numbers ??= [])[column] = number;
 }
 
 export async function* readWorksheet(
@@ -72,19 +99,19 @@ export async function* readWorksheet(
     let rowCharacters = 0;
     let cell = { column: -1, type: 'n', style: 0 };
 
-    function valueOf(stored: string): string {
-        if (stored === '') return '';
-        if (cell.type === 's') return sharedTexts(Number(stored));
-        if (cell.type === 'b') return stored === '0' ? 'FALSE' : 'TRUE';
-        return cell.type === 'n' ? numberText(Number(stored), styles.formats[cell.style] ?? 0, styles) : stored;
+    function contentOf(stored: string): CellContent {
+        if (stored === '') return [''];
+        if (cell.type === 's') return [sharedTexts(Number(stored))];
+        if (cell.type === 'b') return [stored === '0' ? 'FALSE' : 'TRUE'];
+        const isNumber = cell.type === 'n' && Number.isFinite(Number(stored));
+        return isNumber ? numericCell(Number(stored), cell.style, styles) : [stored];
     }
 
     function finishCell(): void {
-        const value = valueOf(text.take());
-        if (value === '' || !(cell.column >= 0 && cell.column < LAST_COLUMN)) return;
-        if ((rowCharacters += value.length) > MAX_ROW_CHARACTERS) throw new Error(`row ${row.line} is too long`);
-        while (row.cells.length < cell.column) row.cells.push('');
-        row.cells[cell.column] = value;
+        const [shown, number] = contentOf(text.take());
+        if (shown === '' || !(cell.column >= 0 && cell.column < LAST_COLUMN)) return;
+        if ((rowCharacters += shown.length) > MAX_ROW_CHARACTERS) throw new Error(`row ${row.line} is too long`);
+        putCell(row, cell.column, shown, number);
     }
 
     const handlers: XmlHandlers = {

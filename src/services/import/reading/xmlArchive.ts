@@ -9,10 +9,11 @@ import { OperatorError } from '../../../errors';
 const MAX_ENTRIES = 10_000;
 const MAX_DEPTH = 50;
 const MAX_ELEMENT_CHARACTERS = 1_000_000;
+const CELL_TOO_LONG = 'a cell is too long';
 
 type Attributes = Record<string, string | undefined>;
 
-/** Element names come without their namespace prefix. */
+/** Element names come without their namespace prefix. Attributes keep theirs. */
 export interface XmlHandlers {
     open?(name: string, attributes: Attributes): void;
     text?(text: string): void;
@@ -26,6 +27,8 @@ export interface XmlArchive {
     totalSize: number;
     /** Pauses after each chunk with the share read so far. A missing file is empty. */
     scan(name: string, handlers: XmlHandlers): AsyncGenerator<number>;
+    /** The file's text, unparsed, in chunks that never end inside a tag. */
+    textOf(name: string): AsyncGenerator<string>;
     close(): void;
 }
 
@@ -35,6 +38,19 @@ function unreadable(error: unknown): Error {
         'The file is damaged, locked with a password or not an .xlsx workbook. ' +
             `Save it again as .xlsx or "CSV UTF-8". (${(error as Error).message})`
     );
+}
+
+async function* textOfEntry(zip: ZipFile, entry: Entry): AsyncGenerator<string> {
+    const stream = await promisify<Entry, NodeJS.ReadableStream>(zip.openReadStream.bind(zip))(entry);
+    const decoder = new TextDecoder('utf-8', { fatal: true });
+    let rest = '';
+    for await (const chunk of stream as AsyncIterable<Buffer>) {
+        const text = rest + decoder.decode(chunk, { stream: true });
+        const end = text.lastIndexOf('>') + 1;
+        rest = text.slice(end);
+        if (rest.length > MAX_ELEMENT_CHARACTERS) throw new Error(CELL_TOO_LONG);
+        yield text.slice(0, end);
+    }
 }
 
 async function* scanEntry(zip: ZipFile, entry: Entry, handlers: XmlHandlers): AsyncGenerator<number> {
@@ -53,16 +69,12 @@ async function* scanEntry(zip: ZipFile, entry: Entry, handlers: XmlHandlers): As
     });
     for (const event of ['text', 'cdata'] as const) parser.on(event, (text: string) => handlers.text?.(text));
 
-    const stream = await promisify<Entry, NodeJS.ReadableStream>(zip.openReadStream.bind(zip))(entry);
-    const decoder = new TextDecoder('utf-8', { fatal: true });
-    let bytes = 0;
     let characters = 0;
-    for await (const chunk of stream as AsyncIterable<Buffer>) {
-        const text = decoder.decode(chunk, { stream: true });
+    for await (const text of textOfEntry(zip, entry)) {
         parser.write(text);
         characters += text.length;
-        if (characters - lastClosedAt > MAX_ELEMENT_CHARACTERS) throw new Error('a cell is too long');
-        yield (bytes += chunk.length) / entry.uncompressedSize;
+        if (characters - lastClosedAt > MAX_ELEMENT_CHARACTERS) throw new Error(CELL_TOO_LONG);
+        yield characters / entry.uncompressedSize;
     }
     parser.close();
 }
@@ -87,17 +99,21 @@ export async function openXmlArchive(file: string): Promise<XmlArchive> {
         zip.close();
         throw unreadable(error);
     });
+
+    async function* reading<T>(name: string, read: (entry: Entry) => AsyncGenerator<T>): AsyncGenerator<T> {
+        const entry = entries.get(name);
+        try {
+            if (entry) yield* read(entry);
+        } catch (error) {
+            throw unreadable(error);
+        }
+    }
+
     return {
         sizeOf: (name) => entries.get(name)?.uncompressedSize ?? 0,
         totalSize: [...entries.values()].reduce((total, entry) => total + entry.uncompressedSize, 0),
-        async *scan(name, handlers) {
-            const entry = entries.get(name);
-            try {
-                if (entry) yield* scanEntry(zip, entry, handlers);
-            } catch (error) {
-                throw unreadable(error);
-            }
-        },
+        scan: (name, handlers) => reading(name, (entry) => scanEntry(zip, entry, handlers)),
+        textOf: (name) => reading(name, (entry) => textOfEntry(zip, entry)),
         close: () => zip.close()
     };
 }

@@ -1,0 +1,3 @@
+export interface ImportTables {
+    importedPdfs: { folder: string; filedAs: string; stamp: string; sha256: string };
+}
