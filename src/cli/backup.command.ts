@@ -3,7 +3,8 @@ import type { Command } from 'commander';
 import { mediaDirOf } from '../config/paths';
 import { readSettings } from '../config/settings';
 import { UsageError } from '../errors';
-import { backUp, type Installation, restore } from '../services/backup/backup.service';
+import { backUp, type Installation, restore, settleRestored } from '../services/backup/backup.service';
+import { withRuntime } from './lifecycle';
 
 function configuredInstallation(): Installation {
     const { DATABASE_URL, DATA_DIR } = readSettings(process.env);
@@ -25,6 +26,10 @@ export function addBackupCommands(program: Command): void {
         .description('load a backup into an empty database and DATA_DIR')
         .action(async (folder: string) => {
             await restore(configuredInstallation(), folder);
-            console.log(`Restored from ${folder}.`);
+            await withRuntime(({ database }) => settleRestored(database.system));
+            console.log(
+                `Restored from ${folder}. Everyone has been signed out. ` +
+                    'Accounts deleted and agents removed since the backup are back, so remove them again.'
+            );
         });
 }

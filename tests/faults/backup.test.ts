@@ -15,7 +15,7 @@ import { makeCustomerRecords } from '../support/customerRecords';
 import { seedManual } from '../support/manuals';
 import { plainImage } from '../support/photos';
 import { databaseUrl, postgresProgram, startPostgresCluster, withClient } from '../support/postgresCluster';
-import { createAccount } from '../support/testServer';
+import { createAccount, TEST_PASSWORD } from '../support/testServer';
 
 const scratch = mkdtempSync(path.join(tmpdir(), 'spares-backup-'));
 const cleanUps: (() => unknown)[] = [() => rmSync(scratch, { recursive: true })];
@@ -66,8 +66,8 @@ test('a backup taken while serving restores on another machine, whole and still 
         ...['/search?q=turdichtung', `/parts/${part.id}`, '/manual-pages?q=E42', fileUrl, picture.full],
         ...['/chat/messages', `/lists/${records.list.id}`, '/requests', records.photos[0]]
     ];
-    const readAll = (url: string) =>
-        Promise.all(paths.map(async (address) => (await apiOf(url).get(address).expect(200)).body));
+    const readAll = (url: string, session = customer) =>
+        Promise.all(paths.map(async (address) => (await apiOf(url, session).get(address).expect(200)).body));
     const before = await readAll(server.url);
     const folder = path.join(scratch, 'backup');
     expect(await runSpares(['backup', folder], live)).toMatchObject({ exitCode: 0, stderr: '' });
@@ -76,12 +76,21 @@ test('a backup taken while serving restores on another machine, whole and still 
         stderr: expect.stringContaining('empty')
     });
 
+    const request = { manufacturer: 'Norvale', description: 'A black door latch', quantity: 1, contactPref: 'email' };
+    const lost = await apiOf(server.url).post('/part-id-requests').send(request).expect(201);
+    await apiOf(server.url).post('/auth/logout').expect(204);
+
     const { cluster, environment: spare } = await newInstallation('spare');
     expect(await runSpares(['restore', folder], spare)).toMatchObject({ exitCode: 0, stderr: '' });
     const restored = await serve(spare);
-    expect(await readAll(restored.url)).toEqual(before);
-    await apiOf(restored.url, stranger).get(`/lists/${records.list.id}`).expect(404);
-    await apiOf(restored.url).post('/lists').send({ name: 'After the restore' }).expect(201);
+    await apiOf(restored.url).get('/lists').expect(401);
+    const signIn = async ({ user: { email } } = customer) =>
+        (await supertest(restored.url).post('/auth/login').send({ email, password: TEST_PASSWORD })).body;
+    expect(await readAll(restored.url, await signIn(customer))).toEqual(before);
+    const strangerApi = apiOf(restored.url, await signIn(stranger));
+    await strangerApi.get(`/lists/${records.list.id}`).expect(404);
+    const next = await strangerApi.post('/part-id-requests').send(request).expect(201);
+    expect(Number(next.body.ref.slice(3))).toBeGreaterThan(Number(lost.body.ref.slice(3)));
 
     await withClient(cluster.adminUrl, (admin) => admin.query('alter role spares_app bypassrls'));
     await expect(spawnServer(spare)).rejects.toThrow('can bypass row-level security');
