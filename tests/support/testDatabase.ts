@@ -53,8 +53,12 @@ export async function createTestDatabase(adminUrl = process.env.TEST_POSTGRES_UR
     const name = `test_${randomBytes(8).toString('hex')}`;
     await (adminUrl ? copyPostgresTemplate(adminUrl, name) : copyEmbeddedTemplate(dataDir));
     return {
-        /** Settings that point a server or a command at it. */
-        environment: { DATA_DIR: dataDir, DATABASE_URL: adminUrl ? databaseUrl(adminUrl, name) : '' },
+        /** Settings that point a server or a command at it. Recognition is costly, so only its own tests switch it on. */
+        environment: {
+            DATA_DIR: dataDir,
+            DATABASE_URL: adminUrl ? databaseUrl(adminUrl, name) : '',
+            RECOGNITION: 'off'
+        },
         async remove() {
             if (adminUrl) await withClient(adminUrl, (admin) => admin.query(`drop database ${name} with (force)`));
             await rm(dataDir, { recursive: true, force: true });
