@@ -7,7 +7,7 @@ export { readManufacturer, readManufacturers } from './read/makers';
 export { readFits, readModel } from './read/model';
 export { readCompatibleModels, readModels } from './read/modelLists';
 export { readModelSummaries } from './read/modelSummaries';
-export { type CopiedPart, readPart } from './read/part';
+export { type CopiedPart, readModelCopy, readPart } from './read/part';
 export { readParts } from './read/parts';
 export { COPY_VERSION, prepareCopy } from './schema';
 export { findByCode, findInModel, findParts } from './search/parts';

@@ -8,22 +8,55 @@ import {
     listModels,
     listStock
 } from '../../contract/catalogue.contract';
-import { allManufacturers } from '../services/catalogue/manufacturers.service';
-import { pageOfModels } from '../services/catalogue/modelList.service';
-import { copyModel, findModel } from '../services/catalogue/models.service';
-import { compatibleModels, findPart } from '../services/catalogue/parts.service';
+import { getCatalogueSize, getFeedPage } from '../../contract/feed.contract';
+import { notFound } from '../errors';
 import { stockOfPart, stockOfParts } from '../services/catalogue/stock.service';
-import { route, type Route } from './route';
+import { readFeed } from '../services/feed/feed.service';
+import { estimateCopySize } from '../services/feed/feedSize.service';
+import { manualMentionsOf } from '../services/manuals/partLinks.service';
+import { JsonText } from '../work/jsonText';
+import { route, type Route, type ServerContext } from './route';
+
+const untilCatalogueChanges = { versionOf: ({ context }: { context: ServerContext }) => context.catalogue.version() };
+
+/** A model can have thousands of parts, so its answer is never parsed here. */
+function foundModel(json: string): JsonText {
+    if (json === 'null') throw notFound('model');
+    return new JsonText(json);
+}
 
 export const catalogueRoutes: Route[] = [
-    route(listManufacturers, async ({ db }) => ({ items: await allManufacturers(db), nextPage: null })),
-    route(listModels, ({ db, params, query }) => pageOfModels(db, params.id, query)),
-    route(getModel, ({ db, params }) => findModel(db, params.id)),
-    route(getModelCopy, ({ db, params }) => copyModel(db, params.id), {
+    route(listManufacturers, async ({ context }) => ({
+        items: await context.catalogue.read('readManufacturers'),
+        nextPage: null
+    })),
+    route(listModels, async ({ context, asker, params, query }) => {
+        const page = await context.catalogue.read('readModels', params.id, query);
+        if (!page) throw notFound('manufacturer');
+        const maker = page.manufacturer ?? page.items[0]?.manufacturer;
+        if (maker && query.q && !query.equipmentType && query.page === '1') {
+            context.misses.note(asker.owner, { kind: 'plate', text: `${maker.name} ${query.q}` }, page.items.length > 0);
+        }
+        return page;
+    }),
+    route(getModel, ({ context, params }) => context.catalogue.readText('readModel', params.id).then(foundModel), {
+        heavy: untilCatalogueChanges
+    }),
+    route(getModelCopy, ({ context, params }) => context.catalogue.readText('readModelCopy', params.id).then(foundModel), {
+        heavy: untilCatalogueChanges,
         rateRules: [{ name: 'model-copy', limit: 120, windowMinutes: 1 }]
     }),
-    route(getPart, ({ db, params }) => findPart(db, params.id)),
-    route(listCompatibleModels, ({ db, params, query }) => compatibleModels(db, params.id, query)),
+    route(getPart, async ({ db, context, params }) => {
+        const [part, manualMentions] = await Promise.all([
+            context.catalogue.read('readPart', params.id),
+            manualMentionsOf(db, params.id)
+        ]);
+        if (!part) throw notFound('part');
+        return { ...part, manualMentions };
+    }),
+    route(listCompatibleModels, ({ context, params, query }) => context.catalogue.read('readCompatibleModels', params.id, query)),
     route(getPartStock, ({ db, params }) => stockOfPart(db, params.id)),
-    route(listStock, async ({ db, query }) => ({ items: await stockOfParts(db, query.ids), nextPage: null }))
+    route(listStock, async ({ db, query }) => ({ items: await stockOfParts(db, query.ids), nextPage: null })),
+    route(getFeedPage, async ({ db, query }) => new JsonText((await readFeed(db, query)).json), { heavy: {} }),
+    route(getCatalogueSize, ({ db, query }) => estimateCopySize(db, query.makers), { heavy: untilCatalogueChanges })
 ];

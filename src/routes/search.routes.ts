@@ -1,10 +1,34 @@
-import { findPartsByCode, searchNames, searchParts } from '../../contract/search.contract';
-import { matchNames } from '../services/catalogue/names.service';
-import { lookUpCode, searchCatalogue } from '../services/search/search.service';
+import { reportMisses } from '../../contract/misses.contract';
+import { findPartsByCode, searchModelParts, searchNames, searchParts } from '../../contract/search.contract';
+import { notFound } from '../errors';
+import { countMisses } from '../services/misses/misses.service';
 import { route, type Route } from './route';
 
 export const searchRoutes: Route[] = [
-    route(searchParts, ({ db, query }) => searchCatalogue(db, query)),
-    route(searchNames, ({ db, query }) => matchNames(db, query.q)),
-    route(findPartsByCode, ({ db, query }) => lookUpCode(db, query.barcode, query.page))
+    route(searchParts, async ({ context, asker, query }) => {
+        const results = await context.catalogue.read('findParts', query);
+        const hasEveryWord = results.items.length > 0 && !results.ignoredWords?.length;
+        const isNarrowed = query.page > 1 || query.inStock === true || query.manufacturerId !== undefined;
+        context.misses.note(asker.owner, { kind: 'search', text: query.q }, hasEveryWord || isNarrowed);
+        return results;
+    }),
+    route(searchNames, async ({ context, asker, query }) => {
+        const names = await context.catalogue.read('findNames', query.q);
+        const wasFound = names.manufacturers.length > 0 || names.models.length > 0;
+        context.misses.note(asker.owner, { kind: 'plate', text: query.q }, wasFound);
+        return names;
+    }),
+    route(findPartsByCode, async ({ context, asker, query }) => {
+        const found = await context.catalogue.read('findByCode', query.barcode, query.page);
+        context.misses.note(asker.owner, { kind: 'code', text: query.barcode }, found.items.length > 0 || query.page > 1);
+        return found;
+    }),
+    route(searchModelParts, async ({ context, params, query }) => {
+        const matches = await context.catalogue.read('findInModel', params.id, query.q);
+        if (!matches) throw notFound('model');
+        return matches;
+    }),
+    route(reportMisses, ({ context, body }) => countMisses(context.database.system, body.items), {
+        rateRules: [{ name: 'misses', limit: 60, windowMinutes: 10 }]
+    })
 ];

@@ -3,8 +3,7 @@ import { sql } from 'kysely';
 import map from 'lodash/map';
 
 import { listManufacturers, listModels, type ModelPage } from '../../contract/catalogue.contract';
-import { matchesFilter } from '../../contract/modelMatching';
-import { matchNames } from '../../src/services/catalogue/names.service';
+import { matchesFilter } from '../../contract/textFilter';
 import { seedManufacturer, seedModel, seedPart } from '../support/catalogue';
 import { serverForFile } from '../support/serverForFile';
 
@@ -116,7 +115,7 @@ test('answers are compressed, and an unchanged one is not sent again', async () 
 
 test('a search names the makers and models that it begins', async () => {
     const namesFor = async (query: string) => {
-        const { manufacturers, models } = await matchNames(server.runtime.database.guest, query);
+        const { manufacturers, models } = (await server.guest.get('/search/names').query({ q: query })).body;
         return map([...manufacturers, ...models], 'name');
     };
     expect(await namesFor('oven')).toEqual(['Ovenco']);

@@ -8,7 +8,6 @@ export interface CatalogueTables {
         name: string;
         sector: Generated<Sector>;
         logoUrl: string | null;
-        nameKey: GeneratedAlways<string>;
         modelCount: GeneratedAlways<number>;
         manualCount: GeneratedAlways<number>;
     };
@@ -18,8 +17,6 @@ export interface CatalogueTables {
         name: string;
         code: string | null;
         equipmentType: string | null;
-        nameKey: GeneratedAlways<string>;
-        codeKey: GeneratedAlways<string>;
         partCount: GeneratedAlways<number>;
         manualCount: GeneratedAlways<number>;
     };

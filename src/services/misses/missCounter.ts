@@ -1,6 +1,7 @@
 import remove from 'lodash/remove';
 
 import { type Miss, MISS_KINDS } from '../../../contract/misses.contract';
+import { isSearchable } from '../../../contract/searchQuery';
 import type { Runtime } from '../../runtime';
 import { countMisses } from './misses.service';
 
@@ -35,6 +36,7 @@ export function startMissCounter({ database, logger }: Runtime): MissCounter {
     let writing = Promise.resolve();
 
     function note(asker: string, sought: Miss, wasFound: boolean): void {
+        if (!isSearchable(sought.text)) return;
         const text = sought.text.toLowerCase();
         const attempts = unsettled.get(asker) ?? [];
         unsettled.set(asker, attempts);
