@@ -57,6 +57,6 @@ export const withdrawWrite = defineEndpoint({
 export const getHealth = defineEndpoint({
     method: 'get',
     path: '/health',
-    summary: 'Answers 204 when the database does',
+    summary: 'Answers 204 when the database does, and this node has caught up with the catalogue',
     access: 'public'
 });

@@ -12,6 +12,8 @@ import { serveChat, socketOptions } from './routes/chat.socket';
 import { HeavyAnswers } from './routes/heavyAnswers';
 import type { ServerContext } from './routes/route';
 import type { Runtime } from './runtime';
+import { NodeCatalogue } from './services/catalogue/nodeCatalogue';
+import { startMissCounter } from './services/misses/missCounter';
 
 const SHUTDOWN_GRACE_MS = 5_000;
 
@@ -33,13 +35,16 @@ function hostInUrl(host: string): string {
 export async function startServer(runtime: Runtime): Promise<RunningServer> {
     const { HOST, PORT } = runtime.settings;
     const io = new Server(socketOptions);
-    const context: ServerContext = { ...runtime, io, heavyAnswers: new HeavyAnswers() };
+    const catalogue = new NodeCatalogue(runtime);
+    const misses = startMissCounter(runtime);
+    const context: ServerContext = { ...runtime, io, catalogue, misses, heavyAnswers: new HeavyAnswers() };
     const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(context));
     io.attach(http);
     await serveChat(context);
+    await catalogue.open();
 
     await once(http.listen(PORT, HOST), 'listening').catch(async (error: Error) => {
-        await io.close();
+        await Promise.all([io.close(), catalogue.close(), misses.close()]);
         throw new OperatorError(`Cannot listen on ${HOST}:${PORT}. Set PORT or HOST. (${error.message})`);
     });
     const stopJobs = await startJobs(context, allJobs);
@@ -52,6 +57,7 @@ export async function startServer(runtime: Runtime): Promise<RunningServer> {
             await Promise.all([io.close(), stopJobs()]);
             clearInterval(sweep);
             clearTimeout(deadline);
+            await Promise.all([catalogue.close(), misses.close()]);
         }
     };
 }

@@ -35,17 +35,25 @@ export const catalogueRoutes: Route[] = [
         if (!page) throw notFound('manufacturer');
         const maker = page.manufacturer ?? page.items[0]?.manufacturer;
         if (maker && query.q && !query.equipmentType && query.page === '1') {
-            context.misses.note(asker.owner, { kind: 'plate', text: `${maker.name} ${query.q}` }, page.items.length > 0);
+            context.misses.note(
+                asker.owner,
+                { kind: 'plate', text: `${maker.name} ${query.q}` },
+                page.items.length > 0
+            );
         }
         return page;
     }),
     route(getModel, ({ context, params }) => context.catalogue.readText('readModel', params.id).then(foundModel), {
         heavy: untilCatalogueChanges
     }),
-    route(getModelCopy, ({ context, params }) => context.catalogue.readText('readModelCopy', params.id).then(foundModel), {
-        heavy: untilCatalogueChanges,
-        rateRules: [{ name: 'model-copy', limit: 120, windowMinutes: 1 }]
-    }),
+    route(
+        getModelCopy,
+        ({ context, params }) => context.catalogue.readText('readModelCopy', params.id).then(foundModel),
+        {
+            heavy: untilCatalogueChanges,
+            rateRules: [{ name: 'model-copy', limit: 120, windowMinutes: 1 }]
+        }
+    ),
     route(getPart, async ({ db, context, params }) => {
         const [part, manualMentions] = await Promise.all([
             context.catalogue.read('readPart', params.id),
@@ -54,7 +62,9 @@ export const catalogueRoutes: Route[] = [
         if (!part) throw notFound('part');
         return { ...part, manualMentions };
     }),
-    route(listCompatibleModels, ({ context, params, query }) => context.catalogue.read('readCompatibleModels', params.id, query)),
+    route(listCompatibleModels, ({ context, params, query }) =>
+        context.catalogue.read('readCompatibleModels', params.id, query)
+    ),
     route(getPartStock, ({ db, params }) => stockOfPart(db, params.id)),
     route(listStock, async ({ db, query }) => ({ items: await stockOfParts(db, query.ids), nextPage: null })),
     route(getFeedPage, async ({ db, query }) => new JsonText((await readFeed(db, query)).json), { heavy: {} }),

@@ -29,7 +29,11 @@ export const routesBySubject: Record<string, Route[]> = {
     Requests: requestsRoutes,
     Uploads: uploadsRoutes,
     Push: pushRoutes,
-    Server: [route(getHealth, ({ db }) => checkDatabase(db)), ...supplierRoutes, ...withdrawalsRoutes]
+    Server: [
+        route(getHealth, ({ db, context }) => checkDatabase(db).then(() => context.catalogue.checkReady())),
+        ...supplierRoutes,
+        ...withdrawalsRoutes
+    ]
 };
 
 export const allRoutes: Route[] = Object.values(routesBySubject).flat();

@@ -24,7 +24,12 @@ const wholeManual: RateRule = { name: 'whole manual', limit: 300, windowMinutes:
 
 export const manualsRoutes: Route[] = [
     route(listManuals, ({ db, query }) => findManuals(db, query)),
-    route(searchManualPages, ({ db, query }) => findInManuals(db, query)),
+    route(searchManualPages, async ({ db, context, asker, query }) => {
+        const pages = await findInManuals(db, query);
+        // A fault code is no part, but it is no miss either if a manual has it.
+        if (pages.items.length > 0) context.misses.note(asker.owner, { kind: 'search', text: query.q }, true);
+        return pages;
+    }),
     route(listManualRevisions, async ({ db, query }) => ({
         items: await manualsWithIds(db, query.ids),
         nextPage: null

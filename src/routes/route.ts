@@ -11,7 +11,9 @@ import { withinSize } from '../middleware/bodyLimit.middleware';
 import { limitRate, type RateRule, requesterOf } from '../middleware/rateLimit.middleware';
 import type { Runtime } from '../runtime';
 import { type Caller, identifyCaller } from '../services/accounts/sessions.service';
+import type { NodeCatalogue } from '../services/catalogue/nodeCatalogue';
 import { applyOnce } from '../services/idempotency/idempotency.service';
+import type { MissCounter } from '../services/misses/missCounter';
 import type { JsonText } from '../work/jsonText';
 import type { Asker } from '../work/workQueue';
 import type { HeavyAnswers } from './heavyAnswers';
@@ -20,6 +22,8 @@ import { type FileReply, sendReply } from './sendReply';
 export interface ServerContext extends Runtime {
     io: Server;
     heavyAnswers: HeavyAnswers;
+    catalogue: NodeCatalogue;
+    misses: MissCounter;
 }
 
 export type Reply<E extends Endpoint> = E extends { produces: string } ? FileReply : ResponseOf<E> | JsonText;

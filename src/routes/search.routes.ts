@@ -20,7 +20,11 @@ export const searchRoutes: Route[] = [
     }),
     route(findPartsByCode, async ({ context, asker, query }) => {
         const found = await context.catalogue.read('findByCode', query.barcode, query.page);
-        context.misses.note(asker.owner, { kind: 'code', text: query.barcode }, found.items.length > 0 || query.page > 1);
+        context.misses.note(
+            asker.owner,
+            { kind: 'code', text: query.barcode },
+            found.items.length > 0 || query.page > 1
+        );
         return found;
     }),
     route(searchModelParts, async ({ context, params, query }) => {

@@ -47,6 +47,9 @@ const attempts: Record<string, Attempt> = {
     'post /uploads': [plain, 201, 201],
     'get /uploads/:id': [() => ({ path: records.photos[0] }), 404, 200],
 
+    'get /catalogue/feed': [plain, 200, 200],
+    'get /catalogue/size': [plain, 200, 200],
+
     'get /chat/messages': [() => ({ path: `/chat/messages?channelId=${owner.user.id}` }), 404, 200],
     'get /chat/channels': [plain, 403, 200],
     'get /chat/counts': [plain, 403, 200],

@@ -70,6 +70,16 @@ describe('replacements', () => {
         expect(await partDetail(current)).toMatchObject({ replaces: ['MID-2', 'MID-10'], replacedBy: [] });
     });
 
+    test("may be another maker's part, in the part's own answer as in search", async () => {
+        const old = await seed({ partNumber: 'W-77', manufacturer: 'Whirlpool', active: false });
+        await seed({ partNumber: 'GE-88', manufacturer: 'GE', replaces: ['W-77'] });
+        expect(await replacementsOf(old)).toEqual(['GE-88']);
+        expect((await read('/search?q=w77')).items).toMatchObject([
+            { partNumber: 'W-77', replacedBy: [{ partNumber: 'GE-88' }] },
+            { partNumber: 'GE-88' }
+        ]);
+    });
+
     test('stop at the last supplied part, and survive a loop', async () => {
         const first = await seed({ partNumber: 'S-1', active: false });
         await seed({ partNumber: 'S-2', replaces: ['S-1'] });
@@ -95,6 +105,19 @@ test('stock has its state, alone or in a batch', async () => {
     expect(items[4].updatedAt).toBeNull();
     expect(getPartStock.response.parse(await read(`/parts/${parts[2].id}/stock`))).toEqual(items[2]);
     expect(items[2]).toMatchObject({ partId: parts[2].id, expectedDate: '2030-03-15' });
+});
+
+test('a stock poll says that a part has been withdrawn', async () => {
+    const { id } = await seed({ partNumber: 'GONE-1', quantity: 60 });
+    await server.db.updateTable('parts').set({ active: false }).where('id', '=', id).execute();
+    expect((await read(`/stock?ids=${id}`)).items).toMatchObject([{ quantity: 60, active: false }]);
+});
+
+test('a restock clears the expected date, so the part is not on order when it next sells out', async () => {
+    const { id } = await seed({ partNumber: 'DUE-1', quantity: 0, expectedDate: '2030-03-15' });
+    for (const quantity of [8, 0])
+        await server.db.updateTable('stock').set({ quantity }).where('partId', '=', id).execute();
+    expect(await read(`/parts/${id}/stock`)).toMatchObject({ state: 'out_of_stock', expectedDate: null });
 });
 
 test('unknown records and oversized batches are refused', async () => {

@@ -13,7 +13,10 @@ import { serverForFile } from '../support/serverForFile';
 const server = serverForFile();
 const run = (statement: string) => sql.raw(statement).execute(server.db);
 const importStock = (...lines: string[]) =>
-    importLines(server.runtime, 'stock', ['manufacturer,part_number,quantity', ...lines.map((line) => `Norvale,${line}`)]);
+    importLines(server.runtime, 'stock', [
+        'manufacturer,part_number,quantity',
+        ...lines.map((line) => `Norvale,${line}`)
+    ]);
 
 let ids: string[];
 let copy: FollowedCopy;
@@ -21,7 +24,8 @@ let copy: FollowedCopy;
 beforeEach(async () => {
     await emptyCatalogue(server.db);
     ids = [];
-    for (const place of range(5)) ids.push((await seedPart(server.db, { partNumber: `P-${place}`, fits: ['DW 5'] })).id);
+    for (const place of range(5))
+        ids.push((await seedPart(server.db, { partNumber: `P-${place}`, fits: ['DW 5'] })).id);
     await run(`update stock set updated_at = now() - interval '1 day'`);
     copy = await followedCopy(server.url, (await server.account()).token);
     await copy.catchUp();
@@ -43,7 +47,10 @@ test('pages are bounded in size, and a first copy says how far it has come', asy
     await addWordyParts();
     const fresh = await followedCopy(server.url, (await server.account()).token);
     const pages = await fresh.catchUp();
-    expect(pages).toMatchObject([{ afresh: true, progress: expect.any(Number) }, { afresh: false, progress: null }]);
+    expect(pages).toMatchObject([
+        { afresh: true, progress: expect.any(Number) },
+        { afresh: false, progress: null }
+    ]);
     expect(JSON.stringify(pages[0]).length).toBeLessThan(1_020_000);
     await expectCopyToEqual(server.db, fresh);
 });
@@ -80,7 +87,9 @@ describe('a copy starts afresh', () => {
     test('when the changes that it needs have been trimmed, and is usable meanwhile', async () => {
         await run(`delete from parts where part_number = 'P-0'`);
         await addWordyParts();
-        await run(`select number_catalogue_changes(); update catalogue_changes set logged_at = now() - interval '31 days'`);
+        await run(
+            `select number_catalogue_changes(); update catalogue_changes set logged_at = now() - interval '31 days'`
+        );
         await trimChangeLog(server.db);
         expect(await server.db.selectFrom('catalogueChanges').select('id').execute()).toHaveLength(1);
 
@@ -107,7 +116,8 @@ describe('a copy starts afresh', () => {
     test('when its cursor is unreadable, or is for other makers', async () => {
         const { api } = await server.account();
         const { cursor } = await copy.step();
-        const isAfresh = async (query: object) => (await api.get('/catalogue/feed').query(query).expect(200)).body.afresh;
+        const isAfresh = async (query: object) =>
+            (await api.get('/catalogue/feed').query(query).expect(200)).body.afresh;
         expect(await isAfresh({ cursor })).toBe(false);
         expect(await isAfresh({ cursor, makers: '1' })).toBe(true);
         expect(await isAfresh({ cursor: cursor.slice(5) })).toBe(true);

@@ -17,7 +17,19 @@ const ROUNDS = 15;
 const MAKERS = ['Norvale', 'Acme', 'Kälte Brandt'];
 const NAMES = ['Door gasket', 'Drain pump', 'Pump filter', 'Thermostat 230 V', 'Valve 1/2"', 'Gizmo', 'Уплотнитель'];
 const BARCODES = ['5012345678900', '96385074', ''];
-const QUERIES = ['pump', 'door seal', 'stat', 'ab-10', 'ab105', 'old3', 'acme valve', 'mx 2', 'widget', 'fryer pump', 'pmup'];
+const QUERIES = [
+    'pump',
+    'door seal',
+    'stat',
+    'ab-10',
+    'ab105',
+    'old3',
+    'acme valve',
+    'mx 2',
+    'widget',
+    'fryer pump',
+    'pmup'
+];
 // Two statements may take the same rows in opposite orders, and a rename may meet a name that is taken.
 const EXPECTED_REFUSALS = ['40P01', '23505', '23503'];
 
@@ -58,18 +70,25 @@ function changesBy(random: SeededRandom) {
         () => edit(`update manufacturers set sector = '${random.pick(['coffee', 'bakery'])}' where ${some()}`),
         () => edit('update manuals set active = not active'),
         () => edit(`insert into manual_models select m.id, d.id from manuals m, models d where ${some('d.id')}`),
-        () => edit(`insert into part_replacements select id, 'AB-105' from parts where ${some()} and part_number <> 'AB-105'`),
+        () =>
+            edit(
+                `insert into part_replacements select id, 'AB-105' from parts where ${some()} and part_number <> 'AB-105'`
+            ),
         () => edit(`insert into synonyms (terms) values ('{widget,${random.pick(['gizmo', 'pump'])}}')`),
         () => edit(`delete from ${random.pick(['parts', 'models', 'synonyms'])} where ${some()}`),
-        () => edit(`delete from ${random.pick(['stock', 'part_models', 'part_replacements'])} where ${some('part_id')}`),
+        () =>
+            edit(`delete from ${random.pick(['stock', 'part_models', 'part_replacements'])} where ${some('part_id')}`),
         () => edit(`update catalogue_changes set logged_at = '2001-01-01'`).then(() => trimChangeLog(server.db))
     ];
 }
 
 async function expectSameAnswers({ db }: FollowedCopy) {
-    const answerTo = async (path: string, query: object) => (await server.guest.get(path).query(query).expect(200)).body;
+    const answerTo = async (path: string, query: object) =>
+        (await server.guest.get(path).query(query).expect(200)).body;
     for (const q of QUERIES) expect(await answerTo('/search', { q })).toEqual(await findParts(db, { q }));
-    expect(await answerTo('/search', { q: 'ab', inStock: true })).toEqual(await findParts(db, { q: 'ab', inStock: true }));
+    expect(await answerTo('/search', { q: 'ab', inStock: true })).toEqual(
+        await findParts(db, { q: 'ab', inStock: true })
+    );
     expect(await answerTo('/search/names', { q: 'mx' })).toEqual(await findNames(db, 'mx'));
     expect(await answerTo('/parts', { barcode: BARCODES[0] })).toEqual(await findByCode(db, BARCODES[0]));
 }
@@ -79,30 +98,39 @@ beforeAll(async () => {
     await seedManual(server.runtime, { title: 'Service manual', models: ['MX 1'] });
 });
 
-test.each([1, 2, 3])('after random changes and cut connections, every copy equals the database (seed %i)', async (seed) => {
-    const random = new SeededRandom(seed);
-    const changes = changesBy(random);
-    const link = await startFaultyLink(server.url);
-    const { token } = await server.account();
-    const chosen = [(await seedManufacturer(server.db, random.pick(MAKERS))).id];
-    const [whole, partial, seldom] = [
-        await followedCopy(link.url, token),
-        await followedCopy(link.url, token, chosen),
-        await followedCopy(link.url, token)
-    ];
-    const unlessCut = (error: Error) => expect(error.message).toMatch(/fetch failed|terminated/);
+test.each([1, 2, 3])(
+    'after random changes and cut connections, every copy equals the database (seed %i)',
+    async (seed) => {
+        const random = new SeededRandom(seed);
+        const changes = changesBy(random);
+        const link = await startFaultyLink(server.url);
+        const { token } = await server.account();
+        const chosen = [(await seedManufacturer(server.db, random.pick(MAKERS))).id];
+        const [whole, partial, seldom] = [
+            await followedCopy(link.url, token),
+            await followedCopy(link.url, token, chosen),
+            await followedCopy(link.url, token)
+        ];
+        const unlessCut = (error: Error) => expect(error.message).toMatch(/fetch failed|terminated/);
 
-    for (const round of range(1, ROUNDS + 1)) {
-        const changing = times(4, () => random.pick(changes)().catch(({ code }) => expect(EXPECTED_REFUSALS).toContain(code)));
-        const following = [whole, partial].map((copy) => (random.chance(0.3) ? copy.fetchPage() : copy.step()).catch(unlessCut));
-        const cutting = random.chance(0.5) && changing[0].then(link.cut);
-        await Promise.all([...changing, ...following, cutting]);
+        for (const round of range(1, ROUNDS + 1)) {
+            const changing = times(4, () =>
+                random
+                    .pick(changes)()
+                    .catch(({ code }) => expect(EXPECTED_REFUSALS).toContain(code))
+            );
+            const following = [whole, partial].map((copy) =>
+                (random.chance(0.3) ? copy.fetchPage() : copy.step()).catch(unlessCut)
+            );
+            const cutting = random.chance(0.5) && changing[0].then(link.cut);
+            await Promise.all([...changing, ...following, cutting]);
 
-        for (const copy of round % 5 === 0 ? [whole, partial, seldom] : [random.pick([whole, partial])]) {
-            while (!(await copy.catchUp().catch(unlessCut)));
-            await expectCopyToEqual(server.db, copy);
+            for (const copy of round % 5 === 0 ? [whole, partial, seldom] : [random.pick([whole, partial])]) {
+                while (!(await copy.catchUp().catch(unlessCut)));
+                await expectCopyToEqual(server.db, copy);
+            }
+            if (round % 5 === 0) for (const copy of [whole, seldom]) await expectSameAnswers(copy);
         }
-        if (round % 5 === 0) for (const copy of [whole, seldom]) await expectSameAnswers(copy);
+        await link.close();
     }
-    await link.close();
-});
+);

@@ -40,16 +40,27 @@ const KINDS: Record<string, string> = {
     float8: 'number',
     bytea: 'object'
 };
-const kindOfSql = (type: string): string => (type.startsWith('_') ? `${kindOfSql(type.slice(1))}[]` : (KINDS[type] ?? 'string'));
+const kindOfSql = (type: string): string =>
+    type.startsWith('_') ? `${kindOfSql(type.slice(1))}[]` : (KINDS[type] ?? 'string');
 
 /** Each table's columns, as the compiler reads `Schema`. */
 function declaredTables() {
     const file = path.join(PACKAGE_ROOT, 'src', 'database', 'schema.ts');
-    const program = ts.createProgram([file], { strict: true, module: ts.ModuleKind.Node20, lib: ['lib.es2023.d.ts'], types: ['node'] });
+    const program = ts.createProgram([file], {
+        strict: true,
+        module: ts.ModuleKind.Node20,
+        lib: ['lib.es2023.d.ts'],
+        types: ['node']
+    });
     const checker = program.getTypeChecker();
     const exported = checker.getExportsOfModule(checker.getSymbolAtLocation(program.getSourceFile(file)!)!);
-    const membersOf = (type: ts.Type) => type.getProperties().map((member) => [member.name, checker.getTypeOfSymbol(member)] as const);
-    const plainTypes = { string: checker.getStringType(), number: checker.getNumberType(), boolean: checker.getBooleanType() };
+    const membersOf = (type: ts.Type) =>
+        type.getProperties().map((member) => [member.name, checker.getTypeOfSymbol(member)] as const);
+    const plainTypes = {
+        string: checker.getStringType(),
+        number: checker.getNumberType(),
+        boolean: checker.getBooleanType()
+    };
 
     function kindOf(type: ts.Type): string {
         if (checker.isArrayType(type)) return `${kindOf(type.getNumberIndexType()!)}[]`;
@@ -59,14 +70,17 @@ function declaredTables() {
     function describeColumn(type: ts.Type) {
         const { __select__: selected = type, __insert__: inserted = type } = Object.fromEntries(membersOf(type));
         const isNullable = checker.isTypeAssignableTo(checker.getNullType(), selected);
-        const isGenerated = inserted === checker.getNeverType() || checker.isTypeAssignableTo(checker.getUndefinedType(), inserted);
+        const isGenerated =
+            inserted === checker.getNeverType() || checker.isTypeAssignableTo(checker.getUndefinedType(), inserted);
         return { kind: kindOf(selected.getNonNullableType()), isNullable, isRequired: !isNullable && !isGenerated };
     }
 
-    return membersOf(checker.getDeclaredTypeOfSymbol(exported.find(({ name }) => name === 'Schema')!)).map(([table, type]) => ({
-        table,
-        columns: new Map(membersOf(type).map(([name, column]) => [name, describeColumn(column)]))
-    }));
+    return membersOf(checker.getDeclaredTypeOfSymbol(exported.find(({ name }) => name === 'Schema')!)).map(
+        ([table, type]) => ({
+            table,
+            columns: new Map(membersOf(type).map(([name, column]) => [name, describeColumn(column)]))
+        })
+    );
 }
 
 test('the table types say what the database has', async () => {
@@ -87,7 +101,10 @@ test('the table types say what the database has', async () => {
             check(!column.isRequired || declared?.isRequired === true, 'must be given in an insert');
             if (!declared) continue;
             check(column.type.startsWith('json') || declared.kind === kindOfSql(column.type), `is ${column.type}`);
-            check(column.inView || declared.isNullable === column.isNullable, column.isNullable ? 'may be null' : 'is never null');
+            check(
+                column.inView || declared.isNullable === column.isNullable,
+                column.isNullable ? 'may be null' : 'is never null'
+            );
         }
         faults.push(...[...columns.keys()].map((name) => `${table}.${name} does not exist`));
     }
@@ -108,8 +125,15 @@ test('every view and function has its one file, unless stored data depends on it
         where pronamespace = 'public'::regnamespace and prokind <> 'a'
             and not exists (select from pg_depend where objid = pg_proc.oid and deptype = 'e')`);
     const filed = namesIn('functions');
-    expect(map(functions.filter(({ name, holdsData }) => !holdsData || filed.includes(name)), 'name').sort()).toEqual(filed);
-    expect(map(await rowsOf(`select viewname from pg_views where schemaname = 'public'`), 'viewname').sort()).toEqual(namesIn('views'));
+    expect(
+        map(
+            functions.filter(({ name, holdsData }) => !holdsData || filed.includes(name)),
+            'name'
+        ).sort()
+    ).toEqual(filed);
+    expect(map(await rowsOf(`select viewname from pg_views where schemaname = 'public'`), 'viewname').sort()).toEqual(
+        namesIn('views')
+    );
 });
 
 test('functions are applied again when their files have changed, with a safe search path', async () => {

@@ -37,7 +37,10 @@ afterAll(() => server.close());
 
 // Manuals may be indexed again in the background.
 test.each(before.answers)('$path still tells the $who all that version 1.1.0 did', ({ who, path, body }) =>
-    eventually(async () => expect((await (accounts[who]?.api ?? server.guest).get(path)).body).toMatchObject(body), 10_000)
+    eventually(
+        async () => expect((await (accounts[who]?.api ?? server.guest).get(path)).body).toMatchObject(body),
+        10_000
+    )
 );
 
 test('manuals, covers and photos are still served', async () => {

@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { PACKAGE_ROOT } from '../../src/config/paths';
 
@@ -39,6 +40,8 @@ export async function spawnServer(environment: NodeJS.ProcessEnv, preload: strin
         });
         void exited.then(async () => reject(new Error(`The server stopped: ${await errors}`)));
     });
+    // A node answers 503 until it has its copy of the catalogue.
+    while ((await fetch(`${url}/health`)).status === 503) await sleep(50);
     return {
         url,
         pid: child.pid as number,

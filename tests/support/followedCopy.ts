@@ -63,7 +63,9 @@ export async function contentsOfDatabase(db: Db, makers?: string[]) {
     const rowsOf = async (query: ReturnType<typeof sql>) => (await query.execute(db)).rows;
     const chosen = sql`coalesce(${makers ?? null}, array(select id from manufacturers))`;
     return {
-        makers: await rowsOf(sql`select id, name, logo_url, sector, model_count, manual_count from manufacturers order by id`),
+        makers: await rowsOf(
+            sql`select id, name, logo_url, sector, model_count, manual_count from manufacturers order by id`
+        ),
         models: await rowsOf(sql`
             select m.id, manufacturer_id, m.name, code, equipment_type, part_count, m.manual_count,
                 json_build_object('id', k.id::text, 'name', k.name) as manufacturer

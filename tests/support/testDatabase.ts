@@ -7,6 +7,7 @@ import path from 'node:path';
 import { withRuntime } from '../../src/cli/lifecycle';
 import { MIGRATIONS_DIR, PACKAGE_ROOT } from '../../src/config/paths';
 import { readSettings } from '../../src/config/settings';
+import { openEmbeddedStore } from '../../src/database/embedded.store';
 import { databaseUrl, withClient } from './postgresCluster';
 
 export const schemaVersion = createHash('sha256')
@@ -47,11 +48,25 @@ function copyPostgresTemplate(adminUrl: string, name: string) {
     });
 }
 
-/** An empty, migrated database and a data folder: on PostgreSQL when given an administrator's URL, else embedded. */
-export async function createTestDatabase(adminUrl = process.env.TEST_POSTGRES_URL) {
+async function loadDump(dump: string, dataDir: string, name: string, adminUrl?: string) {
+    if (adminUrl) {
+        await withClient(adminUrl, (admin) => admin.query(`create database ${name} owner spares_owner`));
+        await withClient(databaseUrl(adminUrl, name), (owner) => owner.query(dump));
+    } else {
+        const store = await openEmbeddedStore(dataDir);
+        await store.ownerPool.query(dump).finally(store.close);
+    }
+}
+
+/**
+ * A database and a data folder: on PostgreSQL when given an administrator's URL, else embedded. It is empty and
+ * migrated, or holds exactly the given dump.
+ */
+export async function createTestDatabase(adminUrl = process.env.TEST_POSTGRES_URL, dump?: string) {
     const dataDir = mkdtempSync(path.join(tmpdir(), 'spares-test-'));
     const name = `test_${randomBytes(8).toString('hex')}`;
-    await (adminUrl ? copyPostgresTemplate(adminUrl, name) : copyEmbeddedTemplate(dataDir));
+    if (dump) await loadDump(dump, dataDir, name, adminUrl);
+    else await (adminUrl ? copyPostgresTemplate(adminUrl, name) : copyEmbeddedTemplate(dataDir));
     return {
         /** Settings that point a server or a command at it. Recognition is costly, so only its own tests switch it on. */
         environment: {

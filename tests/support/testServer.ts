@@ -27,9 +27,12 @@ export async function createAccount(system: Db, role: Role = 'customer', details
     return { user, token: await startSession(system, user.id) };
 }
 
-/** The real server on a free loopback port, over an empty database. */
-export async function startTestServer(overrides: NodeJS.ProcessEnv = {}) {
-    const store = await createTestDatabase();
+/** The real server on a free loopback port, over an empty database unless it is given one. */
+export async function startTestServer(
+    overrides: NodeJS.ProcessEnv = {},
+    existing?: Awaited<ReturnType<typeof createTestDatabase>>
+) {
+    const store = existing ?? (await createTestDatabase());
     const environment = { PORT: '0', LOG_LEVEL: 'error', RATE_LIMIT_FACTOR: '100', ...store.environment, ...overrides };
     const runtime = await openRuntime(readSettings(environment));
     const first = await startServer(runtime);

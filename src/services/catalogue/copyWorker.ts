@@ -7,7 +7,8 @@ import { openSqlite, type SqliteFile } from '../../database/sqlite';
 
 type Reads = Pick<typeof copy, Extract<keyof typeof copy, `read${string}` | `find${string}`>>;
 export type ReadName = keyof Reads;
-export type ReadInput<Name extends ReadName> = Parameters<Reads[Name]> extends [unknown, ...infer Input] ? Input : never;
+export type ReadInput<Name extends ReadName> =
+    Parameters<Reads[Name]> extends [unknown, ...infer Input] ? Input : never;
 export type ReadResult<Name extends ReadName> = Awaited<ReturnType<Reads[Name]>>;
 
 let connection: SqliteFile | undefined;

@@ -45,7 +45,8 @@ export class NodeCatalogue {
     }
 
     checkReady(): void {
-        if (!this.mark) throw new Refusal(503, 'starting', 'The server is still loading the catalogue. Try again shortly.');
+        if (!this.mark)
+            throw new Refusal(503, 'starting', 'The server is still loading the catalogue. Try again shortly.');
     }
 
     /** The answer as JSON. It shows every edit committed so far, or, during a large import, at least the present stock. */
@@ -65,7 +66,8 @@ export class NodeCatalogue {
 
     /** The same only for as long as every read would give the same answer. */
     async version(): Promise<string> {
-        const isCurrent = (await latestMark(this.runtime.database.guest)) === this.mark || (await this.waitForChanges());
+        const isCurrent =
+            (await latestMark(this.runtime.database.guest)) === this.mark || (await this.waitForChanges());
         return (isCurrent && this.mark) || randomUUID();
     }
 
