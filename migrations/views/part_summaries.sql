@@ -14,7 +14,8 @@ select
         'quantity', coalesce(s.quantity, 0),
         'state', coalesce(s.state, 'out_of_stock'),
         'expectedDate', s.expected_date,
-        'updatedAt', s.updated_at
+        -- Written as a copy of the catalogue writes it, so that one figure is the same text in every answer.
+        'updatedAt', to_char(s.updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
     ) as stock
 from parts p
 join manufacturers m on m.id = p.manufacturer_id

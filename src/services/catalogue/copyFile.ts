@@ -15,6 +15,9 @@ import type { CopyTasks, Outcome, ReadName } from './copyWorker';
 const READER_THREADS = 3;
 // Left alone, each thread's heap grows as if it had the machine to itself.
 const THREAD_MEMORY = { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 16 };
+const THREAD_FILE = require.resolve('./copyWorker');
+// Tests run the source, and Node 20 does not hand a process's loader on to its threads.
+const THREAD_FLAGS = THREAD_FILE.endsWith('.ts') ? ['--require', 'tsx/cjs'] : [];
 
 /** A thread that starts when it is first needed, and again if it dies. */
 class CopyThread {
@@ -26,8 +29,8 @@ class CopyThread {
         name: Name,
         ...input: Parameters<CopyTasks[Name]>
     ): Promise<Awaited<ReturnType<CopyTasks[Name]>>> {
-        const options = { workerData: this.file, resourceLimits: THREAD_MEMORY };
-        this.worker ??= new Worker(require.resolve('./copyWorker'), options).on('error', () => delete this.worker);
+        const options = { workerData: this.file, resourceLimits: THREAD_MEMORY, execArgv: THREAD_FLAGS };
+        this.worker ??= new Worker(THREAD_FILE, options).on('error', () => delete this.worker);
         this.worker.postMessage([name, input]);
         const [outcome] = (await once(this.worker, 'message')) as [Outcome];
         if ('failure' in outcome) throw Object.assign(new Error(), outcome.failure);
