@@ -22,7 +22,7 @@ cross join lateral (
     select json_agg(id::text) as ids, json_agg(json_build_object('id', id::text, 'name', name)) as models
     from (
         select model.id, model.name from manual_models mm join models model on model.id = mm.model_id
-        where mm.manual_id = m.id order by model.name collate natural_order
+        where mm.manual_id = m.id order by model.name collate natural_order, model.id
     ) sorted
 ) fitted
 where m.listed;
