@@ -17,7 +17,10 @@ const before: {
     emails: Record<string, string>;
     files: string[];
     answers: { who: string; path: string; body: object }[];
-} = JSON.parse(readFileSync(path.join(FIXTURE, 'answers.json'), 'utf8'));
+} = JSON.parse(readFileSync(path.join(FIXTURE, 'answers.json'), 'utf8'), (key, value) =>
+    // It wrote a stock figure's time with +00:00 in place of Z.
+    key === 'updatedAt' && value ? new Date(value).toISOString() : value
+);
 
 let server: TestServer;
 const accounts: Record<string, TestAccount> = {};

@@ -6,11 +6,19 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { PACKAGE_ROOT } from '../../src/config/paths';
 
-/** `spares` from the source, in its own process, with only the given settings. */
-export function spawnSpares(args: string[], environment: NodeJS.ProcessEnv, preload: string[] = []) {
-    const main = path.join(PACKAGE_ROOT, 'src', 'cli', 'main.ts');
+const ENTRY_POINTS = { source: 'src/cli/main.ts', built: 'dist/src/cli/main.js' };
+type Form = keyof typeof ENTRY_POINTS;
+
+/** `spares` in its own process, with only the given settings. Its start and memory are measured on the built form. */
+export function spawnSpares(
+    args: string[],
+    environment: NodeJS.ProcessEnv,
+    preload: string[] = [],
+    form: Form = 'source'
+) {
+    const main = path.join(PACKAGE_ROOT, ENTRY_POINTS[form]);
     const env = { PATH: process.env.PATH, ...environment };
-    const loaders = ['tsx/cjs', ...preload].flatMap((module) => ['--require', module]);
+    const loaders = [...(form === 'source' ? ['tsx/cjs'] : []), ...preload].flatMap((module) => ['--require', module]);
     return spawn(process.execPath, [...loaders, main, ...args], { cwd: PACKAGE_ROOT, env });
 }
 
@@ -26,9 +34,9 @@ export async function runSpares(args: string[], environment: NodeJS.ProcessEnv, 
 }
 
 /** `spares serve` in its own process, to kill or measure. A preloaded module can add a baseline to `allRoutes`. */
-export async function spawnServer(environment: NodeJS.ProcessEnv, preload: string[] = []) {
+export async function spawnServer(environment: NodeJS.ProcessEnv, preload: string[] = [], form?: Form) {
     const args = environment.DATABASE_URL ? ['serve'] : ['serve', '--embedded'];
-    const child = spawnSpares(args, { PORT: '0', ...environment }, preload);
+    const child = spawnSpares(args, { PORT: '0', ...environment }, preload, form);
     const exited = once(child, 'exit');
     const errors = text(child.stderr);
     const url = await new Promise<string>((resolve, reject) => {
