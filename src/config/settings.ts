@@ -16,6 +16,7 @@ const settingsSchema = z.object({
         .string()
         .default('data')
         .transform((folder) => path.resolve(folder)),
+    CATALOGUE_DIR: z.string().optional(),
     DATABASE_URL: z.string().optional(),
     RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
     TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),

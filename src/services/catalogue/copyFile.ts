@@ -57,9 +57,8 @@ export class CopyFile {
     private readonly file: string;
     private readonly lock: number;
 
-    /** Nodes may share a data folder, so each takes the first copy that no other holds. */
-    constructor(dataDir: string) {
-        const folder = path.join(dataDir, 'catalogue');
+    /** Nodes may share the folder, so each takes the first copy that no other holds. */
+    constructor(folder: string) {
         mkdirSync(folder, { recursive: true, mode: 0o700 });
         for (let slot = 1; ; slot++) {
             this.file = path.join(folder, `${slot}.sqlite`);

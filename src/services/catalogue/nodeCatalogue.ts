@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { Refusal } from '../../errors';
@@ -30,7 +31,8 @@ export class NodeCatalogue {
     private nextRound?: Promise<void>;
 
     constructor(private readonly runtime: Runtime) {
-        this.file = new CopyFile(runtime.settings.DATA_DIR);
+        const { CATALOGUE_DIR, DATA_DIR } = runtime.settings;
+        this.file = new CopyFile(CATALOGUE_DIR ?? path.join(DATA_DIR, 'catalogue'));
     }
 
     /** Waits a few seconds for the copy. A large one goes on building while the node serves everything else. */
