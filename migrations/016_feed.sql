@@ -19,3 +19,10 @@ create table catalogue_changes (
 insert into catalogue_changes (kind) values ('everything');
 
 grant select on catalogue_changes to spares_app;
+
+-- The feed sends ids as JSON numbers, which are exact up to 2^53. Only an id typed by hand could be out of range.
+alter table manufacturers add constraint id_in_range check (id between 1 and 9007199254740991) not valid;
+alter table models add constraint id_in_range check (id between 1 and 9007199254740991) not valid;
+alter table parts add constraint id_in_range check (id between 1 and 9007199254740991) not valid;
+alter table manuals add constraint id_in_range check (id between 1 and 9007199254740991) not valid;
+alter table synonyms add constraint id_in_range check (id between 1 and 9007199254740991);
