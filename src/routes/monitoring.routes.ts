@@ -48,7 +48,10 @@ export function monitoringRouter(context: ServerContext): Router {
         if (!timingSafeEqual(digestOf(request.headers.authorization ?? ''), digestOf(`Bearer ${METRICS_TOKEN}`))) {
             throw new Refusal(401, 'wrong_token', 'Send METRICS_TOKEN as the bearer token.');
         }
-        const { contentType, text } = await metrics.scrape({ sockets: context.io.sockets.sockets.size });
+        const { contentType, text } = await metrics.scrape({
+            sockets: context.io.sockets.sockets.size,
+            catalogueLagSeconds: context.catalogue.lagSeconds()
+        });
         response.set({ 'Content-Type': contentType, 'Cache-Control': 'no-store' }).end(text);
     });
 }

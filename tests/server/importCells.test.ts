@@ -60,6 +60,9 @@ describe('codes', () => {
         }
     );
 
+    test('a whole number that has gained a point is refused', () =>
+        expect(() => readCode('104500.0', 100, {})).toThrow('was turned into a decimal'));
+
     test.each(['MAR-21', '40.00.091', '10-12-14', '1/2', '2001-1-1', '12E34', '40.05.2027'])('%s is kept', (text) =>
         expect(readCode(text, 100, {})).toBe(text)
     );

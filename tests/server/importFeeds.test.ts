@@ -1,6 +1,7 @@
+import { eventually } from '../support/eventually';
 import { counts, importsForFile } from '../support/imports';
 
-const { run, rowsOf } = importsForFile();
+const { server, run, rowsOf } = importsForFile();
 
 const STOCK = 'manufacturer,part_number,quantity';
 const PARTS = 'manufacturer,part_number,name,stock_code';
@@ -128,6 +129,15 @@ describe('naming a part', () => {
             4: saying('belongs to the part "A4"'),
             5: saying('belongs to the part "A3"')
         });
+    });
+
+    test('an imported stock code can be searched and scanned', async () => {
+        await run('parts', [PARTS, 'Norvale,A1,Valve,HC-550912']);
+        for (const address of ['/search?q=hc550912', '/parts?barcode=HC-550912']) {
+            await eventually(async () =>
+                expect((await server.guest.get(address)).body.items).toMatchObject([{ partNumber: 'A1' }])
+            );
+        }
     });
 });
 

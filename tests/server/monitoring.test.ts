@@ -48,6 +48,7 @@ test('metrics count requests by route, and tell the age of the stock feed once t
         expect(text).toContain(`\nspares_${figure}\n`);
     }
     expect(text).toMatch(/^spares_stock_feed_age_seconds -?\d\d?\b/m);
+    expect(text).toMatch(/^spares_catalogue_lag_seconds \d/m);
     expect(text).toMatch(/^spares_disk_free_bytes \d{7}/m);
 });
 

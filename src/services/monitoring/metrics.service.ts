@@ -16,6 +16,7 @@ export interface Metrics {
 
 export interface NodeFigures {
     sockets: number;
+    catalogueLagSeconds: number;
 }
 
 const processMetrics = once(() => {
@@ -32,7 +33,7 @@ export function createMetrics({ database, publicDir }: Runtime): Metrics {
         registers: []
     });
 
-    async function scrape({ sockets }: NodeFigures): ReturnType<Metrics['scrape']> {
+    async function scrape({ sockets, catalogueLagSeconds }: NodeFigures): ReturnType<Metrics['scrape']> {
         const vitals = await Promise.race([
             readVitals(database.system).catch(() => undefined),
             setTimeout(DATABASE_WAIT_MS, undefined, { ref: false })
@@ -40,6 +41,11 @@ export function createMetrics({ database, publicDir }: Runtime): Metrics {
         const gauges: [name: string, help: string, value?: number | null][] = [
             ['database_up', 'Whether the database answered this scrape', vitals ? 1 : 0],
             ['sockets_connected', 'Chat sockets open on this node', sockets],
+            [
+                'catalogue_lag_seconds',
+                "How long this node's copy of the catalogue has been behind",
+                catalogueLagSeconds
+            ],
             ['push_outbox_waiting', 'Pushes not yet delivered', vitals?.pushesWaiting],
             ['push_outbox_retrying', 'Pushes that have been tried more than once', vitals?.pushesRetrying],
             ['stock_feed_age_seconds', 'Time since a stock import last took a row', vitals?.stockFeedAgeSeconds],

@@ -2,6 +2,7 @@ import { type CellContext, CellError, type CellType, quoted } from './column';
 import { isPlaceholder, readLabel } from './text';
 
 const EXPONENT = /^\d([.,]\d+)?e\+\d+$/i;
+const WHOLE_DECIMAL = /^[1-9]\d{4,}[.,]0$/;
 const TIMESTAMP = /^\d{4}-\d\d-\d\d[ T]\d\d:\d\d:\d\d/;
 // Shop exports put an apostrophe before digits to keep them text.
 const TEXT_MARK = /^'(?=\d)/;
@@ -25,13 +26,18 @@ const GROUPED_DIGITS = /^[1-9]\d{0,2}(,\d{3})+$/;
 const BETWEEN_CODES = /;| \/ |(?<!\d),|,(?!\d\d?[a-z]{0,2}($|[,;]))/gi;
 const WHOLE_CODE = /^(?=.*\d).{6,}$/;
 
+function damageTo(text: string, { isMarkedAsText }: CellContext): string | undefined {
+    if (EXPONENT.test(text)) return 'an exponent';
+    if (TIMESTAMP.test(text) || (!isMarkedAsText && SHOWN_DATE.test(text))) return 'a date';
+    return !isMarkedAsText && WHOLE_DECIMAL.test(text) ? 'a decimal' : undefined;
+}
+
 /** Codes stay as written. One that a spreadsheet has taken for a number or a date has lost characters, so it is refused. */
-export function readCode(text: string, maxLength: number, { isMarkedAsText }: CellContext): string {
-    const isDate = TIMESTAMP.test(text) || (!isMarkedAsText && SHOWN_DATE.test(text));
-    if (isDate || EXPONENT.test(text)) {
+export function readCode(text: string, maxLength: number, context: CellContext): string {
+    const damage = damageTo(text, context);
+    if (damage) {
         throw new CellError(
-            `${quoted(text)} was turned into ${isDate ? 'a date' : 'an exponent'} by a spreadsheet. ` +
-                'Format the column as text and enter it again'
+            `${quoted(text)} was turned into ${damage} by a spreadsheet. Format the column as text and enter it again`
         );
     }
     return readLabel(text.replace(TEXT_MARK, ''), maxLength);

@@ -11,6 +11,7 @@ import { addManual } from '../../manuals/ingest.service';
 import { checkManualFile, checksumsOf, manualFileOf } from '../../manuals/manualFiles';
 import { readCode } from '../cells/code';
 import { quoted } from '../cells/column';
+import { fromHtml } from '../cells/html';
 import { filePath, label, listOf, oneOf } from '../cells/text';
 import { agreedContent, groupRepeats, readAllRows, type Repeats, type RowOutcome, saveOneByOne } from '../oneByOne';
 import { resolveGivenPath } from '../pictures';
@@ -133,7 +134,7 @@ async function saveRows(repeats: Repeats<ManualRow>, run: ImportRun): Promise<Ro
 export const manualsKind: Kind = {
     columns: {
         manufacturer,
-        title: { ...label(300), required: true, headings: ['manual title'], looseHeadings: ['name'] },
+        title: { ...fromHtml(label(300)), required: true, headings: ['manual title'], looseHeadings: ['name'] },
         type: { ...oneOf(TYPE_SPELLINGS), required: true, headings: ['manual type', 'document type'] },
         file: { ...filePath, required: true, headings: ['pdf', 'file name', 'file path', 'path'] },
         models: { ...listOf((text, context) => readCode(text, 200, context)), headings: ['model', 'model names'] },

@@ -16,7 +16,15 @@ const BETWEEN_TERMS = /[|;\r\n]|(?<!\d),|,(?!\d)/;
 const terms: CellType = {
     sqlType: 'text',
     read(text) {
-        const given = text.split(BETWEEN_TERMS).map((term) => readLabel(term.trim(), 100));
+        const given = text.split(BETWEEN_TERMS).map((term) =>
+            readLabel(
+                term
+                    .trim()
+                    .replace(/^"(.*)"$/, '$1')
+                    .trim(),
+                100
+            )
+        );
         const distinct = uniqBy(given.filter(Boolean), toLower);
         if (distinct.length < 2 || distinct.length > MAX_TERMS) {
             throw new CellError(`needs 2 to ${MAX_TERMS} words or phrases, with | between them`);
