@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { recordId, text, timestamp } from './common.contract';
+import { collectionOf, recordId, text, timestamp } from './common.contract';
 import { defineEndpoint } from './endpoint';
 
 export const ROLES = ['customer', 'agent'] as const;
@@ -32,10 +32,18 @@ export const newPasswordField = z
     .refine((value) => new TextEncoder().encode(value).length <= MAX_PASSWORD_BYTES, 'Use a shorter password');
 export const passwordField = z.string().min(1, 'Enter your password').max(200, 'That is too long for a password');
 export const displayNameField = text(80).min(1, 'Enter your name');
-export const companyNameField = text(120).min(1, 'Enter your company name');
+export const COMPANY_NEEDED = 'Enter your company name';
+const optionalCompanyField = text(120);
+export const companyNameField = optionalCompanyField.min(1, COMPANY_NEEDED);
+
+/** What may follow a phone number, such as "ext. 204" or "x204". Its group is the digits. */
+export const PHONE_EXTENSION = /[ ,;]*\(?(?:extension|extn?|x|#|,)[.:]? *(\d{1,6})\)?$/i;
 
 /** May be empty. */
-export const phoneField = text(30).regex(/^$|^\+?([ ().-]*\d){6,15}$/, 'Enter a phone number, such as 020 7946 0018');
+export const phoneField = text(40).refine(
+    (phone) => phone === '' || /^\+?([ ().-]*\d){6,15}$/.test(phone.replace(PHONE_EXTENSION, '')),
+    'Enter a phone number, such as 020 7946 0018'
+);
 
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
@@ -90,12 +98,15 @@ export const profileSchema = z.object({
 });
 export type Profile = z.infer<typeof profileSchema>;
 
+/** An agent works for the supplier, and need name no company. */
+export const agentProfileSchema = profileSchema.extend({ companyName: optionalCompanyField });
+
 export const updateAccount = defineEndpoint({
     method: 'patch',
     path: '/account',
     summary: 'Change contact details or the notification setting',
     access: 'account',
-    body: profileSchema.extend({ pushEnabled: z.boolean() }).partial(),
+    body: agentProfileSchema.extend({ pushEnabled: z.boolean() }).partial(),
     response: userSchema
 });
 export type AccountChanges = z.infer<typeof updateAccount.body>;
@@ -125,3 +136,52 @@ export const resetPassword = defineEndpoint({
     response: sessionSchema
 });
 export type PasswordReset = z.infer<typeof resetPassword.body>;
+
+export const issueCustomerResetCode = defineEndpoint({
+    method: 'post',
+    path: '/reset-codes',
+    summary: "Issue a password reset code for a customer, and record who did. An agent's account is refused",
+    access: 'agent',
+    body: z.object({ email: emailField }),
+    response: z.object({
+        code: z.string(),
+        validMinutes: z.int(),
+        customer: userSchema.pick({ id: true, displayName: true, companyName: true, phone: true })
+    }),
+    status: 201
+});
+export type IssuedResetCode = z.infer<typeof issueCustomerResetCode.response>;
+
+const resetCodeRecordSchema = z.object({
+    id: z.string(),
+    customerEmail: z.string().nullable().describe('Null once the account is deleted'),
+    agentName: z.string().nullable(),
+    createdAt: timestamp
+});
+export type ResetCodeRecord = z.infer<typeof resetCodeRecordSchema>;
+
+export const listResetCodeRecords = defineEndpoint({
+    method: 'get',
+    path: '/reset-codes',
+    summary: 'Which agent issued a reset code for whom, newest first. The codes themselves are not kept',
+    access: 'agent',
+    query: z.object({
+        page: z
+            .string()
+            .regex(/^\d{1,18}$/, 'Give a nextPage value')
+            .optional()
+    }),
+    response: collectionOf(resetCodeRecordSchema)
+});
+
+export const MAX_ACCOUNTS_CHECKED = 1000;
+
+export const findDeletedAccounts = defineEndpoint({
+    method: 'post',
+    path: '/deleted-accounts',
+    summary: 'Which of these account ids no longer exist, so that a device can erase what it holds of them',
+    // A deleted account has no token left. An id is random, and the answer says nothing else of it.
+    access: 'public',
+    body: z.object({ ids: z.array(recordId).max(MAX_ACCOUNTS_CHECKED) }),
+    response: z.object({ ids: z.array(recordId) })
+});

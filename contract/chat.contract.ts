@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { catalogueId, collectionOf, type Problem, recordId, text, timestamp } from './common.contract';
 import { defineEndpoint } from './endpoint';
+import { MAX_SERIAL_LENGTH } from './machines.contract';
 import { namedRefSchema, partSummarySchema } from './parts.contract';
 import { uploadUrl } from './uploads.contract';
 
@@ -33,9 +34,11 @@ export const messageSchema = z
         part: partSummarySchema.nullable(),
         modelId: catalogueId.nullable(),
         model: modelCardSchema.nullable(),
+        serial: z.string().nullable().describe("Of the customer's own machine of that model"),
         manualId: catalogueId.nullable(),
         manual: manualCardSchema.nullable(),
         page: z.int().nullable().describe('Of the manual'),
+        manualSha256: z.string().nullable().describe('The revision of the manual that the page is in'),
         createdAt: timestamp,
         readAt: timestamp.nullable()
     })
@@ -66,8 +69,12 @@ export const sendEventSchema = z
         imageUrl: uploadUrl.nullish(),
         partId: catalogueId.nullish(),
         modelId: catalogueId.nullish(),
+        serial: text(MAX_SERIAL_LENGTH).nullish(),
         manualId: catalogueId.nullish(),
-        page: z.int32().min(1).nullish()
+        manualSha256: z.hash('sha256').nullish(),
+        page: z.int32().min(1).nullish(),
+        // The last message that an agent had seen. Their reply answers none after it; without this, it answers all.
+        seenSeq: seq.nullish()
     })
     .refine((event) => event.text || event.imageUrl || event.partId || event.modelId || event.manualId, {
         path: ['text'],
@@ -116,6 +123,8 @@ export interface ServerEvents {
     'chat:error'(error: EventProblem): void;
     /** Another of the account's devices has changed a list. */
     'lists:changed'(): void;
+    /** For agents only: a customer has deleted their account. */
+    'account:deleted'(deletion: { accountId: string }): void;
     /** For agents only: a conversation's holder, state or notes changed. */
     'inbox:changed'(change: { channelId: string }): void;
 }

@@ -5,29 +5,47 @@ import { channelId, MAX_MESSAGE_LENGTH, seq } from './chat.contract';
 import { collectionOf, recordId, recordIdParams, text, timestamp } from './common.contract';
 import { defineEndpoint } from './endpoint';
 
-export const INBOX_VIEWS = ['needs_reply', 'mine', 'all', 'resolved'] as const;
+export const INBOX_VIEWS = ['needs_reply', 'mine', 'all', 'snoozed', 'resolved'] as const;
 export type InboxView = (typeof INBOX_VIEWS)[number];
 
 export const MAX_SAVED_REPLIES = 200;
+export const MAX_LABELS = 10;
+export const MAX_LABEL_LENGTH = 30;
+
+export const labelField = text(MAX_LABEL_LENGTH).min(1, 'Enter a label');
 
 const channelParams = z.object({ id: channelId });
 
 export const agentSchema = userSchema.pick({ id: true, displayName: true });
 export type Agent = z.infer<typeof agentSchema>;
 
+const teamMemberSchema = agentSchema.extend({ isAway: z.boolean() });
+export type TeamMember = z.infer<typeof teamMemberSchema>;
+
 export const inboxEntrySchema = z
     .object({
         id: recordId,
-        customer: userSchema.pick({ id: true, displayName: true, companyName: true, phone: true, contactEmail: true }),
+        customer: userSchema.pick({
+            id: true,
+            displayName: true,
+            companyName: true,
+            phone: true,
+            email: true,
+            contactEmail: true
+        }),
         assignee: agentSchema.nullable(),
         lastSeq: z.int(),
         lastMessageAt: timestamp,
         unreadCount: z.int(),
         waitingSince: timestamp.nullable().describe('The oldest message that no agent has answered'),
+        isFollowUp: z.boolean().describe('It waits because its snooze ran out, with every message answered'),
         resolvedAt: timestamp.nullable(),
+        snoozedAt: timestamp.nullable(),
+        snoozedUntil: timestamp.nullable().describe("Null for a snooze that only the customer's next message ends"),
+        labels: z.array(z.string()),
         preview: z
-            .object({ text: z.string(), fromTeam: z.boolean() })
-            .describe('The last message, or in a search the last that matches')
+            .object({ text: z.string(), fromTeam: z.boolean(), isNote: z.boolean().optional() })
+            .describe('The last message, or in a search the message or note that matches best')
     })
     .meta({ id: 'InboxEntry' });
 export type InboxEntry = z.infer<typeof inboxEntrySchema>;
@@ -39,7 +57,14 @@ export const listInbox = defineEndpoint({
     access: 'agent',
     query: z.object({
         view: z.enum(INBOX_VIEWS).default('all'),
-        q: text(100).optional().describe("Part of a customer's details, a message or a shared part's number"),
+        q: text(100)
+            .optional()
+            .describe("Words, in any order, from a customer's details, messages, cards, notes or labels"),
+        holder: z
+            .union([recordId, z.literal('nobody')])
+            .optional()
+            .describe("An agent's id, or `nobody`"),
+        label: labelField.optional(),
         page: z
             .string()
             .regex(/^\d{1,14}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'Give a nextPage value')
@@ -67,21 +92,37 @@ export const getInboxEntry = defineEndpoint({
     response: inboxEntrySchema
 });
 
+export const startConversation = defineEndpoint({
+    method: 'put',
+    path: '/chat/channels/:id',
+    summary:
+        'Open a conversation with a customer, whether or not they have written. The inbox lists it once it has a message',
+    access: 'agent',
+    params: channelParams,
+    response: inboxEntrySchema
+});
+
 export const changeInboxEntry = defineEndpoint({
     method: 'patch',
     path: '/chat/channels/:id',
-    summary: 'Claim, hand over, release, resolve or reopen a conversation',
+    summary: 'Claim, hand over, release, snooze, label, resolve or reopen a conversation',
     access: 'agent',
     params: channelParams,
     body: z
         .object({
             assigneeId: recordId.nullable(),
             resolved: z.boolean(),
+            snoozeUntil: z
+                .union([timestamp, z.literal('next_message')])
+                .nullable()
+                .describe("The customer's next message ends any snooze. Null ends it now"),
+            addLabel: labelField,
+            removeLabel: labelField,
             ifAssigneeId: recordId.toLowerCase().nullable().describe('409 if someone else holds it by now'),
             ifLastSeq: seq.describe('409 if a later message has come')
         })
         .partial()
-        .refine((change) => 'assigneeId' in change || 'resolved' in change, 'Give assigneeId or resolved'),
+        .refine(({ ifAssigneeId, ifLastSeq, ...change }) => Object.keys(change).length > 0, 'Give something to change'),
     response: inboxEntrySchema
 });
 export type InboxChange = z.infer<typeof changeInboxEntry.body>;
@@ -89,9 +130,44 @@ export type InboxChange = z.infer<typeof changeInboxEntry.body>;
 export const listAgents = defineEndpoint({
     method: 'get',
     path: '/chat/agents',
-    summary: 'Whom a conversation can be handed to',
+    summary: 'The team, and who is away',
     access: 'agent',
-    response: collectionOf(agentSchema)
+    response: collectionOf(teamMemberSchema)
+});
+
+export const setPresence = defineEndpoint({
+    method: 'put',
+    path: '/chat/presence',
+    summary: "Go away, which returns the caller's conversations to the team, or come back",
+    access: 'agent',
+    body: z.object({ isAway: z.boolean() })
+});
+
+export const listLabels = defineEndpoint({
+    method: 'get',
+    path: '/chat/labels',
+    summary: 'The labels that are in use',
+    access: 'agent',
+    response: collectionOf(z.string())
+});
+
+const inboxNoticeSchema = z.object({ channelId: recordId, text: z.string(), createdAt: timestamp });
+export type InboxNotice = z.infer<typeof inboxNoticeSchema>;
+
+export const listInboxNotices = defineEndpoint({
+    method: 'get',
+    path: '/chat/notices',
+    summary: 'The conversations that colleagues have handed to the caller or taken from them, newest first',
+    access: 'agent',
+    response: collectionOf(inboxNoticeSchema)
+});
+
+export const dismissInboxNotice = defineEndpoint({
+    method: 'delete',
+    path: '/chat/notices/:id',
+    summary: "Dismiss the caller's notice about a conversation",
+    access: 'agent',
+    params: channelParams
 });
 
 export const noteSchema = z

@@ -7,6 +7,10 @@ export type RequestStatus = (typeof REQUEST_STATUSES)[number];
 /** Those that still wait for the team's answer. */
 export const OPEN_STATUSES: RequestStatus[] = ['submitted', 'in_progress'];
 
+/** The team's answers. A request keeps the one it got when it is closed. */
+export const OUTCOMES = ['identified', 'not_found', 'quoted'] as const satisfies RequestStatus[];
+export type Outcome = (typeof OUTCOMES)[number];
+
 const PATHS: Record<RequestKind, Partial<Record<RequestStatus, RequestStatus[]>>> = {
     part_id: {
         submitted: ['in_progress'],

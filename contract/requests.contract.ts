@@ -3,9 +3,10 @@ import { z } from 'zod';
 import { phoneField } from './accounts.contract';
 import { catalogueId, collectionOf, recordId, recordIdParams, text, timestamp } from './common.contract';
 import { defineEndpoint } from './endpoint';
+import { agentSchema } from './inbox.contract';
 import { itemNoteField, itemQuantityField, MAX_LIST_ITEMS } from './lists.contract';
 import { partSummarySchema } from './parts.contract';
-import { REQUEST_KINDS, REQUEST_STATUSES } from './requestStatus';
+import { OUTCOMES, REQUEST_KINDS, REQUEST_STATUSES } from './requestStatus';
 import { uploadUrl } from './uploads.contract';
 
 export const MAX_REQUEST_PHOTOS = 3;
@@ -18,12 +19,17 @@ export const CONTACT_PREFS = ['phone', 'email'] as const;
 export type ContactPref = (typeof CONTACT_PREFS)[number];
 
 const status = z.enum(REQUEST_STATUSES);
+const outcome = z.enum(OUTCOMES).nullable().describe('The answer, which stays when the request is closed');
+const assignee = agentSchema.nullable().describe('Who holds it. Shown only to agents');
 
 // Deleting an account empties every field here but the id, kind, reference, status and dates.
 const everyRequest = {
     id: recordId,
     ref: z.string(),
     status,
+    outcome,
+    assignee,
+    revision: z.int().describe('Rises whenever an agent changes the request'),
     ownerId: recordId.nullable().describe('Null once the account is deleted'),
     customer: z
         .object({
@@ -50,7 +56,7 @@ export const partIdRequestSchema = z
         contactPref: z.enum(CONTACT_PREFS).nullable(),
         phone: z.string().nullable(),
         photoUrls: z.array(z.string()),
-        identifiedPartId: catalogueId.nullable(),
+        identifiedPartId: catalogueId.nullable().describe('A customer sees it only once the request is identified'),
         identifiedPart: partSummarySchema.nullable()
     })
     .meta({ id: 'PartIdRequest' });
@@ -93,6 +99,9 @@ export const requestSummarySchema = z
         kind: z.enum(REQUEST_KINDS),
         ref: z.string(),
         status,
+        outcome,
+        assignee,
+        ownerId: recordId.nullable(),
         subject: z.string().describe("The list's name, or the start of the part's description"),
         equipment: z.string().describe('Manufacturer and model; empty for a quote'),
         itemCount: z.int(),
@@ -128,6 +137,7 @@ const page = z
     .regex(/^\d{1,18}$/, 'Give the nextPage of an earlier answer')
     .optional();
 const filters = {
+    q: text(100).optional().describe("Words, in any order, from the reference, the customer's details or the parts"),
     status: z
         .enum([...REQUEST_STATUSES, 'open'])
         .optional()
@@ -135,7 +145,15 @@ const filters = {
     order: z.enum(['newest', 'oldest']).default('newest'),
     page
 };
-const agentNote = text(MAX_AGENT_NOTE_LENGTH).nullish();
+const everyChange = {
+    status: status.optional(),
+    agentNote: text(MAX_AGENT_NOTE_LENGTH).nullish(),
+    isHeld: z
+        .boolean()
+        .optional()
+        .describe('Takes the request, or gives it up. Any other change takes one that nobody holds'),
+    ifRevision: z.int32().optional().describe('409 if a colleague has changed the request since this revision')
+};
 
 export const listMyRequests = defineEndpoint({
     method: 'get',
@@ -160,7 +178,7 @@ export const listRequestQueue = defineEndpoint({
     path: '/request-queue',
     summary: "Every customer's requests",
     access: 'agent',
-    query: z.object({ kind: z.enum(REQUEST_KINDS).optional(), ...filters }),
+    query: z.object({ kind: z.enum(REQUEST_KINDS).optional(), ownerId: recordId.optional(), ...filters }),
     response: collectionOf(requestSummarySchema)
 });
 export type QueueFilter = z.infer<typeof listRequestQueue.query>;
@@ -203,7 +221,7 @@ export const updatePartIdRequest = defineEndpoint({
     summary: 'Move its status one step, link a part, or write the note',
     access: 'agent',
     params: recordIdParams,
-    body: z.object({ status: status.optional(), identifiedPartId: catalogueId.nullish(), agentNote }),
+    body: z.object({ ...everyChange, identifiedPartId: catalogueId.nullish() }),
     response: partIdRequestSchema
 });
 export type RequestChange = z.infer<typeof updatePartIdRequest.body>;
@@ -267,6 +285,6 @@ export const updateQuoteRequest = defineEndpoint({
     summary: 'Move its status one step, or write the note',
     access: 'agent',
     params: recordIdParams,
-    body: z.object({ status: status.optional(), agentNote }),
+    body: z.object(everyChange),
     response: quoteRequestSchema
 });

@@ -18,8 +18,8 @@ jest.mock('expo-image-manipulator', () => {
         width,
         height,
         release() {},
-        async saveAsync({ compress }: { compress: number }) {
-            const file = new File(Paths.cache, `saved-${mockSaved.length}.jpg`);
+        async saveAsync({ compress, format }: { compress: number; format: string }) {
+            const file = new File(Paths.cache, `saved-${mockSaved.length}.${format}`);
             file.write(new Uint8Array(mockSource.bytesAtFullQuality * compress));
             mockSaved.push(file);
             return { uri: file.uri, width, height };
@@ -34,7 +34,7 @@ jest.mock('expo-image-manipulator', () => {
         }
     });
     return {
-        SaveFormat: { JPEG: 'jpeg' },
+        SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
         ImageManipulator: {
             manipulate: (source: unknown) => contextOf(typeof source === 'string' ? mockSource : source)
         }
@@ -67,6 +67,14 @@ test.each([
     [800, 600, 800, 600]
 ])('a %i × %i picture is kept at %i × %i', async (fromWidth, fromHeight, width, height) => {
     expect((await takePhoto(fromWidth, fromHeight)).photo).toMatchObject({ width, height });
+});
+
+test('a picture that may be transparent is kept as WebP, since a phone would make its JPEG black', async () => {
+    Object.assign(mockSource, { width: 800, height: 600, bytesAtFullQuality: 1_000 });
+    const drawing = new File(Paths.cache, 'drawing.png');
+    drawing.write('pixels');
+    expect((await keepPhoto('engineer', drawing.uri)).path).toMatch(/\.webp$/);
+    expect(mockSaved.at(-1)?.extension).toBe('.webp');
 });
 
 test('quality falls until it fits 1 MB, and only the kept file remains, by a relative path', async () => {

@@ -32,5 +32,6 @@ export const chatSettings = {
         .string()
         .refine((zone) => IANAZone.isValidZone(zone), 'Name a time zone, such as Europe/London')
         .default('Europe/London'),
+    CHAT_ABSENT_MINUTES: z.coerce.number().pipe(z.int32().min(1)).default(15),
     CHAT_CLOSED_DATES: commaSeparated.pipe(z.array(z.iso.date('Write dates like 2027-12-25'))).default([])
 };

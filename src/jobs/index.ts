@@ -1,5 +1,6 @@
 import { catalogueJobs } from './catalogue.job';
 import { dropFolderJobs } from './dropFolder.job';
+import { inboxJob } from './inbox.job';
 import type { Job } from './job';
 import { manualsJobs } from './manuals.job';
 import { pushJobs } from './push.job';
@@ -10,6 +11,7 @@ import { uploadsJobs } from './uploads.job';
 export const allJobs: Job[] = [
     ...catalogueJobs,
     ...dropFolderJobs,
+    inboxJob,
     ...manualsJobs,
     ...pushJobs,
     ...uploadsJobs,

@@ -3,7 +3,10 @@ import get from 'lodash/get';
 import {
     changePassword,
     deleteAccount,
+    findDeletedAccounts,
     getAccount,
+    issueCustomerResetCode,
+    listResetCodeRecords,
     login,
     logout,
     register,
@@ -12,7 +15,9 @@ import {
 } from '../../contract/accounts.contract';
 import { addressOf, type RateRule } from '../middleware/rateLimit.middleware';
 import { deleteCustomer, findUser, registerCustomer, signIn, updateUser } from '../services/accounts/accounts.service';
+import { missingAccounts } from '../services/accounts/deletedAccounts.service';
 import { changeOwnPassword, redeemResetCode } from '../services/accounts/passwords.service';
+import { issueCodeForCustomer, pageOfResetCodeRecords } from '../services/accounts/resetCodes.service';
 import { endSession } from '../services/accounts/sessions.service';
 import { route, type Route } from './route';
 
@@ -52,6 +57,13 @@ export const accountsRoutes: Route[] = [
         ownTransactions: true,
         rateRules: [{ ...failedAttempts, name: 'change-password', limit: 10 }]
     }),
+    route(
+        issueCustomerResetCode,
+        ({ context, caller, body }) => issueCodeForCustomer(context.database.system, caller.id, body.email),
+        { ownTransactions: true, rateRules: [{ name: 'issue-reset-code', limit: 30, windowMinutes: 60 }] }
+    ),
+    route(listResetCodeRecords, ({ db, query }) => pageOfResetCodeRecords(db, query.page)),
+    route(findDeletedAccounts, ({ context, body }) => missingAccounts(context.database.system, body.ids)),
     route(resetPassword, ({ context, body }) => redeemResetCode(context.database.system, body), {
         rateRules: [{ ...failedAttempts, name: 'reset-password', limit: 10 }]
     })

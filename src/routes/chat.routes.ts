@@ -5,21 +5,21 @@ import {
     addSavedReply,
     changeInboxEntry,
     deleteSavedReply,
+    dismissInboxNotice,
     getInboxCounts,
     getInboxEntry,
     listAgents,
     listInbox,
+    listInboxNotices,
+    listLabels,
     listNotes,
-    listSavedReplies
+    listSavedReplies,
+    setPresence,
+    startConversation
 } from '../../contract/inbox.contract';
+import { changeConversation, openConversation } from '../services/chat/handling.service';
 import { upcomingHours } from '../services/chat/hours.service';
-import {
-    changeConversation,
-    countInbox,
-    findAgents,
-    findInboxEntry,
-    pageOfInbox
-} from '../services/chat/inbox.service';
+import { countInbox, findInboxEntry, findLabels, pageOfInbox } from '../services/chat/inbox.service';
 import { pageOfMessages } from '../services/chat/messages.service';
 import { createNote, findNote, findNotes } from '../services/chat/notes.service';
 import {
@@ -28,6 +28,7 @@ import {
     findSavedReply,
     removeSavedReply
 } from '../services/chat/savedReplies.service';
+import { findNotices, findTeam, removeNotice, setAway } from '../services/chat/team.service';
 import { route, type Route } from './route';
 
 function onePage<Item>(items: Item[]): Collection<Item> {
@@ -41,10 +42,18 @@ export const chatRoutes: Route[] = [
     route(listInbox, ({ db, caller, query }) => pageOfInbox(db, caller.id, query)),
     route(getInboxCounts, ({ db, caller }) => countInbox(db, caller.id)),
     route(getInboxEntry, ({ db, params }) => findInboxEntry(db, params.id)),
-    route(changeInboxEntry, ({ db, params, body }) => changeConversation(db, params.id, body), {
+    route(changeInboxEntry, ({ db, caller, params, body }) => changeConversation(db, caller.id, params.id, body), {
         replay: ({ db }, id) => findInboxEntry(db, id)
     }),
-    route(listAgents, ({ db }) => findAgents(db).then(onePage)),
+    route(startConversation, ({ db, params }) => openConversation(db, params.id), {
+        replay: ({ db }, id) => findInboxEntry(db, id)
+    }),
+    route(listLabels, ({ db }) => findLabels(db).then(onePage)),
+
+    route(listAgents, ({ db }) => findTeam(db).then(onePage)),
+    route(setPresence, ({ db, caller, body }) => setAway(db, caller.id, body.isAway)),
+    route(listInboxNotices, ({ db, caller }) => findNotices(db, caller.id).then(onePage)),
+    route(dismissInboxNotice, ({ db, caller, params }) => removeNotice(db, caller.id, params.id)),
 
     route(listNotes, ({ db, params }) => findNotes(db, params.id).then(onePage)),
     route(addNote, ({ db, caller, params, body }) => createNote(db, caller.id, params.id, body), {

@@ -34,9 +34,13 @@ export const requestsRoutes: Route[] = [
         replay: ({ db }, id) => findRequest(db, id, 'part_id')
     }),
     route(getPartIdRequest, ({ db, params }) => findRequest(db, params.id, 'part_id')),
-    route(updatePartIdRequest, ({ db, params, body }) => changeRequest(db, params.id, 'part_id', body), {
-        replay: ({ db }, id) => findRequest(db, id, 'part_id')
-    }),
+    route(
+        updatePartIdRequest,
+        ({ db, caller, params, body }) => changeRequest(db, caller.id, params.id, 'part_id', body),
+        {
+            replay: ({ db }, id) => findRequest(db, id, 'part_id')
+        }
+    ),
 
     route(listQuoteRequests, ({ db, caller, query }) => listRequests(db, caller, { ...query, kind: 'quote' })),
     route(createQuoteRequest, ({ db, caller, body }) => submitQuoteRequest(db, caller.id, body), {
@@ -45,7 +49,11 @@ export const requestsRoutes: Route[] = [
         replay: ({ db }, id) => findRequest(db, id, 'quote')
     }),
     route(getQuoteRequest, ({ db, params }) => findRequest(db, params.id, 'quote')),
-    route(updateQuoteRequest, ({ db, params, body }) => changeRequest(db, params.id, 'quote', body), {
-        replay: ({ db }, id) => findRequest(db, id, 'quote')
-    })
+    route(
+        updateQuoteRequest,
+        ({ db, caller, params, body }) => changeRequest(db, caller.id, params.id, 'quote', body),
+        {
+            replay: ({ db }, id) => findRequest(db, id, 'quote')
+        }
+    )
 ];

@@ -2,6 +2,9 @@
 create or replace function scrub_request() returns trigger language plpgsql as $$
 begin
     new.status = 'closed';
+    new.revision = 0;
+    new.outcome = null;
+    new.assignee_id = null;
     new.agent_note = null;
     new.manufacturer = '';
     new.model = '';

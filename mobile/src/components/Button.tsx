@@ -26,6 +26,7 @@ export function Button({ title, look = 'primary', icon, busy, disabled, style, .
     const { fill, ink } = LOOKS[look];
     return (
         <Touchable
+            meaning={title}
             aria-busy={busy}
             disabled={disabled || busy}
             style={[styles.button, { backgroundColor: palette[fill] }, style]}

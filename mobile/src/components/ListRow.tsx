@@ -9,7 +9,7 @@ import { Icon, IconDisc, type IconName } from './Icon';
 import { Column } from './Stack';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface ListRowProps extends Omit<TouchableProps, 'children'> {
+export interface ListRowProps extends TouchableProps {
     title: string;
     detail?: string;
     icon?: IconName;
@@ -23,8 +23,18 @@ function RowIcon(props: { name: IconName; tone?: Tone }): ReactElement | null {
     return useIsTextLarge() ? null : <IconDisc size={40} {...props} />;
 }
 
-/** A row in a flush `Card` or a `Sheet`. */
-export function ListRow({ title, detail, icon, tone, leading, trailing, style, ...props }: ListRowProps): ReactElement {
+/** A row in a flush `Card` or a `Sheet`. Children go beneath its words. */
+export function ListRow({
+    title,
+    detail,
+    icon,
+    tone,
+    leading,
+    trailing,
+    style,
+    children,
+    ...props
+}: ListRowProps): ReactElement {
     const content = (
         <>
             {icon ? <RowIcon name={icon} tone={tone} /> : leading}
@@ -37,6 +47,7 @@ export function ListRow({ title, detail, icon, tone, leading, trailing, style, .
                         {detail}
                     </AppText>
                 )}
+                {children}
             </Column>
             {trailing ?? (props.onPress && <Icon name="chevron-forward" size={18} ink="quiet" />)}
         </>

@@ -3,6 +3,7 @@ import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { usePalette } from '../hooks/usePalette';
+import { isStraySecondTap } from '../utils/secondTap';
 
 export interface ModalLayerProps {
     label: string;
@@ -33,7 +34,7 @@ export function ModalLayer({ label, onClose, children }: ModalLayerProps): React
                     aria-hidden
                     tabIndex={-1}
                     style={[StyleSheet.absoluteFill, { backgroundColor }]}
-                    onPress={onClose}
+                    onPress={(event) => isStraySecondTap(event, 'scrim', label) || onClose()}
                 />
                 <CanOpen value={isShown}>{children}</CanOpen>
             </GestureHandlerRootView>

@@ -27,5 +27,5 @@ export function Section({
 }
 
 const styles = StyleSheet.create({
-    title: { flex: 1 }
+    title: { flex: 1, minWidth: 0 }
 });

@@ -61,7 +61,7 @@ const useStyles = themedStyles((palette) => ({
         borderColor: palette.border,
         backgroundColor: palette.page
     },
-    tall: { flex: 1 },
+    tall: { flex: 1, minWidth: 0 },
     header: { paddingLeft: space.md, paddingRight: space.md - space.xs, paddingTop: space.sm, paddingBottom: space.xs },
     content: { padding: space.md, paddingTop: space.xs, gap: space.md }
 }));

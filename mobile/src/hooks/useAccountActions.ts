@@ -1,15 +1,27 @@
-import { changePassword, type PasswordChange, type Profile, profileSchema } from '@contract/accounts.contract';
+import {
+    agentProfileSchema,
+    changePassword,
+    issueCustomerResetCode,
+    type IssuedResetCode,
+    listResetCodeRecords,
+    type PasswordChange,
+    type Profile,
+    profileSchema
+} from '@contract/accounts.contract';
 import { useNavigation } from '@react-navigation/native';
 import noop from 'lodash/noop';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { accounts } from '../i18n/accounts';
 import { changeAccount, eraseAccount, refreshAccount, signOut } from '../services/account.service';
 import { callApi } from '../services/api.service';
+import { eraseDeletedAccounts } from '../services/privacy/deletedAccounts.service';
 import { watchHistoryOwner } from '../services/privacy/leaving.service';
+import { refreshReads } from '../services/reads.service';
 import { revokeWaitingTokens } from '../services/revocation.service';
-import { askToConfirm, showToast } from '../stores/overlays.store';
-import { currentSession } from '../stores/session.store';
+import { askToConfirm, showFailure, showToast } from '../stores/overlays.store';
+import { currentSession, useSessionStore } from '../stores/session.store';
+import { changedFields } from '../utils/changedFields';
 import { type ContractForm, useContractForm } from './useContractForm';
 import { useIsOnline } from './useIsOnline';
 import { useUser } from './useUser';
@@ -18,15 +30,12 @@ import { useUnsentWriteCount } from './useWrites';
 export function useProfileForm(onSaved: () => void): ContractForm<Profile, Profile> {
     const user = useUser();
     const { displayName, companyName, contactEmail } = user ?? {};
-    return useContractForm(
-        profileSchema,
-        { displayName, companyName, contactEmail, phone: user?.phone ?? '' },
-        async (profile) => {
-            await changeAccount(profile);
-            showToast({ message: accounts.detailsSaved });
-            onSaved();
-        }
-    );
+    const [opened] = useState({ displayName, companyName, contactEmail, phone: user?.phone ?? '' });
+    return useContractForm(user?.role === 'agent' ? agentProfileSchema : profileSchema, opened, async (profile) => {
+        await changeAccount(changedFields(profile, opened));
+        showToast({ message: accounts.detailsSaved });
+        onSaved();
+    });
 }
 
 export function usePasswordForm(onSaved: () => void): ContractForm<PasswordChange, PasswordChange> {
@@ -37,11 +46,19 @@ export function usePasswordForm(onSaved: () => void): ContractForm<PasswordChang
     });
 }
 
-export function useLeaveAccount(): Record<'confirmSignOut' | 'confirmDeletion', () => Promise<void>> {
+export interface LeavingAccount {
+    isDeleting: boolean;
+    confirmSignOut(): Promise<void>;
+    confirmDeletion(): Promise<void>;
+}
+
+export function useLeaveAccount(): LeavingAccount {
+    const [isDeleting, setIsDeleting] = useState(false);
     const navigation = useNavigation();
     const unsentCount = useUnsentWriteCount();
     const goHome = (): void => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
     return {
+        isDeleting,
         async confirmSignOut() {
             const session = currentSession();
             const warning = { ...accounts.signOutWarning(unsentCount), destructive: true };
@@ -52,13 +69,12 @@ export function useLeaveAccount(): Record<'confirmSignOut' | 'confirmDeletion', 
         async confirmDeletion() {
             const session = currentSession();
             if (!session || !(await askToConfirm({ ...accounts.deletionWarning, destructive: true }))) return;
-            await eraseAccount(session).then(
-                () => {
-                    goHome();
-                    showToast({ message: accounts.deleted });
-                },
-                ({ message }: Error) => showToast({ message, tone: 'danger' })
-            );
+            setIsDeleting(true);
+            await eraseAccount(session).then(() => {
+                goHome();
+                showToast({ message: accounts.deleted });
+            }, showFailure);
+            setIsDeleting(false);
         }
     };
 }
@@ -70,4 +86,23 @@ export function useAccountSync(): void {
     useEffect(() => {
         if (isOnline) Promise.all([revokeWaitingTokens(), refreshAccount()]).catch(noop);
     }, [isOnline]);
+
+    const hasExpired = useSessionStore((state) => state.hasExpired);
+    useEffect(() => void (isOnline && eraseDeletedAccounts()), [isOnline, hasExpired]);
+}
+
+/** Picks up what another device has changed, as the Account screen opens. */
+export function useFreshAccount(): void {
+    useEffect(() => void refreshAccount().catch(noop), []);
+}
+
+export function useResetCodeForm(
+    email: string
+): ContractForm<{ email: string }, { email: string }> & { issued?: IssuedResetCode } {
+    const [issued, setIssued] = useState<IssuedResetCode>();
+    const form = useContractForm(issueCustomerResetCode.body, { email }, async (body) => {
+        setIssued(await callApi(issueCustomerResetCode, { body }));
+        void refreshReads(listResetCodeRecords);
+    });
+    return { ...form, issued };
 }

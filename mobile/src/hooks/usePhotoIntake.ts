@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { photos } from '../i18n/photos';
-import { discardPhoto, keepPhoto, type KeptPhoto, pickFromGallery } from '../services/photos.service';
+import { discardPhoto, keepPhoto, type KeptPhoto, pickPictures, type Picture } from '../services/photos.service';
+import { announce } from '../stores/overlays.store';
 import { useUser } from './useUser';
 
 export interface PhotoIntake {
@@ -24,18 +25,27 @@ export function usePhotoIntake(limit: number, onPick: (photo: KeptPhoto) => void
         return () => void (isOpen.current = false);
     }, []);
 
-    async function takeIn(pictures: Promise<string[]>): Promise<void> {
+    async function takeIn(chosen: Promise<Picture[]>): Promise<void> {
         setFailure(undefined);
         try {
-            const uris = await pictures;
+            const pictures = await chosen;
             setIsBusy(true);
+            const unreadable: string[] = [];
+            const surplus: string[] = [];
+            let taken = 0;
             // One at a time, since a decoded photo takes tens of megabytes.
-            for (const uri of uris) {
-                const photo = await keepPhoto(accountId, uri);
-                if (!isOpen.current) return await discardPhoto(photo);
-                onPick(photo);
+            for (const [index, { uri, fileName }] of pictures.entries()) {
+                const photo = taken < limit ? await keepPhoto(accountId, uri).catch(() => undefined) : undefined;
+                if (!isOpen.current) return await (photo && discardPhoto(photo));
+                if (photo) {
+                    taken++;
+                    onPick(photo);
+                } else (taken < limit ? unreadable : surplus).push(fileName || photos.numbered(index + 1));
             }
-            if (uris.length > 0) onDone();
+            if (pictures.length === 0) return;
+            if (taken === 0) return setFailure(photos.unreadable);
+            onDone();
+            if (taken < pictures.length) announce(photos.leftOut(unreadable, surplus, limit));
         } catch {
             setFailure(photos.unreadable);
         } finally {
@@ -46,10 +56,10 @@ export function usePhotoIntake(limit: number, onPick: (photo: KeptPhoto) => void
     return {
         isBusy,
         failure,
-        fromGallery: () => void takeIn(pickFromGallery(limit)),
+        fromGallery: () => void takeIn(pickPictures(limit)),
         fromCamera(takePicture) {
             setIsBusy(true);
-            void takeIn(takePicture().then((uri) => [uri]));
+            void takeIn(takePicture().then((uri) => [{ uri }]));
         }
     };
 }

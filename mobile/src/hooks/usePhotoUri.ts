@@ -7,6 +7,8 @@ import { useSessionStore } from '../stores/session.store';
 
 export type { KeptPhoto };
 
+const TRY_AGAIN_MS = 10_000;
+
 /** An upload's URL, or a photo that is still on the device. */
 export type PhotoSource = string | KeptPhoto;
 
@@ -22,8 +24,10 @@ export function usePhotoUri(source: PhotoSource): { uri: string | undefined; isU
         },
         networkMode: 'always',
         refetchOnReconnect: true,
+        refetchInterval: ({ state }) => state.errorUpdateCount > 0 && state.data === undefined && TRY_AGAIN_MS,
         staleTime: Infinity,
         gcTime: 0,
+        retry: 1,
         meta: { keep: 'never' }
     });
     return { uri: data ?? undefined, isUnavailable: isError || data === null };

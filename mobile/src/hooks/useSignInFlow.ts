@@ -26,13 +26,24 @@ function useCarryOn(): () => void {
     };
 }
 
-export function useSignInForm(): ContractForm<Credentials, Credentials> & { hasExpired: boolean } {
+export function useSignInForm(): ContractForm<Credentials, Credentials> & {
+    hasExpired: boolean;
+    forgotPassword(): void;
+} {
+    const navigation = useNavigation();
     const carryOn = useCarryOn();
     const hasExpired = useSessionStore((state) => state.hasExpired);
     // A guest who backs out has given up what they were doing.
-    useEffect(() => () => useSessionStore.setState({ afterSignIn: undefined, hasExpired: false }), []);
+    useEffect(
+        () => () => useSessionStore.setState({ afterSignIn: undefined, typedEmail: undefined, hasExpired: false }),
+        []
+    );
     const form = useContractForm(login.body, { email: '', password: '' }, (values) => signIn(values).then(carryOn));
-    return { ...form, hasExpired };
+    function forgotPassword(): void {
+        useSessionStore.setState({ typedEmail: form.form.getValues('email') });
+        navigation.navigate('ResetPassword');
+    }
+    return { ...form, hasExpired, forgotPassword };
 }
 
 export function useRegisterForm(): ContractForm<Registration, Registration> {
@@ -43,7 +54,7 @@ export function useRegisterForm(): ContractForm<Registration, Registration> {
 
 export function useResetPasswordForm(): ContractForm<PasswordReset, PasswordReset> {
     const carryOn = useCarryOn();
-    const blank = { email: '', code: '', password: '' };
+    const blank = { email: useSessionStore.getState().typedEmail ?? '', code: '', password: '' };
     return useContractForm(resetPassword.body, blank, (values) => signInWithResetCode(values).then(carryOn));
 }
 

@@ -24,7 +24,9 @@ export const accounts = {
     newPassword: 'New password',
     passwordChanged: 'Password changed. Your other devices are signed out.',
     forgotPassword: 'Forgot password',
-    resetLead: 'Ask us for a reset code, then enter it here.',
+    resetLead: 'Ring or e-mail our parts team for a reset code, then enter it here.',
+    noContacts:
+        'Use the phone number or e-mail address that you order parts with, and give us the address you sign in with.',
     resetCode: 'Reset code',
     setPassword: 'Set password and sign in',
     signOut: 'Sign out',
@@ -40,5 +42,19 @@ export const accounts = {
             'Your lists, messages, photos and details are erased, and open requests are closed. This cannot be undone.',
         confirmLabel: 'Delete my account'
     },
-    deleted: 'Your account has been deleted.'
+    deleting: 'Deleting your account',
+    deleted: 'Your account has been deleted.',
+    erasedHere: 'Your account has been deleted, so its lists, messages and drafts were erased from this device.',
+    customerErased:
+        'A customer deleted their account, so their conversation and your drafts to them were erased from this device.',
+    issueCode: 'Issue a reset code',
+    issueCodeHint: 'For a customer who cannot sign in',
+    customerEmail: 'The e-mail address they sign in with',
+    checkIdentity: 'A code opens the account. Make sure who is asking, such as by ringing the number that we hold.',
+    issue: 'Issue code',
+    codeAdvice: (minutes: number): string =>
+        `They enter it under Forgot password. It works once, for ${minutes} minutes, and will not be shown again.`,
+    codesIssued: 'Codes issued',
+    noCodesIssued: 'No agent has issued one yet.',
+    issuedBy: (agent: string | null, when: string): string => `By ${agent ?? 'a former agent'}, ${when}`
 };

@@ -28,6 +28,7 @@ export const common = {
     crashed: 'This screen hit a problem',
     crashedHint: 'Nothing that you saved has been lost.',
     discardChanges: { title: 'Discard your changes?', confirmLabel: 'Discard', cancelLabel: 'Keep editing' },
+    showMore: 'Show more',
     showPassword: 'Show password',
     hidePassword: 'Hide password',
     tabs: { Home: 'Home', Lists: 'Lists', Manuals: 'Manuals', Chat: 'Chat' },

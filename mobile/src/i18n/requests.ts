@@ -1,5 +1,5 @@
 import type { ContactPref } from '@contract/requests.contract';
-import type { RequestKind, RequestStatus } from '@contract/requestStatus';
+import type { Outcome, RequestKind, RequestStatus } from '@contract/requestStatus';
 
 import { countOf } from './common';
 
@@ -21,6 +21,11 @@ export const requests = {
         quoted: 'Your quote is ready, and we will be in touch.',
         closed: 'This request is closed.'
     } satisfies Record<RequestStatus, string>,
+    closedHints: {
+        identified: 'We found your part. This request is closed.',
+        not_found: 'We could not identify this part. This request is closed.',
+        quoted: 'We quoted for these parts. This request is closed.'
+    } satisfies Record<Outcome, string>,
     contactPrefs: { phone: 'Phone', email: 'E-mail' } satisfies Record<ContactPref, string>,
 
     mine: 'My Requests',
@@ -35,6 +40,9 @@ export const requests = {
     details: 'Details',
     contactBy: 'Contact by',
     times: (quantity: number): string => `× ${quantity}`,
+    notSupplied: 'No longer supplied',
+    forMachine: (machine: string, serial: string | null): string =>
+        `For ${machine}${serial ? `, serial ${serial}` : ''}`,
     deletedAccount: 'Deleted account',
     waiting: 'Waiting to send',
     sending: 'Sending',
@@ -117,6 +125,8 @@ export const queue = {
     title: 'Request Queue',
     oldestFirst: 'Oldest first',
     newestFirst: 'Newest first',
+    search: 'Search reference, customer or part',
+    noMatch: { title: 'No request matches', hint: 'Try a reference, a name, a company or a part number.' },
     allKinds: 'All types',
     open: 'Open',
     anyStatus: 'Any status',
@@ -125,6 +135,13 @@ export const queue = {
     customer: 'Customer',
     prefers: { phone: 'Prefers a call', email: 'Prefers e-mail' } satisfies Record<ContactPref, string>,
     deletedHint: 'The customer deleted their account, so only the reference remains.',
+    messageCustomer: 'Message customer',
+    take: 'Take this request',
+    giveUp: 'Give it back to the team',
+    overtaken: (status: string, part: string | undefined, note: string | null): string =>
+        `A colleague saved this request while you were working on it. It is now ${status}` +
+        `${part ? `, with ${part} linked` : ''}${note ? `, and its note reads “${note}”` : ''}. ` +
+        'Your changes are still here. Check them, then save again to replace theirs.',
     handling: 'Request Handling',
     handle: 'Our answer',
     status: 'Status',

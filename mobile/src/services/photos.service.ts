@@ -18,21 +18,32 @@ export function photoFolderOf(accountId: string): string {
     return `photos/${accountId}`;
 }
 
-/** The system's picker, which needs no permission. Gives the addresses of temporary copies. */
-export async function pickFromGallery(limit: number): Promise<string[]> {
+export interface Picture {
+    /** Of a temporary copy. */
+    uri: string;
+    fileName?: string | null;
+}
+
+/** The system's picker, which needs no permission. A browser and older Android pickers may give more than the limit. */
+export async function pickPictures(limit: number): Promise<Picture[]> {
     const { assets } = await launchImageLibraryAsync({
         mediaTypes: 'images',
         allowsMultipleSelection: limit > 1,
         selectionLimit: limit
     });
-    // A browser and older Android pickers take no notice of the limit.
-    return assets?.slice(0, limit).map(({ uri }) => uri) ?? [];
+    return assets ?? [];
 }
 
-async function render(source: string | ImageRef, size?: { width: number } | { height: number }): Promise<ImageRef> {
+export async function pickFromGallery(limit: number): Promise<string[]> {
+    return (await pickPictures(limit)).slice(0, limit).map(({ uri }) => uri);
+}
+
+async function render(source: string | ImageRef, size?: { width: number; height: number }): Promise<ImageRef> {
     const context = ImageManipulator.manipulate(source);
     try {
-        return await (size ? context.resize(size) : context).renderAsync();
+        const sized = size ? context.resize(size) : context;
+        // Only a browser can extend a picture, which is how it gets white behind its transparent parts.
+        return await ((size && sized.extent?.({ ...size, backgroundColor: 'white' })) ?? sized).renderAsync();
     } finally {
         context.release();
     }
@@ -41,17 +52,22 @@ async function render(source: string | ImageRef, size?: { width: number } | { he
 /** Measures the decoded picture, since a picker may report its sides before its EXIF rotation. */
 async function scaleToFit(uri: string): Promise<ImageRef> {
     const whole = await render(uri);
-    if (Math.max(whole.width, whole.height) <= PHOTO_LONG_SIDE) return whole;
-    const longSide = whole.width >= whole.height ? { width: PHOTO_LONG_SIDE } : { height: PHOTO_LONG_SIDE };
-    return render(whole, longSide).finally(() => whole.release());
+    const scale = Math.min(1, PHOTO_LONG_SIDE / Math.max(whole.width, whole.height));
+    const scaled = (side: number): number => Math.max(1, Math.round(side * scale));
+    return render(whole, { width: scaled(whole.width), height: scaled(whole.height) }).finally(() => whole.release());
 }
 
-async function encodeToFit(image: ImageRef): Promise<Uint8Array<ArrayBuffer>> {
+/** As a JPEG, a phone would make transparent parts black. WebP keeps them, and the server then puts white behind. */
+function formatFor(uri: string): SaveFormat {
+    return /^file:.*\.(png|webp|gif)$/i.test(uri) ? SaveFormat.WEBP : SaveFormat.JPEG;
+}
+
+async function encodeToFit(image: ImageRef, format: SaveFormat): Promise<Uint8Array<ArrayBuffer>> {
     for (const quality of PHOTO_QUALITIES) {
-        const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality / 100 });
-        const jpeg = await photoFiles.read(uri);
+        const { uri } = await image.saveAsync({ format, compress: quality / 100 });
+        const bytes = await photoFiles.read(uri);
         photoFiles.drop(uri);
-        if (jpeg.length <= PHOTO_MAX_BYTES) return jpeg;
+        if (bytes.length <= PHOTO_MAX_BYTES) return bytes;
     }
     throw new Error('The photo could not be made small enough');
 }
@@ -60,8 +76,9 @@ async function encodeToFit(image: ImageRef): Promise<Uint8Array<ArrayBuffer>> {
 export async function keepPhoto(accountId: string, uri: string): Promise<KeptPhoto> {
     const image = await scaleToFit(uri);
     try {
-        const path = `${photoFolderOf(accountId)}/${newId()}.jpg`;
-        await deviceFiles.write(path, await encodeToFit(image));
+        const format = formatFor(uri);
+        const path = `${photoFolderOf(accountId)}/${newId()}.${format === SaveFormat.JPEG ? 'jpg' : format}`;
+        await deviceFiles.write(path, await encodeToFit(image, format));
         return { path, width: image.width, height: image.height };
     } finally {
         image.release();

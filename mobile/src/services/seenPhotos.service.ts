@@ -40,3 +40,7 @@ export async function pathOfUpload(session: Session, url: string, signal: AbortS
     const name = (await deviceFiles.list(folder)).find((each) => each.endsWith(nameEndOf(url)));
     return name ? `${folder}/${name}` : download(session, url, signal);
 }
+
+export function forgetSeenPhotos(accountId: string): Promise<void> {
+    return deviceFiles.remove(folderOf(accountId));
+}

@@ -22,6 +22,10 @@ export function formatTime(iso: string): string {
     return format(parseISO(iso), 'HH:mm');
 }
 
+export function formatDayAndTime(iso: string): string {
+    return `${formatDay(iso)}, ${formatTime(iso)}`;
+}
+
 export function formatBytes(bytes: number): string {
     if (bytes < 999_500) return `${Math.ceil(bytes / 1e3)} KB`;
     return bytes < 1e9 ? `${(bytes / 1e6).toFixed(1)} MB` : `${(bytes / 1e9).toFixed(1)} GB`;

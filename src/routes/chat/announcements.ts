@@ -41,6 +41,10 @@ export async function relayAnnouncements(context: ServerContext, nodeId: string)
         });
     });
 
+    await database.listen('account_deleted', (accountId) => {
+        if (accountId !== null) io.local.to(AGENTS_ROOM).emit('account:deleted', { accountId });
+    });
+
     await database.listen('inbox_changed', (channelId) => {
         if (channelId === null) io.local.to(AGENTS_ROOM).emit('chat:stale');
         else io.local.to(AGENTS_ROOM).emit('inbox:changed', { channelId });

@@ -1,15 +1,16 @@
 import bcrypt from 'bcrypt';
 
-import type {
-    AccountChanges,
-    Credentials,
-    Registration,
-    Role,
-    Session,
-    User
+import {
+    type AccountChanges,
+    COMPANY_NEEDED,
+    type Credentials,
+    type Registration,
+    type Role,
+    type Session,
+    type User
 } from '../../../contract/accounts.contract';
 import type { Db } from '../../database/schema';
-import { notFound, Refusal } from '../../errors';
+import { invalidField, notFound, Refusal } from '../../errors';
 import { type Caller, startSession } from './sessions.service';
 
 const BCRYPT_COST = 12;
@@ -78,6 +79,9 @@ export function findUser(db: Db, id: string): Promise<User> {
 }
 
 export async function updateUser(db: Db, id: string, changes: AccountChanges): Promise<User> {
+    if (changes.companyName === '' && (await findUser(db, id)).role === 'customer') {
+        throw invalidField('companyName', COMPANY_NEEDED);
+    }
     if (Object.keys(changes).length > 0) {
         const phone = changes.phone === '' ? null : changes.phone;
         await db

@@ -16,5 +16,11 @@ export interface AccountsTables {
         removedAt: string | null;
     };
     credentials: { userId: string; passwordHash: string; resetCodeHash: Buffer | null; resetExpiresAt: string | null };
+    resetCodeIssues: {
+        id: Generated<string>;
+        customerId: string | null;
+        agentId: string | null;
+        createdAt: Generated<string>;
+    };
     sessions: { id: Generated<string>; userId: string; tokenHash: Buffer; lastUsedAt: Generated<string> };
 }

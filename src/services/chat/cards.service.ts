@@ -45,7 +45,7 @@ export async function withCards(db: Db, rows: MessageRow[]): Promise<Message[]> 
                 .where('manuals.id', 'in', ids)
                 .where('manuals.listed', '=', true)
     );
-    return rows.map((row) => ({
+    return rows.map(({ searchText, ...row }) => ({
         ...row,
         part: part(row.partId),
         model: model(row.modelId),

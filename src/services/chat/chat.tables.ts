@@ -1,8 +1,8 @@
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 
 import type { Message } from '../../../contract/chat.contract';
 
-export type MessageRow = Omit<Message, 'part' | 'model' | 'manual'>;
+export type MessageRow = Omit<Message, 'part' | 'model' | 'manual'> & { searchText: string | null };
 
 export interface ChatTables {
     chatChannels: {
@@ -16,7 +16,14 @@ export interface ChatTables {
         assigneeId: string | null;
         waitingSince: string | null;
         resolvedAt: string | null;
+        answeredSeq: Generated<number>;
+        assignedAt: string | null;
+        snoozedAt: string | null;
+        snoozedUntil: string | null;
+        labels: Generated<string[]>;
     };
+    agentPresence: { agentId: string; isAway: Generated<boolean>; repliedAt: string | null };
+    inboxNotices: { agentId: string; channelId: string; text: string; createdAt: Generated<string> };
     chatMessages: MessageRow;
     chatNotes: {
         id: Generated<string>;
@@ -24,6 +31,7 @@ export interface ChatTables {
         afterSeq: number;
         authorName: string;
         text: string;
+        searchText: GeneratedAlways<string | null>;
         createdAt: Generated<string>;
     };
     socketIoSecret: { secret: string };

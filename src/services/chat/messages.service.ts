@@ -23,12 +23,16 @@ const gone = (thing: string): Refusal => new Refusal(422, 'not_in_catalogue', `T
 const REFUSALS: Record<string, Refusal> = {
     signed_out: new Refusal(401, 'signed_out', 'Sign in to carry on.'),
     no_conversation: notFound('conversation'),
+    withdrawn: new Refusal(409, 'withdrawn', 'That message was withdrawn.'),
     not_own_upload: new Refusal(422, 'not_own_upload', 'A message can carry only a photo that you uploaded.'),
     no_page: new Refusal(422, 'no_page', 'That manual page is not in the library.'),
     chat_messages_part_id_fkey: gone('part'),
     chat_messages_model_id_fkey: gone('model'),
     chat_messages_manual_id_fkey: gone('manual')
 };
+
+// Half of a surrogate pair is not valid in PostgreSQL's JSON.
+const wellFormed = (text: string): string => Buffer.from(text).toString();
 
 function refuse(error: Error): never {
     throw REFUSALS[get(error, 'constraint') ?? error.message] ?? error;
@@ -64,17 +68,19 @@ export async function storeMessage(
     const draft = JSON.stringify({
         id: event.id,
         channel_id: channelId,
-        // Half of a surrogate pair is not valid in PostgreSQL's JSON.
-        text: Buffer.from(event.text).toString(),
+        text: wellFormed(event.text),
         image_url: event.imageUrl,
         part_id: event.partId,
         model_id: event.modelId,
+        serial: event.serial ? wellFormed(event.serial) : null,
         manual_id: event.manualId,
+        manual_sha256: event.manualSha256,
         page: event.page
     });
     const { rows } = await sql<MessageRow>`
         select * from send_chat_message(
-            ${hashToken(sender.token)}, json_populate_record(null::chat_messages, ${draft}), ${nodeId}
+            ${hashToken(sender.token)}, json_populate_record(null::chat_messages, ${draft}),
+            ${nodeId}, ${event.seenSeq ?? null}
         )`
         .execute(database.guest)
         .catch(refuse);

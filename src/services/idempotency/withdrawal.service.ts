@@ -9,7 +9,7 @@ const WITHDRAWN = Buffer.alloc(0);
 async function isStoredMessage(db: Db, userId: string, key: string): Promise<boolean> {
     if (!recordId.safeParse(key).success) return false;
     // send_chat_message takes the same lock, so that either it sees the withdrawal or this sees the message.
-    await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(db);
+    await sql`select pg_advisory_xact_lock(hashtextextended(${key}::uuid::text, 0))`.execute(db);
     const message = db.selectFrom('chatMessages').select('id').where('id', '=', key).where('senderId', '=', userId);
     return (await message.executeTakeFirst()) !== undefined;
 }

@@ -1,5 +1,11 @@
 import type { RequestChange, SupplierRequest } from '../../../contract/requests.contract';
-import { nextStatuses, type RequestKind, type RequestStatus } from '../../../contract/requestStatus';
+import {
+    nextStatuses,
+    type Outcome,
+    OUTCOMES,
+    type RequestKind,
+    type RequestStatus
+} from '../../../contract/requestStatus';
 import type { Db } from '../../database/schema';
 import { Refusal } from '../../errors';
 import { enqueuePush } from '../push/push.service';
@@ -25,6 +31,10 @@ function checkMove(request: SupplierRequest, status: RequestStatus): void {
     throw new Refusal(409, 'wrong_status', `This request is ${inWords(request.status)}, and ${ways}.`);
 }
 
+function outcomeOf(request: SupplierRequest, status: RequestStatus): Outcome | null {
+    return OUTCOMES.find((outcome) => outcome === status) ?? request.outcome;
+}
+
 function refusePart(message: string): never {
     throw new Refusal(422, 'invalid_part', message, { identifiedPartId: message });
 }
@@ -37,7 +47,8 @@ async function partToLink(
     given?: string | null
 ): Promise<string | null> {
     if (request.kind === 'quote') return null;
-    if (status === 'not_found') return given ? refusePart('A part that was not found cannot be linked.') : null;
+    const outcome = outcomeOf(request, status);
+    if (outcome === 'not_found') return given ? refusePart('A part that was not found cannot be linked.') : null;
     if (given && !(await db.selectFrom('parts').select('id').where('id', '=', given).executeTakeFirst())) {
         refusePart('That part is not in the catalogue.');
     }
@@ -49,6 +60,7 @@ async function partToLink(
 /** An agent's change. What it leaves out stays as it is, and a new status is pushed to the customer. */
 export async function changeRequest<Kind extends RequestKind>(
     db: Db,
+    agentId: string,
     id: string,
     kind: Kind,
     change: RequestChange
@@ -58,12 +70,17 @@ export async function changeRequest<Kind extends RequestKind>(
     const { ownerId } = request;
     if (!ownerId) throw new Refusal(409, 'account_deleted', 'This customer has deleted their account.');
 
-    const { status = request.status, agentNote = request.agentNote } = change;
+    const { status = request.status, agentNote = request.agentNote, ifRevision = request.revision, isHeld } = change;
+    if (ifRevision !== request.revision) {
+        throw new Refusal(409, 'request_changed', 'A colleague changed this request while you were working on it.');
+    }
     checkMove(request, status);
     const identifiedPartId = await partToLink(db, request, status, change.identifiedPartId);
+    const assigneeId = isHeld === undefined ? (request.assignee?.id ?? agentId) : isHeld ? agentId : null;
     await db
         .updateTable('requests')
-        .set({ status, identifiedPartId, agentNote: agentNote || null })
+        .set({ status, outcome: outcomeOf(request, status), identifiedPartId, agentNote: agentNote || null })
+        .set({ assigneeId, revision: request.revision + 1 })
         .where('id', '=', id)
         .execute();
 

@@ -1,7 +1,8 @@
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import type { Collection } from '../../../contract/common.contract';
+import type { Agent } from '../../../contract/inbox.contract';
 import {
     partIdRequestSchema,
     type QueueFilter,
@@ -23,14 +24,35 @@ const SCHEMAS = { part_id: partIdRequestSchema, quote: quoteRequestSchema };
 
 export type RequestOf<Kind extends RequestKind> = Extract<SupplierRequest, { kind: Kind }>;
 type RequestsQuery<Row> = SelectQueryBuilder<Schema, 'requests', Row>;
-type PageFilter = QueueFilter & { ownerId?: string };
+
+// Until the request is identified, a linked part is only the team's guess.
+const shownPartId = sql<string | null>`
+    case when requests.outcome = 'identified' or (select caller_is_agent()) then requests.identified_part_id end`;
+
+// The policy on users leaves this null for a customer.
+const assignee = sql<Agent | null>`(
+    select json_build_object('id', id, 'displayName', display_name) from users where users.id = requests.assignee_id
+)`.as('assignee');
 
 function wholeRequests(db: Db): RequestsQuery<{ kind: RequestKind }> {
     return db
         .selectFrom('requests')
-        .selectAll()
+        .select([
+            'id',
+            'kind',
+            'ref',
+            'status',
+            'outcome',
+            'revision',
+            'ownerId',
+            'agentNote',
+            'createdAt',
+            'updatedAt'
+        ])
+        .select(['manufacturer', 'model', 'serial', 'description', 'quantity', 'contactPref', 'phone', 'photoUrls'])
+        .select(['listId', 'listName', 'snapshot', assignee, shownPartId.as('identifiedPartId')])
         .select((eb) => [
-            partSummaryOf(eb.ref('identifiedPartId')).as('identifiedPart'),
+            partSummaryOf(shownPartId).as('identifiedPart'),
             sql<string[]>`to_jsonb(array(
                 select line ->> 'partId' from jsonb_array_elements(snapshot) line
                 where not coalesce((select active from parts where id = (line ->> 'partId')::bigint), false)
@@ -44,9 +66,27 @@ function wholeRequests(db: Db): RequestsQuery<{ kind: RequestKind }> {
         ]);
 }
 
-async function pageOf<Row>(requests: RequestsQuery<Row>, filter: PageFilter): Promise<Collection<Row>> {
-    const { ownerId, kind, status, order, page } = filter;
-    let query = requests;
+/** Each word must be in the request, its customer's details or its identified part. */
+async function holdsWords(db: Db, words: string): Promise<Expression<boolean>> {
+    const { rows } = await sql<{ pattern: string }>`select unnest(loose_patterns(${words})) as pattern`.execute(db);
+    const tests = rows.map(
+        ({ pattern }) => sql`(
+            search_text like ${pattern}
+            or lower(replace(ref, '-', '')) like ${pattern}
+            or owner_id in (
+                select id from users
+                where loose_text(concat(display_name, company_name, email, contact_email, users.phone)) like ${pattern}
+            )
+            or identified_part_id is not null
+                and (select loose_text(part_number || name) from parts where id = ${shownPartId}) like ${pattern}
+        )`
+    );
+    return tests.length > 0 ? sql`${sql.join(tests, sql` and `)}` : sql`false`;
+}
+
+async function pageOf<Row>(db: Db, requests: RequestsQuery<Row>, filter: QueueFilter): Promise<Collection<Row>> {
+    const { ownerId, kind, status, q, order, page } = filter;
+    let query = q ? requests.where(await holdsWords(db, q)) : requests;
     if (ownerId) query = query.where('ownerId', '=', ownerId);
     if (kind) query = query.where('kind', '=', kind);
     if (status)
@@ -63,7 +103,7 @@ async function pageOf<Row>(requests: RequestsQuery<Row>, filter: PageFilter): Pr
     };
 }
 
-export function listSummaries(db: Db, filter: PageFilter): Promise<Collection<RequestSummary>> {
+export function listSummaries(db: Db, filter: QueueFilter): Promise<Collection<RequestSummary>> {
     const summaries = db
         .selectFrom('requests')
         .select((eb) => [
@@ -71,6 +111,9 @@ export function listSummaries(db: Db, filter: PageFilter): Promise<Collection<Re
             'kind',
             'ref',
             'status',
+            'outcome',
+            'ownerId',
+            assignee,
             sql<string>`left(list_name || description, ${SUBJECT_LENGTH})`.as('subject'),
             sql<string>`btrim(manufacturer || ' ' || model)`.as('equipment'),
             'itemCount',
@@ -81,7 +124,7 @@ export function listSummaries(db: Db, filter: PageFilter): Promise<Collection<Re
                 .as('companyName'),
             'createdAt'
         ]);
-    return pageOf(summaries, filter);
+    return pageOf(db, summaries, filter);
 }
 
 export async function listRequests<Kind extends RequestKind>(
@@ -91,7 +134,7 @@ export async function listRequests<Kind extends RequestKind>(
 ): Promise<Collection<RequestOf<Kind>>> {
     // The row policy says the same, but in a form that cannot use the owner's index.
     const ownerId = caller.role === 'agent' ? undefined : caller.id;
-    const { items, nextPage } = await pageOf(wholeRequests(db), { ...filter, ownerId });
+    const { items, nextPage } = await pageOf(db, wholeRequests(db), { ...filter, ownerId });
     return { items: items.map((row) => SCHEMAS[row.kind].parse(row) as RequestOf<Kind>), nextPage };
 }
 

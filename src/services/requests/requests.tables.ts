@@ -1,7 +1,7 @@
 import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 
 import type { ContactPref, QuoteLine } from '../../../contract/requests.contract';
-import type { RequestKind, RequestStatus } from '../../../contract/requestStatus';
+import type { Outcome, RequestKind, RequestStatus } from '../../../contract/requestStatus';
 
 export interface RequestsTables {
     requests: {
@@ -11,6 +11,10 @@ export interface RequestsTables {
         ref: GeneratedAlways<string>;
         ownerId: Generated<string | null>;
         status: Generated<RequestStatus>;
+        outcome: Outcome | null;
+        assigneeId: string | null;
+        revision: Generated<number>;
+        searchText: GeneratedAlways<string | null>;
         agentNote: string | null;
         createdAt: Generated<string>;
         updatedAt: Generated<string>;

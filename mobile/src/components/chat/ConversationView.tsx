@@ -28,10 +28,10 @@ export interface ConversationViewProps {
 
 function NoMessages({ conversation: { source, isBehind } }: { conversation: OpenConversation }): ReactElement {
     const isOnline = useIsOnline();
+    const empty = useUser()?.role === 'agent' ? chat.emptyForTeam : { title: chat.emptyTitle, hint: chat.emptyHint };
     if (source === 'gone')
         return <StateMessage icon="person-remove-outline" tone="quiet" title={chat.gone} hint={chat.goneHint} />;
-    if (source !== 'none')
-        return <StateMessage icon="chatbubbles-outline" title={chat.emptyTitle} hint={chat.emptyHint} />;
+    if (source !== 'none') return <StateMessage icon="chatbubbles-outline" {...empty} />;
     if (isBehind || !isOnline) {
         return (
             <StateMessage

@@ -10,7 +10,7 @@ import { PartCard } from '../catalogue/PartCard';
 import { ListRow } from '../ListRow';
 
 /** What a message shares from the catalogue. Each card opens its screen, and a manual opens at its page. */
-export function MessageCards({ part, model, manual, page }: Attachment): ReactElement {
+export function MessageCards({ part, model, serial, manual, page }: Attachment): ReactElement {
     const styles = useStyles();
     const navigation = useNavigation();
     return (
@@ -24,7 +24,7 @@ export function MessageCards({ part, model, manual, page }: Attachment): ReactEl
                 <ListRow
                     icon="hardware-chip-outline"
                     title={model.name}
-                    detail={chat.model(model.manufacturer.name)}
+                    detail={chat.model(model.manufacturer.name, serial)}
                     style={[styles.width, styles.card]}
                     onPress={() => navigation.navigate('Model', { id: model.id })}
                 />

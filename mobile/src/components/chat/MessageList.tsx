@@ -40,7 +40,7 @@ export function MessageList({
     const { rows, unreadCount, older, loadOlder } = conversation;
     const styles = useStyles();
     const { brand } = usePalette();
-    const { listProps, onResize } = useMessageScroll(rows, position);
+    const { listProps, onResize } = useMessageScroll(conversation, position);
     const [openPhoto, setOpenPhoto] = useState<PhotoSource>();
 
     return (

@@ -37,7 +37,7 @@ export function MessageRow({ bubble, onOpenPhoto }: MessageRowProps): ReactEleme
                     <ProgressBar progress={write.progress} label={chat.uploading} />
                 </View>
             )}
-            <MessageCards part={part} model={model} manual={manual} page={content.page} />
+            <MessageCards {...content} />
             {text !== '' && <TextBubble text={text} isOurs={isOurs} />}
             {!(text || photo || part || model || manual) && (
                 <AppText variant="small" ink="quiet">

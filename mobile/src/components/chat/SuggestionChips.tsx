@@ -23,12 +23,12 @@ export function SuggestionChips({
 }: {
     composer: ComposerState;
     lastRow: ChatRow | undefined;
-}): ReactElement | null {
-    if (composer.draft !== '') return null;
+}): ReactElement {
+    const suggestions = composer.draft === '' ? suggestionsAfter(lastRow) : [];
     return (
         <ChipRow>
             <SharePartChip composer={composer} />
-            {suggestionsAfter(lastRow).map((text) => (
+            {suggestions.map((text) => (
                 <Chip key={text} text={text} onPress={() => composer.insert(text)} />
             ))}
         </ChipRow>

@@ -1,9 +1,9 @@
-import { type InboxEntry, listAgents } from '@contract/inbox.contract';
+import type { InboxEntry } from '@contract/inbox.contract';
 import { type ReactElement, useState } from 'react';
 
 import { useConversationState } from '../../hooks/chat/useChatClient';
 import { useConversationActions } from '../../hooks/chat/useInbox';
-import { useRead } from '../../hooks/useRead';
+import { useTeam } from '../../hooks/chat/useTeam';
 import { useUser } from '../../hooks/useUser';
 import { inbox } from '../../i18n/inbox';
 import { lastSeqOf } from '../../services/chat/transcript';
@@ -12,21 +12,25 @@ import { Chip, ChipRow } from '../Chip';
 import { ListRow } from '../ListRow';
 import { ReadView } from '../ReadView';
 import { Sheet } from '../Sheet';
+import { LabelChoices } from './LabelChoices';
+import { SnoozeChoices } from './SnoozeChoices';
 
 function Colleagues({ holderId, onPick }: { holderId?: string; onPick(agentId: string | null): void }): ReactElement {
-    const agents = useRead(listAgents, {}, { staleTime: 0 });
+    const agents = useTeam();
     const user = useUser();
     return (
         <ReadView read={agents}>
-            {({ items }) => (
+            {(items) => (
                 <Card flush>
                     {items
                         .filter(({ id }) => id !== holderId)
-                        .map(({ id, displayName }) => (
+                        .map(({ id, displayName, isAway }) => (
                             <ListRow
                                 key={id}
                                 icon="person-outline"
                                 title={id === user?.id ? inbox.you : displayName}
+                                detail={isAway ? inbox.away : undefined}
+                                disabled={isAway}
                                 onPress={() => onPick(id)}
                             />
                         ))}
@@ -45,17 +49,19 @@ function Colleagues({ holderId, onPick }: { holderId?: string; onPick(agentId: s
     );
 }
 
-/** Claim, hand over and resolve. */
+/** Claim, hand over, resolve, snooze and label. */
 export function ConversationBar({ entry }: { entry: InboxEntry }): ReactElement {
     const user = useUser();
     const lastSeqShown = useConversationState(entry.id, ({ messages }) => lastSeqOf(messages));
-    const { isBusy, assign, setResolved } = useConversationActions(entry, lastSeqShown);
-    const [isHandingOver, setIsHandingOver] = useState(false);
+    const actions = useConversationActions(entry, lastSeqShown);
+    const { isBusy, assign, setResolved, snooze } = actions;
+    const [sheet, setSheet] = useState<'hand over' | 'snooze' | 'labels'>();
+    const closeSheet = (): void => setSheet(undefined);
     const isResolved = entry.resolvedAt !== null;
 
-    function handOver(agentId: string | null): void {
-        setIsHandingOver(false);
-        assign(agentId);
+    function snoozeUntil(until: string): void {
+        closeSheet();
+        snooze(until);
     }
 
     return (
@@ -66,14 +72,14 @@ export function ConversationBar({ entry }: { entry: InboxEntry }): ReactElement 
                         icon="hand-left-outline"
                         text={inbox.claim}
                         disabled={isBusy}
-                        onPress={() => assign(user.id)}
+                        onPress={() => void assign(user.id)}
                     />
                 )}
                 <Chip
                     icon="swap-horizontal"
                     text={inbox.handOver}
                     disabled={isBusy}
-                    onPress={() => setIsHandingOver(true)}
+                    onPress={() => setSheet('hand over')}
                 />
                 <Chip
                     icon={isResolved ? 'arrow-undo-outline' : 'checkmark-done'}
@@ -81,9 +87,22 @@ export function ConversationBar({ entry }: { entry: InboxEntry }): ReactElement 
                     disabled={isBusy}
                     onPress={() => setResolved(!isResolved)}
                 />
+                <Chip
+                    icon="alarm-outline"
+                    text={entry.snoozedAt ? inbox.wake : inbox.snooze}
+                    disabled={isBusy}
+                    onPress={() => (entry.snoozedAt ? snooze(null) : setSheet('snooze'))}
+                />
+                <Chip icon="pricetag-outline" text={inbox.labels} onPress={() => setSheet('labels')} />
             </ChipRow>
-            <Sheet visible={isHandingOver} title={inbox.handOver} onClose={() => setIsHandingOver(false)}>
-                <Colleagues holderId={entry.assignee?.id} onPick={handOver} />
+            <Sheet visible={sheet === 'hand over'} title={inbox.handOver} onClose={closeSheet}>
+                <Colleagues holderId={entry.assignee?.id} onPick={(agentId) => void assign(agentId).then(closeSheet)} />
+            </Sheet>
+            <Sheet visible={sheet === 'snooze'} title={inbox.snooze} onClose={closeSheet}>
+                <SnoozeChoices onPick={snoozeUntil} />
+            </Sheet>
+            <Sheet visible={sheet === 'labels'} title={inbox.labels} onClose={closeSheet}>
+                <LabelChoices labels={entry.labels} actions={actions} />
             </Sheet>
         </>
     );

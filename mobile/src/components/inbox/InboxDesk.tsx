@@ -1,20 +1,19 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { themedStyles } from '../../hooks/usePalette';
 import { inbox } from '../../i18n/inbox';
 import { StateMessage } from '../StateMessage';
 import { AgentConversation } from './AgentConversation';
-import { InboxList } from './InboxList';
+import { InboxList, type InboxListProps } from './InboxList';
 
 /** The inbox and a conversation side by side. */
-export function InboxDesk({ firstId, tab }: { firstId?: string; tab?: boolean }): ReactElement {
+export function InboxDesk({ tab, openId, onOpen }: InboxListProps): ReactElement {
     const styles = useStyles();
-    const [openId, setOpenId] = useState(firstId);
     return (
         <View style={styles.desk}>
             <View style={styles.list}>
-                <InboxList tab={tab} openId={openId} onOpen={setOpenId} />
+                <InboxList tab={tab} openId={openId} onOpen={onOpen} />
             </View>
             <View style={styles.pane}>
                 {openId ? (
@@ -29,6 +28,6 @@ export function InboxDesk({ firstId, tab }: { firstId?: string; tab?: boolean })
 
 const useStyles = themedStyles((palette) => ({
     desk: { flex: 1, flexDirection: 'row', backgroundColor: palette.page },
-    list: { width: 420, borderRightWidth: 1, borderColor: palette.border },
+    list: { width: 400, borderRightWidth: 1, borderColor: palette.border },
     pane: { flex: 1, minWidth: 0, justifyContent: 'center' }
 }));

@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 
 import { space } from '../../constants/theme';
 import { useTypists } from '../../hooks/chat/useChatClient';
-import { useHasRefusedReply } from '../../hooks/chat/useInbox';
+import { useRefusedChannelIds } from '../../hooks/chat/useInbox';
 import { useNow } from '../../hooks/useNow';
 import { themedStyles } from '../../hooks/usePalette';
-import { useUser } from '../../hooks/useUser';
 import { chat } from '../../i18n/chat';
 import { inbox } from '../../i18n/inbox';
 import { formatAge } from '../../utils/format';
@@ -15,13 +14,7 @@ import { Card } from '../Card';
 import { CountBadge } from '../CountBadge';
 import { Column, Row } from '../Stack';
 import { Tag } from '../Tag';
-
-function HolderTag({ assignee }: Pick<InboxEntry, 'assignee'>): ReactElement {
-    const readerId = useUser()?.id;
-    const text = inbox.holder(assignee, readerId);
-    if (!assignee) return <Tag icon="person-outline" text={text} />;
-    return <Tag icon="person" tone={assignee.id === readerId ? 'brand' : 'info'} text={text} />;
-}
+import { ConversationTags } from './ConversationTags';
 
 export interface InboxRowProps {
     entry: InboxEntry;
@@ -30,12 +23,13 @@ export interface InboxRowProps {
 }
 
 export function InboxRow({ entry, isOpen, onPress }: InboxRowProps): ReactElement {
-    const { id, customer, preview, unreadCount, waitingSince, resolvedAt } = entry;
+    const { id, customer, preview, unreadCount } = entry;
     const styles = useStyles();
     const now = useNow();
     const typists = useTypists(id).map(({ name }) => name);
-    const hasRefusedReply = useHasRefusedReply(id);
-    const lastWords = preview.fromTeam ? inbox.teamPreview(preview.text) : preview.text;
+    const hasRefusedReply = useRefusedChannelIds().includes(id);
+    const fromTeam = preview.isNote ? inbox.notePreview : inbox.teamPreview;
+    const lastWords = preview.fromTeam ? fromTeam(preview.text) : preview.text;
     return (
         <Card aria-current={isOpen} style={[styles.card, isOpen && styles.open]} onPress={onPress}>
             <Column gap="none">
@@ -64,11 +58,7 @@ export function InboxRow({ entry, isOpen, onPress }: InboxRowProps): ReactElemen
             </Row>
             <Row gap="xs" wrap>
                 {hasRefusedReply && <Tag icon="alert-circle" tone="danger" text={inbox.unsent} />}
-                {waitingSince && (
-                    <Tag icon="time" tone="warning" text={inbox.waitingSince(formatAge(waitingSince, now))} />
-                )}
-                {resolvedAt && <Tag icon="checkmark-circle" tone="success" text={inbox.resolved} />}
-                <HolderTag assignee={entry.assignee} />
+                <ConversationTags entry={entry} />
             </Row>
         </Card>
     );

@@ -1,12 +1,12 @@
 import type { ListItem } from '@contract/lists.contract';
 import isEmpty from 'lodash/isEmpty';
-import pickBy from 'lodash/pickBy';
 import { type ReactElement, useState } from 'react';
 
 import type { ItemActions } from '../../hooks/lists/useListActions';
 import { useContractForm } from '../../hooks/useContractForm';
 import { common } from '../../i18n/common';
 import { lists } from '../../i18n/lists';
+import { changedFields } from '../../utils/changedFields';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
@@ -29,8 +29,7 @@ export function ItemSheet({ item, itemCount, focus, actions, onClose }: ItemShee
     const [opened] = useState(item);
     const defaults = { quantity: String(opened.quantity), note: opened.note };
     const form = useContractForm(lineFormSchema, defaults, async (values) => {
-        // Only what was typed is sent, so that another device's change to the other field stands.
-        const changes = pickBy(values, (value, field) => value !== opened[field as ItemField]);
+        const changes = changedFields(values, opened);
         if (!isEmpty(changes)) await actions.change(item, changes);
         onClose();
     });

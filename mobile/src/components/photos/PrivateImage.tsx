@@ -21,7 +21,9 @@ export function PrivateImage({ source, label = photos.photo, fit = 'cover', styl
     const palette = usePalette();
     const { uri, isUnavailable } = usePhotoUri(source);
     return (
-        <View style={[styles.frame, fit === 'cover' && { backgroundColor: palette.sunken }, style]}>
+        <View
+            style={[styles.frame, fit === 'cover' && { backgroundColor: uri ? palette.paper : palette.sunken }, style]}
+        >
             {uri ? (
                 <Image
                     source={uri}

@@ -1,17 +1,32 @@
 import type { SupplierRequest } from '@contract/requests.contract';
 import type { ReactElement } from 'react';
 
+import { useMessageCustomer } from '../../hooks/chat/useInbox';
 import { queue } from '../../i18n/requests';
 import { AppText } from '../AppText';
+import { Button } from '../Button';
 import { Card } from '../Card';
 import { ContactButton } from '../ContactButton';
 import { Section } from '../Section';
 import { Column, Row } from '../Stack';
 import { Tag } from '../Tag';
 
+function MessageButton({ customerId }: { customerId: string }): ReactElement {
+    const { isOpening, open } = useMessageCustomer(customerId);
+    return (
+        <Button
+            title={queue.messageCustomer}
+            icon="chatbubble-ellipses-outline"
+            look="secondary"
+            busy={isOpening}
+            onPress={open}
+        />
+    );
+}
+
 export function CustomerContact({ request }: { request: SupplierRequest }): ReactElement | null {
-    const { customer } = request;
-    if (!customer) return null;
+    const { customer, ownerId } = request;
+    if (!customer || !ownerId) return null;
     const { contactPref, phone } = request.kind === 'part_id' ? request : { contactPref: null, phone: null };
     return (
         <Section title={queue.customer}>
@@ -26,6 +41,7 @@ export function CustomerContact({ request }: { request: SupplierRequest }): Reac
                         </Column>
                         {contactPref && <Tag icon="star" tone="info" text={queue.prefers[contactPref]} />}
                     </Row>
+                    <MessageButton customerId={ownerId} />
                     <ContactButton kind="phone" address={phone ?? customer.phone} />
                     <ContactButton kind="email" address={customer.contactEmail} />
                 </Column>

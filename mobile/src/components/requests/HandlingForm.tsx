@@ -2,12 +2,14 @@ import { MAX_AGENT_NOTE_LENGTH, type SupplierRequest } from '@contract/requests.
 import { type ReactElement, useState } from 'react';
 
 import { type RequestHandling, useRequestHandling } from '../../hooks/requests/useRequestHandling';
+import { useUser } from '../../hooks/useUser';
 import { common } from '../../i18n/common';
 import { queue, requests } from '../../i18n/requests';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Callout } from '../Callout';
 import { PartCard } from '../catalogue/PartCard';
+import { HolderTag } from '../inbox/ConversationTags';
 import { PartPicker } from '../search/PartPicker';
 import { Section } from '../Section';
 import { Column, Row } from '../Stack';
@@ -42,8 +44,17 @@ function LinkedPart({ handling: { part, partError, edit } }: { handling: Request
 export function HandlingForm({ request }: { request: SupplierRequest }): ReactElement {
     const handling = useRequestHandling(request);
     const { status, statusChoices, note, edit } = handling;
+    const isMine = request.assignee?.id === useUser()?.id;
+    const linked = request.kind === 'part_id' ? request.identifiedPart?.partNumber : undefined;
     return (
-        <Section title={queue.handle}>
+        <Section
+            title={queue.handle}
+            action={
+                <Column>
+                    <HolderTag assignee={request.assignee} />
+                </Column>
+            }
+        >
             <Column gap="md">
                 <Column gap="none">
                     <AppText variant="label">{queue.status}</AppText>
@@ -68,12 +79,21 @@ export function HandlingForm({ request }: { request: SupplierRequest }): ReactEl
                     value={note}
                     onChangeText={(text) => edit({ note: text })}
                 />
+                {handling.isOvertaken && (
+                    <Callout message={queue.overtaken(requests.statuses[request.status], linked, request.agentNote)} />
+                )}
                 <Callout message={handling.failure} />
                 <Button
                     title={common.save}
                     disabled={!handling.hasChanges}
                     busy={handling.isSaving}
                     onPress={handling.save}
+                />
+                <Button
+                    title={isMine ? queue.giveUp : queue.take}
+                    look="plain"
+                    disabled={handling.isSaving}
+                    onPress={() => handling.setHeld(!isMine)}
                 />
             </Column>
         </Section>

@@ -6,10 +6,11 @@ import { StyleSheet } from 'react-native';
 
 import { countOf } from '../../i18n/common';
 import { requests } from '../../i18n/requests';
-import { formatDay, formatTime } from '../../utils/format';
+import { formatDayAndTime } from '../../utils/format';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { IconDisc, type IconName } from '../Icon';
+import { HolderTag } from '../inbox/ConversationTags';
 import { Column, Row } from '../Stack';
 import { RequestStatusTag } from './RequestStatusTag';
 
@@ -34,7 +35,7 @@ export function RequestLine({
     createdAt,
     tag
 }: RequestLineProps): ReactElement {
-    const detail = compact([company, equipment, itemCount > 0 && countOf(itemCount, 'part')]).join(' · ');
+    const detail = compact([itemCount > 0 && countOf(itemCount, 'part'), equipment]).join(' · ');
     return (
         <Row gap="md" style={styles.top}>
             <IconDisc name={KIND_ICONS[kind]} />
@@ -46,6 +47,11 @@ export function RequestLine({
                     <AppText variant="strong" numberOfLines={2}>
                         {subject || requests.deletedAccount}
                     </AppText>
+                    {Boolean(company) && (
+                        <AppText variant="small" ink="quiet" numberOfLines={1}>
+                            {company}
+                        </AppText>
+                    )}
                     {Boolean(detail) && (
                         <AppText variant="small" ink="quiet" numberOfLines={2}>
                             {detail}
@@ -53,9 +59,11 @@ export function RequestLine({
                     )}
                 </Column>
                 <Row wrap style={styles.apart}>
-                    {tag}
+                    <Row gap="xs" wrap style={styles.tags}>
+                        {tag}
+                    </Row>
                     <AppText variant="caption" ink="quiet" tabular>
-                        {formatDay(createdAt)}, {formatTime(createdAt)}
+                        {formatDayAndTime(createdAt)}
                     </AppText>
                 </Row>
             </Column>
@@ -66,18 +74,24 @@ export function RequestLine({
 export interface RequestCardProps {
     request: RequestSummary;
     showCompany?: boolean;
+    showHolder?: boolean;
     onPress(): void;
 }
 
-export function RequestCard({ request, showCompany, onPress }: RequestCardProps): ReactElement {
-    const { ref, companyName, status, ...line } = request;
+export function RequestCard({ request, showCompany, showHolder, onPress }: RequestCardProps): ReactElement {
+    const { ref, companyName, status, outcome, assignee, ...line } = request;
     return (
         <Card onPress={onPress}>
             <RequestLine
                 {...line}
                 reference={ref}
                 company={showCompany ? companyName : null}
-                tag={<RequestStatusTag status={status} />}
+                tag={
+                    <>
+                        <RequestStatusTag status={status} outcome={outcome} />
+                        {showHolder && <HolderTag assignee={assignee} />}
+                    </>
+                }
             />
         </Card>
     );
@@ -85,5 +99,6 @@ export function RequestCard({ request, showCompany, onPress }: RequestCardProps)
 
 const styles = StyleSheet.create({
     top: { alignItems: 'flex-start' },
+    tags: { flexShrink: 1 },
     apart: { justifyContent: 'space-between' }
 });

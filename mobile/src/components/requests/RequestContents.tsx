@@ -11,6 +11,7 @@ import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 import { Section } from '../Section';
 import { Column, Row } from '../Stack';
+import { Tag } from '../Tag';
 import { PhotoTiles } from './PhotoTiles';
 
 function PartIdContents({ request }: { request: PartIdRequest }): ReactElement {
@@ -46,7 +47,9 @@ function PartIdContents({ request }: { request: PartIdRequest }): ReactElement {
     );
 }
 
-function QuoteContents({ request: { listName, snapshot } }: { request: QuoteRequest }): ReactElement {
+function QuoteContents({ request }: { request: QuoteRequest }): ReactElement {
+    const { listName, snapshot, withdrawnPartIds, serial } = request;
+    const machine = compact([request.manufacturer, request.model]).join(' ');
     const navigation = useNavigation();
     const count = (
         <AppText variant="label" ink="quiet">
@@ -55,6 +58,11 @@ function QuoteContents({ request: { listName, snapshot } }: { request: QuoteRequ
     );
     return (
         <Section title={listName} action={count}>
+            {machine !== '' && (
+                <AppText variant="small" selectable>
+                    {requests.forMachine(machine, serial)}
+                </AppText>
+            )}
             <Card flush>
                 {snapshot.map(({ partId, partNumber, name, manufacturer, quantity, note }) => (
                     <ListRow
@@ -67,7 +75,11 @@ function QuoteContents({ request: { listName, snapshot } }: { request: QuoteRequ
                             </AppText>
                         }
                         onPress={() => navigation.navigate('Part', { id: partId })}
-                    />
+                    >
+                        {withdrawnPartIds?.includes(partId) && (
+                            <Tag icon="ban" tone="warning" text={requests.notSupplied} />
+                        )}
+                    </ListRow>
                 ))}
             </Card>
         </Section>

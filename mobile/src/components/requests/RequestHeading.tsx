@@ -11,7 +11,7 @@ import { KIND_ICONS } from './RequestCard';
 import { RequestStatusTag } from './RequestStatusTag';
 
 export function RequestHeading({ request, hint }: { request: SupplierRequest; hint?: string }): ReactElement {
-    const { kind, ref, status, createdAt } = request;
+    const { kind, ref, status, outcome, createdAt } = request;
     return (
         <Card>
             <Column>
@@ -27,7 +27,7 @@ export function RequestHeading({ request, hint }: { request: SupplierRequest; hi
                     </Column>
                 </Row>
                 <Row>
-                    <RequestStatusTag status={status} />
+                    <RequestStatusTag status={status} outcome={outcome} />
                 </Row>
                 {Boolean(hint) && <AppText variant="small">{hint}</AppText>}
             </Column>

@@ -1,4 +1,7 @@
+import type { RequestSummary } from '@contract/requests.contract';
 import type { RequestStatus } from '@contract/requestStatus';
+import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
 import type { ReactElement } from 'react';
 
 import { requests } from '../../i18n/requests';
@@ -13,6 +16,9 @@ const LOOKS: Record<RequestStatus, Omit<TagProps, 'text'>> = {
     closed: { icon: 'archive-outline', tone: 'quiet' }
 };
 
-export function RequestStatusTag({ status }: { status: RequestStatus }): ReactElement {
-    return <Tag text={requests.statuses[status]} {...LOOKS[status]} />;
+/** A closed request still shows the answer that it got. */
+export function RequestStatusTag({ status, outcome }: Pick<RequestSummary, 'status' | 'outcome'>): ReactElement[] {
+    return uniq(compact([outcome, status])).map((each) => (
+        <Tag key={each} text={requests.statuses[each]} {...LOOKS[each]} />
+    ));
 }

@@ -8,15 +8,18 @@ import { useSignInGate } from '../useSignInGate';
 import { useUser } from '../useUser';
 import { type Attachment, queueMessage } from './useComposer';
 
-export type ChatSubject = { part: PartSummary } | { model: ModelCard } | { manual: ManualCard; page: number };
+export type ChatSubject =
+    | { part: PartSummary }
+    | { model: ModelCard; serial?: string }
+    | { manual: ManualCard & { sha256: string }; page: number };
 
 const DOUBLE_TAP_MS = 700;
 
 /** Only what the card shows: a whole model with its parts is too much to queue. */
 export function attachmentOf(subject: ChatSubject): Attachment {
     if ('part' in subject) return { part: partSummarySchema.parse(subject.part) };
-    if ('model' in subject) return { model: modelCardSchema.parse(subject.model) };
-    return { manual: manualCardSchema.parse(subject.manual), page: subject.page };
+    if ('model' in subject) return { model: modelCardSchema.parse(subject.model), serial: subject.serial };
+    return { manual: manualCardSchema.parse(subject.manual), manualSha256: subject.manual.sha256, page: subject.page };
 }
 
 const unlessDoubleTap = throttle((action: () => void) => action(), DOUBLE_TAP_MS, { trailing: false });

@@ -4,6 +4,7 @@ import { startChat } from '../../services/chat/chat.service';
 import { setAppBadge } from '../../services/notifications.service';
 import { startWrites } from '../../services/writes/writes.service';
 import { useIsAppInFront } from './useChatClient';
+import { useNoticesInHiddenTab } from './useTeam';
 import { useUnreadCount } from './useUnreadCount';
 
 /** Keeps the socket, the write queue and the app icon's badge going, whatever is on screen. */
@@ -13,6 +14,7 @@ export function useChatWork(): void {
         startWrites();
     }, []);
 
+    useNoticesInHiddenTab();
     const unread = useUnreadCount();
     const isInFront = useIsAppInFront();
     // Set again on coming back, since a push may have left a number that another device has since read.

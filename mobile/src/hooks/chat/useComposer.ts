@@ -4,13 +4,14 @@ import { useState } from 'react';
 import { messageWrite, type OutgoingMessage } from '../../services/chat/messageWrite';
 import { noteWrite } from '../../services/chat/noteWrite';
 import { enqueueWrite } from '../../services/writes/writes.service';
+import { useChatStore } from '../../stores/chat.store';
 import { keepComposerText, useDraftsStore } from '../../stores/drafts.store';
-import { showToast } from '../../stores/overlays.store';
+import { showFailure } from '../../stores/overlays.store';
 import { offerPush } from '../usePushPermission';
 import { useUser } from '../useUser';
 import { useChatClient } from './useChatClient';
 
-export type Attachment = Pick<OutgoingMessage, 'photo' | 'part' | 'model' | 'manual' | 'page'>;
+export type Attachment = Omit<OutgoingMessage, 'channelId' | 'text' | 'imageUrl' | 'seenSeq'>;
 
 export interface ComposerState {
     draft: string;
@@ -33,13 +34,14 @@ async function reportingFailure(queued: Promise<unknown>): Promise<boolean> {
         await queued;
         return true;
     } catch (error) {
-        showToast({ tone: 'danger', message: (error as Error).message });
+        showFailure(error as Error);
         return false;
     }
 }
 
 export async function queueMessage(message: OutgoingMessage): Promise<boolean> {
-    const isQueued = await reportingFailure(enqueueWrite(messageWrite, message));
+    const seenSeq = useChatStore.getState().client?.conversation(message.channelId).seenSeq;
+    const isQueued = await reportingFailure(enqueueWrite(messageWrite, { ...message, seenSeq }));
     if (isQueued) offerPush();
     return isQueued;
 }
@@ -47,8 +49,10 @@ export async function queueMessage(message: OutgoingMessage): Promise<boolean> {
 export function useComposer(channelId: string): ComposerState {
     const accountId = useUser()?.id ?? '';
     const client = useChatClient();
-    const [isNote, setIsNote] = useState(false);
-    const name = isNote ? `note ${channelId}` : channelId;
+    const noteName = `note ${channelId}`;
+    // A half-written note opens again, or the rest of it would be typed to the customer.
+    const [isNote, setIsNote] = useState(() => Boolean(useDraftsStore.getState().accounts[accountId]?.[noteName]));
+    const name = isNote ? noteName : channelId;
     const draft = useDraftsStore((state) => state.accounts[accountId]?.[name] ?? '');
     // Two quick presses can come before the next render.
     const latestDraft = (): string => useDraftsStore.getState().accounts[accountId]?.[name] ?? '';

@@ -1,7 +1,7 @@
 import { listNotes } from '@contract/inbox.contract';
 import { useIsFocused } from '@react-navigation/native';
 import identity from 'lodash/identity';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { messageWrite } from '../../services/chat/messageWrite';
 import type { ConversationState } from '../../services/chat/conversation';
@@ -19,9 +19,29 @@ export interface OpenConversation extends Pick<ConversationState, 'source' | 'is
     rows: ChatRow[];
     unreadCount: number;
     loadOlder(): void;
+    /** Marks the messages up to this one as read. It is left out while nobody can be looking. */
+    onShown?(seq: number): void;
 }
 
-/** A conversation on screen. It is marked as read only while its latest messages can really be seen. */
+/**
+ * The divider marks what came while the reader was away, not each message that arrives as they watch. So it is placed
+ * only when `visit` changes: when they come back, or the device catches up. It is undefined while they are away.
+ */
+function useDividerSeq(
+    visit: number | undefined,
+    firstUnread: number | undefined,
+    isAtLatest: boolean
+): number | undefined {
+    const [placed, setPlaced] = useState<{ visit?: number; seq?: number }>({});
+    if (placed.visit === visit) return placed.seq;
+    // Worked out while drawing, so that no frame shows the end of the conversation as read before the divider is there.
+    const wanted = isAtLatest ? (firstUnread ?? placed.seq) : (placed.seq ?? firstUnread);
+    const seq = visit === undefined ? undefined : wanted;
+    setPlaced({ visit, seq });
+    return seq;
+}
+
+/** A conversation on screen. */
 export function useConversation(channelId: string, isAtLatest: boolean): OpenConversation {
     const client = useChatClient();
     const side = useUser()?.role === 'agent' ? 'team' : 'customer';
@@ -29,20 +49,12 @@ export function useConversation(channelId: string, isAtLatest: boolean): OpenCon
     const { messages, readSeq, source, isBehind, older, catchUps } = state;
     const isFocused = useIsFocused();
     const isSeen = useIsAppInFront() && isFocused;
-    const unreadCount = unreadBy(side, state).length;
-    const [dividerSeq, setDividerSeq] = useState<number>();
+    const unread = unreadBy(side, state);
+    const dividerSeq = useDividerSeq(isSeen ? catchUps : undefined, unread[0]?.seq, isAtLatest);
 
     useEffect(() => (isFocused ? client?.watch(channelId) : undefined), [client, channelId, isFocused]);
 
-    // The divider marks what came while the reader was away, not each message that arrives as they watch.
-    useEffect(() => {
-        const firstUnread = client && unreadBy(side, client.conversation(channelId).store.getState())[0];
-        setDividerSeq((shown) => (isSeen ? (shown ?? firstUnread?.seq) : undefined));
-    }, [client, channelId, side, isSeen, catchUps]);
-
-    useEffect(() => {
-        if (isSeen && isAtLatest) client?.conversation(channelId).markRead();
-    }, [client, channelId, isSeen, isAtLatest, messages]);
+    const onShown = useCallback((seq: number) => client?.conversation(channelId).markRead(seq), [client, channelId]);
 
     const notes = useRead(listNotes, { params: { id: channelId } }, { enabled: side === 'team' }).data?.items;
     const queuedMessages = useQueuedWrites(messageWrite);
@@ -58,7 +70,8 @@ export function useConversation(channelId: string, isAtLatest: boolean): OpenCon
         source,
         isBehind,
         older,
-        unreadCount,
+        unreadCount: unread.length,
+        onShown: isSeen ? onShown : undefined,
         loadOlder: () => void client?.conversation(channelId).loadOlder()
     };
 }

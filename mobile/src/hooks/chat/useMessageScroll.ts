@@ -1,69 +1,106 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import findLast from 'lodash/findLast';
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import type { ChatRow } from './useConversation';
+import { useDebounced } from '../useDebounced';
+import type { ChatRow, OpenConversation } from './useConversation';
 
 const AT_LATEST_WITHIN = 80;
+// A row counts as shown when only its time stamp is still below the edge.
+const ROW_FOOT = 32;
+// For 100 ms after it has loaded, FlashList keeps returning to its starting row, and would undo a scroll of ours.
+const LIST_SETTLES_MS = 150;
 
 export interface ScrollPosition {
     isAtLatest: boolean;
     onAtLatestChange(isAtLatest: boolean): void;
 }
 
-type ScrollProps = Pick<FlashListProps<ChatRow>, 'onLoad' | 'onScroll' | 'onContentSizeChange'> & {
-    ref: RefObject<FlashListRef<ChatRow> | null>;
+type List = FlashListRef<ChatRow>;
+type ScrollProps = Pick<
+    FlashListProps<ChatRow>,
+    'onLoad' | 'onScroll' | 'onContentSizeChange' | 'initialScrollIndex'
+> & {
+    ref: RefObject<List | null>;
 };
 
-/** Holds a list at its latest message until the reader scrolls up, and starts a long run of unread ones at its first. */
+/** The last message that ends above this point of the list. */
+function lastSeqAbove(list: List, rows: ChatRow[], edge: number): number {
+    const row = findLast(rows, (each, index) => {
+        const { y = 0, height = 0 } = list.getLayout(index) ?? {};
+        return 'seq' in each && list.getFirstItemOffset() + y + height - ROW_FOOT <= edge;
+    });
+    return (row?.type === 'message' && row.seq) || 0;
+}
+
+/**
+ * Holds a list at its latest message until the reader scrolls up, starts a long run of unread ones at its first, and
+ * reports how far the reader has been shown.
+ */
 export function useMessageScroll(
-    rows: ChatRow[],
+    { rows, onShown }: OpenConversation,
     { isAtLatest, onAtLatestChange }: ScrollPosition
 ): { listProps: ScrollProps; onResize(): void } {
     const navigation = useNavigation();
-    const ref = useRef<FlashListRef<ChatRow>>(null);
+    const ref = useRef<List>(null);
     const lastOffset = useRef(0);
-    const isSeeking = useRef(false);
     const [isLoaded, setIsLoaded] = useState(false);
+    const isSettled = useDebounced(isLoaded, LIST_SETTLES_MS);
+
     const dividerIndex = rows.findIndex(({ type }) => type === 'unread');
-    const hasDivider = dividerIndex >= 0;
+    const [initialScrollIndex] = useState(dividerIndex >= 0 ? dividerIndex : undefined);
+    const [reachedDivider, setReachedDivider] = useState<string>();
+    const divider = rows[dividerIndex]?.key;
+    const isSeeking = divider !== undefined && divider !== reachedDivider;
 
     function stayAtLatest(): void {
-        if (isAtLatest && !isSeeking.current) ref.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+        if (isAtLatest && !isSeeking) ref.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
     }
-    useEffect(stayAtLatest, [isAtLatest, isLoaded]);
+    useEffect(stayAtLatest, [isAtLatest, isSeeking, isLoaded, isSettled]);
 
-    const showDivider = useEffectEvent(async () => {
+    function reportShown(offset: number): void {
         const list = ref.current;
-        if (!list || !isAtLatest) return;
-        isSeeking.current = true;
-        await list.scrollToIndex({ index: dividerIndex });
-        isSeeking.current = false;
-        const end = list.getFirstItemOffset() + list.getChildContainerDimensions().height - list.getWindowSize().height;
-        if (end - list.getAbsoluteLastScrollOffset() < AT_LATEST_WITHIN) stayAtLatest();
-        else onAtLatestChange(false);
+        if (!list || !isLoaded || isSeeking) return;
+        onShown?.(lastSeqAbove(list, rows, isAtLatest ? Infinity : offset + list.getWindowSize().height));
+    }
+    const reportWithoutScroll = useEffectEvent(() => reportShown(ref.current?.getAbsoluteLastScrollOffset() ?? 0));
+    useEffect(() => reportWithoutScroll(), [rows, onShown, isAtLatest, isSeeking, isLoaded]);
+
+    const seekDivider = useEffectEvent(async () => {
+        const list = ref.current;
+        if (list && isAtLatest) {
+            await list.scrollToIndex({ index: dividerIndex });
+            const unreadHeight = list.getChildContainerDimensions().height - (list.getLayout(dividerIndex)?.y ?? 0);
+            if (unreadHeight - list.getWindowSize().height > ROW_FOOT) onAtLatestChange(false);
+        }
+        setReachedDivider(divider);
     });
     useEffect(() => {
-        if (!isLoaded || !hasDivider) return;
+        if (!isSettled || !isSeeking) return;
         // A screen that has just come to the front is measured a frame later.
-        const frame = requestAnimationFrame(() => void showDivider());
+        const frame = requestAnimationFrame(() => void seekDivider());
         return () => cancelAnimationFrame(frame);
-    }, [isLoaded, hasDivider]);
+    }, [isSettled, isSeeking, divider]);
 
     return {
         onResize: stayAtLatest,
         listProps: {
             ref,
+            initialScrollIndex,
             onLoad: () => setIsLoaded(true),
             onContentSizeChange: stayAtLatest,
             // Only scrolling up leaves the latest message. A new one or the keyboard moves the end away too, and must not.
             onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
                 // A covered screen moves too, as its rows change, but not by the reader's hand.
                 if (!navigation.isFocused()) return;
-                const below = contentSize.height - layoutMeasurement.height - contentOffset.y;
-                if (below < AT_LATEST_WITHIN) onAtLatestChange(true);
-                else if (contentOffset.y < lastOffset.current) onAtLatestChange(false);
+                const isUpward = contentOffset.y < lastOffset.current;
                 lastOffset.current = contentOffset.y;
+                if (isSeeking) return;
+                const below = contentSize.height - layoutMeasurement.height - contentOffset.y;
+                if (below <= ROW_FOOT) onAtLatestChange(true);
+                else if (isUpward && below >= AT_LATEST_WITHIN) onAtLatestChange(false);
+                reportShown(contentOffset.y);
             }
         }
     };

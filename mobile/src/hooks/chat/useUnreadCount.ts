@@ -7,14 +7,16 @@ import { useRead } from '../useRead';
 import { useUser } from '../useUser';
 import { useHasRefusal } from '../useWrites';
 import { useConversationState } from './useChatClient';
+import { useInboxNotices } from './useTeam';
 
-/** For every badge: a customer's unread replies, or for an agent the conversations that need a reply. */
+/** For every badge: a customer's unread replies, or for an agent their notices and the conversations that need a reply. */
 export function useUnreadCount(): number {
     const user = useUser();
     const isAgent = user?.role === 'agent';
     const replies = useConversationState(isAgent ? undefined : user?.id, (state) => unreadBy('customer', state).length);
     const { data: counts } = useRead(getInboxCounts, {}, { enabled: isAgent });
-    return isAgent ? (counts?.needsReply ?? 0) : replies;
+    const notices = useInboxNotices();
+    return isAgent ? (counts?.needsReply ?? 0) + notices.length : replies;
 }
 
 export function useChatNeedsAttention(): boolean {

@@ -1,7 +1,15 @@
 import type { PartSummary } from '@contract/parts.contract';
-import { getRequest, type SupplierRequest, updatePartIdRequest, updateQuoteRequest } from '@contract/requests.contract';
+import {
+    getRequest,
+    type RequestChange,
+    type SupplierRequest,
+    updatePartIdRequest,
+    updateQuoteRequest
+} from '@contract/requests.contract';
 import { nextStatuses, type RequestStatus } from '@contract/requestStatus';
 import { useMutation } from '@tanstack/react-query';
+import get from 'lodash/get';
+import isEmpty from 'lodash/isEmpty';
 import { useState } from 'react';
 
 import { common } from '../../i18n/common';
@@ -9,9 +17,8 @@ import { queue } from '../../i18n/requests';
 import { callApi } from '../../services/api.service';
 import type { RequestFailure } from '../../services/apiClient';
 import { queryClient } from '../../services/queryCache.service';
-import { refreshReads } from '../../services/reads.service';
 import { rememberRequest } from '../../services/requests/requestCache';
-import { showToast } from '../../stores/overlays.store';
+import { showFailure, showToast } from '../../stores/overlays.store';
 import { currentSession } from '../../stores/session.store';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { useUser } from '../useUser';
@@ -30,6 +37,9 @@ export interface RequestHandling extends Answer {
     isSaving: boolean;
     partError: string | undefined;
     failure: string | undefined;
+    /** A colleague saved first, so this agent's save was refused. */
+    isOvertaken: boolean;
+    setHeld(isHeld: boolean): void;
     save(): void;
 }
 
@@ -37,6 +47,9 @@ export interface RequestHandling extends Answer {
 export function useRequestHandling(request: SupplierRequest): RequestHandling {
     const agentId = useUser()?.id ?? '';
     const [draft, setDraft] = useState<Partial<Answer>>({});
+    // The revision that this agent had in front of them when they began, or when they were last told of a newer one.
+    const [seenRevision, setSeenRevision] = useState<number>();
+    const [isOvertaken, setIsOvertaken] = useState(false);
     const params = { id: request.id };
     const stored: Answer = {
         status: request.status,
@@ -46,7 +59,7 @@ export function useRequestHandling(request: SupplierRequest): RequestHandling {
     const statusChoices = [request.status, ...nextStatuses(request)];
     const status = statusChoices.find((choice) => choice === draft.status) ?? stored.status;
     const { part, note } = { ...stored, ...draft };
-    const canLinkPart = request.kind === 'part_id' && status !== 'not_found';
+    const canLinkPart = request.kind === 'part_id' && status !== 'not_found' && request.outcome !== 'not_found';
 
     // Only what this agent changed is sent, so that a colleague's change to the rest survives.
     const body = {
@@ -57,15 +70,30 @@ export function useRequestHandling(request: SupplierRequest): RequestHandling {
     const hasChanges = Object.keys(body).length > 0;
     useLeaveGuard(hasChanges, common.discardChanges);
 
-    const { mutate, reset, isPending, error } = useMutation<SupplierRequest, RequestFailure>({
+    async function send(change: RequestChange): Promise<SupplierRequest> {
+        const remember = (latest: SupplierRequest): SupplierRequest => {
+            if (currentSession()?.user.id === agentId) rememberRequest({ accountId: agentId, queryClient }, latest);
+            setSeenRevision(latest.revision);
+            return latest;
+        };
+        const endpoint = request.kind === 'quote' ? updateQuoteRequest : updatePartIdRequest;
+        const ifRevision = isEmpty(draft) ? request.revision : seenRevision;
+        try {
+            const saved = await callApi(endpoint, { params, body: { ...change, ifRevision } });
+            setIsOvertaken(false);
+            return remember(saved);
+        } catch (failure) {
+            if (get(failure, 'status') !== 409) throw failure;
+            remember(await callApi(getRequest, { params }));
+            setIsOvertaken(true);
+            throw failure;
+        }
+    }
+
+    const { mutate, reset, isPending, error } = useMutation<SupplierRequest, RequestFailure, RequestChange>({
         networkMode: 'always',
-        mutationFn: () =>
-            callApi(request.kind === 'quote' ? updateQuoteRequest : updatePartIdRequest, { params, body }),
-        onSuccess(saved) {
-            if (currentSession()?.user.id === agentId) rememberRequest({ accountId: agentId, queryClient }, saved);
-            showToast({ tone: 'success', message: queue.saved });
-        },
-        onError: () => void refreshReads(getRequest, { params })
+        mutationFn: send,
+        onSuccess: () => showToast({ tone: 'success', message: queue.saved })
     });
     const partError = error?.fields?.identifiedPartId;
 
@@ -77,13 +105,16 @@ export function useRequestHandling(request: SupplierRequest): RequestHandling {
         canLinkPart,
         edit(change) {
             if (error) reset();
+            if (isEmpty(draft)) setSeenRevision(request.revision);
             setDraft((earlier) => ({ ...earlier, ...change }));
         },
         hasChanges,
         isSaving: isPending,
         partError,
-        failure: partError ? undefined : error?.message,
+        failure: partError || error?.status === 409 ? undefined : error?.message,
+        isOvertaken: isOvertaken && hasChanges,
+        setHeld: (isHeld) => mutate({ isHeld }, { onError: showFailure }),
         // What was typed while it saved is kept.
-        save: () => mutate(undefined, { onSuccess: () => setDraft((latest) => (latest === draft ? {} : latest)) })
+        save: () => mutate(body, { onSuccess: () => setDraft((latest) => (latest === draft ? {} : latest)) })
     };
 }

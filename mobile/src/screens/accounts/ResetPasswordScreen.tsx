@@ -13,7 +13,7 @@ export function ResetPasswordScreen(): ReactElement {
     const { control, submit, isSubmitting, failure } = useResetPasswordForm();
     return (
         <SignInCard title={accounts.forgotPassword} lead={accounts.resetLead}>
-            <SupplierContacts />
+            <SupplierContacts otherwise={<Callout tone="info" icon="call-outline" message={accounts.noContacts} />} />
             <FormField control={control} name="email" {...accountFields.email} />
             <FormField control={control} name="code" {...accountFields.code} />
             <FormField

@@ -10,7 +10,7 @@ import { accounts } from '../../i18n/accounts';
 import type { ScreenProps } from '../../navigation/params';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
-    const { control, form, submit, isSubmitting, failure, hasExpired } = useSignInForm();
+    const { control, form, submit, isSubmitting, failure, hasExpired, forgotPassword } = useSignInForm();
     return (
         <SignInCard title={accounts.signIn} lead={hasExpired ? accounts.expired : accounts.signInLead}>
             <FormField
@@ -30,7 +30,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
             <Callout message={failure} />
             <Button title={accounts.signIn} busy={isSubmitting} onPress={submit} />
             <Button title={accounts.register} look="secondary" onPress={() => navigation.navigate('Register')} />
-            <Button title={accounts.forgotPassword} look="plain" onPress={() => navigation.navigate('ResetPassword')} />
+            <Button title={accounts.forgotPassword} look="plain" onPress={forgotPassword} />
         </SignInCard>
     );
 }

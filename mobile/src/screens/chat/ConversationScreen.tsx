@@ -5,10 +5,11 @@ import { InboxDesk } from '../../components/inbox/InboxDesk';
 import { useIsDesk } from '../../hooks/useIsDesk';
 import type { ScreenProps } from '../../navigation/params';
 
-export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
+/** The open conversation is always the one in the address, so that a notification or a narrower window cannot disagree. */
+export function ConversationScreen({ route, navigation }: ScreenProps<'Conversation'>): ReactElement {
     const { channelId } = route.params;
     return useIsDesk() ? (
-        <InboxDesk key={channelId} firstId={channelId} />
+        <InboxDesk openId={channelId} onOpen={(opened) => navigation.setParams({ channelId: opened })} />
     ) : (
         <AgentConversation key={channelId} channelId={channelId} />
     );

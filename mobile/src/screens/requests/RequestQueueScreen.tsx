@@ -12,7 +12,7 @@ import type { ScreenProps } from '../../navigation/params';
 
 export function RequestQueueScreen({ navigation }: ScreenProps<'RequestQueue'>): ReactElement {
     const requestQueue = useRequestQueue();
-    const { read, kind, status, order } = requestQueue;
+    const { read, kind, status, order, q } = requestQueue;
     return (
         <Screen title={queue.title} subtitle={order === 'oldest' ? queue.oldestFirst : queue.newestFirst} read={read}>
             <QueueFilters {...requestQueue} />
@@ -27,11 +27,20 @@ export function RequestQueueScreen({ navigation }: ScreenProps<'RequestQueue'>):
                             <RequestCard
                                 request={item}
                                 showCompany
+                                showHolder
                                 onPress={() => navigation.navigate('RequestHandling', { id: item.id })}
                             />
                         )}
                         ListEmptyComponent={
-                            <StateMessage icon="checkmark-done-outline" title={queue.empty} hint={queue.emptyHint} />
+                            q ? (
+                                <StateMessage icon="search-outline" tone="quiet" {...queue.noMatch} />
+                            ) : (
+                                <StateMessage
+                                    icon="checkmark-done-outline"
+                                    title={queue.empty}
+                                    hint={queue.emptyHint}
+                                />
+                            )
                         }
                     />
                 )}

@@ -9,6 +9,7 @@ import { currentSession, useSessionStore } from '../../stores/session.store';
 import { callApi } from '../api.service';
 import { recheckConnection } from '../connection.service';
 import { listsKey } from '../lists/listSync';
+import { eraseDeletedAccounts } from '../privacy/deletedAccounts.service';
 import { queryClient } from '../queryCache.service';
 import { expireSession } from '../session.service';
 import { resumeWrites } from '../writes/writes.service';
@@ -43,7 +44,9 @@ function openClient(session: Session): ChatClient {
         onRejoined() {
             resumeWrites();
             refreshLists();
-            if (isAgent) refreshInbox();
+            if (!isAgent) return;
+            void eraseDeletedAccounts();
+            refreshInbox();
         }
     });
     const { socket } = client.link;
@@ -52,8 +55,12 @@ function openClient(session: Session): ChatClient {
     // The socket is the first to know that the server has gone.
     socket.on('connect_error', () => recheckConnection());
     if (isAgent) {
-        const refresh = ({ channelId }: { channelId: string }): void => refreshInbox(channelId);
-        socket.on('message:new', refresh).on('message:status', refresh).on('inbox:changed', refresh);
+        const refresh = ({ channelId }: { channelId: string }): void => refreshInbox(channelId, { onlyMessages: true });
+        socket
+            .on('message:new', refresh)
+            .on('message:status', refresh)
+            .on('inbox:changed', ({ channelId }) => refreshInbox(channelId))
+            .on('account:deleted', () => void eraseDeletedAccounts());
     }
     return client;
 }

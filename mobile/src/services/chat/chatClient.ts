@@ -66,7 +66,8 @@ export class ChatClient {
         });
         conversation.store.subscribe((state, previous) => {
             const hasChanged = state.messages !== previous.messages || state.readSeq !== previous.readSeq;
-            if (hasChanged && !this.isClosed) transcripts.write(channelId, transcriptToKeep(state));
+            if (hasChanged && !this.isClosed && state.source !== 'gone')
+                transcripts.write(channelId, transcriptToKeep(state));
         });
         this.conversations.set(channelId, conversation);
         return conversation;

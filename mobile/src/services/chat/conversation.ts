@@ -1,4 +1,5 @@
 import type { Message, MessagePage, MessageQuery, ReadStatus, Side } from '@contract/chat.contract';
+import findLast from 'lodash/findLast';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { refusalIn } from '../writes/write';
@@ -44,6 +45,8 @@ export function startingState(stored: Transcript | undefined): ConversationState
 /** Keeps one conversation whole, although live events can be lost, repeated or out of order. */
 export class Conversation {
     readonly store: StoreApi<ConversationState>;
+    /** The last message shown on this device. The team's read mark cannot say so, since any colleague moves it. */
+    seenSeq = 0;
     private running: Promise<void> = Promise.resolve();
     private queued: Promise<void> | undefined;
 
@@ -65,9 +68,11 @@ export class Conversation {
         this.store.setState(({ readSeq }) => ({ readSeq: withReadMark(readSeq, status) }));
     }
 
-    markRead(): void {
+    /** Messages up to this one have been on screen. By default, all that are held. */
+    markRead(through = lastSeqOf(this.store.getState().messages)): void {
         const { side, reportRead } = this.ports;
-        const lastUnread = unreadBy(side, this.store.getState()).at(-1);
+        this.seenSeq = Math.max(this.seenSeq, through);
+        const lastUnread = findLast(unreadBy(side, this.store.getState()), ({ seq }) => seq <= through);
         if (!lastUnread) return;
         this.noteRead({ reader: side, seq: lastUnread.seq });
         reportRead(lastUnread.seq);
@@ -99,9 +104,14 @@ export class Conversation {
         }
     }
 
+    /** For when the server no longer has the conversation. */
+    erase(): void {
+        this.store.setState({ ...EMPTY_TRANSCRIPT, source: 'gone', isBehind: false });
+    }
+
     private noteFailure(error: unknown): void {
-        const isGone = refusalIn(error)?.status === 404;
-        this.store.setState(isGone ? { ...EMPTY_TRANSCRIPT, source: 'gone', isBehind: false } : { isBehind: true });
+        if (refusalIn(error)?.status === 404) this.erase();
+        else this.store.setState({ isBehind: true });
     }
 
     private async fetchMissed(): Promise<void> {
@@ -112,6 +122,7 @@ export class Conversation {
         if (last && page.items[0]?.id !== last.id) {
             // The server was restored from a backup, so the device's copy is of another history.
             this.store.setState(EMPTY_TRANSCRIPT);
+            this.seenSeq = 0;
             return this.fetchMissed();
         }
 

@@ -4,14 +4,18 @@ import {
     getInboxEntry,
     type InboxChange,
     type InboxEntry,
+    listAgents,
     listInbox,
-    listNotes
+    listInboxNotices,
+    listLabels,
+    listNotes,
+    setPresence
 } from '@contract/inbox.contract';
 import type { QueryKey } from '@tanstack/react-query';
 
 import { callApi } from '../api.service';
 import { queryClient } from '../queryCache.service';
-import { readKey } from '../reads.service';
+import { readKey, refreshReads } from '../reads.service';
 
 const REFRESH_REST_MS = 400;
 
@@ -37,13 +41,13 @@ async function refreshStaleReads(): Promise<void> {
 }
 
 /** Brings the inbox up to date after a change to one conversation, or to any when none is named. */
-export function refreshInbox(channelId?: string): void {
+export function refreshInbox(channelId?: string, { onlyMessages = false } = {}): void {
     const input = channelId ? { params: { id: channelId } } : undefined;
     const keys = [
         readKey(listInbox),
         readKey(getInboxCounts),
         readKey(getInboxEntry, input),
-        readKey(listNotes, input)
+        ...(onlyMessages ? [] : [readKey(listNotes, input), readKey(listInboxNotices), readKey(listAgents)])
     ];
     for (const key of keys) staleKeys.set(JSON.stringify(key), key);
     if (!isRefreshing) void refreshStaleReads();
@@ -57,5 +61,11 @@ export async function changeConversation({ id }: InboxEntry, body: InboxChange):
         queryClient.setQueryData(key, await callApi(changeInboxEntry, { ...input, body }));
     } finally {
         refreshInbox(id);
+        if (body.addLabel ?? body.removeLabel) void refreshReads(listLabels);
     }
+}
+
+export async function setAway(isAway: boolean): Promise<void> {
+    await callApi(setPresence, { body: { isAway } });
+    refreshInbox();
 }

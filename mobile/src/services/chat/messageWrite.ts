@@ -9,9 +9,11 @@ import type { WriteContext } from '../writes/writeContext';
 export interface OutgoingMessage
     extends
         Pick<Message, 'channelId' | 'text'>,
-        Partial<Pick<Message, 'imageUrl' | 'part' | 'model' | 'manual' | 'page'>> {
+        Partial<Pick<Message, 'imageUrl' | 'part' | 'model' | 'serial' | 'manual' | 'manualSha256' | 'page'>> {
     /** On the device until the message is sent. `imageUrl` is set once it has been uploaded. */
     photo?: KeptPhoto;
+    /** The last message that its author had seen. An agent's reply answers none that came after. */
+    seenSeq?: number;
 }
 
 /** A conversation is one lane, so a text never overtakes the slow photo before it. */
@@ -25,7 +27,8 @@ export const messageWrite: WriteKind<OutgoingMessage, WriteContext> = {
             event.imageUrl = await uploadPhoto(photo, reportProgress);
             await checkpoint({ ...payload, imageUrl: event.imageUrl });
         }
-        await sendMessage({ ...event, id, partId: part?.id, modelId: model?.id, manualId: manual?.id });
+        // Version 1.1 did not record what was seen, so its replies leave the customer waiting rather than lose them.
+        await sendMessage({ seenSeq: 0, ...event, id, partId: part?.id, modelId: model?.id, manualId: manual?.id });
     },
     async release({ photo }, { discardPhoto }) {
         if (photo) await discardPhoto(photo);

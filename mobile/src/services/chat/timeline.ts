@@ -14,6 +14,7 @@ export interface Bubble {
     isOurs: boolean;
     /** The server's time. A message has none until it is sent. */
     createdAt?: string;
+    seq?: number;
     isRead?: boolean;
     write?: QueuedWrite;
 }
@@ -46,7 +47,7 @@ function headingsOf(
     if (previous ? !isSameDay(previous.createdAt, createdAt) : seq === 1) {
         rows.push({ type: 'day', key: `day ${id}`, time: createdAt });
     }
-    if (seq === dividerSeq) rows.push({ type: 'unread', key: 'unread' });
+    if (seq === dividerSeq) rows.push({ type: 'unread', key: `unread ${id}` });
     const startsRun = rows.length > 0 || (previous !== undefined && previous.senderId !== senderId);
     if (startsRun && sideOf(message) === 'team') {
         rows.push({ type: 'author', key: `author ${id}`, name: senderName, isOurs: side === 'team' });
@@ -58,13 +59,15 @@ function headingsOf(
 export function buildTimeline(sources: TimelineSources): TimelineRow[] {
     const { messages, readSeq, side, notes, unsent, unsentNotes } = sources;
     const readByThem = readSeq[side === 'team' ? 'customer' : 'team'];
-    const shownNotes = notes.filter(({ afterSeq }) => afterSeq >= firstSeqOf(messages));
-    const notesAfter = groupBy(shownNotes, ({ afterSeq }) => Math.min(afterSeq, lastSeqOf(messages)));
+    const notesAfter = groupBy(notes, ({ afterSeq }) => Math.min(afterSeq, lastSeqOf(messages) || Infinity));
+    const noteRowsAfter = (seq: number): TimelineRow[] =>
+        (notesAfter[seq] ?? []).map((note) => ({ type: 'note', key: note.id, text: note.text, note }));
     // A write whose acknowledgement was lost is still queued when the server's copy arrives.
     const stored = new Set([...messages, ...notes].map(({ id }) => id));
     const isUnsent = ({ id }: QueuedWrite): boolean => !stored.has(id);
 
     return [
+        ...(firstSeqOf(messages) === 1 ? noteRowsAfter(0) : []),
         ...messages.flatMap((message, index): TimelineRow[] => [
             ...headingsOf(message, messages[index - 1], sources),
             {
@@ -72,12 +75,11 @@ export function buildTimeline(sources: TimelineSources): TimelineRow[] {
                 key: message.id,
                 content: message,
                 isOurs: sideOf(message) === side,
+                seq: message.seq,
                 createdAt: message.createdAt,
                 isRead: message.seq <= readByThem
             },
-            ...(notesAfter[message.seq] ?? []).map(
-                (note) => ({ type: 'note', key: note.id, text: note.text, note }) as const
-            )
+            ...noteRowsAfter(message.seq)
         ]),
         ...unsent
             .filter(isUnsent)

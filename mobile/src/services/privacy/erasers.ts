@@ -5,6 +5,7 @@ import { deviceFiles } from '../../platform/files';
 import { push } from '../../platform/push';
 import { useRecentlyBrowsedStore } from '../../stores/catalogue.store';
 import { forgetComposerTexts } from '../../stores/drafts.store';
+import { useOverlaysStore } from '../../stores/overlays.store';
 import { useReadingStore } from '../../stores/reading.store';
 import { useScansStore } from '../../stores/scans.store';
 import { useSearchHistoryStore } from '../../stores/searchHistory.store';
@@ -35,6 +36,7 @@ export const ERASERS: Eraser[] = [
     { of: 'history', erase: useRecentlyBrowsedStore.erase },
     { of: 'history', erase: useReadingStore.erase },
     { of: 'history', erase: () => forgetReads(({ queryKey }) => holdsTypedText(queryKey)) },
+    { of: 'history', erase: () => useOverlaysStore.setState({ announcements: [] }) },
     // Stored by version 1.1.
     { of: 'history', erase: () => AsyncStorage.removeItem('recent-quotes') },
     // The phone's one push token passes to an account that has signed in since.
