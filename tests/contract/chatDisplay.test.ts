@@ -65,9 +65,9 @@ test('the stored transcript is the latest messages, within a count and a size', 
 
 describe('links', () => {
     test.each([
-        ['See https://maker.example/cx?p=2.', ['https://maker.example/cx?p=2']],
-        ['(www.maker.example/a_(b))', ['https://www.maker.example/a_(b)']],
-        ['Mail parts@maker.example, or HTTP://maker.example!', ['mailto:parts@maker.example', 'http://maker.example']],
+        ['See https://example.com/cx?p=2.', ['https://example.com/cx?p=2']],
+        ['(www.example.com/a_(b))', ['https://www.example.com/a_(b)']],
+        ['Mail parts@example.com, or HTTP://example.com!', ['mailto:parts@example.com', 'http://example.com']],
         ['Part 40.00.091P at 2@5.50', []],
         ['javascript:alert(1) file:///manual.pdf', []]
     ])('%s', (text, hrefs) => {

@@ -1,39 +1,11 @@
 import range from 'lodash/range';
 
-import { type BrowserApp, DESK } from '../support/browserApp';
+import { DESK } from '../support/browserApp';
 import { seedModel, seedPart } from '../support/catalogue';
+import { chatTab, ENGINEER, filter, inLog, log, say, sendPhoto, writeAs } from '../support/chatJourney';
 import { connectChat } from '../support/chatSockets';
 import { expect, test } from '../support/journey';
 import { seedManual } from '../support/manuals';
-import { plainImage } from '../support/photos';
-import type { TestAccount, TestServer } from '../support/testServer';
-
-const ENGINEER = { displayName: 'Night engineer', companyName: 'Cold Rooms Ltd', phone: '020 7946 0018' };
-
-const log = (app: BrowserApp) => app.page.getByRole('log', { name: 'Conversation' });
-const inLog = (app: BrowserApp, text: string | RegExp) => log(app).getByText(text, { exact: true });
-const filter = (app: BrowserApp, name: string | RegExp) => app.page.getByRole('checkbox', { name });
-const chatTab = (app: BrowserApp) => app.page.getByRole('tab', { name: /^Chat/ });
-
-async function say(app: BrowserApp, text: string) {
-    await app.field('Message').fill(text);
-    await app.button('Send').click();
-}
-
-async function sendPhoto(app: BrowserApp) {
-    await app.button('Add a photo').click();
-    const chooser = app.page.waitForEvent('filechooser');
-    await app.button(/Choose from gallery/).click();
-    const buffer = await plainImage().jpeg().toBuffer();
-    await (await chooser).setFiles({ name: 'plate.jpg', mimeType: 'image/jpeg', buffer });
-}
-
-/** Writes as someone who has no browser in the test. */
-async function writeAs(server: TestServer, { token }: TestAccount, events: object[]) {
-    const connection = await connectChat(server.url, token);
-    for (const event of events) expect(await connection.send(event)).toHaveProperty('message');
-    connection.close();
-}
 
 test.describe('with the team at its desk', () => {
     test.use({ serverSettings: { CHAT_HOURS: 'Mon-Sun 00:00-24:00' } });

@@ -67,8 +67,9 @@ export class ChatDevice {
             contextFor: (signal): WriteContext => ({
                 accountId: user.id,
                 queryClient: this.queryClient,
-                call: (endpoint, input, idempotencyKey) => this.call(endpoint, input, { idempotencyKey, signal }),
-                sendMessage: (event) => chat.send(event),
+                call: (endpoint, input, idempotencyKey) =>
+                    this.transmit(() => this.call(endpoint, input, { idempotencyKey }), signal),
+                sendMessage: (event) => this.transmit(() => this.chat.send(event), signal),
                 uploadPhoto: this.options.uploadPhoto ?? (() => Promise.reject(new Error('This device has no camera'))),
                 discardPhoto: async () => undefined,
                 announce: (message) => this.announcements.push(message)
@@ -81,6 +82,11 @@ export class ChatDevice {
 
     call<E extends Endpoint>(endpoint: E, input: InputOf<E>, options: SendOptions = {}) {
         return sendRequest(this.url, endpoint, input, { ...options, token: this.session.token });
+    }
+
+    /** Every write passes through here, so that a subclass can be the network. */
+    protected transmit<Answer>(deliver: () => Promise<Answer>, _signal: AbortSignal) {
+        return deliver();
     }
 
     /** As when the app is killed: only storage is left. */

@@ -8,18 +8,34 @@ import { writesOfKind } from '../../mobile/src/services/writes/write';
 import { ChatDevice } from './chatDevice';
 import { eventually } from './eventually';
 
-export const SIGNALS = ['good', 'none', 'answers lost'] as const;
+export const SIGNALS = ['good', 'none', 'answers lost', 'hanging'] as const;
+
+const noAnswer = () => failureOf(0, undefined);
 
 /** A phone in Node that also keeps lists, with the app's own cache and list sync. */
 export class ListDevice extends ChatDevice {
     signal: (typeof SIGNALS)[number] = 'good';
+    /** Writes that a hanging link has swallowed. Each may still reach the server, however long ago the app gave up. */
+    readonly stragglers: (() => Promise<unknown>)[] = [];
+    private readonly timeouts: (() => void)[] = [];
 
     override async call<E extends Endpoint>(endpoint: E, input: InputOf<E>, options?: SendOptions) {
-        if (this.signal === 'none') throw failureOf(0, undefined);
-        const answer = super.call(endpoint, input, options);
-        if (this.signal === 'good' || endpoint.method === 'get') return answer;
+        if (this.signal === 'none' && endpoint.method === 'get') throw noAnswer();
+        return super.call(endpoint, input, options);
+    }
+
+    protected override async transmit<Answer>(deliver: () => Promise<Answer>, aborting: AbortSignal) {
+        const { signal } = this;
+        if (signal === 'none') throw noAnswer();
+        if (signal === 'hanging') {
+            this.stragglers.push(() => deliver().catch(() => undefined));
+            await new Promise<void>((resolve) => this.timeouts.push(resolve));
+            throw noAnswer();
+        }
+        const answer = deliver();
         await answer.catch(() => undefined);
-        throw failureOf(0, undefined);
+        if (signal === 'answers lost' || aborting.aborted) throw noAnswer();
+        return answer;
     }
 
     /** Kills the app and starts it again, with only what it had stored. */
@@ -52,6 +68,7 @@ export class ListDevice extends ChatDevice {
     /** Gets signal, and waits until every write is sent, refused or held by a refusal. */
     async sendAll() {
         this.signal = 'good';
+        this.timeouts.splice(0).forEach((timeOut) => timeOut());
         await eventually(() => {
             this.queue.resume();
             expect(this.unsent.filter(({ refusal, heldBy }) => !refusal && !heldBy)).toEqual([]);

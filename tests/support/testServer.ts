@@ -55,6 +55,11 @@ export async function startTestServer(
             const session = await createAccount(runtime.database.system, role, details);
             return { ...session, api: supertest.agent(url).auth(session.token, { type: 'bearer' }) };
         },
+        /** The same account, signed in on another device. */
+        async otherDeviceOf({ user }: Awaited<ReturnType<typeof createAccount>>) {
+            const token = await startSession(runtime.database.system, user.id);
+            return { user, token, api: supertest.agent(url).auth(token, { type: 'bearer' }) };
+        },
         /** Stops answering; the data stays. */
         stop,
         /** Answers again on the same port. */
