@@ -10,6 +10,7 @@ export type ManualType = (typeof MANUAL_TYPES)[number];
 export const MANUALS_PER_PAGE = 20;
 export const MAX_MANUAL_QUERY_LENGTH = 100;
 export const MAX_REVISION_IDS = 100;
+export const MAX_FOLLOWED_PAGES = 100;
 
 /** A file is checked block by block, so that a phone never holds all of it in memory. */
 export const CHECKSUM_BLOCK_BYTES = 1024 * 1024;
@@ -22,13 +23,14 @@ export const manualSchema = z
         manufacturerId: catalogueId,
         manufacturer: namedRefSchema,
         modelIds: z.array(catalogueId),
-        models: z.array(namedRefSchema),
+        models: z.array(namedRefSchema.extend({ code: z.string().nullish() })),
         fileUrl: z.string().describe('Answers Range requests. Each revision has its own, whose content never changes'),
         coverUrl: z.string(),
         pages: z.int(),
         sizeBytes: z.int(),
         sha256: z.string(),
         hasText: z.boolean().describe('False for a scan, which cannot be searched'),
+        contentVersion: z.int().optional().describe('Changes whenever its text, links or drawings are read again'),
         createdAt: timestamp,
         updatedAt: timestamp.describe('When the file last changed')
     })
@@ -52,7 +54,8 @@ export type ManualLink = z.infer<typeof manualLinkSchema>;
 export const manualMentionSchema = z.object({
     manual: manualSchema,
     pages: z.array(z.int()),
-    printedNumber: z.string().describe("The part's number, or the old one, that the first of those pages uses")
+    printedNumber: z.string().describe("The part's number, or the old one, that the first of those pages uses"),
+    printedNumbers: z.array(z.string()).optional().describe('The same for each of the pages')
 });
 export type ManualMention = z.infer<typeof manualMentionSchema>;
 
@@ -60,7 +63,8 @@ export const manualPageHitSchema = z.object({
     manual: manualSchema,
     page: z.int(),
     snippet: z.string(),
-    match: z.string().describe('The matching word as the page prints it')
+    match: z.string().describe('The matching word as the page prints it'),
+    matchIndex: z.int().describe('How many times the page prints that word before the one quoted')
 });
 export type ManualPageHit = z.infer<typeof manualPageHitSchema>;
 
@@ -86,7 +90,7 @@ export const listManuals = defineEndpoint({
 export const searchManualPages = defineEndpoint({
     method: 'get',
     path: '/manual-pages',
-    summary: 'Searches the text inside manuals',
+    summary: 'Searches the text inside manuals, the best page first',
     access: 'public',
     query: z.object({ q: text(MAX_MANUAL_QUERY_LENGTH).min(2, 'Type at least 2 characters'), ...manualFilter }),
     response: collectionOf(manualPageHitSchema)
@@ -114,6 +118,26 @@ export const getManual = defineEndpoint({
     access: 'public',
     params: catalogueIdParams,
     response: manualSchema
+});
+
+const revisionHash = z.string().regex(/^[0-9a-f]{64}$/, "Give a revision's sha256");
+
+export const getManualPageMoves = defineEndpoint({
+    method: 'get',
+    path: '/manuals/:id/page-moves',
+    summary: 'Where pages of one revision are in another, for bookmarks and links',
+    access: 'public',
+    params: catalogueIdParams,
+    query: z.object({
+        from: revisionHash,
+        to: revisionHash,
+        pages: z
+            .string()
+            .describe('Separated by commas')
+            .transform((pages) => pages.split(',').map(Number))
+            .pipe(z.array(z.int().min(1)).max(MAX_FOLLOWED_PAGES))
+    }),
+    response: z.object({ pages: z.array(z.int().nullable()).describe('Null for a page that could not be found') })
 });
 
 export const getManualLinks = defineEndpoint({

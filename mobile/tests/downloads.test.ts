@@ -4,6 +4,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { AppState } from 'react-native';
 
+import { deviceFiles } from '../src/platform/files';
+import { checkDownloads } from '../src/services/downloads/downloadCheck';
 import { openCopy } from '../src/services/downloads/downloadedCopy';
 import {
     cancelDownload,
@@ -17,7 +19,7 @@ import { downloadStatusOf, isShortOfSpace } from '../src/services/downloads/down
 import { useConnectionStore } from '../src/stores/connection.store';
 import { useDownloadsStore } from '../src/stores/downloads.store';
 import { ManualServer, sha256Of } from './support/manualServer';
-import { installPhoneFetch } from './support/nativeFetch';
+import { answerWith, installPhoneFetch } from './support/nativeFetch';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({
@@ -200,6 +202,15 @@ describe('the queue', () => {
         await expectReadable();
     });
 
+    it.each(['/checksums', '/text', '.pdf'])('waits while a Wi-Fi sign-in page answers 511 for %s', async (ending) => {
+        const signInPage = answerWith(511, 'text/html', Buffer.from('<h1>Sign in</h1>'));
+        installPhoneFetch(async (url, sent) => (url.endsWith(ending) ? signInPage : server.network(url, sent)));
+        await queueDownloads([manual]);
+        await becomes('noSignal');
+        installPhoneFetch(server.network);
+        await becomes('downloaded');
+    });
+
     it('fails on a refusal, deletes the partial file and goes on to the next', async () => {
         const [withdrawn, last] = [server.publish('2', 1_000), server.publish('3', 1_000)];
         server.withdrawn.add('2');
@@ -235,6 +246,20 @@ describe('a revised manual', () => {
         await download(revised);
         await expectReadable(revised);
         expect([pdfSizes(), statusOf(manual)]).toEqual([[5_000], 'downloaded']);
+    });
+
+    it.each([
+        ['by itself', () => checkDownloads()],
+        ['on Resume', (current: Manual) => queueDownloads([current])]
+    ])('drops a paused update %s when the earlier file is put back', async (_, notice) => {
+        await download();
+        server.mishaps.push({ stallAt: 512_000 });
+        await queueDownloads([server.publish('1', SIZE)]);
+        await holds(512_000);
+        await pauseDownload('1');
+        const putBack = server.republish(manual);
+        await notice(putBack);
+        expect([statusOf(putBack), pdfSizes()]).toEqual(['downloaded', [SIZE]]);
     });
 
     it('is fetched in place of the revision that an old list named', async () => {
@@ -276,6 +301,33 @@ describe('a downloaded manual', () => {
         }
     });
 
+    it('remembers through a restart that it was withdrawn, until it is listed again', async () => {
+        await download();
+        server.withdrawn.add('1');
+        await checkDownloads();
+        await restartApp();
+        expect(state().copies[1].isWithdrawn).toBe(true);
+        server.withdrawn.clear();
+        await checkDownloads();
+        expect(state().copies[1].isWithdrawn).toBeUndefined();
+    });
+
+    it('gets the text and links that the server reads anew, and a miss reads no text', async () => {
+        await download();
+        expect(await searchDownloads([manual], 'e42', 20)).toEqual([]);
+        server.links = [];
+        server.republish(manual, ['E42 No water']);
+        await checkDownloads();
+        useConnectionStore.setState({ isOnline: false });
+        expect(await openCopy(state().copies[1]).links()).toEqual([]);
+        expect(await searchDownloads([manual], 'error 42', 20)).toMatchObject([{ page: 1, match: 'E42' }]);
+
+        const reading = jest.spyOn(deviceFiles, 'readText');
+        spies.push(reading);
+        expect(await searchDownloads([manual], 'e43', 20)).toEqual([]);
+        expect(reading.mock.calls).toEqual([[expect.stringContaining('/index/')]]);
+    });
+
     it('is found by name and by its text', async () => {
         const combi = server.publish('2', 10, ['Contents', 'E421 Fan', 'Fault E-42: check the thermostats'], {
             models: [{ id: '1', name: 'SCC 61' }]
@@ -288,8 +340,8 @@ describe('a downloaded manual', () => {
                 (hit) => `${hit.manual.id}:${hit.page} ${hit.match}`
             );
 
-        expect(await places('e42')).toEqual(['2:3 E-42', '3:1 E42']);
-        expect(await places('e42', 1)).toEqual(['2:3 E-42']);
+        expect(await places('e42')).toEqual(['3:1 E42', '2:3 E-42']);
+        expect(await places('e42', 1)).toEqual(['3:1 E42']);
         expect(await places('scc61 thermo')).toEqual(['2:3 thermostats']);
         expect(await places('%')).toEqual([]);
         expect(manualsNamed([combi, ice], 'ice')).toEqual([ice]);

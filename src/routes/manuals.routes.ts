@@ -2,6 +2,7 @@ import {
     getManual,
     getManualChecksums,
     getManualLinks,
+    getManualPageMoves,
     getManualText,
     listManualRevisions,
     listManuals,
@@ -15,6 +16,7 @@ import {
     manualsWithIds,
     textOfManual
 } from '../services/manuals/manuals.service';
+import { pageMovesOf } from '../services/manuals/pageMoves.service';
 import { findInManuals } from '../services/manuals/pageSearch.service';
 import { linksOfManual } from '../services/manuals/partLinks.service';
 import { type Route, route } from './route';
@@ -37,5 +39,9 @@ export const manualsRoutes: Route[] = [
     route(getManual, ({ db, params }) => manualById(db, params.id)),
     route(getManualLinks, ({ db, params }) => linksOfManual(db, params.id), { rateRules: [wholeManual] }),
     route(getManualText, ({ db, params }) => textOfManual(db, params.id), { rateRules: [wholeManual] }),
+    route(getManualPageMoves, ({ db, params, query }) => pageMovesOf(db, params.id, query), {
+        rateRules: [wholeManual],
+        heavy: {}
+    }),
     route(getManualChecksums, ({ db, params }) => checksumsOfManual(db, params.id))
 ];

@@ -1,6 +1,9 @@
 import { getManualLinks } from '../../contract/manuals.contract';
+import { indexOf, replaceIndex } from '../../src/services/manuals/manualIndex';
 import { manualMentionsOf } from '../../src/services/manuals/partLinks.service';
+import oldIndex from '../fixtures/manual-index-1.1.0.json';
 import { seedPart } from '../support/catalogue';
+import { eventually } from '../support/eventually';
 import { seedManual } from '../support/manuals';
 import { serverForFile } from '../support/serverForFile';
 
@@ -76,4 +79,58 @@ it("prefers the manual's own maker and models, and links another's part only by 
         '88230 on 1': ['88230']
     });
     expect([await mentionsOf(stranger), await mentionsOf(twin)]).toEqual([[], []]);
+});
+
+it('links a suffixed number however it is printed, and never the number without its suffix', async () => {
+    const plain = await seedPart(server.db, { partNumber: '400100' });
+    const suffixed = await seedPart(server.db, { partNumber: '400100-27' });
+    const pages = ['400100-27', '400100--27', '400100–27', '400100- 27', '400100-\n27 for the cabinet', '400100 - 27'];
+    const manual = await seedManual(server.runtime, { title: 'Dashes', pages });
+    expect(await linksOf(manual)).toEqual({ '40010027 on 1,2,3,4,5,6': ['400100-27'] });
+    expect(await mentionsOf(suffixed)).toEqual([['Dashes', [1, 2, 3, 4, 5, 6], '400100-27']]);
+    expect(await mentionsOf(plain)).toEqual([]);
+});
+
+it('says which of its numbers each page prints a part by', async () => {
+    const part = await seedPart(server.db, { partNumber: 'NW-5500', replaces: ['OL-4400'] });
+    await seedManual(server.runtime, { title: 'Mixer', pages: ['OL-4400', 'NW 5500', 'OL-4400 is now NW-5500'] });
+    expect(await manualMentionsOf(server.runtime.database.guest, part.id)).toMatchObject([
+        { pages: [1, 2, 3], printedNumbers: ['OL-4400', 'NW-5500', 'NW-5500'] }
+    ]);
+});
+
+it('tells apart numbers that differ only in letters of another alphabet', async () => {
+    for (const partNumber of ['ТЭН-10055', 'КЭН-10055']) await seedPart(server.db, { partNumber });
+    const manual = await seedManual(server.runtime, { title: 'Boiler' });
+    await replaceIndex(server.db, manual.id, await indexOf(['Замените ТЭН-10055']));
+    expect(await linksOf(manual)).toEqual({ 'тэн10055 on 1': ['ТЭН-10055'] });
+});
+
+it('a manual that release 1.1.0 indexed is searched by that index until it gets the new one', async () => {
+    for (const partNumber of ['053481', '053481-27']) await seedPart(server.db, { partNumber });
+    const { texts, terms, numbers } = oldIndex;
+    const manual = await seedManual(server.runtime, { title: 'Freezer', pages: texts });
+    const manualId = manual.id;
+    for (const [table, rows] of [
+        ['manualTerms', terms],
+        ['manualNumbers', numbers]
+    ] as const) {
+        await server.db.deleteFrom(table).where('manualId', '=', manualId).execute();
+        await server.db
+            .insertInto(table)
+            .values(rows.map((row) => ({ ...row, manualId })))
+            .execute();
+    }
+    await server.db.updateTable('manuals').set({ indexVersion: 1 }).where('id', '=', manualId).execute();
+    const hitsOf = async (q: string) => (await server.guest.get('/manual-pages').query({ q })).body.items.length;
+    expect(await linksOf(manual)).toEqual({ '053481 on 1': ['053481'] });
+    expect([await hitsOf('compressor'), await hitsOf('E7')]).toEqual([1, 0]);
+
+    await server.stop();
+    await server.resume();
+    await eventually(async () => expect(await linksOf(manual)).toEqual({ '05348127 on 1': ['053481-27'] }));
+    expect([await hitsOf('compressor'), await hitsOf('E7')]).toEqual([1, 1]);
+    expect((await server.guest.get(`/manuals/${manualId}`)).body.contentVersion).toBeGreaterThan(
+        manual.contentVersion!
+    );
 });

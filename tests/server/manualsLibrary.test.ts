@@ -91,14 +91,19 @@ describe('the library', () => {
 describe('search inside manuals', () => {
     it('gives the manual, the page and a snippet', async () => {
         expect((await search('e42')).items).toMatchObject([
-            { manual: { title: 'Ice maker' }, page: 1, match: 'E 42', snippet: 'Code E 42 means no water.' },
-            { manual: { title: 'Combi' }, page: 2, match: 'E42', snippet: expect.stringContaining('E42 Boiler sensor') }
+            {
+                manual: { title: 'Combi' },
+                page: 2,
+                match: 'E42',
+                snippet: expect.stringContaining('E42 Boiler sensor')
+            },
+            { manual: { title: 'Ice maker' }, page: 1, match: 'E 42', snippet: 'Code E 42 means no water.' }
         ]);
     });
 
     it.each([
-        ['E-42', ['Ice maker 1', 'Combi 2']],
-        ['E 42', ['Ice maker 1', 'Combi 2']],
+        ['E-42', ['Combi 2', 'Ice maker 1']],
+        ['E 42', ['Combi 2', 'Ice maker 1']],
         ['ab1234', ['Combi 3']],
         ['door gasket', ['Combi 3']],
         ['grosse', ['Combi 3']],

@@ -4,11 +4,13 @@ create or replace function parts_printed_as(manual bigint, key text) returns tab
 language sql stable rows 1 as $$
     with named as (
         select p.id as part_id, p.manufacturer_id, null::text as old_number
-        from parts p where p.number_key = replace(key, ' ', '') and key in (p.number_key, grouped_key(p.part_number))
+        from parts p where p.number_key = search_key(key)
+            and key in (replace(grouped_key(p.part_number), ' ', ''), grouped_key(p.part_number))
         union all
         select p.id, p.manufacturer_id, r.old_number
         from part_replacements r join parts p on p.id = r.part_id
-        where r.old_key = replace(key, ' ', '') and key in (r.old_key, grouped_key(r.old_number))
+        where r.old_key = search_key(key)
+            and key in (replace(grouped_key(r.old_number), ' ', ''), grouped_key(r.old_number))
     ), judged as (
         select named.*, manufacturer_id = (select manufacturer_id from manuals where id = manual) or exists (
             select from manual_models mm join part_models pm using (model_id)
@@ -24,7 +26,7 @@ language sql stable rows 1 as $$
         select part_id, null::text as replaces from meant where old_number is null
         union all
         select successor.part_id, meant.old_number
-        from meant, successors_of(replace(key, ' ', ''), meant.manufacturer_id) successor
+        from meant, successors_of(search_key(key), meant.manufacturer_id) successor
         where meant.old_number is not null
     ) found
     order by part_id, replaces nulls first

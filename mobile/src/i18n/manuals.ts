@@ -8,6 +8,7 @@ export const manualsCopy = {
     types: { service: 'Service', parts: 'Parts', user: 'User' },
     downloaded: 'Downloaded',
     updateAvailable: 'Update available',
+    withdrawn: 'Withdrawn',
     scanned: 'Scan, no searchable text',
     recentlyRead: 'Recently read',
     newlyAdded: 'Newly added',
@@ -96,6 +97,10 @@ export const manualsCopy = {
     deleteQuestion: 'Delete this download?',
     deleteHint: (title: string, size: string): string =>
         `This frees ${size}. You will need signal to open “${title}” again.`,
+    deleteWithdrawnHint: (titles: string[]): string =>
+        titles.length === 1
+            ? `“${titles[0]}” has been withdrawn from the library, so it cannot be downloaded again.`
+            : `${titles.length} of these have been withdrawn from the library, so they cannot be downloaded again.`,
     deleteAllQuestion: 'Delete all downloads?',
     deleteAllHint: (size: string): string => `This frees ${size}. You will need signal to open any manual.`
 };

@@ -23,6 +23,19 @@ export const viewer = {
     removeBookmark: (page: number): string => `Remove the bookmark on page ${page}`,
     noBookmarks: 'No bookmarks yet',
     noBookmarksHint: 'Bookmark a page to come straight back to it.',
+    formerPage: (page: number): string => `Page ${page} of another edition`,
+    notInThisEdition: 'It could not be found in this one',
+    notLookedFor: 'Open the manual with signal to find it in this one',
+
+    newerThanDownload: 'This is the latest edition. Your download is older.',
+    missedPage: {
+        link: (page: number): string => `This link is to page ${page} of another edition, which could not be opened.`,
+        reader: (page: number): string =>
+            `You were on page ${page} of another edition. It could not be found in this one.`
+    },
+    update: 'Update',
+    openDownload: 'Open mine',
+    dismiss: 'OK',
 
     find: 'Find',
     findIn: 'Find in this manual',

@@ -3,8 +3,18 @@ import { ManualScreen } from '../screens/viewer/ManualScreen';
 import type { Feature } from './feature';
 
 export type ViewerParams = {
-    Manual: { id: string; page?: number; find?: string };
+    Manual: {
+        id: string;
+        page?: number;
+        /** The SHA-256 of the revision that `page` is of. Left out, it is the latest. */
+        revision?: string;
+        find?: string;
+        /** Which of the page's matches to select, from 0. */
+        match?: number;
+    };
 };
+
+const wholeNumberIn = (text: string): number | undefined => parseInt(text, 10) || undefined;
 
 export const viewerFeature: Feature = {
     screens: {
@@ -12,7 +22,7 @@ export const viewerFeature: Feature = {
             component: ManualScreen,
             path: 'manuals/:id',
             title: viewer.title,
-            parse: { page: (text) => parseInt(text, 10) || undefined },
+            parse: { page: wholeNumberIn, match: wholeNumberIn },
             // A swipe pans a zoomed page, so only one from the very edge goes back.
             options: { fullScreenGestureEnabled: false }
         }

@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { saveReads } from './queryCache.service';
+import { upgradePlaces } from './viewer/places';
 
 const FORMAT_KEY = 'format';
 /** Releases up to 1.1.0 stored no number. */
@@ -14,7 +15,7 @@ const FIRST_FORMAT = 1;
 type Upgrade = () => Promise<void> | void;
 
 /** Oldest first. The last is the format that this app writes. */
-const FORMATS: { format: number; upgrades: Upgrade[] }[] = [{ format: 2, upgrades: [] }];
+const FORMATS: { format: number; upgrades: Upgrade[] }[] = [{ format: 2, upgrades: [upgradePlaces] }];
 
 /** Runs once the stores and cached reads are loaded, and before the first screen. A failure is tried again at the next start. */
 export async function upgradeDeviceData(): Promise<void> {

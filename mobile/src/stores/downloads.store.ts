@@ -13,6 +13,10 @@ export interface StoredRevision {
 export interface LocalManual extends StoredRevision {
     state: 'done';
     downloadedAt: string;
+    /** The server's revision, when it has another. */
+    newer?: Manual;
+    /** The library no longer has the manual, so it could not be fetched again. */
+    isWithdrawn?: boolean;
 }
 
 export interface Download extends StoredRevision {

@@ -56,6 +56,17 @@ export class ManualServer {
         return manual;
     }
 
+    /** Makes a revision that it has had before the current one, or gives the current one other text. */
+    republish(earlier: Manual, texts = ['A page']) {
+        const manual = {
+            ...earlier,
+            updatedAt: new Date().toISOString(),
+            contentVersion: (earlier.contentVersion ?? 0) + 1
+        };
+        this.current.set(manual.id, { manual, texts });
+        return manual;
+    }
+
     private file(bytes: Uint8Array, { headers }: any) {
         const mishap = this.mishaps.shift() ?? {};
         const offset = Number(/\d+/.exec(headers.Range ?? '0')?.[0]);
@@ -91,6 +102,12 @@ export class ManualServer {
         const bytes = this.files.get(pathname);
         if (bytes) return this.file(bytes, options);
         if (pathname.endsWith('.webp')) return answerWith(200, 'image/webp', new Uint8Array(8));
+        if (pathname === '/manual-revisions') {
+            const items = [...this.current.values()].flatMap(({ manual }) =>
+                this.withdrawn.has(manual.id) ? [] : manual
+            );
+            return answerWithJson(200, { items });
+        }
         const [, , id, part] = pathname.split('/');
         return this.record(id, part);
     };

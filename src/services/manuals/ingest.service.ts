@@ -40,7 +40,7 @@ export async function readRevision(
     const { texts, ...stored } = await storePdf(publicDir, file);
     const index = await indexOf(texts);
     const updatedAt = new Date().toISOString();
-    return { columns: { ...stored, pages: texts.length, hasText: index.terms.size > 0, updatedAt }, index };
+    return { columns: { ...stored, pages: texts.length, hasText: index.terms.length > 0, updatedAt }, index };
 }
 
 async function setModels(db: Db, manualId: string, modelIds: string[]): Promise<void> {

@@ -10,7 +10,7 @@ import {
     MANUALS_PER_PAGE,
     type ManualType
 } from '../../../contract/manuals.contract';
-import { namePatternsOf } from '../../../contract/manualSearch';
+import { namePatternsOf } from '../../../contract/manualQuery';
 import type { Db } from '../../database/schema';
 import { notFound } from '../../errors';
 

@@ -8,22 +8,33 @@ import { withRevision } from './manuals.service';
 
 const MAX_MENTIONS = 20;
 
+/** Over `manual_numbers n`: the catalogue has no better reading of the same print. */
+const IS_BEST_READING = sql`not exists (select from unnest(n.unless) rival, parts_printed_as(n.manual_id, rival))`;
+
 export function linksOfManual(db: Db, id: string): Promise<ResponseOf<typeof getManualLinks>> {
     return withRevision(
         db,
         id,
         sql`(
+            with catalogued as materialized (
+                select * from manual_numbers n
+                where n.manual_id = m.id and (
+                    exists (select from parts where number_key = search_key(n.key))
+                    or exists (select from part_replacements where old_key = search_key(n.key))
+                )
+            ), printed as (
+                select n.key, array_agg(distinct page order by page) as pages
+                from catalogued n, unnest(n.pages) page
+                where ${IS_BEST_READING}
+                group by n.key
+            )
             select coalesce(json_agg(link order by link.key), '[]') from (
-                select n.key, n.pages, json_agg(
+                select key, pages, json_agg(
                     json_build_object('part', ${partSummaryOf(sql.ref('meant.part_id'))}, 'replaces', meant.replaces)
                     order by meant.replaces nulls first, meant.part_id
                 ) as parts
-                from manual_numbers n, parts_printed_as(n.manual_id, n.key) meant
-                where n.manual_id = m.id and (
-                    exists (select from parts where number_key = replace(n.key, ' ', ''))
-                    or exists (select from part_replacements where old_key = replace(n.key, ' ', ''))
-                )
-                group by n.key, n.pages
+                from printed, parts_printed_as(m.id, key) meant
+                group by key, pages
             ) link
         ) as items`
     );
@@ -31,7 +42,7 @@ export function linksOfManual(db: Db, id: string): Promise<ResponseOf<typeof get
 
 /** The manuals that print a part's number or one that it replaces, the newest first. */
 export async function manualMentionsOf(db: Db, partId: string): Promise<ManualMention[]> {
-    const { rows } = await sql<Manual & { printedOn: number[]; printedNumber: string }>`
+    const { rows } = await sql<Manual & { printedOn: number[]; printedNumbers: string[] }>`
         with recursive known_as as (
             select part_number as number, number_key as key, manufacturer_id from parts where id = ${partId}
             union
@@ -42,16 +53,24 @@ export async function manualMentionsOf(db: Db, partId: string): Promise<ManualMe
         ), printed as (
             select n.manual_id, n.pages, known_as.number
             from known_as
-            join manual_numbers n on n.key = any(array[known_as.key, grouped_key(known_as.number)])
+            join manual_numbers n on n.key = any(array[replace(grouped_key(number), ' ', ''), grouped_key(number)])
             where exists (select from parts_printed_as(n.manual_id, n.key) where part_id = ${partId})
-        ), mentions as (
-            select manual_id, array_agg(distinct page order by page) as printed_on,
-                (array_agg(number order by page))[1] as printed_number
+                and ${IS_BEST_READING}
+        ), places as (
+            select distinct on (manual_id, page) manual_id, page, number
             from printed, unnest(pages) page
-            group by manual_id
+            order by manual_id, page, number <> (select part_number from parts where id = ${partId}), number
+        ), mentions as (
+            select manual_id, array_agg(page order by page) as printed_on, array_agg(number order by page) as printed_numbers
+            from places group by manual_id
         )
-        select summary.*, printed_on, printed_number
+        select summary.*, printed_on, printed_numbers
         from mentions join manual_summaries summary on summary.id = manual_id
         order by manual_id desc limit ${MAX_MENTIONS}`.execute(db);
-    return rows.map(({ printedOn, printedNumber, ...manual }) => ({ manual, pages: printedOn, printedNumber }));
+    return rows.map(({ printedOn, printedNumbers, ...manual }) => ({
+        manual,
+        pages: printedOn,
+        printedNumber: printedNumbers[0] ?? '',
+        printedNumbers
+    }));
 }

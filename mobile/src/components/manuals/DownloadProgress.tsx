@@ -15,9 +15,9 @@ import { Column, Row } from '../Stack';
 
 /** How far a download has come, or why it failed. Nothing when there is none. */
 export function DownloadProgress({ manual }: { manual: Manual }): ReactElement | null {
-    const { status, fault, receivedBytes, start, startOnMobileData, cancel } = useDownload(manual);
+    const { status, fault, receivedBytes, totalBytes, start, startOnMobileData, cancel } = useDownload(manual);
     if (status === 'none' || status === 'downloaded' || status === 'outdated') return null;
-    const amount = manualsCopy.amountOf(formatBytes(receivedBytes), formatBytes(manual.sizeBytes));
+    const amount = manualsCopy.amountOf(formatBytes(receivedBytes), formatBytes(totalBytes));
     return (
         <Column gap="none" style={styles.frame}>
             <Row gap="xs">
@@ -27,7 +27,7 @@ export function DownloadProgress({ manual }: { manual: Manual }): ReactElement |
                     ) : (
                         <>
                             <ProgressBar
-                                progress={receivedBytes / manual.sizeBytes}
+                                progress={receivedBytes / totalBytes}
                                 label={manualsCopy.progressOf(manual.title)}
                             />
                             <AppText variant="caption" ink="quiet" tabular>

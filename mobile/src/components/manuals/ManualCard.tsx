@@ -27,22 +27,30 @@ export function ManualFacts({ manual }: { manual: Manual }): ReactElement {
     );
 }
 
+/** Nothing unless the device has a download that the library no longer does. */
+export function WithdrawnTag({ manual }: { manual: Manual }): ReactElement | null {
+    if (!useDownload(manual).copy?.isWithdrawn) return null;
+    return <Tag icon="remove-circle-outline" tone="warning" text={manualsCopy.withdrawn} />;
+}
+
 /** Opens the manual, and carries its download. */
 export function ManualCard({ manual }: { manual: Manual }): ReactElement {
     const navigation = useNavigation();
-    const { status, isOnDevice, remove } = useDownload(manual);
+    const { status, copy, remove } = useDownload(manual);
+    const opening = copy?.manual ?? manual;
     return (
         <Card flush>
             <Row gap="none" style={styles.top}>
                 <Touchable style={styles.opener} onPress={() => navigation.navigate('Manual', { id: manual.id })}>
                     <ManualLine manual={manual}>
-                        <ManualFacts manual={manual} />
+                        <ManualFacts manual={opening} />
                         <Row gap="xs" wrap>
-                            {isOnDevice && <Tag icon="checkmark-circle" tone="success" text={manualsCopy.downloaded} />}
+                            {copy && <Tag icon="checkmark-circle" tone="success" text={manualsCopy.downloaded} />}
                             {status === 'outdated' && (
                                 <Tag icon="arrow-up-circle" tone="info" text={manualsCopy.updateAvailable} />
                             )}
-                            {!manual.hasText && <Tag icon="image-outline" text={manualsCopy.scanned} />}
+                            <WithdrawnTag manual={manual} />
+                            {!opening.hasText && <Tag icon="image-outline" text={manualsCopy.scanned} />}
                         </Row>
                     </ManualLine>
                 </Touchable>

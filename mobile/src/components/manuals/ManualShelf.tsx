@@ -26,7 +26,7 @@ function ShelfCard({ manual }: { manual: Manual }): ReactElement {
                         {manual.title}
                     </AppText>
                     <AppText variant="caption" ink={lastPage ? 'brand' : 'quiet'} numberOfLines={1}>
-                        {lastPage ? manualsCopy.pageOf(lastPage, manual.pages) : manual.manufacturer.name}
+                        {lastPage ? manualsCopy.pageOf(lastPage.page, lastPage.pages) : manual.manufacturer.name}
                     </AppText>
                 </Column>
             </Row>

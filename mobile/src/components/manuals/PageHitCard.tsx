@@ -1,23 +1,31 @@
 import type { ManualPageHit } from '@contract/manuals.contract';
-import { matchesWord, queryWordsOf, termsIn } from '@contract/manualSearch';
-import { useNavigation } from '@react-navigation/native';
+import { matchesWord, namesOf, soughtWordsOf, wordsNeededIn } from '@contract/manualQuery';
+import { termsIn } from '@contract/manualWords';
+import { findInText, withoutOverlaps } from '@contract/pageText';
 import type { ReactElement, ReactNode } from 'react';
 
 import { font, space } from '../../constants/theme';
+import { useOpenPage } from '../../hooks/manuals/useOpenPage';
 import { themedStyles } from '../../hooks/usePalette';
 import { manualsCopy } from '../../i18n/manuals';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Column, Row } from '../Stack';
+import { WithdrawnTag } from './ManualCard';
 import { equipmentOf, ManualCover } from './ManualLine';
 
-function Snippet({ text, query }: { text: string; query: string }): ReactElement {
+export interface PageHitProps {
+    hit: ManualPageHit;
+    query: string;
+}
+
+function Snippet({ hit: { manual, snippet: text, match }, query }: PageHitProps): ReactElement {
     const styles = useStyles();
-    const words = queryWordsOf(query);
+    const words = wordsNeededIn(namesOf(manual), soughtWordsOf(query));
+    const sought = termsIn(text).filter(({ term }) => words.some((word) => matchesWord(term, word)));
     const pieces: ReactNode[] = [];
     let shown = 0;
-    for (const { term, start, end } of termsIn(text)) {
-        if (start < shown || !words.some((word) => matchesWord(term, word))) continue;
+    for (const { start, end } of withoutOverlaps([...findInText(text, match), ...sought])) {
         pieces.push(
             text.slice(shown, start),
             <AppText key={start} variant="small" style={styles.match}>
@@ -35,12 +43,12 @@ function Snippet({ text, query }: { text: string; query: string }): ReactElement
 }
 
 /** Opens the manual at the page, with the match marked. */
-export function PageHitCard({ hit, query }: { hit: ManualPageHit; query: string }): ReactElement {
+export function PageHitCard({ hit, query }: PageHitProps): ReactElement {
     const styles = useStyles();
-    const navigation = useNavigation();
-    const { manual, page, snippet, match } = hit;
+    const openPage = useOpenPage();
+    const { manual, page, match, matchIndex } = hit;
     return (
-        <Card style={styles.card} onPress={() => navigation.navigate('Manual', { id: manual.id, page, find: match })}>
+        <Card style={styles.card} onPress={() => openPage(manual, { page, find: match, match: matchIndex })}>
             <Row>
                 <ManualCover manual={manual} width={32} />
                 <Column gap="none" grow>
@@ -55,7 +63,8 @@ export function PageHitCard({ hit, query }: { hit: ManualPageHit; query: string 
                     </AppText>
                 </Column>
             </Row>
-            <Snippet text={snippet} query={query} />
+            <Snippet hit={hit} query={query} />
+            <WithdrawnTag manual={manual} />
         </Card>
     );
 }

@@ -1,9 +1,9 @@
 import type { ManualMention } from '@contract/manuals.contract';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { space } from '../../constants/theme';
+import { useOpenPage } from '../../hooks/manuals/useOpenPage';
 import { manualsCopy } from '../../i18n/manuals';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -16,12 +16,13 @@ import { ManualLine } from './ManualLine';
 const PAGES_OFFERED = 6;
 
 function MentionCard({ mention, partNumber }: { mention: ManualMention; partNumber: string }): ReactElement {
-    const navigation = useNavigation();
-    const { manual, pages, printedNumber } = mention;
-    const open = (page?: number): void => navigation.navigate('Manual', { id: manual.id, page, find: printedNumber });
+    const openPage = useOpenPage();
+    const { manual, pages, printedNumber, printedNumbers } = mention;
+    const open = (index: number): void =>
+        openPage(manual, { page: pages[index], find: printedNumbers?.[index] ?? printedNumber });
     return (
         <Card style={styles.card}>
-            <Touchable onPress={() => open(pages[0])}>
+            <Touchable onPress={() => open(0)}>
                 <ManualLine manual={manual} coverWidth={40}>
                     {printedNumber !== partNumber && (
                         <AppText variant="caption" ink="quiet">
@@ -31,19 +32,19 @@ function MentionCard({ mention, partNumber }: { mention: ManualMention; partNumb
                 </ManualLine>
             </Touchable>
             <Row wrap style={styles.pages}>
-                {pages.slice(0, PAGES_OFFERED).map((page) => (
+                {pages.slice(0, PAGES_OFFERED).map((page, index) => (
                     <Chip
                         key={page}
                         text={manualsCopy.page(page)}
                         icon="document-text-outline"
                         label={manualsCopy.pageIn(page, manual.title)}
-                        onPress={() => open(page)}
+                        onPress={() => open(index)}
                     />
                 ))}
                 {pages.length > PAGES_OFFERED && (
                     <Chip
                         text={manualsCopy.andMore(pages.length - PAGES_OFFERED)}
-                        onPress={() => open(pages[PAGES_OFFERED])}
+                        onPress={() => open(PAGES_OFFERED)}
                     />
                 )}
             </Row>

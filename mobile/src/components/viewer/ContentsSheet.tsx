@@ -12,7 +12,7 @@ import { viewer } from '../../i18n/viewer';
 import { AppText } from '../AppText';
 import { Chip, ChipRow } from '../Chip';
 import { IconButton } from '../IconButton';
-import { ListRow } from '../ListRow';
+import { ListRow, type ListRowProps } from '../ListRow';
 import { ListCell } from '../ListCell';
 import { Sheet } from '../Sheet';
 import { Row } from '../Stack';
@@ -95,31 +95,49 @@ function OutlineList({ reader, onPick }: ListProps): ReactElement {
     );
 }
 
-function BookmarkList({ reader: { bookmarks, outline, toggleBookmark }, onPick }: ListProps): ReactElement {
+function BookmarkRow({ page, onRemove, ...row }: ListRowProps & { page: number; onRemove(): void }): ReactElement {
     const styles = useStyles();
     return (
+        <Row gap="none" style={styles.bookmark}>
+            <ListRow {...row} trailing={false} style={styles.grow} />
+            <IconButton
+                icon="trash-outline"
+                ink="quiet"
+                fill="transparent"
+                label={viewer.removeBookmark(page)}
+                onPress={onRemove}
+            />
+        </Row>
+    );
+}
+
+function BookmarkList({ reader, onPick }: ListProps): ReactElement {
+    const { bookmarks, strayBookmarks, outline, toggleBookmark } = reader;
+    return (
         <ScrollView>
-            {bookmarks.length === 0 && (
+            {bookmarks.length + strayBookmarks.length === 0 && (
                 <StateMessage icon="bookmark-outline" title={viewer.noBookmarks} hint={viewer.noBookmarksHint} />
             )}
             {bookmarks.map((page) => (
-                <Row key={page} gap="none" style={styles.bookmark}>
-                    <ListRow
-                        icon="bookmark"
-                        title={viewer.page(page)}
-                        detail={sectionAt(outline, page)?.title}
-                        trailing={false}
-                        onPress={() => onPick(page)}
-                        style={styles.grow}
-                    />
-                    <IconButton
-                        icon="trash-outline"
-                        ink="quiet"
-                        fill="transparent"
-                        label={viewer.removeBookmark(page)}
-                        onPress={() => toggleBookmark(page)}
-                    />
-                </Row>
+                <BookmarkRow
+                    key={page}
+                    page={page}
+                    icon="bookmark"
+                    title={viewer.page(page)}
+                    detail={sectionAt(outline, page)?.title}
+                    onPress={() => onPick(page)}
+                    onRemove={() => toggleBookmark(page)}
+                />
+            ))}
+            {strayBookmarks.map(({ formerPage, wasLookedFor, remove }, index) => (
+                <BookmarkRow
+                    key={index}
+                    page={formerPage}
+                    icon="help-circle-outline"
+                    title={viewer.formerPage(formerPage)}
+                    detail={wasLookedFor ? viewer.notInThisEdition : viewer.notLookedFor}
+                    onRemove={remove}
+                />
             ))}
         </ScrollView>
     );

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { CONTENT_WIDTH, space } from '../../constants/theme';
 import { useManualReader } from '../../hooks/viewer/useManualReader';
 import type { OpenManual } from '../../hooks/viewer/useOpenManual';
+import type { StartingPoint } from '../../hooks/viewer/useStartingPoint';
 import { themedStyles } from '../../hooks/usePalette';
 import { manualsCopy } from '../../i18n/manuals';
 import { viewer } from '../../i18n/viewer';
@@ -19,6 +20,7 @@ import { ManualPages } from './ManualPages';
 import { PageScrubber } from './PageScrubber';
 import { ReaderSheets } from './ReaderSheets';
 import { ReaderTools } from './ReaderTools';
+import { RevisionNotice } from './RevisionNotice';
 
 /** A phone on its side is lower than this, and has room for one bar only. */
 const ONE_BAR_BELOW_HEIGHT = 480;
@@ -26,11 +28,10 @@ const ONE_BAR_FROM_WIDTH = 560;
 
 export interface ReaderProps {
     opened: OpenManual;
-    page?: number;
-    find?: string;
+    start: StartingPoint;
 }
 
-export function Reader({ opened, ...start }: ReaderProps): ReactElement {
+export function Reader({ opened, start }: ReaderProps): ReactElement {
     const styles = useStyles();
     const reader = useManualReader(opened, start);
     const { manual, latest, copy, downloadStatus, find } = reader;
@@ -78,6 +79,7 @@ export function Reader({ opened, ...start }: ReaderProps): ReactElement {
                     <Callout tone="info" icon="scan-outline" message={viewer.scanned} />
                 </View>
             )}
+            <RevisionNotice opened={opened} missed={start.missed} />
             {!isOneBar && <DownloadProgress manual={latest} />}
             <ManualPages reader={reader} />
             {!isOneBar && (

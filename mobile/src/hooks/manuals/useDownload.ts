@@ -5,17 +5,19 @@ import { manualsCopy } from '../../i18n/manuals';
 import { cancelDownload, deleteDownloads, pauseDownload } from '../../services/downloads/downloadQueue';
 import { type DownloadStatus, downloadStatusOf, stillToDownload } from '../../services/downloads/downloadStatus';
 import { useConnectionStore } from '../../stores/connection.store';
-import { type DownloadFault, useDownloadsStore } from '../../stores/downloads.store';
+import { type DownloadFault, type LocalManual, useDownloadsStore } from '../../stores/downloads.store';
 import { askToConfirm } from '../../stores/overlays.store';
 import { formatBytes } from '../../utils/format';
 import { useStartDownloads } from './useStartDownloads';
 
 export interface ManualDownload {
     status: DownloadStatus;
-    /** Some revision of it can be read offline. */
-    isOnDevice: boolean;
+    /** The revision of it that can be read offline. */
+    copy: LocalManual | undefined;
     fault: DownloadFault | undefined;
     receivedBytes: number;
+    /** Of the revision that is being fetched. */
+    totalBytes: number;
     /** Also resumes, retries and updates. */
     start(): void;
     startOnMobileData(): void;
@@ -24,10 +26,12 @@ export interface ManualDownload {
     remove(): void;
 }
 
-async function deleteIfSure({ id, title, sizeBytes }: Manual): Promise<void> {
+async function deleteIfSure({ manual: { id, title, sizeBytes }, isWithdrawn }: LocalManual): Promise<void> {
     const isSure = await askToConfirm({
         title: manualsCopy.deleteQuestion,
-        message: manualsCopy.deleteHint(title, formatBytes(sizeBytes)),
+        message: isWithdrawn
+            ? manualsCopy.deleteWithdrawnHint([title])
+            : manualsCopy.deleteHint(title, formatBytes(sizeBytes)),
         confirmLabel: manualsCopy.delete,
         destructive: true
     });
@@ -40,10 +44,11 @@ export function useDownload(manual: Manual): ManualDownload {
     const { wifiOnly, ...state } = useDownloadsStore(
         useShallow((all) => ({
             status: downloadStatusOf(manual, all, connection),
-            isOnDevice: manual.id in all.copies,
+            copy: all.copies[manual.id],
             fault: all.downloads[manual.id]?.fault,
             wifiOnly: all.downloads[manual.id]?.wifiOnly,
-            receivedBytes: all.receivedBytes[manual.id] ?? 0
+            receivedBytes: all.receivedBytes[manual.id] ?? 0,
+            totalBytes: (all.downloads[manual.id]?.manual ?? manual).sizeBytes
         }))
     );
     return {
@@ -52,7 +57,7 @@ export function useDownload(manual: Manual): ManualDownload {
         startOnMobileData: () => startDownloads([manual]),
         pause: () => void pauseDownload(manual.id),
         cancel: () => void cancelDownload(manual.id),
-        remove: () => void deleteIfSure(manual)
+        remove: () => void (state.copy && deleteIfSure(state.copy))
     };
 }
 

@@ -7,7 +7,8 @@ import { useReadingStore } from '../../stores/reading.store';
 import { useDebounced } from '../useDebounced';
 import { usePagedRead } from '../useRead';
 import { type LibraryRow, manualRows, section, shelf } from './libraryRows';
-import { type Found, type ManualFilters, type ManualSearch, useManualSearch } from './useManualSearch';
+import { type ManualFilters, type ManualSearch, useManualSearch } from './useManualSearch';
+import type { Found } from './usePageHits';
 
 export const TYPING_PAUSE_MS = 300;
 const NAMED_BEFORE_INSIDE = 3;
@@ -45,7 +46,7 @@ export function useLibrary(): Library {
     const query = filters.query === '' ? '' : settled;
     const search = useManualSearch({ ...filters, query });
     const { isLocal, named, inside } = search;
-    const [manuals, hits] = [named.data ?? [], inside.data ?? []];
+    const [manuals, hits] = [named.data ?? [], inside.hits ?? []];
     const shelves = useShelves(isLocal, manuals.length);
 
     // A long run of manuals would bury the pages found inside, so it is folded until asked for.
@@ -60,7 +61,10 @@ export function useLibrary(): Library {
                 manualsCopy.matching,
                 isFolded ? [...manualRows(manuals.slice(0, NAMED_BEFORE_INSIDE)), more] : manualRows(manuals)
             ),
-            ...section(isLocal ? manualsCopy.insideDownloads : manualsCopy.inside, isPagingManuals ? [] : hitRows)
+            ...section(
+                inside.isLocal ? manualsCopy.insideDownloads : manualsCopy.inside,
+                isPagingManuals ? [] : hitRows
+            )
         ];
     }
 
@@ -69,7 +73,7 @@ export function useLibrary(): Library {
         return [...shelves, ...section(isLocal ? manualsCopy.onDevice : manualsCopy.all, manualRows(manuals))];
     }
 
-    const isLoading = !named.data || (manuals.length === 0 && !inside.data);
+    const isLoading = !named.data || (manuals.length === 0 && !inside.hits);
     return {
         filters,
         setFilters: (change) => setFilters((current) => ({ ...current, ...change })),

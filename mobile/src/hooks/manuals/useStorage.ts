@@ -32,7 +32,7 @@ export function useUnfinishedDownloads(): Manual[] {
 }
 
 export function useStorage(): Storage {
-    const { held, latest } = useDownloadedManuals();
+    const { held, latest, withdrawn } = useDownloadedManuals();
     const unfinished = useUnfinishedDownloads();
     const isLoaded = useDownloadsStore((state) => state.isLoaded);
     const partialBytes = useDownloadsStore(({ receivedBytes }) => sum(Object.values(receivedBytes)));
@@ -46,7 +46,10 @@ export function useStorage(): Storage {
     async function deleteAll(): Promise<void> {
         const isSure = await askToConfirm({
             title: manualsCopy.deleteAllQuestion,
-            message: manualsCopy.deleteAllHint(formatBytes(usedBytes)),
+            message:
+                withdrawn.length > 0
+                    ? manualsCopy.deleteWithdrawnHint(withdrawn.map(({ title }) => title))
+                    : manualsCopy.deleteAllHint(formatBytes(usedBytes)),
             confirmLabel: manualsCopy.deleteAll,
             destructive: true
         });

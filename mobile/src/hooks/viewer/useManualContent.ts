@@ -10,10 +10,10 @@ const NO_LINKS: ManualLink[] = [];
 const FROM_COPY = { networkMode: 'always', gcTime: 0, retry: false, meta: { keep: 'never' } } as const;
 
 export function useManualLinks({ manual, copy }: OpenManual): ManualLink[] {
-    const { id, sha256, hasText } = manual;
+    const { id, sha256, contentVersion, hasText } = manual;
     const served = useRead(getManualLinks, { params: { id } }, { keep: 'never', enabled: hasText && !copy }).data;
     const downloaded = useQuery({
-        queryKey: ['copy', id, sha256, 'links'],
+        queryKey: ['copy', id, sha256, contentVersion, 'links'],
         queryFn: () => copy?.links(),
         enabled: copy !== undefined,
         ...FROM_COPY
@@ -22,11 +22,11 @@ export function useManualLinks({ manual, copy }: OpenManual): ManualLink[] {
 }
 
 export function useManualTexts({ manual, copy }: OpenManual, isWanted: boolean): string[] | 'loading' | 'unavailable' {
-    const { id, sha256, hasText } = manual;
+    const { id, sha256, contentVersion, hasText } = manual;
     const enabled = hasText && isWanted;
     const served = useRead(getManualText, { params: { id } }, { keep: 'never', enabled: enabled && !copy });
     const downloaded = useQuery({
-        queryKey: ['copy', id, sha256, 'texts'],
+        queryKey: ['copy', id, sha256, contentVersion, 'texts'],
         queryFn: () => copy?.texts(),
         enabled: enabled && copy !== undefined,
         ...FROM_COPY

@@ -4,6 +4,7 @@ import { matchesIn, matchPosition } from '../../services/viewer/manualMatches';
 import { useDebounced } from '../useDebounced';
 import { useManualTexts } from './useManualContent';
 import type { OpenManual } from './useOpenManual';
+import type { StartingPoint } from './useStartingPoint';
 import type { ViewerPage } from './useViewerPage';
 
 const TYPING_PAUSE_MS = 250;
@@ -26,20 +27,22 @@ export function useManualFind(
     opened: OpenManual,
     page: number,
     send: ViewerPage['send'],
-    firstQuery?: string
+    start: StartingPoint
 ): ManualFind {
     const [search, setSearch] = useState(
-        firstQuery ? { query: firstQuery, fromPage: page, steps: 0, isPrefilled: true } : undefined
+        start.find ? { query: start.find, fromPage: page, steps: start.match ?? 0, isPrefilled: true } : undefined
     );
     const typed = search?.query.trim() ?? '';
     const settled = useDebounced(typed, TYPING_PAUSE_MS);
-    const query = settled === typed && typed.length >= MIN_QUERY_LENGTH ? typed : '';
+    const isLongEnough = search?.isPrefilled || typed.length >= MIN_QUERY_LENGTH;
+    const query = settled === typed && isLongEnough ? typed : '';
     const texts = useManualTexts(opened, search !== undefined);
     const matches = useMemo(() => (Array.isArray(texts) && query ? matchesIn(texts, query) : []), [texts, query]);
     const position = search && matches.length > 0 ? matchPosition(matches, search.fromPage, search.steps) : -1;
 
     // A search result's match is marked without waiting for the text of the other pages.
-    const expected = search?.isPrefilled && !Array.isArray(texts) ? { page: search.fromPage, index: 0 } : undefined;
+    const expected =
+        search?.isPrefilled && !Array.isArray(texts) ? { page: search.fromPage, index: search.steps } : undefined;
     const { page: matchPage, index = 0 } = matches[position] ?? expected ?? {};
     const steps = search?.steps;
     useEffect(() => {
@@ -49,7 +52,7 @@ export function useManualFind(
 
     function result(): ManualFind['result'] {
         if (texts === 'unavailable') return texts;
-        if (typed.length < MIN_QUERY_LENGTH) return 'idle';
+        if (!isLongEnough) return 'idle';
         if (texts === 'loading' || !query) return 'loading';
         if (position >= 0) return { position: position + 1, count: matches.length };
         return texts.some((text) => text.trim() === '') ? 'noneInText' : 'none';

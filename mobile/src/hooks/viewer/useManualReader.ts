@@ -9,26 +9,26 @@ import { useEffect, useState } from 'react';
 import { viewer } from '../../i18n/viewer';
 import { enterReadingMode } from '../../platform/readingMode';
 import { askToConfirm, showToast } from '../../stores/overlays.store';
-import { notePage, toggleBookmark, useReadingStore } from '../../stores/reading.store';
+import { notePage } from '../../stores/reading.store';
 import { type ManualDownload, useDownload } from '../manuals/useDownload';
+import { type Bookmarks, useBookmarks } from './useBookmarks';
 import { useManualLinks } from './useManualContent';
 import { type ManualFind, useManualFind } from './useManualFind';
 import type { OpenManual } from './useOpenManual';
 import { useShareManual } from './useShareManual';
+import type { StartingPoint } from './useStartingPoint';
 import { useViewerPage, type ViewerPage } from './useViewerPage';
 
 const MAX_SHOWN_URL_LENGTH = 200;
 
 export type ReaderSheet = 'contents' | 'jump' | { link: ManualLink };
 
-export interface ManualReader extends OpenManual, Omit<ViewerPage, 'send'> {
+export interface ManualReader extends OpenManual, Bookmarks, Omit<ViewerPage, 'send'> {
     page: number;
     goTo(page: number): void;
     find: ManualFind;
     /** Undefined while it is being read. */
     outline: OutlineEntry[] | undefined;
-    bookmarks: number[];
-    toggleBookmark(page: number): void;
     downloadStatus: ManualDownload['status'];
     share(): void;
     sheet: ReaderSheet | undefined;
@@ -41,14 +41,14 @@ async function followLink(url: string): Promise<void> {
     await Linking.openURL(url).catch(() => showToast({ message: viewer.linkFailed, tone: 'danger' }));
 }
 
-/** Everything that the Manual screen shows and does. Without a start page, it opens where the reader left off. */
-export function useManualReader(opened: OpenManual, start: { page?: number; find?: string }): ManualReader {
+/** Everything that the Manual screen shows and does. */
+export function useManualReader(opened: OpenManual, start: StartingPoint): ManualReader {
     const { id, sha256, pages } = opened.manual;
-    const [wantedPage, setPage] = useState(() => start.page || useReadingStore.getState().lastPages[id] || 1);
+    const [wantedPage, setPage] = useState(start.page);
     const page = clamp(wantedPage, 1, pages);
     const [sheet, showSheet] = useState<ReaderSheet>();
     const [outline, setOutline] = useState<{ sha256: string; entries: OutlineEntry[] }>();
-    const bookmarks = useReadingStore((state) => state.bookmarks[id]) ?? [];
+    const bookmarks = useBookmarks(opened.manual);
     const links = useManualLinks(opened);
 
     const { send, ...viewerPage } = useViewerPage(opened, page, (event) => {
@@ -58,12 +58,12 @@ export function useManualReader(opened: OpenManual, start: { page?: number; find
         const link = event.type === 'partPressed' && links.find(({ key }) => key === event.key);
         if (link) showSheet({ link });
     });
-    const find = useManualFind(opened, page, send, start.find);
+    const find = useManualFind(opened, page, send, start);
     const downloadStatus = useDownload(opened.latest).status;
     const share = useShareManual(opened, downloadStatus);
 
     useFocusEffect(enterReadingMode);
-    useEffect(() => notePage(id, page), [id, page]);
+    useEffect(() => notePage(id, sha256, page), [id, sha256, page]);
     useEffect(() => send?.({ type: 'partKeys', keys: links.map(({ key }) => key) }), [send, links]);
 
     const entries = outline?.sha256 === sha256 ? outline.entries : undefined;
@@ -82,8 +82,7 @@ export function useManualReader(opened: OpenManual, start: { page?: number; find
         },
         find,
         outline: entries,
-        bookmarks: bookmarks.filter((marked) => marked <= pages),
-        toggleBookmark: (marked) => toggleBookmark(id, marked),
+        ...bookmarks,
         downloadStatus,
         share,
         sheet,

@@ -5,17 +5,19 @@ import { Screen } from '../../components/Screen';
 import { Bone } from '../../components/Skeleton';
 import { Reader } from '../../components/viewer/Reader';
 import { useOpenManual } from '../../hooks/viewer/useOpenManual';
+import { useStartingPoint } from '../../hooks/viewer/useStartingPoint';
 import { viewer } from '../../i18n/viewer';
 import type { ScreenProps } from '../../navigation/params';
 
 export function ManualScreen({ route }: ScreenProps<'Manual'>): ReactElement {
-    const { id, page, find } = route.params;
-    const read = useOpenManual(id);
-    if (read.data) return <Reader key={[id, page, find].join()} opened={read.data} page={page} find={find} />;
+    const read = useOpenManual(route.params);
+    const found = useStartingPoint(read.data, route.params);
+    if (read.data && found) return <Reader key={found.key} opened={read.data} start={found.start} />;
+    const skeleton = <Bone height={460} />;
     return (
         <Screen title={viewer.title} scroll>
-            <ReadView read={read} skeleton={<Bone height={460} />}>
-                {() => null}
+            <ReadView read={read} skeleton={skeleton}>
+                {() => skeleton}
             </ReadView>
         </Screen>
     );

@@ -1,6 +1,7 @@
 // One manual is fetched at a time, so that on a weak link the first is ready as soon as it can be.
 import type { Manual } from '@contract/manuals.contract';
 import minBy from 'lodash/minBy';
+import omit from 'lodash/omit';
 import { AppState } from 'react-native';
 
 import { manualsCopy } from '../../i18n/manuals';
@@ -9,7 +10,15 @@ import { useConnectionStore } from '../../stores/connection.store';
 import { type Download, type DownloadFault, useDownloadsStore } from '../../stores/downloads.store';
 import { showToast } from '../../stores/overlays.store';
 import { recheckConnection } from '../connection.service';
-import { dropCopy, dropDownload, failDownload, keepCopy, loadRecords, saveDownload } from './downloadRecords';
+import {
+    amendCopy,
+    dropCopy,
+    dropDownload,
+    failDownload,
+    keepCopy,
+    loadRecords,
+    saveDownload
+} from './downloadRecords';
 import { isOutdatedBy } from './downloadStatus';
 import { revisionOf } from './manualFolder';
 import { type Outcome, transferManual } from './manualTransfer';
@@ -96,9 +105,15 @@ async function discardDownload(manualId: string): Promise<void> {
     if (download) await dropDownload(download);
 }
 
+/** For when the supplier has put back the file that the device already has. */
+async function discardUpdateOutdatedBy(manual: Manual): Promise<void> {
+    const update = getState().downloads[manual.id];
+    if (update && isOutdatedBy(update.manual, manual)) await discardDownload(manual.id);
+}
+
 async function enqueue(manual: Manual, wifiOnly: boolean, position: number): Promise<void> {
     const copy = getState().copies[manual.id];
-    if (copy && !isOutdatedBy(copy.manual, manual)) return;
+    if (copy && !isOutdatedBy(copy.manual, manual)) return discardUpdateOutdatedBy(manual);
     const begun = getState().downloads[manual.id];
     if (begun && !isOutdatedBy(begun.manual, manual)) {
         return saveDownload({ ...begun, state: 'queued', fault: undefined, wifiOnly });
@@ -135,6 +150,26 @@ export function deleteDownloads(manualIds: string[]): Promise<void> {
             const copy = getState().copies[manualId];
             if (copy) await dropCopy(copy);
         }
+    });
+}
+
+/** Records what the server has of a downloaded manual, which is nothing if it has been withdrawn. */
+export function noteCurrentRevision(manualId: string, current: Manual | undefined): Promise<void> {
+    return inTurn(async () => {
+        const held = getState().copies[manualId];
+        if (!held) return;
+        const copy = omit(held, 'newer', 'isWithdrawn');
+        if (current && isOutdatedBy(copy.manual, current)) return amendCopy({ ...copy, newer: current });
+        await (current ? discardUpdateOutdatedBy(current) : discardDownload(manualId));
+        await amendCopy(current ? copy : { ...copy, isWithdrawn: true });
+    });
+}
+
+/** Takes the server's present description of the revision that is on the device. */
+export function renewCopy(manual: Manual): Promise<void> {
+    return inTurn(async () => {
+        const copy = getState().copies[manual.id];
+        if (copy?.manual.sha256 === manual.sha256) await amendCopy({ ...copy, manual });
     });
 }
 

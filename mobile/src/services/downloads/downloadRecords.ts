@@ -71,6 +71,13 @@ export async function keepCopy({ manual, localPath }: Download): Promise<void> {
     if (replaced) await removeRevision(replaced.manual).catch(() => undefined);
 }
 
+/** On a full disk the change still holds until the app closes. */
+export async function amendCopy(copy: LocalManual): Promise<void> {
+    if (isEqual(copy, getState().copies[copy.manual.id])) return;
+    await writeCompanion(copy.manual, 'record', copy).catch(() => undefined);
+    setState(({ copies }) => ({ copies: { ...copies, [copy.manual.id]: copy } }));
+}
+
 export async function dropCopy({ manual }: LocalManual): Promise<void> {
     await removeRevision(manual);
     setState(({ copies }) => ({ copies: omit(copies, manual.id) }));

@@ -1,11 +1,11 @@
-import { getManualLinks, type Manual, type ManualLink } from '@contract/manuals.contract';
+import type { Manual, ManualLink } from '@contract/manuals.contract';
 import once from 'lodash/once';
 
 import { largeFiles } from '../../platform/largeFiles';
 import { useConnectionStore } from '../../stores/connection.store';
 import type { LocalManual } from '../../stores/downloads.store';
-import { callApi } from '../api.service';
-import { readCompanion, writeCompanion } from './manualFolder';
+import { fetchCompanion } from './companions';
+import { readCompanion } from './manualFolder';
 
 const FRESH_LINKS_TIMEOUT_MS = 3_000;
 
@@ -19,19 +19,16 @@ export interface DownloadedCopy {
     share(): Promise<void>;
 }
 
-// The catalogue gains parts after a manual is downloaded.
-async function renewLinks(manual: Manual): Promise<void> {
-    const fresh = await callApi(getManualLinks, { params: { id: manual.id } }, { timeoutMs: FRESH_LINKS_TIMEOUT_MS });
-    if (fresh.sha256 === manual.sha256) await writeCompanion(manual, 'links', fresh.items);
-}
-
 export function openCopy({ manual, localPath }: LocalManual): DownloadedCopy {
     const openFile = once(() => largeFiles.open(localPath));
     return {
         manual,
         readRange: async (begin, end) => (await openFile()).read(begin, Math.min(end, manual.sizeBytes)),
         async links() {
-            if (useConnectionStore.getState().isOnline) await renewLinks(manual).catch(() => undefined);
+            // The catalogue gains parts after a manual is downloaded.
+            if (useConnectionStore.getState().isOnline) {
+                await fetchCompanion(manual, 'links', { timeoutMs: FRESH_LINKS_TIMEOUT_MS }).catch(() => undefined);
+            }
             return (await readCompanion(manual, 'links')) ?? [];
         },
         texts: async () => (await readCompanion(manual, 'texts')) ?? [],

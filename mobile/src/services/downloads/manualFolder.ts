@@ -9,14 +9,14 @@ const ROOT = 'manuals';
 const MAX_NAME_LENGTH = 80;
 
 /** What is kept beside the PDF. */
-interface Companions {
+export interface Companions {
     record: Download | LocalManual;
     checksums: string[];
     texts: string[];
     links: ManualLink[];
 }
 
-function folderOf({ id, sha256 }: Manual): string {
+export function folderOf({ id, sha256 }: Manual): string {
     return `${ROOT}/${id}-${sha256.slice(0, 16)}`;
 }
 
@@ -30,7 +30,7 @@ export function coverPathOf(manual: Manual): string {
     return `${folderOf(manual)}/cover.webp`;
 }
 
-async function readJson<Value>(path: string): Promise<Value | undefined> {
+export async function readJson<Value>(path: string): Promise<Value | undefined> {
     const json = await deviceFiles.readText(path);
     try {
         return json === null ? undefined : (JSON.parse(json) as Value);

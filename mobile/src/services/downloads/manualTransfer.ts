@@ -1,4 +1,4 @@
-import { getManual, getManualChecksums, getManualLinks, getManualText, type Manual } from '@contract/manuals.contract';
+import { getManual, getManualChecksums, type Manual } from '@contract/manuals.contract';
 import throttle from 'lodash/throttle';
 
 import { deviceFiles } from '../../platform/files';
@@ -6,32 +6,25 @@ import { largeFiles } from '../../platform/largeFiles';
 import { noteReceived, type StoredRevision } from '../../stores/downloads.store';
 import { callApi } from '../api.service';
 import { fetchBytes } from '../fetchBytes';
+import { followPlaces } from '../viewer/places';
+import { fetchCompanions } from './companions';
 import { type Setback, setbackOf } from './downloadFailure';
 import { fetchFrom, verifyFile } from './fileTransfer';
 import { coverPathOf, readCompanion, writeCompanion } from './manualFolder';
 
 const PROGRESS_EVERY_MS = 200;
-const COMPANION_TIMEOUT_MS = 180_000;
 
 export type Outcome = 'verified' | Setback | { supersededBy: Manual };
 
-/** They come before the file, since the server has them only for its newest revision. Nothing means that it has a newer. */
-async function fetchCompanions(manual: Manual, signal: AbortSignal): Promise<string[] | undefined> {
-    const input = { params: { id: manual.id } };
-    const options = { signal, timeoutMs: COMPANION_TIMEOUT_MS };
-    const [checksums, text, links] = await Promise.all([
-        callApi(getManualChecksums, input, { signal }),
-        callApi(getManualText, input, options),
-        callApi(getManualLinks, input, options)
-    ]);
-    if ([checksums, text, links].some(({ sha256 }) => sha256 !== manual.sha256)) return undefined;
+/** These come first, since the server has them only for its newest revision. Gives the checksums, unless it has a newer. */
+async function fetchAllButFile(manual: Manual, signal: AbortSignal): Promise<string[] | undefined> {
+    const checksums = await callApi(getManualChecksums, { params: { id: manual.id } }, { signal });
+    if (checksums.sha256 !== manual.sha256 || !(await fetchCompanions(manual, signal))) return undefined;
 
     // A manual is still worth having without its cover.
     await fetchBytes(manual.coverUrl, { type: 'image/', signal })
         .then((cover) => deviceFiles.write(coverPathOf(manual), cover))
         .catch(() => undefined);
-    await writeCompanion(manual, 'texts', text.pages);
-    await writeCompanion(manual, 'links', links.items);
     // Last, as it stands for all of them.
     await writeCompanion(manual, 'checksums', checksums.blocks);
     return checksums.blocks;
@@ -41,7 +34,7 @@ async function fetchCompanions(manual: Manual, signal: AbortSignal): Promise<str
 export async function transferManual({ manual, localPath }: StoredRevision, signal: AbortSignal): Promise<Outcome> {
     const onProgress = throttle((bytes: number) => noteReceived(manual.id, bytes), PROGRESS_EVERY_MS);
     try {
-        const checksums = (await readCompanion(manual, 'checksums')) ?? (await fetchCompanions(manual, signal));
+        const checksums = (await readCompanion(manual, 'checksums')) ?? (await fetchAllButFile(manual, signal));
         if (!checksums) return { supersededBy: await callApi(getManual, { params: { id: manual.id } }, { signal }) };
 
         const { size } = await largeFiles.open(localPath);
@@ -55,6 +48,8 @@ export async function transferManual({ manual, localPath }: StoredRevision, sign
             });
         onProgress.flush();
         await verifyFile(localPath, manual.sizeBytes, checksums, signal);
+        // Now, since the manual may next be opened with no signal.
+        await followPlaces(manual);
         return 'verified';
     } catch (error) {
         onProgress.flush();

@@ -1,11 +1,12 @@
-import { findInText } from '@contract/pageText';
+import { finderOf } from '@contract/pageText';
 import type { MatchPlace } from '@contract/viewerMessages';
 import times from 'lodash/times';
 
 /** Every match in a manual, in reading order. */
 export function matchesIn(pageTexts: string[], query: string): MatchPlace[] {
+    const find = finderOf(query);
     return pageTexts.flatMap((text, pageIndex) =>
-        times(findInText(text, query).length, (index) => ({ page: pageIndex + 1, index }))
+        times(find(text).length, (index) => ({ page: pageIndex + 1, index }))
     );
 }
 
