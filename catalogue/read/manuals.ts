@@ -1,12 +1,12 @@
 import type { Manual } from '../../contract/manuals.contract';
-import type { NamedRef } from '../../contract/parts.contract';
 import { type CatalogueDb, type Sql, sql } from '../database';
 
 /** By title. The condition is over `manuals`, whose `record` is the feed's manual as JSON. */
 export async function manualsWhere(db: CatalogueDb, condition: Sql): Promise<Manual[]> {
     const rows = await sql`
         select record, (select name from makers where id = record->>'manufacturerId') as maker, (
-            select json_group_array(json_object('id', cast(m.id as text), 'name', m.name) order by m.sort_key)
+            select json_group_array(json_object('id', cast(m.id as text), 'name', m.name, 'code', m.code)
+                order by m.sort_key)
             from manual_models cross join models m on m.id = model_id where manual_id = manuals.id
         ) as models
         from manuals where ${condition} order by sort_key, id`.all<{
@@ -19,7 +19,7 @@ export async function manualsWhere(db: CatalogueDb, condition: Sql): Promise<Man
         const manual = JSON.parse(record) as Omit<Manual, 'manufacturer' | 'models'>;
         return {
             manufacturer: { id: manual.manufacturerId, name: maker ?? '' },
-            models: JSON.parse(models) as NamedRef[],
+            models: JSON.parse(models) as Manual['models'],
             ...manual
         };
     });

@@ -10,7 +10,7 @@ import { PartCard } from '../catalogue/PartCard';
 import { ListRow } from '../ListRow';
 
 /** What a message shares from the catalogue. Each card opens its screen, and a manual opens at its page. */
-export function MessageCards({ part, model, serial, manual, page }: Attachment): ReactElement {
+export function MessageCards({ part, model, serial, manual, manualSha256, page }: Attachment): ReactElement {
     const styles = useStyles();
     const navigation = useNavigation();
     return (
@@ -35,7 +35,13 @@ export function MessageCards({ part, model, serial, manual, page }: Attachment):
                     title={manual.title}
                     detail={chat.manual(manual.manufacturer.name, page)}
                     style={[styles.width, styles.card]}
-                    onPress={() => navigation.navigate('Manual', { id: manual.id, page: page ?? undefined })}
+                    onPress={() =>
+                        navigation.navigate('Manual', {
+                            id: manual.id,
+                            page: page ?? undefined,
+                            revision: manualSha256 ?? undefined
+                        })
+                    }
                 />
             )}
         </>
