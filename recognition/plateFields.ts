@@ -1,5 +1,6 @@
 // Finds a plate's fields by their labels and by where they stand. Recognition often drops spaces, so none is relied on.
 import type { PlateFields, PlateReading } from '../contract/plateReader.contract';
+import { MODEL_LABEL, PART_LABEL, SERIAL_LABEL } from '../contract/plates';
 import type { TextLine } from './readPicture';
 
 const MAX_FIELD_LENGTH = 60;
@@ -8,39 +9,41 @@ const MIN_MAKER_CONFIDENCE = 0.85;
 /** How far a value may stand from its label, in line heights. */
 const REACH = { beside: 12, below: 2.5 };
 
-const START = '(?<![a-z])';
 const END = '(?![a-z0-9])';
 const NUMBER = `(?:n(?:umber|ummer|[uú]mero)|n(?:u[a-z]*|[o0r°])${END}|no(?=\\d)|n\\.|#)`;
 
-/** Any of the words, perhaps with "No.", and perhaps again in other languages: "MODEL NO. / MODÈLE:". */
-function labelOf(words: string, translations = words): RegExp {
+/** A label, perhaps with "No.", and perhaps again in other languages: "MODEL NO. / MODÈLE:". */
+function labelOf(forms: string[], translations: string): RegExp {
     const tail = `[\\s.,:-]*${NUMBER}?[\\s.]*`;
-    return new RegExp(`(?:${words})${tail}(?:[/|-]\\s*(?:${translations})${tail})*[\\s.:;,=#]*`, 'i');
+    return new RegExp(`(?:${forms.join('|')})${tail}(?:[/|-]\\s*(?:${translations})${tail})*[\\s.:;,=#]*`, 'i');
 }
 
-const MODEL_WORDS = 'mod[eè]l(?:lo|[elo])?';
-const TYPE_WORDS = 'type?|tipo';
+const alone = (label: string): string => `(?<![a-z])(?:${label})${END}`;
 
-/** The first label that gives a field its value wins, since "Type" may also name a gas or a kind of appliance. */
+const ANY_MODEL_LABEL = `modèle|${MODEL_LABEL}`;
+const ANY_SERIAL_LABEL = `série|${SERIAL_LABEL}`;
+
+/**
+ * Each label as it is printed, and then as it is often misread or run into its value. The first that gives a field its
+ * value wins, since "Type" may also name a gas or a kind of appliance.
+ */
 const LABELS: [keyof PlateFields, RegExp][] = [
     [
         'model',
         labelOf(
-            `${MODEL_WORDS}${END}|m[o0]d[eè][l1]|modei${END}|${START}m[o0]d(?![a-z])|${START}m/n|${START}e-nr`,
-            `${MODEL_WORDS}|${TYPE_WORDS}`
+            [alone(`(?=m)(?:${ANY_MODEL_LABEL})|modei|e-nr`), 'm[o0][do0]e[l1]', '^mod(?=\\d)', '^m/n'],
+            ANY_MODEL_LABEL
         )
     ],
-    ['model', labelOf(`^(?:${TYPE_WORDS})`, `${MODEL_WORDS}|${TYPE_WORDS}`)],
+    ['model', labelOf(['^type?', '^tipo'], ANY_MODEL_LABEL)],
     [
         'serial',
         labelOf(
-            `ser[i1l]a[l1ift]|${START}(?:s[eé]rien?(?!s)|erial|seral|ser(?=[\\s.,:#]|no)|s[/.]n|s[i1l]?n(?=[\\s.:#]|$)|matr(?:icola)?(?![a-z])|fabr?[\\s.-]*nr)`
+            [alone(`${ANY_SERIAL_LABEL}|s[i1l]n`), 'ser[i1l]?a[l1ift]', '^erial', '(?<![a-z])s(?:/n|er\\.?no)'],
+            ANY_SERIAL_LABEL
         )
     ],
-    [
-        'partNumber',
-        labelOf(`${START}(?:p/n|pn(?=[\\s.:#])|(?:part|art|item|teile?)[\\s.-]*${NUMBER}|cod(?:e|ice)?(?![a-z]))`)
-    ]
+    ['partNumber', labelOf([alone(`${PART_LABEL}|cod(?:e|ice)?`), '^p/n', '^part ?no'], PART_LABEL)]
 ];
 
 const RATING = /(?:^|\s)(?:volt|amps?\b|watts?\b|hz\b|phase|date|year|mfg|made in|[\d./-]+\s?(?:v|vac|hz|kw)\b)/i;

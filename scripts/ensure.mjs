@@ -37,7 +37,7 @@ const steps = {
     },
     plateReader: {
         title: 'Building the plate reader',
-        inputs: [LOCKFILE, 'scripts', 'mobile/plateReader', 'mobile/viewer/app.ts', 'recognition'],
+        inputs: [LOCKFILE, 'scripts', 'mobile/plateReader', 'mobile/viewer/app.ts', 'contract', 'recognition'],
         outputs: ['dist/plate-reader'],
         commands: ['node scripts/build-plate-reader.mjs']
     },

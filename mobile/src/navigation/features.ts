@@ -6,6 +6,7 @@ import { catalogueFeature } from './catalogue.feature';
 import { chatFeature } from './chat.feature';
 import type { StackScreen, TabScreen } from './feature';
 import { listsFeature } from './lists.feature';
+import { machinesFeature } from './machines.feature';
 import { manualsFeature } from './manuals.feature';
 import type { StackParams, TabParams } from './params';
 import { requestsFeature } from './requests.feature';
@@ -18,6 +19,7 @@ export const features = [
     catalogueFeature,
     chatFeature,
     listsFeature,
+    machinesFeature,
     manualsFeature,
     requestsFeature,
     searchFeature,

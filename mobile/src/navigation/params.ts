@@ -5,6 +5,7 @@ import type { AccountsParams } from './accounts.feature';
 import type { CatalogueParams } from './catalogue.feature';
 import type { ChatParams } from './chat.feature';
 import type { ListsParams } from './lists.feature';
+import type { MachinesParams } from './machines.feature';
 import type { ManualsParams } from './manuals.feature';
 import type { RequestsParams } from './requests.feature';
 import type { SearchParams } from './search.feature';
@@ -17,6 +18,7 @@ export type StackParams = AccountsParams &
     CatalogueParams &
     ChatParams &
     ListsParams &
+    MachinesParams &
     ManualsParams &
     RequestsParams &
     SearchParams &

@@ -5,8 +5,7 @@ import decoderWasm from 'zxing-wasm/reader/zxing_reader.wasm';
 
 import type * as Native from './barcodeDecoder';
 
-export const barcodeDecoder: typeof Native.barcodeDecoder = {
-    // Left alone, expo-camera's decoder fetches its WebAssembly from a CDN, and never scans without it.
-    prepare: once(() => prepareZXingModule({ overrides: { locateFile: () => Asset.fromModule(decoderWasm).uri } })),
-    readsOnlyQrFromPictures: false
-};
+// Left alone, expo-camera's decoder fetches its WebAssembly from a CDN, and never scans without it.
+export const prepareBarcodeDecoder: typeof Native.prepareBarcodeDecoder = once(() =>
+    prepareZXingModule({ overrides: { locateFile: () => Asset.fromModule(decoderWasm).uri } })
+);

@@ -86,6 +86,16 @@ export async function keepPhoto(accountId: string, uri: string): Promise<KeptPho
     }
 }
 
+/** An upright JPEG for the plate reader, which knows nothing of HEIC. The picture itself is left where it is. */
+export async function photoAsBase64(uri: string): Promise<string | undefined> {
+    const image = await scaleToFit(uri);
+    const saved = await image
+        .saveAsync({ format: SaveFormat.JPEG, compress: 0.92, base64: true })
+        .finally(() => image.release());
+    photoFiles.drop(saved.uri);
+    return saved.base64;
+}
+
 export function discardPhoto({ path }: KeptPhoto): Promise<void> {
     return deviceFiles.remove(path);
 }

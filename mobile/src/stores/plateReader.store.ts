@@ -14,3 +14,6 @@ export const usePlateReaderStore = createDeviceStore<KeptReader>('plate-reader',
 
 /** From 0 to 1 while the reader is being fetched. */
 export const useReaderProgress = create<{ progress?: number }>(() => ({}));
+
+/** The photo of a plate, on its way from the Scanner to Parts ID. A guest signs in between the two. */
+export const usePlatePhoto = create<{ uri?: string }>(() => ({}));

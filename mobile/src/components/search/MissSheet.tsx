@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { Scanner } from '../../hooks/search/useScanner';
+import { plates } from '../../i18n/plates';
 import { scanner as copy } from '../../i18n/scanner';
 import { readableCode } from '../../utils/readableCode';
 import { AppText } from '../AppText';
@@ -43,6 +44,17 @@ export function MissSheet({ scanner: { miss, closeMiss, retry } }: { scanner: Sc
                 </Column>
             ) : (
                 <Button title={copy.scanAnother} icon="scan-outline" onPress={closeMiss} />
+            )}
+            {miss.readText && (
+                <Button
+                    title={plates.readInstead}
+                    look="plain"
+                    icon="text-outline"
+                    onPress={() => {
+                        closeMiss();
+                        miss.readText?.();
+                    }}
+                />
             )}
         </Sheet>
     );

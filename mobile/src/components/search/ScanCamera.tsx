@@ -6,8 +6,9 @@ import { ActivityIndicator, View } from 'react-native';
 import { radius, space } from '../../constants/theme';
 import type { Scanner } from '../../hooks/search/useScanner';
 import { themedStyles, usePalette } from '../../hooks/usePalette';
+import { plates } from '../../i18n/plates';
 import { scanner as copy } from '../../i18n/scanner';
-import { barcodeDecoder } from '../../platform/barcodeDecoder';
+import { prepareBarcodeDecoder } from '../../platform/barcodeDecoder';
 import { BARCODE_TYPES, codeIn } from '../../services/search/decoder.service';
 import { readableCode } from '../../utils/readableCode';
 import { AppText } from '../AppText';
@@ -40,11 +41,15 @@ function Frame(): ReactElement {
     );
 }
 
-function Prompt({ scanner: { isChecking, repeatedCode, lookUp } }: Pick<ScanCameraProps, 'scanner'>): ReactElement {
+function Prompt({
+    scanner: { isChecking, repeatedCode, lookUp, list }
+}: Pick<ScanCameraProps, 'scanner'>): ReactElement {
     const styles = useStyles();
     const { onBrand } = usePalette();
     if (repeatedCode) {
-        const title = copy.again(truncate(readableCode(repeatedCode), { length: MAX_CODE_LENGTH }));
+        const title = (list ? copy.addAgain : copy.again)(
+            truncate(readableCode(repeatedCode), { length: MAX_CODE_LENGTH })
+        );
         return <Button title={title} onPress={() => lookUp(repeatedCode)} />;
     }
     return (
@@ -57,10 +62,14 @@ function Prompt({ scanner: { isChecking, repeatedCode, lookUp } }: Pick<ScanCame
     );
 }
 
+function lookOf(isOn = false): Pick<IconButtonProps, 'ink' | 'fill'> {
+    return isOn ? { ink: 'onGold', fill: 'gold' } : { ink: 'onBrand', fill: 'strip' };
+}
+
 function Control({ caption, isOn, ...button }: IconButtonProps & { caption: string; isOn?: boolean }): ReactElement {
     return (
-        <Column gap="xs">
-            <IconButton size={56} ink={isOn ? 'onGold' : 'onBrand'} fill={isOn ? 'gold' : 'strip'} {...button} />
+        <Column gap="xs" grow>
+            <IconButton size={56} {...lookOf(isOn)} {...button} />
             <AppText variant="tag" ink="onBrand" centred aria-hidden>
                 {caption}
             </AppText>
@@ -73,12 +82,13 @@ export function ScanCamera({ isLive, scanner, onFailure }: ScanCameraProps): Rea
     const [hasTorch, setHasTorch] = useState(false);
     const [zoomStep, setZoomStep] = useState(0);
     const isFullyZoomed = zoomStep === ZOOM_STEPS.length - 1;
-    useEffect(() => barcodeDecoder.prepare(), []);
+    useEffect(() => prepareBarcodeDecoder(), []);
 
     return (
         <View style={styles.camera}>
             {isLive && (
                 <CameraView
+                    ref={scanner.camera}
                     testID="camera"
                     style={styles.preview}
                     facing="back"
@@ -95,12 +105,22 @@ export function ScanCamera({ isLive, scanner, onFailure }: ScanCameraProps): Rea
                     <Prompt scanner={scanner} />
                 </View>
             </View>
-            <Row gap="xl" style={styles.controls}>
+            <Row gap="none" style={styles.controls}>
                 <Control
                     caption={copy.controls.picture}
                     icon="image-outline"
                     label={copy.fromPicture}
                     onPress={scanner.scanPicture}
+                />
+                <Control
+                    caption={plates.shutterCaption}
+                    icon="camera"
+                    label={plates.shutter}
+                    size={68}
+                    ink="brandFill"
+                    fill="paper"
+                    disabled={!isLive}
+                    onPress={scanner.photograph}
                 />
                 <Control
                     caption={copy.controls.torch}
@@ -109,14 +129,14 @@ export function ScanCamera({ isLive, scanner, onFailure }: ScanCameraProps): Rea
                     label={hasTorch ? copy.torchOff : copy.torchOn}
                     onPress={() => setHasTorch(!hasTorch)}
                 />
-                <Control
-                    caption={copy.controls.zoom}
-                    isOn={zoomStep > 0}
-                    icon={isFullyZoomed ? 'remove' : 'add'}
-                    label={isFullyZoomed ? copy.zoomOut : copy.zoomIn}
-                    onPress={() => setZoomStep(isFullyZoomed ? 0 : zoomStep + 1)}
-                />
             </Row>
+            <IconButton
+                icon={isFullyZoomed ? 'remove' : 'add'}
+                label={isFullyZoomed ? copy.zoomOut : copy.zoomIn}
+                style={styles.zoom}
+                {...lookOf(zoomStep > 0)}
+                onPress={() => setZoomStep(isFullyZoomed ? 0 : zoomStep + 1)}
+            />
         </View>
     );
 }
@@ -124,7 +144,14 @@ export function ScanCamera({ isLive, scanner, onFailure }: ScanCameraProps): Rea
 const useStyles = themedStyles((palette) => ({
     camera: { flex: 1, overflow: 'hidden', borderRadius: radius.xl, backgroundColor: palette.night },
     preview: { position: 'absolute', inset: 0 },
-    aim: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.lg },
+    aim: {
+        flex: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: space.sm,
+        padding: space.md,
+        paddingBottom: space.sm
+    },
     frame: {
         flex: 1,
         width: '100%',
@@ -172,5 +199,6 @@ const useStyles = themedStyles((palette) => ({
         backgroundColor: palette.strip
     },
     promptText: { flexShrink: 1 },
-    controls: { justifyContent: 'center', paddingBottom: space.md }
+    zoom: { position: 'absolute', top: space.sm, right: space.sm },
+    controls: { alignItems: 'flex-end', paddingHorizontal: space.sm, paddingBottom: space.md }
 }));

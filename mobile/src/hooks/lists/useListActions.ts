@@ -46,10 +46,11 @@ export function useItemActions({ id, name }: ListRef): { actions: ItemActions; u
     return { actions, undo: { tone: 'info', message, action: { label: lists.undo, onPress } } };
 }
 
-export function addToList(list: ListRef, part: PartSummary): Promise<void> {
+export function addToList(list: ListRef, part: PartSummary, { namesPart = false } = {}): Promise<void> {
     return addPart(list, part).then((quantity) => {
         haptics.success();
-        showToast({ message: lists.added(list.name, quantity) });
+        const added = lists.added(list.name, quantity);
+        showToast({ message: namesPart ? `${part.partNumber} ${part.name}. ${added}` : added });
     }, showFailure);
 }
 

@@ -1,5 +1,9 @@
 import { type PartIdDetails, partIdDetailsSchema } from '@contract/requests.contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
+import isMatch from 'lodash/isMatch';
+import isUndefined from 'lodash/isUndefined';
+import omitBy from 'lodash/omitBy';
+import pick from 'lodash/pick';
 import without from 'lodash/without';
 import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -7,7 +11,7 @@ import { z } from 'zod';
 
 import { partsId } from '../../i18n/requests';
 import { newId } from '../../platform/ids';
-import { discardPhoto, type KeptPhoto } from '../../services/photos.service';
+import { discardPhoto, keepPhoto, type KeptPhoto } from '../../services/photos.service';
 import {
     discardPartIdDraft,
     forgetPartIdDraft,
@@ -19,6 +23,9 @@ import { partIdWrite } from '../../services/requests/partIdWrite';
 import { enqueueWrite } from '../../services/writes/writes.service';
 import { currentSession } from '../../stores/session.store';
 import { typedWholeNumber } from '../../utils/typedNumber';
+import { machineInHand } from '../../stores/machines.store';
+import { showFailure } from '../../stores/overlays.store';
+import { usePlatePhoto } from '../../stores/plateReader.store';
 import { type ContractForm, useContractForm } from '../useContractForm';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { offerPush } from '../usePushPermission';
@@ -40,9 +47,24 @@ export interface PartsIdForm extends ContractForm<TypedPartIdDetails, z.output<t
     removePhoto(photo: KeptPhoto): void;
 }
 
-export type PartsIdPrefill = Partial<Pick<PartIdDetails, 'manufacturer' | 'model' | 'description'>>;
+/** `photo: 'plate'` attaches the photo that the Scanner has just read. */
+export type PartsIdPrefill = Partial<Record<'manufacturer' | 'model' | 'serial' | 'description', string>> & {
+    photo?: 'plate';
+};
 
-export function usePartsIdForm({ manufacturer = '', model = '', description = '' }: PartsIdPrefill = {}): PartsIdForm {
+/** The machine in hand fills what the prefill leaves out, unless that names some other equipment. */
+function equipmentFor({
+    manufacturer,
+    model,
+    serial
+}: PartsIdPrefill): Record<'manufacturer' | 'model' | 'serial', string> {
+    const given = omitBy({ manufacturer, model, serial }, isUndefined);
+    const machine = pick(machineInHand(), 'manufacturer', 'model', 'serial');
+    return { manufacturer: '', model: '', serial: '', ...(isMatch(machine, given) && machine), ...given };
+}
+
+export function usePartsIdForm(prefill: PartsIdPrefill = {}): PartsIdForm {
+    const { description = '', photo } = prefill;
     const navigation = useNavigation();
     const user = useUser();
     const accountId = user?.id ?? '';
@@ -53,7 +75,7 @@ export function usePartsIdForm({ manufacturer = '', model = '', description = ''
 
     const form = useContractForm(
         formSchema,
-        { manufacturer, model, serial: '', description, quantity: '1', contactPref: phone ? 'phone' : 'email', phone },
+        { ...equipmentFor(prefill), description, quantity: '1', contactPref: phone ? 'phone' : 'email', phone },
         async (details) => {
             const id = newId();
             await enqueueWrite(partIdWrite, { id, details, photos: photos.map((kept) => ({ kept })) });
@@ -74,6 +96,13 @@ export function usePartsIdForm({ manufacturer = '', model = '', description = ''
         if (hasWork && !isSent.current) keepPartIdDraft(accountId, { details: getValues(), photos });
         else forgetPartIdDraft(accountId);
     }, [accountId, hasWork, typed, photos, getValues]);
+    useEffect(() => {
+        const { uri } = usePlatePhoto.getState();
+        // A restored draft is about another part, so the photo waits for "Start again".
+        if (!photo || !uri || restored) return;
+        usePlatePhoto.setState({ uri: undefined });
+        keepPhoto(accountId, uri).then((kept) => setPhotos((current) => [kept, ...current]), showFailure);
+    }, [photo, accountId, restored]);
     // A form that closes because its session ended waits for the same account.
     useEffect(() => () => void (currentSession()?.user.id === accountId && discardPartIdDraft(accountId)), [accountId]);
 

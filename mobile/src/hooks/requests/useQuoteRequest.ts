@@ -1,12 +1,17 @@
 import type { PartsList } from '@contract/lists.contract';
 import { QUOTE_INTERVAL_SECONDS, type RequestedLine } from '@contract/requests.contract';
 import { skipToken, useQuery } from '@tanstack/react-query';
+import map from 'lodash/map';
+import pick from 'lodash/pick';
 import { useEffect, useReducer } from 'react';
 
+import { fit, machines } from '../../i18n/machines';
 import { quotes } from '../../i18n/requests';
+import { confirmFit } from '../../services/machines/fit.service';
 import { type LastQuote, lastQuoteKey, type QuoteSubmission, quoteWrite } from '../../services/requests/quoteWrite';
 import type { QueuedWrite } from '../../services/writes/write';
 import { enqueueWrite } from '../../services/writes/writes.service';
+import { machineInHand } from '../../stores/machines.store';
 import { askToConfirm, showFailure } from '../../stores/overlays.store';
 import { offerPush } from '../usePushPermission';
 import { useUser } from '../useUser';
@@ -34,12 +39,14 @@ function useRecentQuote(listId: string): LastQuote | undefined {
     return waitMs > 0 ? quote : undefined;
 }
 
+/** The quote names the machine in hand, so whatever confirms it must show that machine. */
 export async function queueQuote(
     subject: Omit<QuoteSubmission, 'lines' | 'itemCount'>,
     items: RequestedLine[]
 ): Promise<void> {
     const lines = items.map(({ partId, quantity, note }) => ({ partId, quantity, note }));
-    await enqueueWrite(quoteWrite, { ...subject, lines, itemCount: lines.length });
+    const machine = pick(machineInHand(), 'manufacturer', 'model', 'serial');
+    await enqueueWrite(quoteWrite, { ...machine, ...subject, lines, itemCount: lines.length });
     offerPush();
 }
 
@@ -49,8 +56,10 @@ export function useQuoteRequest({ id: listId, name, items }: PartsList): QuoteRe
 
     // The question and the quote are made from the same items, however the list changes meanwhile.
     async function request(): Promise<void> {
+        if (!(await confirmFit(map(items, 'part'), fit.quoteAnyway))) return;
+        const machine = machineInHand();
         const lines = items.map(({ quantity, part }) => quotes.line(quantity, part.partNumber, part.active));
-        const message = quotes.confirmMessage(name, lines);
+        const message = quotes.confirmMessage(name, lines) + (machine ? `\n\n${machines.quoteIsFor(machine)}` : '');
         if (await askToConfirm({ title: quotes.confirmTitle, message, confirmLabel: quotes.confirm })) {
             await queueQuote({ listId, listName: name }, items);
         }

@@ -1,24 +1,39 @@
 import type { FoundPart } from '@contract/search.contract';
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { CameraView } from 'expo-camera';
+import { type RefObject, useCallback, useEffect, useRef, useState } from 'react';
 
+import { fit } from '../../i18n/machines';
+import { plates } from '../../i18n/plates';
 import { scanner } from '../../i18n/scanner';
-import { barcodeDecoder } from '../../platform/barcodeDecoder';
 import { haptics } from '../../platform/haptics';
 import { preparePart } from '../../services/catalogue/browsing.service';
+import type { ListRef } from '../../services/lists/lists.service';
+import { confirmFit } from '../../services/machines/fit.service';
 import { pickFromGallery } from '../../services/photos.service';
 import { codeInPicture } from '../../services/search/decoder.service';
 import { lookUpScan } from '../../services/search/scans.service';
-import { showToast } from '../../stores/overlays.store';
+import { showFailure } from '../../stores/overlays.store';
 import { rememberPart } from '../../stores/searchHistory.store';
+import { addToList } from '../lists/useListActions';
+import { type PlateScanner, usePlateScan } from '../plates/usePlateScan';
+
+const PHOTO_SETTINGS = { quality: 0.9, imageType: 'jpg' } as const;
 
 /** A code that opened nothing. */
 export interface Miss {
     code: string;
     reason: 'notFound' | 'unchecked';
+    /** For a code that was seen, not typed. A plate's own barcode is seldom in the catalogue, but its model may be. */
+    readText?(): void;
 }
 
 export interface Scanner {
+    camera: RefObject<CameraView | null>;
+    plate: PlateScanner;
+    /** While there is one, a scanned part is added to it and the Scanner stays open. */
+    list: ListRef | undefined;
+    setList(list: ListRef | undefined): void;
     isChecking: boolean;
     miss: Miss | undefined;
     /** A code that the camera has already read. It waits for a tap, or Back would bounce straight forward. */
@@ -27,7 +42,9 @@ export interface Scanner {
     /** For the camera, which reports a code many times a second. It never changes: the web camera keeps its first. */
     onCameraCode(code: string): void;
     lookUp(code: string): void;
+    takePart(part: FoundPart): void;
     scanPicture(): void;
+    photograph(): void;
     closeMiss(): void;
     /** Closes the miss, and lets the camera read the same code again. */
     retry(): void;
@@ -49,80 +66,92 @@ export function useOpenScanResult(): (code: string, parts: FoundPart[]) => void 
 export function useScanner(): Scanner {
     const navigation = useNavigation();
     const openResult = useOpenScanResult();
+    const plate = usePlateScan();
+    const [list, setList] = useState<ListRef>();
     const [isChecking, setIsChecking] = useState(false);
     const [miss, setMiss] = useState<Miss>();
     const [repeatedCode, setRepeatedCode] = useState<string>();
     const [pictureFailure, setPictureFailure] = useState<string>();
-    // Refs, since reads come faster than renders. The camera stays locked while a read's result is on screen.
-    const isCameraLocked = useRef(false);
+    const camera = useRef<CameraView>(null);
+    // Refs, since reads come faster than renders.
+    const tasksUnderWay = useRef(0);
     const seenCodes = useRef(new Set<string>());
     const lookUps = useRef(0);
 
-    useFocusEffect(
-        useCallback(() => {
-            isCameraLocked.current = false;
-            return () => void (isCameraLocked.current = true);
-        }, [])
-    );
+    /** The camera's reads are ignored until the task is done. */
+    function run(task: () => Promise<void>, failure?: string): void {
+        tasksUnderWay.current++;
+        setPictureFailure(undefined);
+        task()
+            .catch((error: Error) => (failure ? setPictureFailure(failure) : showFailure(error)))
+            .finally(() => tasksUnderWay.current--);
+    }
 
-    const lookUp = useCallback(
-        async (code: string) => {
-            const turn = ++lookUps.current;
-            isCameraLocked.current = true;
-            seenCodes.current.add(code);
-            setRepeatedCode(undefined);
-            setPictureFailure(undefined);
-            setIsChecking(true);
-            const parts = await lookUpScan(code).catch((error: Error) => error);
-            if (turn !== lookUps.current) return;
-            setIsChecking(false);
-            if (!navigation.isFocused()) return;
-            if (parts instanceof Error) {
-                isCameraLocked.current = false;
-                return showToast({ tone: 'danger', message: parts.message });
-            }
-            if (parts?.length) return openResult(code, parts);
-            haptics.warning();
-            setMiss({ code, reason: parts ? 'notFound' : 'unchecked' });
-        },
-        [navigation, openResult]
-    );
+    async function take(code: string, parts: FoundPart[]): Promise<void> {
+        const [part, other] = parts;
+        // Several matches need a choice, and a withdrawn part's own screen names its successor.
+        if (!list || !part?.active || other) return openResult(code, parts);
+        if (await confirmFit([part], fit.addAnyway)) await addToList(list, part, { namesPart: true });
+    }
 
-    const onCameraCode = useCallback(
-        (code: string) => {
-            if (isCameraLocked.current || !code) return;
-            if (seenCodes.current.has(code)) return setRepeatedCode(code);
-            haptics.success();
-            void lookUp(code);
-        },
-        [lookUp]
-    );
+    async function lookUp(code: string, readText?: () => void): Promise<void> {
+        const turn = ++lookUps.current;
+        seenCodes.current.add(code);
+        setRepeatedCode(undefined);
+        setIsChecking(true);
+        const parts = await lookUpScan(code).finally(() => turn === lookUps.current && setIsChecking(false));
+        // A later code takes an earlier one's place, except that every one counts towards a list.
+        if ((turn !== lookUps.current && !list) || !navigation.isFocused()) return;
+        if (parts?.length) return take(code, parts);
+        haptics.warning();
+        setMiss({ code, reason: parts ? 'notFound' : 'unchecked', readText });
+    }
+
+    function photograph(): void {
+        // The shutter wins over a barcode that is still being looked up.
+        lookUps.current++;
+        setIsChecking(false);
+        run(async () => {
+            const photo = await camera.current?.takePictureAsync(PHOTO_SETTINGS);
+            if (photo) plate.read(photo.uri);
+        }, scanner.noPhoto);
+    }
 
     async function scanPicture(): Promise<void> {
         const [uri] = await pickFromGallery(1);
         if (!uri) return;
         const code = await codeInPicture(uri);
-        if (code) return lookUp(code);
-        setPictureFailure(barcodeDecoder.readsOnlyQrFromPictures ? scanner.pictureUnreadQrOnly : scanner.pictureUnread);
+        if (code) run(() => lookUp(code, () => plate.read(uri)));
+        else plate.read(uri);
     }
 
-    function closeMiss(): void {
-        setMiss(undefined);
-        isCameraLocked.current = false;
+    function hearCamera(code: string): void {
+        if (!code || tasksUnderWay.current > 0 || miss || plate.scan || !navigation.isFocused()) return;
+        if (seenCodes.current.has(code)) return setRepeatedCode(code);
+        haptics.success();
+        run(() => lookUp(code, photograph));
     }
+    const latestHearing = useRef(hearCamera);
+    useEffect(() => void (latestHearing.current = hearCamera));
 
     return {
+        camera,
+        plate,
+        list,
+        setList,
         isChecking,
         miss,
         repeatedCode,
         pictureFailure,
-        onCameraCode,
-        lookUp: (code) => void lookUp(code),
-        scanPicture: () => void scanPicture().catch(() => setPictureFailure(scanner.pictureUnread)),
-        closeMiss,
+        onCameraCode: useCallback((code) => latestHearing.current(code), []),
+        lookUp: (code) => run(() => lookUp(code)),
+        takePart: (part) => run(() => take(part.partNumber, [part])),
+        scanPicture: () => void scanPicture().catch(() => setPictureFailure(plates.failures.notPicture)),
+        photograph,
+        closeMiss: () => setMiss(undefined),
         retry() {
             if (miss) seenCodes.current.delete(miss.code);
-            closeMiss();
+            setMiss(undefined);
         }
     };
 }

@@ -4,6 +4,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { HomeModels } from '../../components/catalogue/HomeModels';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { HomeTiles } from '../../components/home/HomeTiles';
+import { HomeMachines } from '../../components/machines/HomeMachines';
+import { MachineBar } from '../../components/machines/MachineBar';
 import { Column } from '../../components/Stack';
 import { AboutSection } from '../../components/supplier/AboutSection';
 import { CONTENT_WIDTH, space } from '../../constants/theme';
@@ -13,7 +15,9 @@ export function HomeScreen(): ReactElement {
         <Column gap="none" grow>
             <HomeHeader />
             <ScrollView contentContainerStyle={styles.content}>
+                <MachineBar />
                 <HomeTiles />
+                <HomeMachines />
                 <HomeModels />
                 <AboutSection />
             </ScrollView>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ListItems } from '../../components/lists/ListItems';
 import { ListOptions } from '../../components/lists/ListOptions';
 import { RefusedEdits } from '../../components/lists/RefusedEdits';
+import { MachineBar } from '../../components/machines/MachineBar';
 import { ReadView } from '../../components/ReadView';
 import { RequestQuoteButton } from '../../components/requests/RequestQuoteButton';
 import { Screen } from '../../components/Screen';
@@ -25,6 +26,7 @@ export function ListScreen({ route, navigation }: ScreenProps<'List'>): ReactEle
             actions={list && <ListOptions list={list} onDeleted={showAll.onPress} />}
             footer={list && <RequestQuoteButton list={list} />}
         >
+            <MachineBar inset />
             <RefusedEdits read={read} listId={route.params.id} />
             <ReadView read={read}>
                 {() =>

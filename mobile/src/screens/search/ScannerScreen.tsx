@@ -4,12 +4,15 @@ import { StyleSheet } from 'react-native';
 
 import { Callout } from '../../components/Callout';
 import { IconButton } from '../../components/IconButton';
+import { MachineBar } from '../../components/machines/MachineBar';
+import { PlateSheet } from '../../components/plates/PlateSheet';
 import { Screen } from '../../components/Screen';
 import { CameraUnavailable } from '../../components/search/CameraUnavailable';
 import { CodeEntry } from '../../components/search/CodeEntry';
 import { MissSheet } from '../../components/search/MissSheet';
 import { RecentScansSheet } from '../../components/search/RecentScansSheet';
 import { ScanCamera } from '../../components/search/ScanCamera';
+import { ScanIntoList } from '../../components/search/ScanIntoList';
 import { Column } from '../../components/Stack';
 import { space } from '../../constants/theme';
 import { useCameraAccess } from '../../hooks/search/useCameraAccess';
@@ -29,7 +32,12 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
     return (
         <Screen title={copy.title} actions={recentButton}>
             <Column grow style={styles.content}>
-                <CodeEntry isListening={isUncovered && !scanner.miss} onCode={scanner.lookUp} />
+                <MachineBar />
+                <CodeEntry
+                    key={scanner.list?.id}
+                    isListening={isUncovered && !scanner.miss && !scanner.plate.scan}
+                    onCode={scanner.lookUp}
+                />
                 <Callout tone="warning" message={scanner.pictureFailure} />
                 {camera.state === 'denied' || camera.state === 'failed' ? (
                     <CameraUnavailable camera={camera} scanner={scanner} />
@@ -40,7 +48,9 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
                         onFailure={camera.onFailure}
                     />
                 )}
+                <ScanIntoList scanner={scanner} />
             </Column>
+            <PlateSheet plate={scanner.plate} onPart={scanner.takePart} onCode={scanner.lookUp} />
             <MissSheet scanner={scanner} />
             <RecentScansSheet
                 visible={showsRecent}

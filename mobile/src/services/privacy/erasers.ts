@@ -6,6 +6,7 @@ import { push } from '../../platform/push';
 import { useRecentlyBrowsedStore } from '../../stores/catalogue.store';
 import { forgetComposerTexts } from '../../stores/drafts.store';
 import { useOverlaysStore } from '../../stores/overlays.store';
+import { useMachinesStore } from '../../stores/machines.store';
 import { useReadingStore } from '../../stores/reading.store';
 import { useScansStore } from '../../stores/scans.store';
 import { useSearchHistoryStore } from '../../stores/searchHistory.store';
@@ -34,6 +35,7 @@ export const ERASERS: Eraser[] = [
     { of: 'history', erase: useSearchHistoryStore.erase },
     { of: 'history', erase: useScansStore.erase },
     { of: 'history', erase: useRecentlyBrowsedStore.erase },
+    { of: 'history', erase: useMachinesStore.erase },
     { of: 'history', erase: useReadingStore.erase },
     { of: 'history', erase: () => forgetReads(({ queryKey }) => holdsTypedText(queryKey)) },
     { of: 'history', erase: () => useOverlaysStore.setState({ announcements: [] }) },

@@ -1,7 +1,7 @@
 import { MAX_SCAN_LENGTH } from '@contract/search.contract';
 import { type BarcodeScanningResult, type BarcodeType, scanFromURLAsync } from 'expo-camera';
 
-import { barcodeDecoder } from '../../platform/barcodeDecoder';
+import { prepareBarcodeDecoder } from '../../platform/barcodeDecoder';
 
 export const BARCODE_TYPES: BarcodeType[] = [
     'ean13',
@@ -22,7 +22,7 @@ export function codeIn({ raw, data }: BarcodeScanningResult): string {
 
 /** Empty when the picture holds no code, or is not a picture. */
 export async function codeInPicture(uri: string): Promise<string> {
-    barcodeDecoder.prepare();
+    prepareBarcodeDecoder();
     const [result] = await scanFromURLAsync(uri, BARCODE_TYPES).catch(() => []);
     return result ? codeIn(result) : '';
 }

@@ -1,0 +1,62 @@
+import { getModel, type ModelDetail } from '@contract/catalogue.contract';
+import compact from 'lodash/compact';
+import isEqual from 'lodash/isEqual';
+import map from 'lodash/map';
+import { useEffect } from 'react';
+
+import { provideForOffline } from '../../services/machines/provision.service';
+import { useConnectionStore } from '../../stores/connection.store';
+import { useDownloadsStore } from '../../stores/downloads.store';
+import { machineInHand, takeInHand, useFitmentStore, useMachinesStore } from '../../stores/machines.store';
+import { useSavedModel } from '../catalogue/useSavedModels';
+import { useNow } from '../useNow';
+import { useRead } from '../useRead';
+import { useMachineInHand, useMachines } from './useMachines';
+
+function useModelOf(modelId: string | null | undefined): ModelDetail | undefined {
+    return useRead(getModel, { params: { id: modelId ?? '' } }, { enabled: Boolean(modelId) }).data;
+}
+
+/** How much of a machine's model is on the device. */
+export function useOfflineProvision(modelId: string | null): {
+    model?: ModelDetail;
+    isSaved: boolean;
+    manualsKept: number;
+} {
+    const model = useModelOf(modelId);
+    const manualsKept = useDownloadsStore(({ copies }) => model?.manuals.filter(({ id }) => id in copies).length ?? 0);
+    return { model, isSaved: useSavedModel(modelId ?? '') !== undefined, manualsKept };
+}
+
+/** Keeps the machine in hand true, and My machines ready for a place with no signal. */
+export function useMachineWork(): void {
+    const inHand = useMachineInHand();
+    const model = useModelOf(inHand?.modelId);
+    const machines = useMachines().data;
+    const { isOnline, isMetered } = useConnectionStore();
+    const now = useNow();
+
+    useEffect(() => {
+        if (useMachinesStore.getState().inHand && !machineInHand()) takeInHand(null);
+    }, [now]);
+
+    useEffect(() => {
+        const parts = new Map(model?.parts.map((part) => [part.id, part]));
+        useFitmentStore.setState({ fitment: model && { model: model.name, parts } });
+    }, [model]);
+
+    // It follows edits of the kept machine, also from another device. Once that is removed, only its model stays in hand.
+    useEffect(() => {
+        const held = machineInHand();
+        if (!held?.id || !machines) return;
+        const { id, name, ...unkept } = held;
+        const current = machines.find((machine) => machine.id === id) ?? unkept;
+        if (!isEqual(current, held)) useMachinesStore.setState({ inHand: current });
+    }, [machines]);
+
+    const heldId = inHand?.id;
+    useEffect(() => {
+        const wanted = machines?.filter(({ id }) => !isMetered || id === heldId);
+        if (isOnline) provideForOffline(compact(map(wanted, 'modelId')));
+    }, [machines, heldId, isOnline, isMetered]);
+}
