@@ -2,31 +2,16 @@ import sharp from 'sharp';
 
 import type { BrowserApp } from '../support/browserApp';
 import { seedPart } from '../support/catalogue';
-import { drawLabel, fakeCamera } from '../support/fakeCamera';
-import { expect, test as journey } from '../support/journey';
-
-const test = journey.extend<{ camera: ReturnType<typeof fakeCamera> }>({
-    // eslint-disable-next-line no-empty-pattern
-    camera: async ({}, use) => {
-        const camera = fakeCamera();
-        await use(camera);
-        camera.remove();
-    }
-});
+import { drawLabel } from '../support/fakeCamera';
+import { expect } from '../support/journey';
+import { NO_CAMERA, scanPicture, test } from '../support/scanning';
 
 const PUMP = { partNumber: 'AB-1234', name: 'Drain pump', barcodes: ['5012345678900'] };
-const NO_CAMERA = { args: ['--use-fake-device-for-media-stream', '--deny-permission-prompts'] };
 
 async function enterCode(app: BrowserApp, code: string) {
     // As a Bluetooth scanner does: into whatever has the focus.
     await expect(app.field('Barcode or part number')).toBeFocused();
     await app.page.keyboard.type(`${code}\n`);
-}
-
-async function scanPicture(app: BrowserApp, buffer: Buffer) {
-    const chooser = app.page.waitForEvent('filechooser');
-    await app.button('Scan a picture').click();
-    await (await chooser).setFiles({ name: 'label.png', mimeType: 'image/png', buffer });
 }
 
 const expectPart = (app: BrowserApp, id: string) => expect(app.page).toHaveURL(new RegExp(`/parts/${id}$`));
@@ -112,7 +97,9 @@ test('without the camera, codes are typed or read from a picture', async ({ serv
 
     const blank = sharp({ create: { width: 64, height: 64, channels: 3, background: 'white' } });
     await scanPicture(app, await blank.png().toBuffer());
-    await expect(app.text('No code could be read in that picture')).toBeVisible();
+    await expect(app.text('No code or text could be read')).toBeVisible();
+    await app.checkScreen('plate-unread');
+    await app.button('Take another photo').click();
     await scanPicture(app, await drawLabel('ean13', '5012345678900'));
     await expectPart(app, id);
 
@@ -152,4 +139,29 @@ test('offline, a known code opens its part and an unknown one is checked on reco
     await expect(app.text('Checked 0712345678904: FN-7 Fan motor')).toBeVisible();
     await app.button('View').click();
     await expectPart(app, fan.id);
+});
+
+test('with a list chosen, the Scanner stays open and each scan adds one', async ({ server, camera, launchApp }) => {
+    await seedPart(server.db, PUMP);
+    await seedPart(server.db, { partNumber: 'FN-7', name: 'Fan motor' });
+    const account = await server.account();
+    const { body: van } = await account.api.post('/lists').send({ name: 'Van 1' });
+    await camera.pointAt('ean13', '5012345678900');
+    const app = await launchApp(camera.launchOptions);
+    await app.openAs(account, 'scan');
+    await expect(app.page).toHaveURL(/parts/);
+    await app.button('Back').click();
+
+    await app.button('Add scans to a list').click();
+    await app.button(/^Van 1/).click();
+    await expect(app.text(/AB-1234 Drain pump. Added/)).toBeVisible();
+    await app.button('Add another 5012345678900').click();
+    await app.checkScreen('scanner-adding');
+    await app.field('Barcode or part number').focus();
+    await app.page.keyboard.type('FN-7\nFN-7\nFN-7\n');
+
+    await expect
+        .poll(async () => (await account.api.get(`/lists/${van.id}`)).body.items.map((item: any) => item.quantity))
+        .toEqual([2, 3]);
+    await expect(app.page).toHaveURL(/scan$/);
 });

@@ -27,17 +27,18 @@ export function fakeCamera() {
         permissions: ['camera'],
         args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${file}`]
     };
+
+    async function show(picture: Buffer) {
+        const brightness = await sharp(picture).resize(WIDTH, HEIGHT).greyscale().extractChannel(0).raw().toBuffer();
+        const noColour = Buffer.alloc((WIDTH * HEIGHT) / 2, 128);
+        const header = Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F5:1 Ip A1:1 C420jpeg\nFRAME\n`);
+        writeFileSync(file, Buffer.concat([header, brightness, noColour]));
+    }
+
     return {
         launchOptions,
-        async pointAt(symbology: string, text: string) {
-            const brightness = await sharp(await drawLabel(symbology, text))
-                .extractChannel(0)
-                .raw()
-                .toBuffer();
-            const noColour = Buffer.alloc((WIDTH * HEIGHT) / 2, 128);
-            const header = Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F5:1 Ip A1:1 C420jpeg\nFRAME\n`);
-            writeFileSync(file, Buffer.concat([header, brightness, noColour]));
-        },
+        show,
+        pointAt: async (symbology: string, text: string) => show(await drawLabel(symbology, text)),
         remove: () => rmSync(folder, { recursive: true })
     };
 }

@@ -6,6 +6,7 @@ jest.mock('@react-native-community/netinfo', () => require('@react-native-commun
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({}));
 
 jest.mock('../../src/config/server', () => {
     process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1:9';

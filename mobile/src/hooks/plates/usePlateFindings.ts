@@ -11,6 +11,8 @@ import { lookUpPlate } from '../../services/plates/plateLookUp.service';
 import { useMachines } from '../machines/useMachines';
 import { useDebounced } from '../useDebounced';
 
+const TYPING_PAUSE_MS = 300;
+
 const NOTHING_READ: PlateReading = {
     fields: { manufacturer: '', model: '', serial: '', partNumber: '' },
     lines: [],
@@ -32,7 +34,7 @@ export interface PlateFindings {
 /** What a reading leads to. Once any field is corrected, only the fields count. */
 export function usePlateFindings(reading = NOTHING_READ): PlateFindings {
     const [corrected, setCorrected] = useState<PlateFields>();
-    const settled = useDebounced(corrected);
+    const settled = useDebounced(corrected, TYPING_PAUSE_MS);
     const question = settled
         ? { text: plateQuery(settled), codes: compact([settled.partNumber.trim()]), partNumber: settled.partNumber }
         : {

@@ -138,7 +138,11 @@ export function useScanner(): Scanner {
         camera,
         plate,
         list,
-        setList,
+        setList(chosen) {
+            if (chosen && !list) seenCodes.current.clear();
+            setRepeatedCode(undefined);
+            setList(chosen);
+        },
         isChecking,
         miss,
         repeatedCode,

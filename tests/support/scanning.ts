@@ -1,0 +1,20 @@
+import type { BrowserApp } from './browserApp';
+import { fakeCamera } from './fakeCamera';
+import { test as journey } from './journey';
+
+export const test = journey.extend<{ camera: ReturnType<typeof fakeCamera> }>({
+    // eslint-disable-next-line no-empty-pattern
+    camera: async ({}, use) => {
+        const camera = fakeCamera();
+        await use(camera);
+        camera.remove();
+    }
+});
+
+export const NO_CAMERA = { args: ['--use-fake-device-for-media-stream', '--deny-permission-prompts'] };
+
+export async function scanPicture(app: BrowserApp, buffer: Buffer) {
+    const chooser = app.page.waitForEvent('filechooser');
+    await app.button('Scan a picture').click();
+    await (await chooser).setFiles({ name: 'label.png', mimeType: 'image/png', buffer });
+}
