@@ -12,6 +12,12 @@ test('the catalogue is the same on every run', () => {
     expect(JSON.stringify([...generateCatalogue(300)])).toBe(JSON.stringify([...generateCatalogue(300)]));
 });
 
+test('the demo has the model whose plate is docs/plate.jpg', () => {
+    expect(makers.find(({ name }) => name === 'Norvale')?.models).toContainEqual(
+        expect.objectContaining({ name: 'Primaplus 100' })
+    );
+});
+
 test('the demo has every sector and stock state, finished names and valid barcodes', () => {
     expect(uniq(makers.map(({ sector }) => sector))).toEqual(SECTORS);
     const states = parts.map(({ quantity, dueInDays }) =>

@@ -3,22 +3,25 @@ import { type PartSummary, partSummarySchema } from '@contract/parts.contract';
 import { useNavigation } from '@react-navigation/native';
 import throttle from 'lodash/throttle';
 
+import { machineInHand } from '../../stores/machines.store';
 import { currentSession } from '../../stores/session.store';
 import { useSignInGate } from '../useSignInGate';
 import { useUser } from '../useUser';
 import { type Attachment, queueMessage } from './useComposer';
 
 export type ChatSubject =
-    | { part: PartSummary }
-    | { model: ModelCard; serial?: string }
-    | { manual: ManualCard & { sha256: string }; page: number };
+    { part: PartSummary } | { model: ModelCard } | { manual: ManualCard & { sha256: string }; page: number };
 
 const DOUBLE_TAP_MS = 700;
 
 /** Only what the card shows: a whole model with its parts is too much to queue. */
 export function attachmentOf(subject: ChatSubject): Attachment {
     if ('part' in subject) return { part: partSummarySchema.parse(subject.part) };
-    if ('model' in subject) return { model: modelCardSchema.parse(subject.model), serial: subject.serial };
+    if ('model' in subject) {
+        const machine = machineInHand();
+        const serial = (machine?.modelId === subject.model.id && machine.serial) || undefined;
+        return { model: modelCardSchema.parse(subject.model), serial };
+    }
     return { manual: manualCardSchema.parse(subject.manual), manualSha256: subject.manual.sha256, page: subject.page };
 }
 
