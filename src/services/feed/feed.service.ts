@@ -1,13 +1,17 @@
 import { sql } from 'kysely';
+import chunk from 'lodash/chunk';
 
 import { FEED_KINDS, type FeedPage } from '../../../contract/feed.contract';
 import type { Db } from '../../database/schema';
 import { canResume, headOfLog, latestMark, walkAfter } from './changeLog.service';
 import { confirmationsFor } from './confirmations.service';
 import { type Cursor, readCursor, ROW_KINDS, type RowKind, scopeOf, type Walk, writeCursor } from './feedCursor';
-import { changedIds, everyId, type FeedRow, feedRows, ROWS_PER_READ } from './feedRows';
+import { changedIds, everyId, type FeedRow, feedRows, idsAfter } from './feedRows';
 
 const MAX_PAGE_CHARACTERS = 1_000_000;
+const MAX_ROWS_OF_A_KIND = 10_000;
+// Parts with long descriptions fill a page early, and little is then read in vain.
+const ROWS_PER_READ = 500;
 
 export interface FeedRequest {
     cursor?: string;
@@ -28,15 +32,16 @@ async function takeRows(db: Db, from: string, walk: Walk, makers?: string[]): Pr
     const rows: PageRows = {};
     let room = MAX_PAGE_CHARACTERS;
     for (const [place, kind] of walk.kinds.entries()) {
-        const ids = walk.through ? changedIds(kind, from, walk.through) : everyId(kind, makers);
-        const after = place === 0 ? walk.after : '0';
-        const next = sql`select id from (${ids}) ids where id > ${after} order by id limit ${ROWS_PER_READ[kind]}`;
+        const source = walk.through ? changedIds(kind, from, walk.through) : everyId(kind, makers);
+        const ids = await idsAfter(db, source, place === 0 ? walk.after : '0', MAX_ROWS_OF_A_KIND);
         const taken: FeedRow[] = (rows[kind] = []);
-        for (const row of await feedRows(db, kind, next, walk.through ? makers : undefined)) {
-            taken.push(row);
-            room -= (row.json?.length ?? 0) + (row.stock?.length ?? 0);
-            if (room <= 0 || taken.length === ROWS_PER_READ[kind]) {
-                return { rows, rest: { ...walk, kinds: walk.kinds.slice(place), after: row.id } };
+        for (const batch of chunk(ids, ROWS_PER_READ)) {
+            for (const row of await feedRows(db, kind, batch, walk.through ? makers : undefined)) {
+                taken.push(row);
+                room -= (row.json?.length ?? 0) + (row.stock?.length ?? 0);
+                if (room <= 0 || taken.length === MAX_ROWS_OF_A_KIND) {
+                    return { rows, rest: { ...walk, kinds: walk.kinds.slice(place), after: row.id } };
+                }
             }
         }
     }

@@ -17,17 +17,8 @@ export interface FeedRow {
     isOutside?: boolean;
 }
 
-export const ROWS_PER_READ: Record<RowKind, number> = {
-    makers: 5_000,
-    synonyms: 2_000,
-    models: 5_000,
-    manuals: 1_000,
-    parts: 3_000,
-    stock: 10_000
-};
-
 /** The ids of the parts that those makers make, or that fit their models. */
-export function partsOfMakers(makers: string[] | undefined): Sql {
+function partsOfMakers(makers: string[] | undefined): Sql {
     if (!makers) return sql`select id from parts`;
     return sql`
         select id from parts where manufacturer_id = any(${makers})
@@ -45,6 +36,13 @@ export function changedIds(kind: RowKind, from: string, through: string): Sql {
     return sql`
         select distinct unnest(ids) as id from catalogue_changes
         where position > ${from} and position <= ${through} and kind = ${kind}`;
+}
+
+export async function idsAfter(db: Db, ids: Sql, after: string, limit: number): Promise<string[]> {
+    const { rows } = await sql<{ list: string | null }>`
+        select string_agg(id::text, ',' order by id) as list
+        from (select id from (${ids}) ids where id > ${after} order by id limit ${limit}) next`.execute(db);
+    return rows[0]?.list?.split(',') ?? [];
 }
 
 // A subquery for each id keeps to the indexes, whatever the planner believes of a table that an import has just filled.
@@ -67,11 +65,7 @@ const TUPLES = {
     parts: tupleFrom(
         'parts',
         sql`id, manufacturer_id, part_number, name, description, category, barcodes, image_urls, spin_set_id, active,
-            array(
-                select old_number from part_replacements
-                where part_id = t.id and fold_case(old_number) <> fold_case(part_number)
-                order by old_number collate natural_order
-            ),
+            array(select old_number from part_replacements where part_id = t.id order by old_number),
             array(select model_id from part_models where part_id = t.id order by model_id),
             (select jsonb_object_agg(model_id, note) from part_models where part_id = t.id and note is not null),
             stock_code`
@@ -79,8 +73,7 @@ const TUPLES = {
     stock: stockTuple
 };
 
-async function manualRows(db: Db, wanted: Sql): Promise<FeedRow[]> {
-    const ids = (await wanted.$castTo<{ id: string }>().execute(db)).rows.map(({ id }) => id);
+async function manualRows(db: Db, ids: string[]): Promise<FeedRow[]> {
     const listed = await db
         .selectFrom('manualSummaries')
         .selectAll()
@@ -90,9 +83,9 @@ async function manualRows(db: Db, wanted: Sql): Promise<FeedRow[]> {
     return ids.map((id) => ({ id, json: texts.get(id) ?? null }));
 }
 
-/** The present state of the records whose ids a query gives, in order of id. */
-export async function feedRows(db: Db, kind: RowKind, wanted: Sql, makers?: string[]): Promise<FeedRow[]> {
-    if (kind === 'manuals') return manualRows(db, wanted);
+/** The present state of the records, in order of id. */
+export async function feedRows(db: Db, kind: RowKind, ids: string[], makers?: string[]): Promise<FeedRow[]> {
+    if (kind === 'manuals') return manualRows(db, ids);
     const columns = [sql`id`, sql`${TUPLES[kind]} as json`];
     if (kind === 'parts') columns.push(sql`${stockTuple} as stock`);
     if (makers && (kind === 'parts' || kind === 'stock')) {
@@ -100,5 +93,6 @@ export async function feedRows(db: Db, kind: RowKind, wanted: Sql, makers?: stri
             sql`(select id from (${partsOfMakers(makers)}) chosen where id = wanted.id) is null as is_outside`
         );
     }
-    return (await sql<FeedRow>`select ${sql.join(columns)} from (${wanted}) wanted order by id`.execute(db)).rows;
+    const wanted = sql`unnest(${ids}::bigint[]) as wanted (id)`;
+    return (await sql<FeedRow>`select ${sql.join(columns)} from ${wanted} order by id`.execute(db)).rows;
 }

@@ -5,17 +5,18 @@ import { sql } from 'kysely';
 
 import { type CatalogueSize, FEED_KINDS } from '../../../contract/feed.contract';
 import type { Db } from '../../database/schema';
-import { everyId, feedRows, ROWS_PER_READ } from './feedRows';
+import { everyId, feedRows, idsAfter } from './feedRows';
 
+const SAMPLE_SIZE = 2_000;
 // A copy's file, with its indexes, against the text that filled it. The feed benchmark checks the estimate.
 const STORED_BYTES_PER_CHARACTER = 1.5;
 
-/** Scales up the size of the first page of each kind. */
+/** Scales up the size of the first records of each kind. */
 export async function estimateCopySize(db: Db, makers?: string[]): Promise<CatalogueSize> {
     const size = { parts: 0, sentBytes: 0, storedBytes: 0 };
     for (const kind of FEED_KINDS) {
         const ids = everyId(kind, makers);
-        const sample = await feedRows(db, kind, sql`${ids} order by id limit ${ROWS_PER_READ[kind]}`);
+        const sample = await feedRows(db, kind, await idsAfter(db, ids, '0', SAMPLE_SIZE));
         if (sample.length === 0) continue;
         const { rows } = await sql<{ count: number }>`select count(*)::integer from (${ids}) ids`.execute(db);
         const count = rows[0]?.count ?? 0;
