@@ -42,7 +42,8 @@ export function sql(pieces: TemplateStringsArray, ...values: (Sql | SqlValue | o
     values.forEach((value, place) => {
         if (value instanceof Sql) parameters.push(...value.parameters);
         else parameters.push(typeof value === 'object' && value !== null ? JSON.stringify(value) : value);
-        text += (value instanceof Sql ? value.text : '?') + pieces[place + 1];
+        // The plus hides a value from the planner, which would else prepare a LIMIT or GLOB anew for each one.
+        text += (value instanceof Sql ? value.text : '+?') + pieces[place + 1];
     });
     return new Sql(text, parameters);
 }
@@ -54,8 +55,15 @@ export function anyOf(values: SqlValue[]): Sql {
 
 /** Selects rows that travel as one parameter, since each call into SQLite is costly on a phone. */
 export function selectRows(rows: unknown[][]): Sql {
-    const columns = new Sql((rows[0] ?? []).map((_, place) => `value->>${place} as c${place}`).join(', '));
-    return sql`select ${columns} from json_each(${rows})`;
+    const columns = new Sql((rows[0] ?? []).map((_, place) => `row->>'$[${place}]' as c${place}`).join(', '));
+    // The offset keeps SQLite from merging the two selects, which would parse a row again for each column.
+    return sql`select ${columns} from (select jsonb(value) as row from json_each(${rows}) limit -1 offset 0)`;
+}
+
+/** Selects `key` and `value`, four times as fast as rows. Keys may repeat, and hold only letters and digits. */
+export function selectPairs(pairs: [key: string, value: number][]): Sql {
+    const members = pairs.map((pair) => `"${pair[0]}":${pair[1]}`);
+    return sql`select key, value from json_each(${`{${members.join()}}`})`;
 }
 
 /** Each row has a value for every column of the table, in order. */

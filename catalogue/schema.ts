@@ -53,6 +53,8 @@ const TABLES = [
 const SCHEMA = [
     ...TABLES.map((table) => `create table ${table}`),
     ...TEXT_INDEXES.map((name) => `create virtual table ${name} using ${TEXT_INDEX}`),
+    // Small pages let a search for a rare word and a common one skip most of the common one's entries.
+    `insert into part_words (part_words, rank) values ('pgsz', 500)`,
     'create index models_in_order on models (maker_id, sort_key)',
     'create index models_by_type on models (maker_id, equipment_type, sort_key) where equipment_type is not null',
     'create index models_of_manual on manual_models (manual_id)',
@@ -61,11 +63,14 @@ const SCHEMA = [
 ];
 
 /** Makes the tables in an empty database. False if it holds a copy of another version, which cannot be used. */
-export function prepareCopy(db: CatalogueDb): Promise<boolean> {
-    return inTransaction(db, async () => {
-        const version = (await sql`pragma user_version`.first<{ user_version: number }>(db))?.user_version;
-        if (version) return version === COPY_VERSION;
+export async function prepareCopy(db: CatalogueDb): Promise<boolean> {
+    const version = (await sql`pragma user_version`.first<{ user_version: number }>(db))?.user_version;
+    if (version) return version === COPY_VERSION;
+    // The file then shrinks when rows go. The setting takes hold at a vacuum.
+    await sql`pragma auto_vacuum = full`.run(db);
+    await sql`vacuum`.run(db);
+    await inTransaction(db, async () => {
         for (const statement of SCHEMA) await new Sql(statement).run(db);
-        return true;
     });
+    return true;
 }

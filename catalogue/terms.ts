@@ -74,11 +74,9 @@ export function readName(name: string): NameReading {
         (hash, letter) => (hash * 31 + letter.charCodeAt(0)) % KINDS_PER_LENGTH,
         0
     );
-    return {
-        terms: [...new Set(tokens.flatMap(({ text }) => termsOf(text)))],
-        heads,
-        rank: length * KINDS_PER_LENGTH + kind
-    };
+    const terms: string[] = [];
+    for (const { text } of tokens) terms.push(...termsOf(text));
+    return { terms, heads, rank: length * KINDS_PER_LENGTH + kind };
 }
 
 // A row of `part_words` is numbered by its part's rank and then its id. The index therefore gives the shortest names
@@ -93,12 +91,15 @@ export function partIdOf(entry: Sql): Sql {
     return sql`(${entry} & ((1 << ${ID_BITS}) - 1))`;
 }
 
+// Half of a rare ideograph is not text that SQLite can hold.
+const HALF_CHARACTER = /[\ud800-\udfff]/g;
+
 /** Every four neighbouring characters of a key, with look-alikes made equal. */
 export function fragmentTermsOf(key: string): string[] {
-    const shape = [...lookAlikeKey(key)];
+    const shape = lookAlikeKey(key).replace(HALF_CHARACTER, '0');
     const terms: string[] = [];
     for (let end = MIN_FRAGMENT_LENGTH; end <= shape.length; end++) {
-        terms.push(FIELD.fragment + shape.slice(end - MIN_FRAGMENT_LENGTH, end).join(''));
+        terms.push(FIELD.fragment + shape.slice(end - MIN_FRAGMENT_LENGTH, end));
     }
     return terms;
 }

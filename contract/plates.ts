@@ -11,8 +11,9 @@ export const PART_LABEL = `(?:(?:part|pt|art|article|item|cat|order|oem|ref|teil
 const WORD = new RegExp(WORD_PATTERN, 'g');
 const LABEL_OF_MODEL = new RegExp(`\\b${MODEL_LABEL}(?![a-z])`, 'g');
 // A camera drops spaces, so the value may touch its label.
-const TOUCHING_LABELS = [/\b(?:model|type)/g, /\b(?:model ?n[or]|modell|typ)/g];
+const TOUCHING_LABELS = [/\b(?:model|type)/g, /\b(?:model ?n[or]|model[leo]|typ)/g];
 const OTHER_NUMBER = new RegExp(`\\b(?:${SERIAL_LABEL}|${PART_LABEL})(?![a-z])[ .:#]*(?:\\S*\\d\\S*)?`, 'g');
+const RATING_AFTER_LABEL = /(?<!\d ?)\b(?:volts|watts|amps)[\s:]+[\d./-]+(?![a-z\d])/g;
 // What separates one value from the next, where a dash or a point would continue it.
 const BREAK = /[\s,;:/()|]/;
 
@@ -48,7 +49,7 @@ export function readPlate(text: string): Plate {
             isJoined: folded[start - 1] === '-' && folded.slice(start, end).includes(' ')
         }))
         .filter(({ isJoined }) => !isJoined);
-    const asides = [...ratings, ...spansOf(OTHER_NUMBER)];
+    const asides = [...ratings, ...spansOf(RATING_AFTER_LABEL), ...spansOf(OTHER_NUMBER)];
     const labelled = new Set([LABEL_OF_MODEL, ...TOUCHING_LABELS].flatMap(spansOf).map(({ end }) => end));
 
     const words: string[] = [];

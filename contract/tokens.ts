@@ -1,3 +1,4 @@
+import { remembering } from './remembering';
 import { foldText, WORD_CHARACTERS, WORD_PATTERN } from './searchKey';
 
 /** The unit in which values are compared, how many of it this one is, and its spellings in folded text. */
@@ -68,6 +69,13 @@ export interface Size {
     isLength: boolean;
 }
 
+/** `matchAll` would copy the pattern on every call, and these patterns are long. */
+function matchesOf(pattern: RegExp, text: string): RegExpExecArray[] {
+    const matches: RegExpExecArray[] = [];
+    for (let match = pattern.exec(text); match; match = pattern.exec(text)) matches.push(match);
+    return matches;
+}
+
 function amountOf(written: string, factor: number): number {
     const fraction = /^(?:(\d+)[ -]+)?(\d+)\/(\d+)$/.exec(written);
     if (fraction) return Number(fraction[1] ?? 0) + Number(fraction[2]) / Number(fraction[3]);
@@ -90,14 +98,13 @@ function withPairs(terms: string[], separators: string[]): string[] {
     return [...terms, ...pairs];
 }
 
-/** Null for a token that is a word. */
-export function sizeOf(token: string): Size | null {
+function readSize(token: string): Size | null {
     if (!WHOLE_SIZE.test(token)) return null;
     const [numbers, values, separators]: [string[], string[], string[]] = [[], [], []];
     const bases = new Set<string>();
     let unit: { base: string; factor: number } | undefined;
     // From the right, since a unit is written once, at the end: 50-300 °C. "2 x 1.5 kW" counts two of them.
-    for (const [, mark, written = '', spelling = '', after = ''] of [...token.matchAll(VALUE_IN_SIZE)].reverse()) {
+    for (const [, mark, written = '', spelling = '', after = ''] of matchesOf(VALUE_IN_SIZE, token).reverse()) {
         const separator = /[x×*]/.test(after) ? 'x' : after;
         const isCount = separator === 'x' && !LENGTH_UNITS.includes(unit?.base ?? '');
         unit = UNIT_BY_SPELLING.get(spelling) ?? (isCount ? undefined : unit);
@@ -117,13 +124,12 @@ export function sizeOf(token: string): Size | null {
     };
 }
 
+/** Null for a token that is a word. */
+export const sizeOf = remembering(readSize);
+
 /** The words and sizes of text that is already folded. */
 export function tokensIn(folded: string): Token[] {
-    return Array.from(folded.matchAll(TOKEN), ({ 0: text, index }) => ({
-        text,
-        start: index,
-        end: index + text.length
-    }));
+    return matchesOf(TOKEN, folded).map(({ 0: text, index }) => ({ text, start: index, end: index + text.length }));
 }
 
 /** The text of each token. */

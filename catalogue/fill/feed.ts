@@ -128,7 +128,7 @@ export function applyPage(db: CatalogueDb, page: FeedPage, holding: Holding = 'a
     });
 }
 
-/** Stops keeping the catalogue. Parts that were seen or saved stay. Run `vacuum` afterwards to free the space. */
+/** Stops keeping the catalogue. Parts that were seen or saved stay. */
 export function forgetCopy(db: CatalogueDb): Promise<void> {
     return inTransaction(db, async () => {
         await sql`delete from stock where not ${IS_WANTED}`.run(db);

@@ -6,7 +6,7 @@ import type { FeedPage } from '../../contract/feed.contract';
 import { searchKey, sortKey, wordsOf } from '../../contract/searchKey';
 import { makerWordsOf } from '../../contract/textFilter';
 import { termKey } from '../../contract/thesaurus';
-import { anyOf, type CatalogueDb, replaceRows, sql } from '../database';
+import { anyOf, type CatalogueDb, replaceRows, selectRows, sql } from '../database';
 import { aliasKeysOf, plateShapeOf } from '../modelKeys';
 import { fragmentTermsOf } from '../terms';
 import { reindexAround } from './parts';
@@ -72,11 +72,14 @@ async function changeModelIndexes(db: CatalogueDb, change: Change, models: Model
             !own.includes(key)
         ]);
     });
-    await changeRows(db, 'model_keys', 'shape, key, model_id, maker_id, is_alias', change, keyRows);
-    const entries = models.map((model): IndexEntry => {
-        const keys = keysOf(model);
-        return [model[0], 0, [...modelWordsOf(model), ...keys, ...keys.flatMap(fragmentTermsOf)].join(' ')];
-    });
+    if (keyRows.length === 0) return;
+    await changeRows(db, 'model_keys', 'shape, key, model_id, maker_id, is_alias', change, selectRows(keyRows));
+    const entries = models
+        .filter((model) => keysOf(model).length > 0)
+        .map((model): IndexEntry => {
+            const keys = keysOf(model);
+            return [model[0], 0, [...modelWordsOf(model), ...keys, ...keys.flatMap(fragmentTermsOf)].join(' ')];
+        });
     await changeTextIndex(db, 'model_words', change, entries);
 }
 

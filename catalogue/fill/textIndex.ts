@@ -29,12 +29,11 @@ export async function changeRows(
     table: string,
     columns: string,
     change: Change,
-    rows: unknown[][]
+    rows: Sql
 ): Promise<void> {
-    if (rows.length === 0) return;
     const statement =
         change === 'add'
-            ? sql`insert or ignore into ${new Sql(table)} (${new Sql(columns)}) ${selectRows(rows)}`
-            : sql`delete from ${new Sql(table)} where (${new Sql(columns)}) in (${selectRows(rows)})`;
+            ? sql`insert or ignore into ${new Sql(table)} (${new Sql(columns)}) ${rows}`
+            : sql`delete from ${new Sql(table)} where (${new Sql(columns)}) in (${rows})`;
     await statement.run(db);
 }

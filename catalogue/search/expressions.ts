@@ -4,6 +4,20 @@ import { type Form, FORMS, type KnownWord, type Slot, type Wording } from './wor
 /** Where a part may have the words. Each takes in the one before. */
 export type Scope = 'name' | 'maker' | 'details';
 
+const WRITTEN_OUT: Form[] = ['literal', 'spelling', 'abbreviation'];
+export const WHOLE_WORDS: Form[] = [...WRITTEN_OUT, 'synonym'];
+
+// The forms allowed at each stage. Within a stage the thing itself comes first, so "Wheels" is before "Wheel bracket".
+const STAGES: (readonly Form[])[][] = [
+    [['literal'], ['literal', 'spelling']],
+    [WRITTEN_OUT],
+    [WHOLE_WORDS],
+    [[...WRITTEN_OUT, 'beginning']],
+    [[...WHOLE_WORDS, 'beginning']],
+    [[...WRITTEN_OUT, 'typo']],
+    [FORMS]
+];
+
 function termIn(field: string, { word, isOpen }: KnownWord): string {
     return term(field + word) + (isOpen ? '*' : '');
 }
@@ -18,44 +32,43 @@ function wordIn(scope: Scope, known: KnownWord, form: Form): string | null {
     ]);
 }
 
-function wordingsUpTo(widest: Form, { wordings }: Slot): Wording[] {
-    return wordings.filter(({ form }) => FORMS.indexOf(form) <= FORMS.indexOf(widest));
+function wordingsIn(forms: readonly Form[], { wordings }: Slot): Wording[] {
+    return wordings.filter(({ form }) => forms.includes(form));
 }
 
 /** Matches the parts that have every slot. */
-export function havingAll(slots: Slot[], scope: Scope, widest: Form = 'typo'): string | null {
+export function havingAll(slots: Slot[], scope: Scope, forms: readonly Form[] = FORMS): string | null {
     return every(
         slots.map((slot) =>
             either(
-                wordingsUpTo(widest, slot).map(({ form, words }) =>
-                    every(words.map((word) => wordIn(scope, word, form)))
-                )
+                wordingsIn(forms, slot).map(({ form, words }) => every(words.map((word) => wordIn(scope, word, form))))
             )
         )
     );
 }
 
 /** Matches the parts that are the thing that a slot names. */
-function beingThing(slot: Slot, widest: Form): string | null {
-    const lastWords = wordingsUpTo(widest, slot).flatMap(({ words }) => words.slice(-1));
+function beingThing(slot: Slot, forms: readonly Form[]): string | null {
+    const lastWords = wordingsIn(forms, slot).flatMap(({ words }) => words.slice(-1));
     return either(lastWords.filter(({ heads }) => heads > 0).map((word) => termIn(FIELD.head, word)));
 }
 
-/**
- * Expressions for the parts that have every slot, best first. The thing asked for comes before its accessories, and a
- * word as it was typed before its other forms. A plural is close enough that the thing still comes first.
- */
+/** Expressions for the parts that have every slot, best first: the closest forms, and the thing before its accessories. */
 export function tiersOf(slots: Slot[], scope: Scope): string[] {
-    if (havingAll(slots, scope) === null) return [];
-    const subjects = slots.filter((slot) => slot.canBeSubject && beingThing(slot, 'typo') !== null);
-    const [lastSubject, otherSubjects] = [subjects.slice(-1), subjects.slice(0, -1)];
-    const groups: Form[][] = [['literal', 'spelling'], ['synonym'], ['beginning'], ['typo']];
-    const tiers = groups.flatMap((group) => {
-        const forms = group.filter((form) => slots.some(({ wordings }) => wordings.some((it) => it.form === form)));
-        const matches = forms.map((form) => ({ form, all: havingAll(slots, scope, form) }));
-        const being = (things: Slot[]): (string | null)[] =>
-            matches.map(({ form, all }) => every([either(things.map((slot) => beingThing(slot, form))), all]));
-        return [...being(lastSubject), ...being(otherSubjects), ...matches.map(({ all }) => all)];
-    });
-    return [...new Set(tiers)].filter((tier) => tier !== null);
+    const widest = havingAll(slots, scope);
+    if (widest === null) return [];
+    const subjects = slots.filter((slot) => slot.canBeSubject && beingThing(slot, FORMS) !== null);
+    const tiers = new Set<string | null>([null]);
+    for (const stage of STAGES) {
+        if (tiers.has(widest)) break;
+        const matches = stage
+            .map((forms) => ({ forms, all: havingAll(slots, scope, forms) }))
+            .filter(({ all }) => !tiers.has(all));
+        for (const things of [subjects.slice(-1), subjects.slice(0, -1)]) {
+            for (const { forms, all } of matches)
+                tiers.add(every([either(things.map((slot) => beingThing(slot, forms))), all]));
+        }
+        for (const { all } of matches) tiers.add(all);
+    }
+    return [...tiers].filter((tier) => tier !== null);
 }

@@ -119,34 +119,36 @@ export async function addBeginnings(list: HitList, key: string, kind: number): P
     }
 }
 
-/** Numbers that hold a GLOB pattern: a part's own before its old ones, and those that end with it first. */
-function holding(list: HitList, fragment: string, pattern: string, also: Sql): Sql {
-    const [anywhere, atEnd] = [`*${pattern}*`, `*${pattern}`];
-    return sql`
-        select p.id from part_fragments(${fragment}) f cross join parts p on p.id = f.rowid
-        where p.key || ' ' || p.old_keys glob ${anywhere} and ${list.isCandidate} and ${also}
-        order by p.key not glob ${anywhere}, p.key not glob ${atEnd}, not ${list.fits}, length(p.key), p.key, p.id`;
-}
-
-export async function addFragments(list: HitList, key: string, also = ANY_PART): Promise<void> {
+/**
+ * Adds the numbers that hold the key: a part's own before its old ones, and those that end with it first. The same
+ * reading finds those that only look as if they do, which rank much lower, so it gives a step that adds them.
+ */
+export async function addFragments(list: HitList, key: string, also = ANY_PART): Promise<() => void> {
     const fragment = holdingFragment(key);
-    if (fragment)
-        await list.take(holding(list, fragment, key, also), {
-            kind: 'fragment',
-            isKey: (other) => other.includes(key)
+    // Among one model's parts, even two digits are worth looking for.
+    const few = hasDigit(key) && list.filters.partIds;
+    const candidates = fragment
+        ? sql`select rowid as id from part_fragments(${fragment})`
+        : few && sql`select value as id from json_each(${few})`;
+    if (!candidates || list.room === 0) return () => undefined;
+    const shape = [...key].map((character) => `[${lookAlikesOf(character)}]`).join('');
+    // A word must look like the whole of a number, since "boil" looks like a piece of too many.
+    const looksAlike = hasDigit(key) ? sql`p.key || ' ' || p.old_keys glob ${`*${shape}*`}` : sql`p.key glob ${shape}`;
+    const found = await sql`
+        select p.id, instr(p.key || ' ' || p.old_keys, ${key}) > 0 as isLiteral
+        from (${candidates}) f cross join parts p on p.id = f.id
+        where (isLiteral or ${looksAlike}) and ${list.isCandidate} and ${also}
+        order by not isLiteral, p.key not glob ${`*${shape}*`}, p.key not glob ${`*${shape}`}, not ${list.fits},
+            length(p.key), p.key, p.id
+        limit ${list.room}`.all<{ id: number; isLiteral: number }>(list.db);
+    const idsWhere = (isLiteral: number): number[] =>
+        found.filter((row) => row.isLiteral === isLiteral).map(({ id }) => id);
+    list.add(idsWhere(1), { kind: 'fragment', isKey: (other) => other.includes(key) });
+    return () =>
+        list.add(idsWhere(0), {
+            kind: 'look_alike',
+            isKey: (other) => lookAlikeKey(other).includes(lookAlikeKey(key))
         });
-}
-
-/** A word must look like the whole of a number, since "boil" looks like a piece of too many. */
-export async function addLookAlikes(list: HitList, key: string, also = ANY_PART): Promise<void> {
-    const fragment = holdingFragment(key);
-    if (!fragment) return;
-    const pattern = [...key].map((character) => `[${lookAlikesOf(character)}]`).join('');
-    const condition = hasDigit(key) ? also : sql`+p.key glob ${pattern} and ${also}`;
-    await list.take(holding(list, fragment, pattern, condition), {
-        kind: 'look_alike',
-        isKey: (other) => lookAlikeKey(other).includes(lookAlikeKey(key))
-    });
 }
 
 function easySlipsOf(key: string): string[] {

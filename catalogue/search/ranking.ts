@@ -5,14 +5,13 @@ import { MIN_FRAGMENT_LENGTH } from '../../contract/searchQuery';
 import type { Sql } from '../database';
 import { CODE } from '../schema';
 import { QUALIFIERS } from '../terms';
-import { havingAll } from './expressions';
+import { havingAll, WHOLE_WORDS } from './expressions';
 import { HitList } from './hitList';
 import {
     addBarcodes,
     addBeginnings,
     addExact,
     addFragments,
-    addLookAlikes,
     addNearNumbers,
     type Holder,
     holdersOf
@@ -83,16 +82,18 @@ export async function readQuestion(list: HitList, typed: string): Promise<Questi
 }
 
 /** Tries a step on each number that has other words beside it, for the parts that have those words. */
-async function besideWords(
+async function besideWords<Result>(
     list: HitList,
     runs: Run[],
     slots: Slot[],
-    step: (list: HitList, key: string, also: Sql) => Promise<void>
-): Promise<void> {
+    step: (list: HitList, key: string, also: Sql) => Promise<Result>
+): Promise<Result[]> {
+    const results: Result[] = [];
     for (const run of runs) {
         const isDescribed = list.room > 0 && describedBy(outside(run, slots));
-        if (isDescribed) await step(list, run.key, isDescribed);
+        if (isDescribed) results.push(await step(list, run.key, isDescribed));
     }
+    return results;
 }
 
 export async function addExactNumbers(
@@ -127,21 +128,21 @@ async function addAsTyped(list: HitList, question: Question): Promise<void> {
     if (canBegin) for (const kind of [CODE.oldNumber, CODE.stockCode]) await addBeginnings(list, key, kind);
     await addWords(list, slots, 'name');
     if (list.room === 0) return;
-    if (canBegin) await addFragments(list, key);
+    const addLookAlikes = canBegin ? await addFragments(list, key) : undefined;
     await besideWords(list, codes, slots, addFragments);
     await addBeyondNames(list, slots);
-    if (!isMeasure) await addLookAlikes(list, key);
+    if (!isMeasure) addLookAlikes?.();
 }
 
 /** Unknown words go first, the last typed first; then those that say least about what the thing is. */
 function weakestFirst(slots: Slot[]): Slot[] {
-    const subject = slots.filter((slot) => slot.canBeSubject && havingAll([slot], 'name', 'synonym')).at(-1);
+    const subject = slots.filter((slot) => slot.canBeSubject && havingAll([slot], 'name', WHOLE_WORDS)).at(-1);
     function strengthOf(slot: Slot): number {
         if (slot.wordings.length === 0) return -slots.indexOf(slot);
         if (QUALIFIERS.has(slot.text) || slot.text.length < MIN_TELLING_LENGTH) return 1;
-        if (!havingAll([slot], 'maker', 'synonym')) return 2;
+        if (!havingAll([slot], 'maker', WHOLE_WORDS)) return 2;
         if (slot === subject) return 5;
-        return havingAll([slot], 'name', 'synonym') ? 3 : 4;
+        return havingAll([slot], 'name', WHOLE_WORDS) ? 3 : 4;
     }
     // A size is never dropped, since that would offer other sizes.
     return sortBy(
@@ -156,15 +157,17 @@ async function addWithFewerWords(list: HitList, slots: Slot[]): Promise<string[]
     const singly = weakest.map((slot) => [slot]);
     const together = weakest.slice(2).map((_, place) => weakest.slice(0, place + 2));
     const isOnlyMaker = (slot: Slot): boolean =>
-        !havingAll([slot], 'name', 'synonym') && havingAll([slot], 'maker', 'literal') !== null;
+        !havingAll([slot], 'name', WHOLE_WORDS) && havingAll([slot], 'maker', ['literal']) !== null;
     const isTelling = (slot: Slot): boolean =>
         slot.kind === 'word' &&
         slot.text.length >= MIN_TELLING_LENGTH &&
         !QUALIFIERS.has(slot.text) &&
         !isOnlyMaker(slot);
+    // The pieces of an unknown code are not words, though some of them may name a model.
+    const isOneCode = slots.slice(1).every(({ isJoined }) => isJoined) && slots.some(({ text }) => /\d/.test(text));
     for (const dropped of [...singly.slice(0, -1), ...together, ...singly.slice(-1)]) {
         const kept = slots.filter((slot) => !dropped.includes(slot));
-        if (kept.some(isTelling)) await addByWords(list, kept);
+        if (kept.some(isTelling)) await (isOneCode ? addModels : addByWords)(list, kept);
         if (!list.isEmpty) return slots.filter((slot) => dropped.includes(slot)).map(({ text }) => text);
     }
     return [];
@@ -178,7 +181,7 @@ async function addGuesses(list: HitList, question: Question): Promise<string[]> 
     if (!isMeasure) await addNearNumbers(list, key);
     // Four digits beside a word are more likely a size than a number misread.
     const codes = question.codes.filter((run) => run.key.length >= MIN_UNMISTAKABLE_LENGTH);
-    if (list.isEmpty) await besideWords(list, codes, slots, addLookAlikes);
+    if (list.isEmpty) for (const addLookAlikes of await besideWords(list, codes, slots, addFragments)) addLookAlikes();
     if (list.isEmpty) for (const run of exactCodes) await addExact(list, holders, run.key, foldText(typed));
     if (list.isEmpty) await besideWords(list, codes, slots, addNearNumbers);
     return list.isEmpty ? addWithFewerWords(list, slots) : [];

@@ -10,7 +10,7 @@ const MAX_COMPLETIONS = 60;
 const MIN_BEGINNING_LENGTH = 2;
 
 /** The ways in which a part may have a word, closest first. */
-export const FORMS = ['literal', 'spelling', 'synonym', 'beginning', 'typo'] as const;
+export const FORMS = ['literal', 'spelling', 'abbreviation', 'synonym', 'beginning', 'typo'] as const;
 export type Form = (typeof FORMS)[number];
 
 /** A word of the catalogue, and how many parts have it in each field. */
@@ -83,6 +83,10 @@ function guessesFor(
             ...alone([...pluralFormsOf(text), ...joined]),
             ...(kind === 'word' ? splitFormsOf(text) : [])
         ]),
+        ...guessed(
+            'abbreviation',
+            synonyms.filter((term) => term.startsWith(text) && !term.includes(' ')).flatMap(withPlurals)
+        ),
         ...guessed('synonym', synonyms.flatMap(withPlurals))
     ];
 }

@@ -26,9 +26,9 @@ export function describedBy(slots: Slot[]): Sql | null {
     return sql`exists (select 1 from part_words(${expression}) where rowid = ${entryOf(sql`p.rank`, sql`p.id`)})`;
 }
 
-/** SQLite reads each tier only when those before it have left room. */
+/** The last tier takes in all the others. SQLite reads each only when those before it have left room. */
 async function takeTiers(list: HitList, tiers: (string | null)[], reason: Reason, also = sql`true`): Promise<void> {
-    if (tiers.length === 0) return;
+    if (tiers.length === 0 || list.room === 0) return;
     const { manufacturerId, modelId } = list.filters;
     const ofMaker = manufacturerId
         ? [either([FIELD.maker, FIELD.fittedMaker].map((field) => term(field + manufacturerId)))]
@@ -36,18 +36,26 @@ async function takeTiers(list: HitList, tiers: (string | null)[], reason: Reason
     const expressions = tiers
         .flatMap((tier) => (modelId ? [every([fitting(modelId), tier]), tier] : [tier]))
         .map((tier) => every([...ofMaker, tier]));
-    await list.take(
+    const firstOf = (some: (string | null)[], count: number): Promise<number[]> =>
         sql`
-            select distinct p.id from json_each(${expressions}) tier cross join part_words(tier.value) w
+            select distinct p.id from json_each(${some}) tier cross join part_words(tier.value) w
             cross join parts p on p.id = ${partIdOf(sql`w.rowid`)}
-            where ${also} and ${list.isCandidate}`,
-        reason
-    );
+            where ${also} and ${list.isCandidate} limit ${count}`.ids(list.db);
+
+    // A tier that cannot fill the page is read to its end. Knowing how few there are in all spares most of them.
+    const widest = await firstOf(expressions.slice(-1), list.room);
+    if (widest.length > 1 || widest.length === list.room)
+        list.add(await firstOf(expressions.slice(0, -1), widest.length), reason);
+    list.add(widest, reason);
+}
+
+function widens(slots: Slot[], scope: Scope, narrower: Scope): boolean {
+    return havingAll(slots, scope) !== havingAll(slots, narrower);
 }
 
 /** Adds nothing if the scope finds only what the narrower one did. */
 export async function addWords(list: HitList, slots: Slot[], scope: Scope, narrower?: Scope): Promise<void> {
-    if (list.room === 0 || (narrower && havingAll(slots, scope) === havingAll(slots, narrower))) return;
+    if (list.room === 0 || (narrower && !widens(slots, scope, narrower))) return;
     await takeTiers(list, tiersOf(slots, scope), { kind: KINDS[scope], slots });
 }
 
@@ -89,16 +97,18 @@ async function addFitted(list: HitList, slots: Slot[], run: Run, ids: number[]):
             cross join parts p on p.id = part_id where ${list.isCandidate}`;
         return list.take(fitted, reason);
     }
-    const tiers = [...new Set([...tiersOf(rest, 'maker'), ...tiersOf(rest, 'details')])];
-    if (ids.length <= MAX_MODEL_TERMS) {
-        return takeTiers(
-            list,
-            tiers.map((tier) => every([either(ids.map(fitting)), tier])),
-            reason
-        );
-    }
     const isFitted = sql`${partIdOf(sql`w.rowid`)} in (select part_id from fitment where model_id in ${anyOf(ids)})`;
-    return takeTiers(list, tiers, reason, isFitted);
+    const scopes: Scope[] = widens(rest, 'details', 'maker') ? ['maker', 'details'] : ['maker'];
+    for (const scope of scopes) {
+        const tiers = list.room > 0 ? tiersOf(rest, scope) : [];
+        if (ids.length > MAX_MODEL_TERMS) await takeTiers(list, tiers, reason, isFitted);
+        else
+            await takeTiers(
+                list,
+                tiers.map((tier) => every([either(ids.map(fitting)), tier])),
+                reason
+            );
+    }
 }
 
 /**

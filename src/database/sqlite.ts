@@ -1,7 +1,7 @@
 import Database from 'libsql';
-import memoize from 'lodash/memoize';
 
 import type { CatalogueDb, SqlValue } from '../../catalogue';
+import { remembering } from '../../contract/remembering';
 
 // Nothing else waits on the thread that writes, so a whole page of the feed is indexed at once.
 const BATCH_SIZE = 10_000;
@@ -17,7 +17,7 @@ export function openSqlite(file: string): SqliteFile {
     connection.exec(
         'pragma busy_timeout = 10000; pragma journal_mode = wal; pragma synchronous = normal; pragma cache_size = -32000'
     );
-    const prepared = memoize((statement: string) => connection.prepare(statement));
+    const prepared = remembering((statement) => connection.prepare(statement));
     return {
         batchSize: BATCH_SIZE,
         query: async <Row>(statement: string, parameters: SqlValue[]) => prepared(statement).all(parameters) as Row[],
