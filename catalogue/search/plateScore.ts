@@ -5,7 +5,7 @@ import type { KeySpan, MakerMention } from '../../contract/textFilter';
 /** Fewer characters in common than this is chance. */
 export const MIN_SHARED_LENGTH = 3;
 // The same, for an inexact match to which nothing on the plate points.
-const MIN_UNAIDED_LENGTH = 5;
+export const MIN_UNAIDED_LENGTH = 5;
 
 // A model scores a point for each character that it shares with the plate, and these besides.
 const POINTS = {
@@ -40,9 +40,10 @@ export interface Sighting extends KeySpan {
 export function scoreOf(
     { model, start, end, match }: Sighting,
     plate: Plate,
-    maker: MakerMention | undefined
+    makers: Map<number, MakerMention>
 ): { score: number; match: ModelMatch } | null {
     if (plate.lineEnds.some((lineEnd) => start < lineEnd && lineEnd < end)) return null;
+    const maker = makers.get(model.makerId);
     const isSpelledOut = match === 'exact' || match === 'look_alike';
     const isAllOfPlate = start === 0 && end === plate.key.length;
     const followsLabel = [...plate.labelled].some((place) => start <= place && place < end);
@@ -65,6 +66,8 @@ export function scoreOf(
     const isAided = isPointedTo || maker !== undefined;
     if (!isClean && end - start < MIN_SHARED_LENGTH) return null;
     if (!isAided && (facts.isInAside || end - start < (isClean ? MIN_SHARED_LENGTH : MIN_UNAIDED_LENGTH))) return null;
+    if (!isAided && !/[a-z]\d|\d[a-z]/.test(model.key) && [...makers.values()].some(({ isWhole }) => isWhole))
+        return null;
     if (!isClean && !hasDigit && !followsLabel && !facts.followsMaker) return null;
     if (maker && !isPointedTo && maker.start <= start && end <= maker.end) return null;
 

@@ -6,7 +6,7 @@ import type { FoundModel, ModelMatch, NameMatches } from '../../contract/catalog
 import { type Plate, readPlate } from '../../contract/plates';
 import { MIN_QUERY_LENGTH } from '../../contract/searchQuery';
 import { type MakerMention, makerWordsOf, mentionOf } from '../../contract/textFilter';
-import { anyOf, type CatalogueDb, sql } from '../database';
+import { type CatalogueDb, sql } from '../database';
 import { makersWhere } from '../read/makers';
 import { readModelSummaries } from '../read/modelSummaries';
 import { scoreOf } from './plateScore';
@@ -69,7 +69,7 @@ export async function matchPlate(
 
     function ranked(): PlateMatch[] {
         const scored = sightings.flatMap((sighting) => {
-            const verdict = scoreOf(sighting, plate, makers.get(sighting.model.makerId));
+            const verdict = scoreOf(sighting, plate, makers);
             return verdict ? [{ ...sighting.model, ...verdict, start: sighting.start }] : [];
         });
         const best = uniqBy(sortBy(scored, [({ score }) => -score, ({ key }) => key.length, 'key', 'id']), 'id');
@@ -80,7 +80,7 @@ export async function matchPlate(
     const isSure =
         (first?.match === 'exact' || first?.match === 'beginning') &&
         (plate.labelled.size === 0 || plate.labelled.has(first.start));
-    if (isSure) return { makers, models: asRead };
+    if (isSure) return { makers, models: asRead.filter(({ match }) => match !== 'partial') };
 
     for (const start of pointers.slice(0, MAX_SLIPPED_POINTERS))
         sightings.push(...(await sightingsOfSlips(db, plate, start, makerId)));
