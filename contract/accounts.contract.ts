@@ -45,6 +45,13 @@ export const phoneField = text(40).refine(
     'Enter a phone number, such as 020 7946 0018'
 );
 
+const deviceKey = z
+    .string()
+    .min(20)
+    .max(100)
+    .optional()
+    .describe("A random secret that a device keeps. Once it has signed in, others' wrong guesses cannot lock it out");
+
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
 
@@ -58,7 +65,8 @@ export const register = defineEndpoint({
         password: newPasswordField,
         displayName: displayNameField,
         companyName: companyNameField,
-        phone: phoneField.nullish()
+        phone: phoneField.nullish(),
+        deviceKey
     }),
     response: sessionSchema,
     status: 201
@@ -70,7 +78,7 @@ export const login = defineEndpoint({
     path: '/auth/login',
     summary: 'Sign in',
     access: 'public',
-    body: z.object({ email: emailField, password: passwordField }),
+    body: z.object({ email: emailField, password: passwordField, deviceKey }),
     response: sessionSchema
 });
 export type Credentials = z.infer<typeof login.body>;
@@ -132,7 +140,12 @@ export const resetPassword = defineEndpoint({
     path: '/auth/reset-password',
     summary: 'Set a new password with a code from the supplier, sign out every device, and sign in',
     access: 'public',
-    body: z.object({ email: emailField, code: text(40).min(1, 'Enter the code'), password: newPasswordField }),
+    body: z.object({
+        email: emailField,
+        code: text(40).min(1, 'Enter the code'),
+        password: newPasswordField,
+        deviceKey
+    }),
     response: sessionSchema
 });
 export type PasswordReset = z.infer<typeof resetPassword.body>;

@@ -45,6 +45,9 @@ export type Problem = z.infer<typeof problemSchema>;
 
 export const IDEMPOTENCY_HEADER = 'Idempotency-Key';
 
+/** The error code for a repeat that comes too late to be given the first answer. The write did happen. */
+export const ALREADY_APPLIED = 'already_applied';
+
 export const withdrawWrite = defineEndpoint({
     method: 'post',
     path: '/withdrawals',

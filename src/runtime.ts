@@ -1,6 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
+import pick from 'lodash/pick';
 import { type Logger, pino } from 'pino';
 
 import { mediaDirOf } from './config/paths';
@@ -16,8 +17,13 @@ export interface Runtime {
     publicDir: string;
 }
 
+/** An error's other fields can hold a customer's row, or a database client and its secrets. */
+function loggedFieldsOf(error: unknown): object {
+    return pick(error, 'code', 'message', 'stack');
+}
+
 export async function openRuntime(settings: Settings): Promise<Runtime> {
-    const logger = pino({ level: settings.LOG_LEVEL });
+    const logger = pino({ level: settings.LOG_LEVEL, serializers: { err: loggedFieldsOf } });
     const publicDir = path.join(mediaDirOf(settings.DATA_DIR), 'public');
     await mkdir(publicDir, { recursive: true, mode: 0o700 });
     const database = await openDatabase(settings, logger);

@@ -20,6 +20,10 @@ const SHUTDOWN_GRACE_MS = 5_000;
 // Longer than a proxy's idle limit, and it spares a phone on a weak link a new handshake between taps.
 const KEEP_ALIVE_MS = 65_000;
 
+const HEADERS_TIMEOUT_MS = 60_000;
+// The largest photo at 3 KB a second. A request that stops altogether is closed much sooner.
+const SLOWEST_REQUEST_MS = 45 * 60_000;
+
 export interface RunningServer {
     url: string;
     /** Lets requests under way finish. The runtime stays open. */
@@ -33,12 +37,17 @@ function hostInUrl(host: string): string {
 }
 
 export async function startServer(runtime: Runtime): Promise<RunningServer> {
-    const { HOST, PORT } = runtime.settings;
+    const { HOST, PORT, STALLED_SECONDS } = runtime.settings;
+    runtime.database.watch?.();
     const io = new Server(socketOptions);
     const catalogue = new NodeCatalogue(runtime);
     const misses = startMissCounter(runtime);
     const context: ServerContext = { ...runtime, io, catalogue, misses, heavyAnswers: new HeavyAnswers() };
-    const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(context));
+    const http = createServer(
+        { keepAliveTimeout: KEEP_ALIVE_MS, headersTimeout: HEADERS_TIMEOUT_MS, requestTimeout: SLOWEST_REQUEST_MS },
+        createApp(context)
+    );
+    http.timeout = STALLED_SECONDS * 1000;
     io.attach(http);
     await serveChat(context);
     await catalogue.open();

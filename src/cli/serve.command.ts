@@ -22,6 +22,8 @@ async function serve({ embedded }: { embedded?: boolean }): Promise<void> {
         await stopped;
         await server.stop();
     }, settings);
+    // A worker may still be drawing a page for a caller who has gone.
+    process.exit();
 }
 
 export function addServeCommand(program: Command): void {

@@ -22,6 +22,7 @@ const settingsSchema = z.object({
     TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
     // Whether this node reads manuals for scanned text and drawings.
     RECOGNITION: z.stringbool().default(true),
+    STALLED_SECONDS: z.coerce.number().positive().default(60),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     METRICS_TOKEN: z.string().optional(),
     IMPORT_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(86_400).default(60),

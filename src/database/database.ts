@@ -3,7 +3,7 @@ import type { Pool, PoolClient } from 'pg';
 import type { Logger } from 'pino';
 
 import type { Settings } from '../config/settings';
-import { OperatorError } from '../errors';
+import { OperatorError, SIGNED_OUT } from '../errors';
 import { openEmbeddedStore } from './embedded.store';
 import { migrate } from './migrate';
 import { openPostgresStore } from './postgres.store';
@@ -16,12 +16,12 @@ const REQUEST_ROLE = 'spares_app';
  * The embedded database has one connection. Work inside a transaction must use the `Db` it was given:
  * a query on `system` or `guest` would wait for that transaction for ever.
  */
-export interface Database extends Pick<Store, 'listen' | 'close'> {
+export interface Database extends Pick<Store, 'listen' | 'watch' | 'close'> {
     /** The owner, whom row-level security does not bind. For sign-in, imports and jobs. */
     system: Db;
     /** The request role with no caller: it sees the catalogue and nobody's records. */
     guest: Db;
-    /** One transaction under row-level security. */
+    /** One transaction under row-level security. The account cannot be deleted during it. */
     asCaller<T>(userId: string, work: (db: Db) => Promise<T>): Promise<T>;
     /** The owner's connections, for COPY and for libraries that want a pool. Absent when embedded. */
     pool?: Pool;
@@ -75,11 +75,16 @@ export async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings, logger:
         guest,
         asCaller: (userId, work) =>
             guest.transaction().execute(async (db) => {
-                await sql`select set_config('spares.caller_id', ${userId}, true)`.execute(db);
+                const { rows } = await sql<{ exists: boolean }>`
+                    select set_config('spares.caller_id', ${userId}, true), hold_account(${userId}) as exists`.execute(
+                    db
+                );
+                if (!rows[0]?.exists) throw SIGNED_OUT;
                 return work(db);
             }),
         pool: DATABASE_URL ? store.ownerPool : undefined,
         listen: store.listen,
+        watch: store.watch,
         close: store.close
     };
 }

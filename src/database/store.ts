@@ -8,5 +8,7 @@ export interface Store {
     ownerPool: Pool;
     requestPool: Pool;
     listen(channel: string, handler: NotificationHandler): Promise<void>;
+    /** From now on, queries fail instead of waiting while the database is silent. */
+    watch?(): void;
     close(): Promise<void>;
 }

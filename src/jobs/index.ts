@@ -3,8 +3,8 @@ import { dropFolderJobs } from './dropFolder.job';
 import { inboxJob } from './inbox.job';
 import type { Job } from './job';
 import { manualsJobs } from './manuals.job';
+import { pruningJob } from './pruning.job';
 import { pushJobs } from './push.job';
-import { rateLimitsJob } from './rateLimits.job';
 import { temporaryFilesJob } from './temporaryFiles.job';
 import { uploadsJobs } from './uploads.job';
 
@@ -16,5 +16,5 @@ export const allJobs: Job[] = [
     ...pushJobs,
     ...uploadsJobs,
     temporaryFilesJob,
-    rateLimitsJob
+    pruningJob
 ];

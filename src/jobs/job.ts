@@ -1,3 +1,4 @@
+import { isDatabaseOutage } from '../database/watchdog';
 import type { Runtime } from '../runtime';
 
 export interface JobWork {
@@ -29,7 +30,10 @@ async function startJob(runtime: Runtime, job: Job, stopping: AbortSignal): Prom
                 isQueued = false;
                 if (!stopping.aborted) await work?.run(stopping);
             })
-            .catch((err: unknown) => runtime.logger.error({ err, job: job.name }, 'A job failed'));
+            .catch((err: unknown) => {
+                // An outage is logged once, by the store.
+                if (!isDatabaseOutage(err)) runtime.logger.error({ err, job: job.name }, 'A job failed');
+            });
     }
 
     if (job.wakeOn) await runtime.database.listen(job.wakeOn, queueRound);

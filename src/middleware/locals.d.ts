@@ -5,6 +5,8 @@ declare global {
         interface Locals {
             traceId: string;
             caller?: Caller;
+            /** For counting only. Set by `noteAccount`. */
+            accountId?: string;
         }
     }
 }

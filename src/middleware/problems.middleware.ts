@@ -1,10 +1,10 @@
 import type { ErrorRequestHandler } from 'express';
 import get from 'lodash/get';
-import pick from 'lodash/pick';
 import type { Logger } from 'pino';
 
 import type { Problem } from '../../contract/common.contract';
-import { notFound, Refusal, TooManyRequests } from '../errors';
+import { isDatabaseOutage } from '../database/watchdog';
+import { DATABASE_DOWN, notFound, Refusal, TooManyRequests } from '../errors';
 
 // Errors that Express, its body parser and its file sender raise carry a status.
 const REFUSALS_BY_STATUS: Record<number, Refusal> = {
@@ -17,11 +17,15 @@ const REFUSALS_BY_STATUS: Record<number, Refusal> = {
 };
 const UNEXPECTED = new Refusal(500, 'server_error', 'Something went wrong on our side. Try again.');
 
+function refusalFor(error: unknown): Refusal {
+    if (error instanceof Refusal) return error;
+    return REFUSALS_BY_STATUS[Number(get(error, 'status'))] ?? (isDatabaseOutage(error) ? DATABASE_DOWN : UNEXPECTED);
+}
+
 /** The one error shape, for HTTP and sockets. What we did not expect is logged, and never shown. */
 export function describeProblem(error: unknown, traceId: string, logger: Logger): { status: number; error: Problem } {
-    const refusal = error instanceof Refusal ? error : (REFUSALS_BY_STATUS[Number(get(error, 'status'))] ?? UNEXPECTED);
-    // A database error's other fields can quote a customer's row.
-    if (refusal === UNEXPECTED) logger.error({ traceId, failure: pick(error, 'code', 'message', 'stack') }, 'failed');
+    const refusal = refusalFor(error);
+    if (refusal === UNEXPECTED) logger.error({ traceId, err: error }, 'failed');
     const { status, code, message, fields } = refusal;
     return { status, error: { code, message, fields, traceId } };
 }

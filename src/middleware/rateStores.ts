@@ -15,8 +15,7 @@ const toInfo = ({ hits, resetsAt }: RateCount): ClientRateLimitInfo => ({
 export function exactStore(add: AddHits): Store {
     return {
         increment: async (key) => toInfo(await add(key, 1)),
-        // It runs after the answer has gone, when nobody is left to hear of a failure.
-        decrement: (key) => add(key, -1).then(noop, noop),
+        decrement: noop,
         resetKey: noop
     };
 }

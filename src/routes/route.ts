@@ -7,8 +7,9 @@ import { IDEMPOTENCY_HEADER } from '../../contract/common.contract';
 import type { Endpoint, ParsedInputOf, ResponseOf } from '../../contract/endpoint';
 import type { Db } from '../database/schema';
 import { notFound, parseOrRefuse, Refusal } from '../errors';
+import { askerOf, tokenOf } from '../middleware/asker';
 import { withinSize } from '../middleware/bodyLimit.middleware';
-import { limitRate, type RateRule, requesterOf } from '../middleware/rateLimit.middleware';
+import { limitRate, type RateRule } from '../middleware/rateLimit.middleware';
 import type { Runtime } from '../runtime';
 import { type Caller, identifyCaller } from '../services/accounts/sessions.service';
 import type { NodeCatalogue } from '../services/catalogue/nodeCatalogue';
@@ -64,7 +65,6 @@ export interface Route {
 }
 
 const MAX_JSON_BYTES = 100_000;
-const ABANDONED = new Refusal(408, 'abandoned', 'The connection closed before the answer was ready.');
 
 function readJson(limit: number): RequestHandler {
     return withinSize(
@@ -88,21 +88,13 @@ function parseInput({ params, query, body }: Endpoint, request: Request): object
 
 function requireAccess({ access }: Endpoint, { database }: ServerContext): RequestHandler {
     return async (request, response, next) => {
-        const caller = await identifyCaller(database.guest, request.get('Authorization')?.replace(/^Bearer /i, ''));
+        const caller = await identifyCaller(database.guest, tokenOf(request));
         if (access === 'agent' && caller.role !== 'agent') {
             throw new Refusal(403, 'agents_only', "Only the supplier's team can do that.");
         }
         response.locals.caller = caller;
         next();
     };
-}
-
-function askerOf(request: Request, response: Response): Asker {
-    const gone = new AbortController();
-    const abortIfUnanswered = (): void => void (response.writableEnded || gone.abort(ABANDONED));
-    if (response.closed) abortIfUnanswered();
-    response.once('close', abortIfUnanswered);
-    return { owner: requesterOf(request, response), signal: gone.signal };
 }
 
 /** Binds an endpoint of the contract to its handler, with validation, access, row-level security and idempotency. */

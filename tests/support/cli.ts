@@ -39,6 +39,8 @@ export async function spawnServer(environment: NodeJS.ProcessEnv, preload: strin
     const child = spawnSpares(args, { PORT: '0', ...environment }, preload, form);
     const exited = once(child, 'exit');
     const errors = text(child.stderr);
+    const logged: Buffer[] = [];
+    child.stdout.on('data', (chunk) => logged.push(chunk));
     const url = await new Promise<string>((resolve, reject) => {
         child.stdout.on('data', function findUrl(chunk) {
             const found = /"url":"(.+?)"/.exec(String(chunk));
@@ -53,6 +55,7 @@ export async function spawnServer(environment: NodeJS.ProcessEnv, preload: strin
     return {
         url,
         pid: child.pid as number,
+        log: () => Buffer.concat(logged).toString(),
         async stop(signal: NodeJS.Signals = 'SIGTERM') {
             child.kill(signal);
             return (await exited)[0] as number | null;

@@ -18,6 +18,8 @@ export async function startNodes(count: number, settings: NodeJS.ProcessEnv = {}
             url: running.url,
             pid: () => running.pid,
             kill: () => running.stop('SIGKILL'),
+            stop: () => running.stop(),
+            log: () => running.log(),
             restart: async () => void (running = await spawnServer(own))
         };
     }

@@ -9,6 +9,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Client } from 'pg';
 
 import { MIGRATIONS_DIR } from '../../src/config/paths';
+import { familyOf } from './processes';
 
 export async function freePort() {
     const probe = createServer().listen(0, '127.0.0.1');
@@ -71,8 +72,17 @@ export async function startPostgresCluster(settings: Record<string, string> = {}
 
     let crash = await launch();
     await withClient(adminUrl, (admin) => admin.query(readFileSync(path.join(MIGRATIONS_DIR, 'roles.sql'), 'utf8')));
+    const signalAll = (signal: NodeJS.Signals) => {
+        const postmaster = parseInt(readFileSync(path.join(folder, 'postmaster.pid'), 'utf8'));
+        // While it is stopped, none of its children can come or go.
+        process.kill(postmaster, 'SIGSTOP');
+        for (const pid of familyOf(postmaster).reverse()) process.kill(pid, signal);
+    };
     return {
         adminUrl,
+        /** Its connections stay open, and nothing answers on them. */
+        freeze: () => signalAll('SIGSTOP'),
+        thaw: () => signalAll('SIGCONT'),
         async crashAndRestart() {
             await crash();
             crash = await launch();

@@ -1,4 +1,4 @@
--- Who holds a token. A session lapses after 180 days without use.
+-- Who holds a token.
 create or replace function session_caller(hash bytea) returns table (id uuid, role text, session_id uuid)
 language plpgsql security definer as $$
 declare
@@ -6,8 +6,8 @@ declare
 begin
     select u.id, u.role, s.id, s.last_used_at into id, role, session_id, last_used
     from sessions s join users u on u.id = s.user_id
-    where s.token_hash = hash and s.last_used_at > now() - interval '180 days' and u.removed_at is null;
-    if not found then
+    where s.token_hash = hash and not has_lapsed(s.last_used_at) and u.removed_at is null;
+    if not found or not hold_account(id) then
         return;
     end if;
     if last_used < now() - interval '1 day' then

@@ -1,22 +1,16 @@
-import bcrypt from 'bcrypt';
+import { sql } from 'kysely';
 
 import {
     type AccountChanges,
     COMPANY_NEEDED,
-    type Credentials,
     type Registration,
     type Role,
-    type Session,
     type User
 } from '../../../contract/accounts.contract';
 import type { Db } from '../../database/schema';
 import { invalidField, notFound, Refusal } from '../../errors';
-import { type Caller, startSession } from './sessions.service';
-
-const BCRYPT_COST = 12;
-
-// Checked when the address is unknown, so that the answer takes as long either way.
-const UNMATCHABLE_HASH = `${bcrypt.genSaltSync(BCRYPT_COST)}${'.'.repeat(31)}`;
+import { hashPassword } from './passwordHashes';
+import type { Caller } from './sessions.service';
 
 export const USER_COLUMNS = [
     'id',
@@ -30,11 +24,11 @@ export const USER_COLUMNS = [
     'createdAt'
 ] as const;
 
-export function hashPassword(password: string): Promise<string> {
-    return bcrypt.hash(password, BCRYPT_COST);
-}
-
-export async function createUser(system: Db, role: Role, { password, phone, ...details }: Registration): Promise<User> {
+export async function createUser(
+    system: Db,
+    role: Role,
+    { password, phone, deviceKey, ...details }: Registration
+): Promise<User> {
     const passwordHash = await hashPassword(password);
     return system.transaction().execute(async (db) => {
         const user = await db
@@ -50,24 +44,6 @@ export async function createUser(system: Db, role: Role, { password, phone, ...d
         await db.insertInto('credentials').values({ userId: user.id, passwordHash }).execute();
         return user;
     });
-}
-
-export async function registerCustomer(system: Db, registration: Registration): Promise<Session> {
-    const user = await createUser(system, 'customer', registration);
-    return { token: await startSession(system, user.id), user };
-}
-
-export async function signIn(system: Db, { email, password }: Credentials): Promise<Session> {
-    const account = await system
-        .selectFrom('users')
-        .innerJoin('credentials', 'userId', 'id')
-        .select([...USER_COLUMNS, 'passwordHash'])
-        .where('email', '=', email)
-        .executeTakeFirst();
-    const matches = await bcrypt.compare(password, account?.passwordHash ?? UNMATCHABLE_HASH);
-    if (!account || !matches) throw new Refusal(401, 'wrong_credentials', 'The e-mail address or password is wrong.');
-    const { passwordHash, ...user } = account;
-    return { token: await startSession(system, user.id), user };
 }
 
 export function findUser(db: Db, id: string): Promise<User> {
@@ -97,5 +73,5 @@ export async function updateUser(db: Db, id: string, changes: AccountChanges): P
 export async function deleteCustomer(system: Db, { id, role }: Caller): Promise<void> {
     if (role === 'agent')
         throw new Refusal(403, 'agent_account', "Ask your administrator to remove an agent's account.");
-    await system.deleteFrom('users').where('id', '=', id).execute();
+    await sql`select delete_account(${id})`.execute(system);
 }

@@ -22,5 +22,6 @@ export interface AccountsTables {
         agentId: string | null;
         createdAt: Generated<string>;
     };
+    knownOrigins: { userId: string; originHash: Buffer; lastUsedAt: Generated<string> };
     sessions: { id: Generated<string>; userId: string; tokenHash: Buffer; lastUsedAt: Generated<string> };
 }

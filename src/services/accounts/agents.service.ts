@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 
 import type { Db } from '../../database/schema';
 import { OperatorError } from '../../errors';
-import { createUser, hashPassword } from './accounts.service';
+import { createUser } from './accounts.service';
+import { hashPassword } from './passwordHashes';
 
 export interface NewAgent {
     email: string;

@@ -1,15 +1,18 @@
 import { randomInt } from 'node:crypto';
 
-import bcrypt from 'bcrypt';
 import { sql } from 'kysely';
 import times from 'lodash/times';
 
 import type { PasswordChange, PasswordReset, Session } from '../../../contract/accounts.contract';
 import { searchKey } from '../../../contract/searchKey';
 import type { Db } from '../../database/schema';
-import { invalidField, OperatorError } from '../../errors';
-import { findUser, hashPassword } from './accounts.service';
-import { type Caller, hashToken, startSession } from './sessions.service';
+import { invalidField, OperatorError, SIGNED_OUT } from '../../errors';
+import type { Runtime } from '../../runtime';
+import type { Asker } from '../../work/workQueue';
+import { fewGuessesAt, guess, type Visitor } from './guesses.service';
+import { hashPassword, isPasswordOf } from './passwordHashes';
+import { type Caller, hashToken } from './sessions.service';
+import { admit } from './signIn.service';
 
 export const RESET_CODE_MINUTES = 60;
 
@@ -34,16 +37,23 @@ async function replacePassword(
         .execute();
 }
 
-export async function changeOwnPassword(system: Db, caller: Caller, change: PasswordChange): Promise<void> {
-    const current = await system
-        .selectFrom('credentials')
-        .select('passwordHash')
-        .where('userId', '=', caller.id)
-        .executeTakeFirstOrThrow();
-    if (!(await bcrypt.compare(change.currentPassword, current.passwordHash))) {
-        throw invalidField('currentPassword', 'That is not your current password.');
-    }
-    const passwordHash = await hashPassword(change.password);
+export async function changeOwnPassword(
+    runtime: Runtime,
+    asker: Asker,
+    caller: Caller,
+    change: PasswordChange
+): Promise<void> {
+    const { system } = runtime.database;
+    const passwordHash = await guess(runtime, asker, [fewGuessesAt(`password of ${caller.id}`)], async () => {
+        const current = await system
+            .selectFrom('credentials')
+            .select('passwordHash')
+            .where('userId', '=', caller.id)
+            .executeTakeFirstOrThrow(() => SIGNED_OUT);
+        const isRight = await isPasswordOf(change.currentPassword, current.passwordHash);
+        return isRight ? hashPassword(change.password) : undefined;
+    });
+    if (!passwordHash) throw invalidField('currentPassword', 'That is not your current password.');
     await system.transaction().execute((db) => replacePassword(db, caller.id, passwordHash, caller.sessionId));
 }
 
@@ -63,20 +73,37 @@ export async function issueResetCode(system: Db, email: string): Promise<string>
     return code;
 }
 
-export async function redeemResetCode(system: Db, { email, code, password }: PasswordReset): Promise<Session> {
-    const passwordHash = await hashPassword(password);
-    return system.transaction().execute(async (db) => {
-        const { userId } = await db
+export async function redeemResetCode(
+    runtime: Runtime,
+    visitor: Visitor,
+    { email, code, password }: PasswordReset
+): Promise<Session> {
+    const { system } = runtime.database;
+    const holderOfCode = (db: Db): Promise<{ userId: string } | undefined> =>
+        db
             .selectFrom('credentials')
             .select('userId')
             .where('userId', 'in', db.selectFrom('users').select('id').where('email', '=', email))
             .where('resetCodeHash', '=', hashToken(searchKey(code)))
             .where('resetExpiresAt', '>', sql<string>`now()`)
             .forUpdate()
-            .executeTakeFirstOrThrow(() =>
-                invalidField('code', 'That code is wrong, used or out of date. Ask us for a new one.')
-            );
-        await replacePassword(db, userId, passwordHash, null);
-        return { token: await startSession(db, userId), user: await findUser(db, userId) };
-    });
+            .executeTakeFirst();
+
+    // A code is too long to guess from any number of addresses, so this one allowance is enough.
+    const userId = await guess(
+        runtime,
+        visitor,
+        [fewGuessesAt(`code of ${email} from ${visitor.address}`)],
+        async () => {
+            if (!(await holderOfCode(system))) return undefined;
+            const passwordHash = await hashPassword(password);
+            return system.transaction().execute(async (db) => {
+                const holder = await holderOfCode(db);
+                if (holder) await replacePassword(db, holder.userId, passwordHash, null);
+                return holder?.userId;
+            });
+        }
+    );
+    if (!userId) throw invalidField('code', 'That code is wrong, used or out of date. Ask us for a new one.');
+    return admit(system, userId, visitor);
 }

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 
 import type { Role } from '../../../contract/accounts.contract';
 import type { Db } from '../../database/schema';
-import { Refusal } from '../../errors';
+import { SIGNED_OUT } from '../../errors';
 
 export interface Caller {
     id: string;
@@ -30,9 +30,14 @@ export async function identifyCaller(db: Db, token: unknown): Promise<Caller> {
         const { rows } = await sql<Caller>`select * from session_caller(${hashToken(token)})`.execute(db);
         if (rows[0]) return rows[0];
     }
-    throw new Refusal(401, 'signed_out', 'Sign in to carry on.');
+    throw SIGNED_OUT;
 }
 
 export async function endSession(db: Db, sessionId: string): Promise<void> {
     await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}
+
+/** These are the sessions that `session_caller` no longer accepts. Their push tokens go with them. */
+export async function removeLapsedSessions(system: Db): Promise<void> {
+    await sql`delete from sessions where has_lapsed(last_used_at)`.execute(system);
 }

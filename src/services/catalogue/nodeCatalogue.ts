@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { isDatabaseOutage } from '../../database/watchdog';
 import { Refusal } from '../../errors';
 import type { Runtime } from '../../runtime';
 import { CHANGE_CHANNEL, latestMark } from '../feed/changeLog.service';
@@ -106,6 +107,7 @@ export class NodeCatalogue {
             this.nextRound = undefined;
             await this.follow().catch((err: unknown) => {
                 this.isDamaged ||= isDamage(err);
+                if (isDatabaseOutage(err)) return;
                 this.runtime.logger.error({ err }, 'The copy of the catalogue could not be brought up to date');
             });
         });

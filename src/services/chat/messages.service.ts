@@ -12,7 +12,7 @@ import {
 } from '../../../contract/chat.contract';
 import type { Database } from '../../database/database';
 import type { Db } from '../../database/schema';
-import { invalidField, notFound, Refusal } from '../../errors';
+import { invalidField, notFound, Refusal, SIGNED_OUT } from '../../errors';
 import { type Caller, hashToken } from '../accounts/sessions.service';
 import { withCards } from './cards.service';
 import type { MessageRow } from './chat.tables';
@@ -21,7 +21,7 @@ const gone = (thing: string): Refusal => new Refusal(422, 'not_in_catalogue', `T
 
 // By the constraint that failed, or the exception that a chat function raised.
 const REFUSALS: Record<string, Refusal> = {
-    signed_out: new Refusal(401, 'signed_out', 'Sign in to carry on.'),
+    signed_out: SIGNED_OUT,
     no_conversation: notFound('conversation'),
     withdrawn: new Refusal(409, 'withdrawn', 'That message was withdrawn.'),
     not_own_upload: new Refusal(422, 'not_own_upload', 'A message can carry only a photo that you uploaded.'),

@@ -1,5 +1,8 @@
 import { createHash } from 'node:crypto';
 
+import { sql } from 'kysely';
+
+import { ALREADY_APPLIED } from '../../../contract/common.contract';
 import type { Db } from '../../database/schema';
 import { Refusal } from '../../errors';
 
@@ -22,9 +25,10 @@ export async function applyOnce<Result>(db: Db, write: KeyedWrite<Result>): Prom
         .insertInto('idempotencyKeys')
         .values({ userId, key, requestHash })
         .onConflict((conflict) => conflict.doNothing())
-        .returning('key')
+        .returning(sql<boolean>`is_spent_key(key)`.as('isSpent'))
         .executeTakeFirst();
 
+    if (claimed?.isSpent) throw new Refusal(409, ALREADY_APPLIED, 'That write was carried out more than 30 days ago.');
     if (claimed) {
         const result = await write.apply();
         const recordId = write.recordIdOf(result);
@@ -47,4 +51,10 @@ export async function applyOnce<Result>(db: Db, write: KeyedWrite<Result>): Prom
         throw new Refusal(422, 'key_reused', 'That Idempotency-Key was already used for a different request.');
     }
     return write.replay(first.recordId);
+}
+
+/** Shrinks old keys to digests, a batch at a time. */
+export async function foldOldKeys(system: Db, stopping: AbortSignal): Promise<void> {
+    const batch = system.selectNoFrom(sql<boolean>`fold_old_keys()`.as('hadAny'));
+    while (!stopping.aborted && (await batch.executeTakeFirstOrThrow()).hadAny);
 }

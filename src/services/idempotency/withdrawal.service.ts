@@ -17,11 +17,11 @@ async function isStoredMessage(db: Db, userId: string, key: string): Promise<boo
 /** Spends a key so that its write can never be applied. A write that is being applied just now is waited for. */
 export async function withdrawKey(db: Db, userId: string, key: string): Promise<{ hadArrived: boolean }> {
     if (await isStoredMessage(db, userId, key)) return { hadArrived: true };
-    const { requestHash } = await db
+    const { requestHash, isSpent } = await db
         .insertInto('idempotencyKeys')
         .values({ userId, key, requestHash: WITHDRAWN })
         .onConflict((conflict) => conflict.columns(['userId', 'key']).doUpdateSet({ key }))
-        .returning('requestHash')
+        .returning(['requestHash', sql<boolean>`is_spent_key(key)`.as('isSpent')])
         .executeTakeFirstOrThrow();
-    return { hadArrived: !WITHDRAWN.equals(requestHash) };
+    return { hadArrived: isSpent || !WITHDRAWN.equals(requestHash) };
 }

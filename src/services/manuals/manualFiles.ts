@@ -8,10 +8,9 @@ import { OperatorError } from '../../errors';
 import { storeImage, writeWholeFile } from '../media/images.service';
 import { temporaryPathIn } from '../media/temporaryFiles';
 import { pageImageFileOf } from '../viewer/pageImageFiles';
-import { readPdfText, renderPdfPage, UnreadablePdf } from './pdfEngine';
+import { readPdfText, renderPdfCover, UnreadablePdf } from './pdfEngine';
 
 const MAX_MEGABYTES = 500;
-const MAX_PAGES = 10_000;
 
 /** A file that cannot become a manual. The message names the file and says why. */
 export class ManualRefused extends OperatorError {
@@ -62,22 +61,16 @@ function refusing(source: string): (error: unknown) => never {
     };
 }
 
-async function textsOf(file: string, source: string): Promise<string[]> {
-    const texts = await readPdfText(file).catch(refusing(source));
-    if (texts.length > MAX_PAGES) throw new ManualRefused(source, `the PDF has over ${MAX_PAGES} pages`);
-    return texts;
-}
-
 /** Everything is derived from a copy, since the source may change while it is read. */
-export async function storePdf(publicDir: string, source: string): Promise<StoredPdf> {
+export async function storePdf(publicDir: string, source: string, stopping?: AbortSignal): Promise<StoredPdf> {
     const copy = temporaryPathIn(path.join(publicDir, 'manuals'));
     await mkdir(path.dirname(copy), { recursive: true });
     try {
         await copyFile(source, copy);
         await chmod(copy, 0o644);
         const checksums = await checksumsOf(copy);
-        const texts = await textsOf(copy, source);
-        const firstPage = await renderPdfPage(copy, 1, PAGE_IMAGE_WIDTHS.small).catch(refusing(source));
+        const texts = await readPdfText(copy, stopping).catch(refusing(source));
+        const firstPage = await renderPdfCover(copy, PAGE_IMAGE_WIDTHS.small, stopping).catch(refusing(source));
         const cover = await storeImage(publicDir, firstPage);
         // Kept for the viewer too, so that the first reader does not wait for it.
         await writeWholeFile(pageImageFileOf(publicDir, checksums.sha256, 1, 'small'), firstPage);
@@ -91,5 +84,5 @@ export async function storePdf(publicDir: string, source: string): Promise<Store
 /** For a dry run: refuses what `addManual` would, and stores nothing. */
 export async function checkManualFile(source: string): Promise<void> {
     await checksumsOf(source);
-    await textsOf(source, source);
+    await readPdfText(source).catch(refusing(source));
 }

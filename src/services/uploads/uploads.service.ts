@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -10,14 +10,23 @@ import { mediaDirOf } from '../../config/paths';
 import type { Db } from '../../database/schema';
 import { notFound, Refusal } from '../../errors';
 import type { Runtime } from '../../runtime';
+import { TaskFailed, WorkerProcesses } from '../../work/workerProcesses';
+import type { Asker } from '../../work/workQueue';
 import { writeWholeFile } from '../media/images.service';
-import { reencodePhoto } from './reencodePhoto';
+import type { PhotoOutcome } from './photoWorker';
 
 /** A photo on disk that is nobody's upload yet. */
 export interface StagedPhoto {
     id: string;
     sha256: string;
 }
+
+const photoWorker = new WorkerProcesses<{ file: string }>(require.resolve('./photoWorker'), {
+    atOnce: 1,
+    timeLimitMs: 120_000,
+    maxMegabytes: 700
+});
+const TOO_COSTLY = new Refusal(413, 'photo_too_large', 'That photo is too large to read. Send a smaller one.');
 
 /** Outside the public folder: only the upload route reads here. */
 function fileOf({ settings }: Runtime, id: string): string {
@@ -29,15 +38,19 @@ export function describeUpload(id: string): Upload {
 }
 
 /** The slow half of an upload, done before its transaction opens. */
-export async function stagePhoto(runtime: Runtime, source: Buffer): Promise<StagedPhoto> {
-    const jpeg = await reencodePhoto(source);
+export async function stagePhoto(runtime: Runtime, asker: Asker, file: string): Promise<StagedPhoto> {
+    const outcome = await photoWorker.run<PhotoOutcome>(asker, { file }).catch((error: unknown) => {
+        throw error instanceof TaskFailed && error.name === 'OverLimit' ? TOO_COSTLY : error;
+    });
+    if ('refusal' in outcome) throw new Refusal(...outcome.refusal);
+    const { jpeg, sha256 } = outcome;
     const id = randomUUID();
     await runtime.database.system
         .insertInto('strayUploadFiles')
         .values({ id, removeAt: sql`now() + interval '10 minutes'` })
         .execute();
     await writeWholeFile(fileOf(runtime, id), jpeg);
-    return { id, sha256: createHash('sha256').update(source).digest('hex') };
+    return { id, sha256 };
 }
 
 export async function saveUpload(db: Db, ownerId: string, { id }: StagedPhoto): Promise<Upload> {

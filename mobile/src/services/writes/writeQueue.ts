@@ -1,6 +1,9 @@
+import get from 'lodash/get';
 import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 import { createStore } from 'zustand/vanilla';
+
+import { ALREADY_APPLIED } from '@contract/common.contract';
 
 import {
     type QueuedWrite,
@@ -167,6 +170,7 @@ export class WriteQueue<Context> {
         try {
             await kind.send(write, { ...this.options.contextFor(tools.signal), ...tools });
         } catch (error) {
+            if (get(error, 'code') === ALREADY_APPLIED) return this.forget(write);
             const refusal = refusalIn(error);
             if (!refusal) throw error;
             return this.journal.amend(write.id, { refusal });
