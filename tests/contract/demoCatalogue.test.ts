@@ -13,7 +13,7 @@ test('the catalogue is the same on every run', () => {
 });
 
 test('the demo has the model whose plate is docs/plate.jpg', () => {
-    expect(makers.find(({ name }) => name === 'Norvale')?.models).toContainEqual(
+    expect(makers.find(({ name }) => name === 'Abbotsby')?.models).toContainEqual(
         expect.objectContaining({ name: 'Primaplus 100' })
     );
 });
