@@ -6,8 +6,8 @@ import type { PartSummary } from '../../../contract/parts.contract';
 export function partSummaryOf(partId: Expression<string | null>): RawBuilder<PartSummary | null> {
     return sql`(
         select to_json(summary) from (
-            select ps.id::text, ps.part_number, ps.name, ps.category, ps.manufacturer, ps.thumbnail_url,
-                ps.spin_set_id::text, ps.active, ps.stock
+            select ps.id::text, ps.part_number as "partNumber", ps.name, ps.category, ps.manufacturer,
+                ps.thumbnail_url as "thumbnailUrl", ps.spin_set_id::text as "spinSetId", ps.active, ps.stock
             from part_summaries ps where ps.id = ${partId}
         ) summary
     )`;

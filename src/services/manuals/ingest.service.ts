@@ -33,11 +33,12 @@ export interface Revision {
 export async function readRevision(
     publicDir: string,
     file: string,
-    storedSha256?: string | null
+    storedSha256?: string | null,
+    stopping?: AbortSignal
 ): Promise<Revision | undefined> {
     const { sha256 } = await checksumsOf(file);
     if (sha256 === storedSha256 && existsSync(manualFileOf(publicDir, sha256))) return undefined;
-    const { texts, ...stored } = await storePdf(publicDir, file);
+    const { texts, ...stored } = await storePdf(publicDir, file, stopping);
     const index = await indexOf(texts);
     const updatedAt = new Date().toISOString();
     return { columns: { ...stored, pages: texts.length, hasText: index.terms.length > 0, updatedAt }, index };

@@ -4,7 +4,6 @@ import type { Collection } from '../../../contract/common.contract';
 import type { ParsedInputOf, ResponseOf } from '../../../contract/endpoint';
 import {
     type getManualChecksums,
-    type getManualText,
     type listManuals,
     type Manual,
     MANUALS_PER_PAGE,
@@ -13,6 +12,7 @@ import {
 import { namePatternsOf } from '../../../contract/manualQuery';
 import type { Db } from '../../database/schema';
 import { notFound } from '../../errors';
+import { JsonText } from '../../work/jsonText';
 
 export interface ManualFilter {
     type?: ManualType;
@@ -94,11 +94,28 @@ export async function withRevision<Fields>(
     return rows[0];
 }
 
-export function textOfManual(db: Db, id: string): Promise<ResponseOf<typeof getManualText>> {
-    return withRevision(
+/** The same for an answer that can run to megabytes, which the database writes as JSON. */
+export async function jsonWithRevision(
+    db: Db,
+    id: string,
+    name: string,
+    value: RawBuilder<unknown>
+): Promise<JsonText> {
+    const whole = sql`json_build_object('sha256', m.sha256, ${sql.lit(name)}, ${value})::text as json`;
+    return new JsonText((await withRevision<{ json: string }>(db, id, whole)).json);
+}
+
+/** Changes whenever the manual's text, numbers or drawings do. */
+export function versionOfManual(db: Db, id: string): Promise<object> {
+    return withRevision(db, id, sql`m.content_version, m.index_version`);
+}
+
+export function textOfManual(db: Db, id: string): Promise<JsonText> {
+    return jsonWithRevision(
         db,
         id,
-        sql`(select json_agg(text order by page) from manual_pages where manual_id = m.id) as pages`
+        'pages',
+        sql`(select json_agg(text order by page) from manual_pages where manual_id = m.id)`
     );
 }
 

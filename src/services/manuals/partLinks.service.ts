@@ -1,20 +1,21 @@
 import { sql } from 'kysely';
 
-import type { ResponseOf } from '../../../contract/endpoint';
-import type { getManualLinks, Manual, ManualMention } from '../../../contract/manuals.contract';
+import type { Manual, ManualMention } from '../../../contract/manuals.contract';
 import type { Db } from '../../database/schema';
+import type { JsonText } from '../../work/jsonText';
 import { partSummaryOf } from '../catalogue/partSummary';
-import { withRevision } from './manuals.service';
+import { jsonWithRevision } from './manuals.service';
 
 const MAX_MENTIONS = 20;
 
 /** Over `manual_numbers n`: the catalogue has no better reading of the same print. */
 const IS_BEST_READING = sql`not exists (select from unnest(n.unless) rival, parts_printed_as(n.manual_id, rival))`;
 
-export function linksOfManual(db: Db, id: string): Promise<ResponseOf<typeof getManualLinks>> {
-    return withRevision(
+export function linksOfManual(db: Db, id: string): Promise<JsonText> {
+    return jsonWithRevision(
         db,
         id,
+        'items',
         sql`(
             with catalogued as materialized (
                 select * from manual_numbers n
@@ -36,7 +37,7 @@ export function linksOfManual(db: Db, id: string): Promise<ResponseOf<typeof get
                 from printed, parts_printed_as(m.id, key) meant
                 group by key, pages
             ) link
-        ) as items`
+        )`
     );
 }
 

@@ -40,8 +40,13 @@ async function settle(db: Db, { id, readingSince }: Claim, columns: Updateable<S
     return numUpdatedRows > 0;
 }
 
-async function readClaimed({ database, settings, publicDir }: Runtime, claim: Claim): Promise<void> {
-    const revision = await readRevision(publicDir, await findInDropFolder(settings, claim.sourceFile), claim.sha256);
+async function readClaimed(
+    { database, settings, publicDir }: Runtime,
+    claim: Claim,
+    stopping: AbortSignal
+): Promise<void> {
+    const file = await findInDropFolder(settings, claim.sourceFile);
+    const revision = await readRevision(publicDir, file, claim.sha256, stopping);
     await database.system.transaction().execute(async (db) => {
         const isCurrent = await settle(db, claim, { ...revision?.columns, status: 'ready' });
         if (isCurrent && revision) await replaceIndex(db, claim.id, revision.index);
@@ -54,7 +59,7 @@ export async function readWaitingManuals(runtime: Runtime, stopping: AbortSignal
     while (!stopping.aborted) {
         const claim = await claimNext(db);
         if (!claim) return;
-        await readClaimed(runtime, claim).catch((err: unknown) => {
+        await readClaimed(runtime, claim, stopping).catch((err: unknown) => {
             if (err instanceof OperatorError) return settle(db, claim, { status: 'failed', problem: err.message });
             if (stopping.aborted) return settle(db, claim, { status: 'waiting' });
             runtime.logger.error({ err, manualId: claim.id }, 'A manual could not be stored');
