@@ -1,6 +1,5 @@
 // The plate reader as an iPhone runs it: in WebKit, under the page's own policy, fed by the app's own code.
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
@@ -8,8 +7,8 @@ import { expect, test } from '@playwright/test';
 
 import { viewerHtml } from '../../mobile/src/platform/viewerHtml';
 import { ReaderLink } from '../../mobile/src/services/plates/readerLink';
-import { PLATE_READER_DIR } from '../../src/config/paths';
 import { drawLabel } from '../support/fakeCamera';
+import { builtReaderFile } from '../support/plates/builtReader';
 import { photographPlate } from '../support/plates/photograph';
 import { launchWebKit } from '../support/webkit';
 
@@ -21,16 +20,14 @@ const AS_WEB_VIEW = `{
 }`;
 
 test('WebKit reads a turned plate, and a barcode that iOS cannot read from a picture', async () => {
-    const files = JSON.parse(readFileSync(`${PLATE_READER_DIR}/files.json`, 'utf8'));
-    const fileOf = (part: string) => readFileSync(`${PLATE_READER_DIR}/files/${files[part].name}`);
-    const html = viewerHtml(AS_WEB_VIEW, fileOf('page').toString());
+    const html = viewerHtml(AS_WEB_VIEW, builtReaderFile('page').toString());
     const host = createServer((_, response) => response.setHeader('Content-Type', 'text/html').end(html));
     await once(host.listen(0, '127.0.0.1').unref(), 'listening');
     const webkit = await launchWebKit();
     let posting: Promise<unknown> = Promise.resolve();
     const hear = async () => link.receive(await webkit.run<string>('return outbox.read().then(({ value }) => value)'));
     const link = new ReaderLink({
-        base64Of: async (part) => fileOf(part).toString('base64'),
+        base64Of: async (part) => builtReaderFile(part).toString('base64'),
         post(text) {
             // The driver does one thing at a time.
             posting = posting
