@@ -21,6 +21,6 @@ ARG EXPO_PUBLIC_SENTRY_DSN
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=4000 DATA_DIR=/data EXPO_PUBLIC_SENTRY_DSN=$EXPO_PUBLIC_SENTRY_DSN
 USER node
 EXPOSE 4000
-HEALTHCHECK --start-period=60s CMD ["node", "-e", "fetch('http://127.0.0.1:4000/health').then((r) => process.exit(r.ok ? 0 : 1))"]
+HEALTHCHECK --start-period=180s CMD ["node", "-e", "fetch('http://127.0.0.1:4000/health').then((r) => process.exit(r.ok ? 0 : 1))"]
 ENTRYPOINT ["node", "dist/src/cli/main.js"]
 CMD ["serve"]

@@ -78,6 +78,7 @@ test('a backup taken while serving restores on another machine, whole and still 
 
     const request = { manufacturer: 'Norvale', description: 'A black door latch', quantity: 1, contactPref: 'email' };
     const lost = await apiOf(server.url).post('/part-id-requests').send(request).expect(201);
+    const { cursor } = (await apiOf(server.url).get('/catalogue/feed').expect(200)).body;
     await apiOf(server.url).post('/auth/logout').expect(204);
 
     const { cluster, environment: spare } = await newInstallation('spare');
@@ -89,6 +90,7 @@ test('a backup taken while serving restores on another machine, whole and still 
     expect(await readAll(restored.url, await signIn(customer))).toEqual(before);
     const strangerApi = apiOf(restored.url, await signIn(stranger));
     await strangerApi.get(`/lists/${records.list.id}`).expect(404);
+    expect((await strangerApi.get('/catalogue/feed').query({ cursor })).body.afresh).toBe(true);
     const next = await strangerApi.post('/part-id-requests').send(request).expect(201);
     expect(Number(next.body.ref.slice(3))).toBeGreaterThan(Number(lost.body.ref.slice(3)));
 
