@@ -37,7 +37,8 @@ jest.mock('expo-image-picker', () => ({
 jest.mock('expo-image-manipulator', () => {
     const saveAsync = async () => ({ uri: 'file:///label.jpg', base64: 'anBlZw==' });
     const renderAsync = async () => ({ width: 800, height: 600, release() {}, saveAsync });
-    return { SaveFormat: {}, ImageManipulator: { manipulate: () => ({ release() {}, renderAsync }) } };
+    const context = { release() {}, renderAsync, resize: () => context };
+    return { SaveFormat: {}, ImageManipulator: { manipulate: () => context } };
 });
 jest.mock('expo-crypto', () => ({
     CryptoDigestAlgorithm: {},
