@@ -13,5 +13,5 @@ export function plateShapeOf(key: string): string {
 export function aliasKeysOf(name: string): string[] {
     const bracketed = /^(.+)\((.+)\)$/.exec(name);
     const [, main = name, aside = ''] = bracketed ?? [];
-    return [main, main.replace(/\bseries\b/i, ''), /\d{3}/.test(aside) ? aside : ''].map(searchKey);
+    return [main, main.replace(/\bseries\b/i, ''), /\d{4}/.test(aside) ? aside : ''].map(searchKey);
 }

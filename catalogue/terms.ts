@@ -79,15 +79,15 @@ export function readName(name: string): NameReading {
     return { terms, heads, rank: length * KINDS_PER_LENGTH + kind };
 }
 
-// A row of `part_words` is numbered by its part's rank and then its id. The index therefore gives the shortest names
+// A row of a text index is numbered by its record's rank and then its id. The index therefore gives the shortest names
 // first, and a search stops at a full page however common its words are.
 const ID_BITS = new Sql('53');
 
-export function entryOf(rank: Sql, partId: Sql): Sql {
-    return sql`(((${rank}) << ${ID_BITS}) | (${partId}))`;
+export function entryOf(rank: Sql, id: Sql): Sql {
+    return sql`(((${rank}) << ${ID_BITS}) | (${id}))`;
 }
 
-export function partIdOf(entry: Sql): Sql {
+export function idOf(entry: Sql): Sql {
     return sql`(${entry} & ((1 << ${ID_BITS}) - 1))`;
 }
 

@@ -78,7 +78,12 @@ async function changeModelIndexes(db: CatalogueDb, change: Change, models: Model
         .filter((model) => keysOf(model).length > 0)
         .map((model): IndexEntry => {
             const keys = keysOf(model);
-            return [model[0], 0, [...modelWordsOf(model), ...keys, ...keys.flatMap(fragmentTermsOf)].join(' ')];
+            // Ranked by length, so the index gives the closest names first.
+            return [
+                model[0],
+                model[2].length,
+                [...modelWordsOf(model), ...keys, ...keys.flatMap(fragmentTermsOf)].join(' ')
+            ];
         });
     await changeTextIndex(db, 'model_words', change, entries);
 }

@@ -15,7 +15,7 @@ type SummaryRow = [
     active: number,
     quantity: number,
     expectedDate: string | null,
-    updatedAt: number | null
+    updatedAt: string | null
 ];
 
 export function thumbnailOf(imageUrl: string | null): string | null {
@@ -55,7 +55,7 @@ function summaryOf(row: SummaryRow): PartSummary {
             quantity,
             state: stockStateOf(quantity, expectedDate),
             expectedDate,
-            updatedAt: updatedAt === null ? null : new Date(updatedAt).toISOString()
+            updatedAt
         }
     };
 }
@@ -67,7 +67,7 @@ export async function readParts(db: CatalogueDb, ids: (string | number)[]): Prom
     const found = await sql`
         select json_group_array(json_array(
             p.id, p.number, p.name, p.category, p.maker_id, k.name, p.images->>0, p.spin_set_id, p.active,
-            s.quantity, s.expected_date, s.updated_at
+            s.quantity, s.expected_date, strftime('%Y-%m-%dT%H:%M:%fZ', s.updated_at / 1000.0, 'unixepoch')
         )) as parts
         from json_each(${ids.map(Number)}) asked
         cross join parts p on p.id = asked.value

@@ -1,10 +1,12 @@
+import difference from 'lodash/difference';
 import sortBy from 'lodash/sortBy';
 
 import type { MatchKind } from '../../contract/search.contract';
 import { wordsOf } from '../../contract/searchKey';
 import { MIN_FRAGMENT_LENGTH, MIN_QUERY_LENGTH } from '../../contract/searchQuery';
-import { anyOf, type Sql, sql } from '../database';
-import { either, entryOf, every, FIELD, partIdOf, term } from '../terms';
+import { anyOf, selectRows, type Sql, sql } from '../database';
+import { plateShapeOf } from '../modelKeys';
+import { either, entryOf, every, FIELD, idOf, term } from '../terms';
 import { havingAll, type Scope, tiersOf } from './expressions';
 import type { HitList, Reason } from './hitList';
 import { outside, type Run, runsOf } from './query';
@@ -39,7 +41,7 @@ async function takeTiers(list: HitList, tiers: (string | null)[], reason: Reason
     const firstOf = (some: (string | null)[], count: number): Promise<number[]> =>
         sql`
             select distinct p.id from json_each(${some}) tier cross join part_words(tier.value) w
-            cross join parts p on p.id = ${partIdOf(sql`w.rowid`)}
+            cross join parts p on p.id = ${idOf(sql`w.rowid`)}
             where ${also} and ${list.isCandidate} limit ${count}`.ids(list.db);
 
     // A tier that cannot fill the page is read to its end. Knowing how few there are in all spares most of them.
@@ -65,8 +67,9 @@ function namingModel(run: Run, slots: Slot[]): string | null {
     const texts = own.map(({ text }) => text);
     if (own.every(({ kind, text }) => kind !== 'word' && /\D/.test(text)))
         return /^m?[\d-]+[a-z]?$/.test(texts.join(' ')) ? term(run.key) : null;
-    const isOpen = run.key.length >= MIN_FRAGMENT_LENGTH;
-    return either([every(wordsOf(texts.join(' ')).map(term)), term(run.key) + (isOpen ? '*' : '')]);
+    const words = wordsOf(texts.join(' '));
+    const asKey = term(run.key) + (run.key.length >= MIN_FRAGMENT_LENGTH ? '*' : '');
+    return words.length > 1 ? either([every(words.map(term)), asKey]) : asKey;
 }
 
 interface NamedModels {
@@ -76,15 +79,18 @@ interface NamedModels {
 }
 
 async function modelsNamedIn({ db }: HitList, slots: Slot[], runs: Run[]): Promise<NamedModels[]> {
-    const asked = runs.map((run) => [namingModel(run, slots), ` ${run.key} `]);
-    const rows = await sql`
-        select run.key as place, instr(' ' || m.keys || ' ', run.value->>1) > 0 as isWhole,
-            json_group_array(m.id order by length(m.name), m.id) as ids
-        from json_each(${asked}) run cross join model_words(run.value->>0) w cross join models m on m.id = w.rowid
-        group by 1, 2`.all<{ place: number; isWhole: number; ids: string }>(db);
-    const idsOf = (place: number, isWhole: number): number[] =>
-        JSON.parse(rows.find((row) => row.place === place && row.isWhole === isWhole)?.ids ?? '[]') as number[];
-    return runs.map((run, place) => ({ run, groups: [idsOf(place, 1), idsOf(place, 0)] }));
+    const asked = runs.map((run) => [namingModel(run, slots), plateShapeOf(run.key), run.key]);
+    const found = await sql`
+        select json_group_array(json_array(
+            (select json_group_array(model_id) from model_keys where shape = c1 and key = c2 and not is_alias),
+            (select json_group_array(${idOf(sql`rowid`)}) from model_words(c0))
+        )) as ids
+        from (${selectRows(asked)})`.first<{ ids: string }>(db);
+    const ids = JSON.parse(found?.ids ?? '[]') as NamedModels['groups'][];
+    return runs.map((run, place) => {
+        const [whole, all] = ids[place] ?? [[], []];
+        return { run, groups: [whole, difference(all, whole)] };
+    });
 }
 
 async function addFitted(list: HitList, slots: Slot[], run: Run, ids: number[]): Promise<void> {
@@ -97,7 +103,7 @@ async function addFitted(list: HitList, slots: Slot[], run: Run, ids: number[]):
             cross join parts p on p.id = part_id where ${list.isCandidate}`;
         return list.take(fitted, reason);
     }
-    const isFitted = sql`${partIdOf(sql`w.rowid`)} in (select part_id from fitment where model_id in ${anyOf(ids)})`;
+    const isFitted = sql`${idOf(sql`w.rowid`)} in (select part_id from fitment where model_id in ${anyOf(ids)})`;
     const scopes: Scope[] = widens(rest, 'details', 'maker') ? ['maker', 'details'] : ['maker'];
     for (const scope of scopes) {
         const tiers = list.room > 0 ? tiersOf(rest, scope) : [];
