@@ -43,7 +43,7 @@ const NUMBER = `(?:\\d{1,2}[ -]{1,2})?${FRACTION}|(?:\\d+(?:[.,]\\d+)?|(?<![a-z0
 const UNIT = [...UNIT_BY_SPELLING.keys()].sort((a, b) => b.length - a.length).join('|');
 // Ø folds to "o", and M marks a thread. The "V" of "2 V-belts" is no unit.
 const VALUE = `(o ?|m)?(${NUMBER})(?:(?:[ -](?![a-z]-[a-z]))?(${UNIT}))?`;
-const SEPARATOR = ' ?[x×*] ?|[-/]';
+const SEPARATOR = ' ?[x×*] ?| by | to |[-/]';
 const END = `(?:(?<![${WORD_CHARACTERS}])|(?![${WORD_CHARACTERS}])|(?=bsp|npt|unf|unc|dia|od\\b|id\\b))`;
 const SIZE = `${VALUE}(?:(?:${SEPARATOR})${VALUE}){0,3}`;
 // A pipe thread or a gastronorm size may touch its fraction: G1/2, GN1/1.
@@ -105,7 +105,7 @@ function readSize(token: string): Size | null {
     let unit: { base: string; factor: number } | undefined;
     // From the right, since a unit is written once, at the end: 50-300 °C. "2 x 1.5 kW" counts two of them.
     for (const [, mark, written = '', spelling = '', after = ''] of matchesOf(VALUE_IN_SIZE, token).reverse()) {
-        const separator = /[x×*]/.test(after) ? 'x' : after;
+        const separator = /[x×*]|by/.test(after) ? 'x' : after;
         const isCount = separator === 'x' && !LENGTH_UNITS.includes(unit?.base ?? '');
         unit = UNIT_BY_SPELLING.get(spelling) ?? (isCount ? undefined : unit);
         const amount = amountOf(written, unit?.factor ?? 1);

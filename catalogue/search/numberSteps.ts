@@ -20,7 +20,7 @@ import type { HitList } from './hitList';
 const ANY_PART = sql`true`;
 const CODED_PARTS = sql`codes c cross join parts p on p.id = c.part_id`;
 
-// Pairs that are often misread, though too unlike to count as the same character.
+// Pairs that are often misread, likeliest first, though too unlike to count as the same character.
 const EASY_SLIPS = ['g9', 'g6', 'q9', 'q0', 'd0', 'z2', 't7', 'a4', 'b6', 'uv'];
 
 const hasDigit = (key: string): boolean => /\d/.test(key);
@@ -170,7 +170,8 @@ export async function addNearNumbers(list: HitList, key: string, also = ANY_PART
             select p.id from ${CODED_PARTS}
             where c.kind in (${CODE.number}, ${CODE.oldNumber}) and c.key in ${anyOf(slips)} and ${list.isCandidate} and ${also}
             group by p.id
-            order by min(c.key not in ${anyOf(easySlipsOf(key))}), min(c.kind), not ${list.fits}, min(c.key), p.id`,
+            order by min(nullif(instr(${easySlipsOf(key)}, json_quote(c.key)), 0)) nulls last,
+                min(c.kind), not ${list.fits}, min(c.key), p.id`,
         { kind: 'near_number', isKey: (other) => slips.includes(other) }
     );
 }

@@ -77,6 +77,6 @@ export function scoreOf(
     const points = Object.entries(POINTS).filter(([fact]) => facts[fact as keyof typeof POINTS]);
     return {
         score: points.reduce((total, [, value]) => total + value, shared + MATCH_POINTS[match]),
-        match: facts.cutsValue ? 'partial' : match
+        match: facts.cutsValue || entered ? 'partial' : match
     };
 }

@@ -13,6 +13,19 @@ const LABEL = new RegExp(
     'g'
 );
 
+const SPOKEN_FRACTIONS: Record<string, string> = {
+    'three quarter': '3/4',
+    'three eighths': '3/8',
+    quarter: '1/4',
+    half: '1/2'
+};
+const SPOKEN_FRACTION = new RegExp(
+    `\\b(${Object.keys(SPOKEN_FRACTIONS).join('|')})(?=[ -](?:inch|hp|horsepower))`,
+    'g'
+);
+// Names give these as signs, which are not words: Ø200, 300°.
+const SPOKEN_SIGN = /^(dia|diam|diameter|deg|degrees?)$/;
+
 /** One word or size of a query. */
 export interface QueryWord {
     text: string;
@@ -40,12 +53,13 @@ export function withoutLabels(query: string): string {
 function kindOf(text: string): QueryWord['kind'] {
     const size = sizeOf(text);
     if (!size) return 'word';
-    const isMeasure = size.values !== null || /[x×*]|^(\d+[ -]+)?\d{1,2}\/\d{1,2}$/.test(text);
+    const isMeasure = size.values !== null || /[x×*]| by |^(\d+[ -]+)?\d{1,2}\/\d{1,2}$/.test(text);
     return isMeasure && !/\d{5}/.test(text) ? 'measure' : 'number';
 }
 
 /** The words that a result must have. "Gasket for Hobart" asks for two. */
-export function readQuery(folded: string): QueryWord[] {
+export function readQuery(query: string): QueryWord[] {
+    const folded = query.replace(SPOKEN_FRACTION, (spoken) => SPOKEN_FRACTIONS[spoken] ?? spoken);
     const tokens = tokensIn(folded);
     const mainClause = mainClauseOf(tokens, folded);
     const words = tokens.map((token, place) => ({
@@ -54,7 +68,9 @@ export function readQuery(folded: string): QueryWord[] {
         isJoined: place > 0 && /^[-./_]?$/.test(folded.slice(tokens[place - 1]?.end, token.start)),
         canBeSubject: place < mainClause.length && canBeHead(token)
     }));
-    const telling = words.filter(({ text }) => !FILLER_WORDS.has(text));
+    const telling = words.filter(
+        ({ text }) => !FILLER_WORDS.has(text) && !(SPOKEN_SIGN.test(text) && /\d/.test(folded))
+    );
     return telling.length > 0 ? telling : words;
 }
 
