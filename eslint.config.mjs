@@ -32,7 +32,7 @@ export default defineConfig(
     },
     {
         files: [
-            '{contract,recognition,src,mobile/src,mobile/viewer,mobile/plateReader}/**/*.{ts,tsx}',
+            '{contract,recognition,src,mobile/src,mobile/viewer,mobile/worker,mobile/plateReader}/**/*.{ts,tsx}',
             'mobile/*.{ts,tsx}'
         ],
         rules: {

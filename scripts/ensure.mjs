@@ -41,9 +41,23 @@ const steps = {
         outputs: ['dist/plate-reader'],
         commands: ['node scripts/build-plate-reader.mjs']
     },
+    catalogueWorker: {
+        title: "Building the browser's catalogue worker",
+        after: ['viewer'],
+        inputs: [
+            LOCKFILE,
+            'scripts',
+            'catalogue',
+            'contract',
+            'mobile/worker',
+            'mobile/src/platform/copyOperations.ts'
+        ],
+        outputs: ['mobile/generated/catalogueWorker.txt'],
+        commands: ['node scripts/build-catalogue-worker.mjs']
+    },
     web: {
         title: 'Building the app',
-        after: ['viewer', 'plateReader'],
+        after: ['viewer', 'plateReader', 'catalogueWorker'],
         inputs: [
             ...[LOCKFILE, 'catalogue', 'contract', 'scripts/build-service-worker.mjs'],
             ...['App.tsx', 'index.ts', 'app.config.ts', 'metro.config.js'].map((file) => `mobile/${file}`),

@@ -1,86 +1,98 @@
-import type { ModelCopy } from '@contract/catalogue.contract';
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { partsOnDevice } from '../src/services/catalogue/partsOnDevice';
-import { readSavedModels } from '../src/services/catalogue/savedModelFiles';
-import { removeSavedModel, saveModel } from '../src/services/catalogue/savedModels.service';
+import { askCopy } from '../src/platform/catalogueCopy';
+import { loadSavedPictures, removeSavedModel, saveModel } from '../src/services/catalogue/savedModels.service';
+import { movePartsToCopy } from '../src/services/catalogue/upgradeToCopy';
+import { useSavedModelsStore } from '../src/stores/catalogue.store';
+import { answerWith, answerWithJson, cutOff, installPhoneFetch } from './support/nativeFetch';
 
 jest.mock('../src/services/connection.service');
 
-let copy: ModelCopy;
-let pictureAnswers: Record<string, [status: number, contentType: string]>;
+const MODEL_FILE = atob(require('../../tests/fixtures/device-1.1.0.json').files['models/1/model.json']);
+const { model: MODEL } = JSON.parse(MODEL_FILE);
+const picture = () => answerWith(200, 'image/webp', new Uint8Array(100));
+
+let published: number[];
+let pictureAnswers: Record<string, typeof picture>;
 let fetched: string[];
 
-function publish(partNumbers: string[]) {
-    const manufacturer = { id: '1', name: 'Norvale', logoUrl: null };
-    const parts = partNumbers.map((partNumber) => ({
-        ...{ id: partNumber, partNumber, manufacturer, thumbnailUrl: `/files/${partNumber}.webp` },
-        ...{ stock: { quantity: 1 }, barcodes: [`code ${partNumber}`], replacedBy: [] }
-    }));
-    copy = { id: '7', name: 'Combi 61', manufacturer, partCount: parts.length, parts } as unknown as ModelCopy;
+function filesIn(folder = new Directory(Paths.document, 'models')): string[] {
+    const entries = folder.exists ? folder.list() : [];
+    return entries.flatMap((entry) => (entry instanceof Directory ? filesIn(entry) : [entry.name])).sort();
 }
 
-function filesIn(folder = Paths.document): string[] {
-    return folder
-        .list()
-        .flatMap((entry) => (entry instanceof Directory ? filesIn(entry) : [entry.name]))
-        .sort();
+function writeFile(path: string, content: string) {
+    const file = new File(Paths.document, path);
+    file.create({ intermediates: true });
+    file.write(content);
 }
 
-const savedNumbers = async () =>
-    (await readSavedModels()).flatMap(({ model }) => model.parts.map(({ partNumber }) => partNumber));
+const saved = () => useSavedModelsStore.getState().saved;
 
 beforeEach(async () => {
     [pictureAnswers, fetched] = [{}, []];
-    globalThis.fetch = (async (url: string) => {
+    installPhoneFetch(async (url) => {
         const { pathname } = new URL(url);
-        const [status, contentType] = pictureAnswers[pathname] ?? [200, 'image/webp'];
         fetched.push(pathname);
-        return {
-            ...{ status, ok: status === 200, headers: new Map([['Content-Type', contentType]]) },
-            json: async () => copy,
-            arrayBuffer: async () => new Uint8Array(100).buffer
-        };
-    }) as any;
-    await removeSavedModel('7');
+        if (pathname.startsWith('/files')) return (pictureAnswers[pathname] ?? picture)();
+        const parts = published.map((id) => ({
+            ...MODEL.parts[0],
+            id: `${id}`,
+            partNumber: `P-${id}`,
+            thumbnailUrl: `/files/${id}.webp`
+        }));
+        return answerWithJson(200, { ...MODEL, partCount: parts.length, parts });
+    });
+    await removeSavedModel('1');
 });
 
-test('a renewal fetches only new pictures, drops unused ones, and feeds offline search', async () => {
-    publish(['A', 'B']);
-    await saveModel('7');
-    publish(['B', 'C', 'D']);
-    pictureAnswers['/files/D.webp'] = [404, 'application/json'];
-    fetched = [];
-    await saveModel('7');
-
-    expect(fetched).toEqual(['/models/7/copy', '/files/C.webp', '/files/D.webp']);
-    expect(filesIn()).toEqual(['_files_B.webp', '_files_C.webp', 'model.json']);
-    expect((await partsOnDevice())[0]).toMatchObject({ barcodes: ['code B'], modelNames: ['Combi 61'] });
-    expect(await partsOnDevice()).toBe(await partsOnDevice());
-});
-
-test('a Wi-Fi sign-in page in place of a picture leaves no first copy, and spares an earlier one', async () => {
-    pictureAnswers['/files/B.webp'] = [200, 'text/html'];
-    publish(['A', 'B']);
-    await expect(saveModel('7')).rejects.toThrow('No connection');
-    expect(filesIn()).toEqual([]);
-
-    publish(['A']);
-    await saveModel('7');
-    publish(['A', 'B']);
-    await expect(saveModel('7')).rejects.toThrow('No connection');
-    expect(await savedNumbers()).toEqual(['A']);
-});
-
-test('a damaged record hides no other, and a save cut short by closing the app is cleared away', async () => {
-    publish(['A']);
-    await saveModel('7');
-    for (const path of ['models/8/model.json', 'models/9/pictures/left.webp']) {
-        const file = new File(Paths.document, path);
-        file.create({ intermediates: true });
-        file.write('{"model":');
-    }
-    expect(await savedNumbers()).toEqual(['A']);
-    expect(filesIn()).not.toContain('left.webp');
+test('a model that release 1.1.0 saved moves into the copy, whatever damaged files lie beside it', async () => {
+    writeFile('models/1/model.json', MODEL_FILE);
+    writeFile('models/8/model.json', '{"model":');
+    await movePartsToCopy();
+    await movePartsToCopy();
+    expect(Object.keys(saved())).toEqual(['1']);
+    expect(await askCopy('readModel', '1')).toMatchObject({
+        name: 'Steamer 61',
+        parts: [{ id: '1' }, { id: '2' }],
+        manuals: [{ id: '1' }]
+    });
+    expect(await askCopy('readPart', '1')).toMatchObject({ barcodes: ['5012345678900'], replaces: ['OLD-1'] });
     await removeSavedModel('8');
+    expect(filesIn()).toEqual([]);
+});
+
+test('a renewal fetches only new pictures, and drops unused ones', async () => {
+    published = [1, 2];
+    await saveModel('1');
+    published = [2, 3, 4];
+    pictureAnswers['/files/4.webp'] = () => answerWithJson(404, { error: { code: 'not_found' } });
+    fetched = [];
+    await Promise.all([saveModel('1'), saveModel('1')]);
+
+    expect(fetched).toEqual(['/models/1/copy', '/files/3.webp', '/files/4.webp']);
+    expect(filesIn()).toEqual(['_files_2.webp', '_files_3.webp']);
+    expect((await askCopy('readModel', '1'))?.parts.map(({ id }) => id)).toEqual(['2', '3', '4']);
+});
+
+test.each([
+    ['a Wi-Fi sign-in page in place of a picture', () => answerWith(200, 'text/html', new Uint8Array(100))],
+    ['a picture that is cut off', () => cutOff(picture(), 50)]
+])('%s leaves no first save, and spares an earlier one', async (_, answer) => {
+    pictureAnswers['/files/2.webp'] = answer;
+    published = [1, 2];
+    await expect(saveModel('1')).rejects.toThrow('No connection');
+    expect([saved(), filesIn()]).toEqual([{}, []]);
+
+    published = [1];
+    const earlier = await saveModel('1');
+    published = [2];
+    await expect(saveModel('1')).rejects.toThrow('No connection');
+    expect([saved(), filesIn()]).toEqual([{ 1: earlier }, ['_files_1.webp']]);
+});
+
+test('a save cut short by closing the app is cleared away', async () => {
+    writeFile('models/9/pictures/left.webp', 'picture');
+    await loadSavedPictures();
+    expect(filesIn()).toEqual([]);
 });

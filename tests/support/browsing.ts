@@ -2,6 +2,7 @@ import type { Locator } from '@playwright/test';
 import { sql } from 'kysely';
 import sharp from 'sharp';
 
+import type { Session } from '../../contract/accounts.contract';
 import type { Db } from '../../src/database/schema';
 import type { Runtime } from '../../src/runtime';
 import { storeImage } from '../../src/services/media/images.service';
@@ -63,4 +64,45 @@ export async function holdCalls(app: BrowserApp, pattern: RegExp) {
         (route) => released.then(() => route.continue()).catch(() => undefined)
     );
     return release;
+}
+
+/** Signs in and waits until the device has the whole catalogue. */
+export async function openWithCatalogue(app: BrowserApp, session: Session) {
+    await app.openAs(session, 'downloads');
+    await app.text('The whole catalogue').waitFor();
+}
+
+/** Signs in, and has the device keep only what is saved or seen. */
+export async function openWithoutCatalogue(app: BrowserApp, session: Session) {
+    await openWithCatalogue(app, session);
+    await app.button('Choose what to keep').click();
+    await app.page.getByRole('radio', { name: /^Nothing/ }).click();
+    await app.button('Save').click();
+    await app.text('The whole catalogue').waitFor({ state: 'hidden' });
+}
+
+const foundParts = (app: BrowserApp) => app.page.getByTestId('found-parts').getByRole('button');
+
+/** The list reuses its rows, so their order on screen is not their order in the page. */
+export async function shownResults(app: BrowserApp) {
+    const rows = await foundParts(app).evaluateAll((cards) =>
+        cards.map((card) => ({ top: card.getBoundingClientRect().top, text: card.textContent ?? '' }))
+    );
+    return rows.sort((a, b) => a.top - b.top).map(({ text }) => text);
+}
+
+export const searchFor = (app: BrowserApp, query: string) => app.field('Search parts').fill(query);
+
+export async function enterCode(app: BrowserApp, code: string) {
+    await app.field('Barcode or part number').fill(code);
+    await app.page.keyboard.press('Enter');
+}
+
+/** Starts the browser again with the server stopped. The app must have been launched with service workers allowed. */
+export async function coldStartOffline(app: BrowserApp, server: { stop(): Promise<void> }, link = '') {
+    await app.page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
+    await (await app.context.newCDPSession(app.page)).send('Network.clearBrowserCache');
+    await server.stop();
+    await app.relaunch();
+    await app.open(link);
 }

@@ -1,9 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, type Ref } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { space } from '../constants/theme';
-import { useIsFirstFrame } from '../hooks/useIsFirstFrame';
 import { usePalette } from '../hooks/usePalette';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import type { PagedRead } from '../hooks/useRead';
@@ -11,14 +10,11 @@ import { common } from '../i18n/common';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ListCell } from './ListCell';
-import { ListPreview } from './ListPreview';
 import { Column } from './Stack';
 
 const DRAW_DISTANCE = 300;
-const FIRST_ROWS = 3;
 // FlashList otherwise fills the view two rows at a time, laying it out after each pair.
 const DRAW_IN_ONE_PASS = { initialDrawBatchSize: 8 };
-const UNFINISHED = { stickyHeaderIndices: undefined, onEndReached: undefined, ListFooterComponent: null };
 
 type Paging = Pick<PagedRead<unknown>, 'more' | 'loadMore'>;
 
@@ -48,18 +44,13 @@ function MoreRows({ more, loadMore }: Partial<Paging>): ReactElement | null {
     );
 }
 
-/** A long list of cards, of which only those near the view are mounted. Its top rows show a frame before the rest. */
+/** A long list of cards, of which only those near the view are mounted. */
 export function CardList<Item>({ read, ...props }: CardListProps<Item>): ReactElement {
-    const { data } = props;
     const refreshControl = usePullToRefresh(read?.refresh);
-    const isFirstFrame = useIsFirstFrame(Boolean(data?.length));
-    const topRows = isFirstFrame && data && data.length > FIRST_ROWS ? data.slice(0, FIRST_ROWS) : undefined;
-    const [opensWithRows] = useState(topRows !== undefined);
-
-    if (topRows && opensWithRows) return <ListPreview {...SPACING} {...props} data={topRows} />;
     return (
         <FlashList
-            {...SPACING}
+            ItemSeparatorComponent={Gap}
+            contentContainerStyle={styles.content}
             CellRendererComponent={ListCell}
             drawDistance={DRAW_DISTANCE}
             overrideProps={DRAW_IN_ONE_PASS}
@@ -71,7 +62,6 @@ export function CardList<Item>({ read, ...props }: CardListProps<Item>): ReactEl
             onEndReached={read?.loadMore}
             onEndReachedThreshold={2}
             {...props}
-            {...(topRows && { ...UNFINISHED, data: topRows })}
         />
     );
 }
@@ -81,5 +71,3 @@ const styles = StyleSheet.create({
     gap: { height: space.sm },
     footer: { padding: space.md }
 });
-
-const SPACING = { ItemSeparatorComponent: Gap, contentContainerStyle: styles.content };

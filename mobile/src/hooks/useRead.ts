@@ -57,6 +57,13 @@ function useHasLasted(isSo: boolean, durationMs: number): boolean {
     return hasLasted && isSo;
 }
 
+export const useIsSearching = (showsPrevious: boolean): boolean => useHasLasted(showsPrevious, SEARCHING_AFTER_MS);
+
+/** Offline, a refetch waits for signal, and a spinner would wait with it. */
+export function briefly(work: Promise<unknown>): Promise<unknown> {
+    return Promise.race([work, new Promise((resolve) => setTimeout(resolve, SLOW_AFTER_MS))]);
+}
+
 export function useReadState<Data>(
     query: QueryObserverBaseResult<unknown, RequestFailure>,
     fetched: Data | undefined,
@@ -64,7 +71,7 @@ export function useReadState<Data>(
 ): Read<Data> {
     const isOnline = useIsOnline();
     const isSlow = useHasLasted(query.isFetching, SLOW_AFTER_MS);
-    const isAwaited = useHasLasted(query.isPlaceholderData && query.isFetching, SEARCHING_AFTER_MS);
+    const isAwaited = useIsSearching(query.isPlaceholderData && query.isFetching);
     const isRefused = query.error !== null && !query.error.isTransient;
     const isOutOfReach = !isRefused && (!isOnline || isSlow || query.isError || query.failureCount > 0);
     // Another input's answer must not pose as this one's when none is coming.
@@ -80,8 +87,7 @@ export function useReadState<Data>(
         isUnconfirmed: data !== undefined && isOutOfReach,
         isStandIn: data !== undefined && (own === undefined || query.isPlaceholderData),
         fetchedAt: query.dataUpdatedAt || undefined,
-        // Offline, a refetch waits for signal, and a spinner would wait with it.
-        refresh: () => Promise.race([query.refetch(), new Promise((resolve) => setTimeout(resolve, SLOW_AFTER_MS))])
+        refresh: () => briefly(query.refetch())
     };
 }
 

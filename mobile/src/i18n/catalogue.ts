@@ -44,6 +44,8 @@ export const catalogue = {
     noParts: 'No parts listed yet',
     noPartMatch: 'No part matches',
     noPartHint: 'We may still have what you need.',
+    hiddenByStock: (count: number): string => `“In stock only” hides ${countOf(count, 'matching part')}.`,
+    unlisted: 'This model is no longer listed. These are its parts as you saved them.',
     showAllParts: 'Show all parts',
 
     save: 'Save for offline',
@@ -59,13 +61,13 @@ export const catalogue = {
     remove: 'Remove',
     removeSaved: (model: string): string => `Remove ${model} from this device`,
     removeTitle: (model: string): string => `Remove ${model}?`,
-    removeHint: 'You will need signal to see its parts. Downloaded manuals stay.',
+    removeHint: 'Its pictures go, and so may its parts unless you keep the catalogue. Downloaded manuals stay.',
     notRemoved: 'That model could not be removed. Try again.',
     savedModels: 'Saved models',
     recentModels: 'Recent models',
     manageSaved: 'Manage',
     seeAll: (count: number): string => `See all ${count}`,
     noSavedModels: 'No saved models',
-    noSavedModelsHint: 'Save a model before a visit, and its parts are there with no signal.',
+    noSavedModelsHint: 'Save a model before a visit, and its parts, pictures and manuals are there with no signal.',
     browse: 'Browse manufacturers'
 };

@@ -1,7 +1,7 @@
 export const home = {
     greeting: (hour: number): string => (hour < 12 ? 'Good morning' : hour < 18 ? 'Good afternoon' : 'Good evening'),
     search: 'Search parts',
-    searchHint: 'Part number or name',
+    searchHint: 'Part, model or fault',
     scan: 'Scan',
     browse: { title: 'Browse manufacturers', hint: 'Pick the make and model to see its parts' },
     partsId: { title: 'Parts ID', hint: 'Send us photos' },

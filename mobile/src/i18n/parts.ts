@@ -5,6 +5,7 @@ export const parts = {
     low: (quantity: number): string => `Only ${quantity} left`,
     outOfStock: 'Out of stock',
     onOrder: (day: string): string => `On order, due ${day}`,
+    overdue: (day: string): string => `On order, overdue since ${day}`,
     mayBeOutOfDate: 'may be out of date',
     noLongerSupplied: 'No longer supplied',
     title: 'Part details',
@@ -30,6 +31,5 @@ export const parts = {
     noModelsListed: 'No models are listed for this part. Ask us to check that it fits.',
     noCompatibleMatch: (filter: string): string => `It is not listed for “${filter}”. Ask us to check.`,
     showMoreModels: 'Show more models',
-    onlySavedModels: 'Only the models saved on this device are listed.',
     detailsNotOnDevice: 'The rest of this part’s details are not on this device.'
 };

@@ -29,6 +29,8 @@ export const scanner = {
     allowCamera: 'Allow the camera',
     notFound: 'Not found',
     notFoundHint: 'No part in the catalogue has this code. Send us a photo and we will identify it.',
+    near: 'Is it one of these?',
+    nearHint: 'These come closest to the code.',
     unchecked: 'Can’t check offline',
     uncheckedHint: 'This code is not on your device. We have kept it, and will look it up when you have signal.',
     partsId: 'Parts ID',

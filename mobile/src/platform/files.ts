@@ -7,6 +7,8 @@ export interface DeviceFiles {
     readText(path: string): Promise<string | null>;
     /** An address that an image can show until the app closes. Never store it. */
     uriOf(path: string): Promise<string | null>;
+    /** 0 for a file that is not there. */
+    sizeOf(path: string): Promise<number>;
     list(folder: string): Promise<string[]>;
     /** A file, or a folder and all in it. One that is not there is no error. */
     remove(path: string): Promise<void>;
@@ -31,6 +33,10 @@ export const deviceFiles: DeviceFiles = {
     async uriOf(path) {
         const file = fileAt(path);
         return file.exists ? file.uri : null;
+    },
+    async sizeOf(path) {
+        const file = fileAt(path);
+        return file.exists ? file.size : 0;
     },
     async list(path) {
         const folder = new Directory(Paths.document, path);

@@ -52,6 +52,7 @@ export const deviceFiles: DeviceFiles = {
         if (blob) objectUrls.set(path, URL.createObjectURL(blob));
         return objectUrls.get(path) ?? null;
     },
+    sizeOf: async (path) => (await blobAt(path))?.size ?? 0,
     async list(path) {
         const folder = await folderAt(path.split('/')).catch(nullIfMissing);
         return folder ? Array.fromAsync(folder.keys()) : [];

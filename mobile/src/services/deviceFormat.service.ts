@@ -1,6 +1,7 @@
 // What the app stores outlives the app that stored it. When a stored shape changes, add a format here.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { movePartsToCopy } from './catalogue/upgradeToCopy';
 import { saveReads } from './queryCache.service';
 import { upgradePlaces } from './viewer/places';
 
@@ -15,7 +16,7 @@ const FIRST_FORMAT = 1;
 type Upgrade = () => Promise<void> | void;
 
 /** Oldest first. The last is the format that this app writes. */
-const FORMATS: { format: number; upgrades: Upgrade[] }[] = [{ format: 2, upgrades: [upgradePlaces] }];
+const FORMATS: { format: number; upgrades: Upgrade[] }[] = [{ format: 2, upgrades: [upgradePlaces, movePartsToCopy] }];
 
 /** Runs once the stores and cached reads are loaded, and before the first screen. A failure is tried again at the next start. */
 export async function upgradeDeviceData(): Promise<void> {

@@ -1,5 +1,5 @@
-import { type PartSummary, partSummarySchema } from '@contract/parts.contract';
 import { searchKey } from '@contract/searchKey';
+import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
 import { createDeviceStore } from './deviceStore';
@@ -9,7 +9,7 @@ const MAX_PARTS = 8;
 
 export const useSearchHistoryStore = createDeviceStore('search-history', {
     queries: [] as string[],
-    parts: [] as PartSummary[]
+    partIds: [] as string[]
 });
 
 export function rememberQuery(query: string): void {
@@ -18,8 +18,6 @@ export function rememberQuery(query: string): void {
     }));
 }
 
-export function rememberPart(part: PartSummary): void {
-    useSearchHistoryStore.setState(({ parts }) => ({
-        parts: uniqBy([partSummarySchema.parse(part), ...parts], 'id').slice(0, MAX_PARTS)
-    }));
+export function rememberPart({ id }: { id: string }): void {
+    useSearchHistoryStore.setState(({ partIds }) => ({ partIds: uniq([id, ...partIds]).slice(0, MAX_PARTS) }));
 }

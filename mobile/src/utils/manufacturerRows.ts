@@ -1,9 +1,9 @@
 import groupBy from 'lodash/groupBy';
 
 import type { Manufacturer } from '@contract/catalogue.contract';
-import { matchesFilter } from '@contract/modelMatching';
 import type { Sector } from '@contract/parts.contract';
 import { searchKey } from '@contract/searchKey';
+import { filterMakers } from '@contract/textFilter';
 
 export const RECENT_SECTION = 'recent';
 const NOT_A_LETTER = '#';
@@ -37,9 +37,7 @@ export function manufacturerRows(
     recentIds: string[],
     { text, sector }: ManufacturerFilter
 ): ManufacturerListRow[] {
-    const shown = manufacturers.filter(
-        (maker) => (!sector || maker.sector === sector) && matchesFilter(text, [maker.name])
-    );
+    const shown = filterMakers(manufacturers, text).filter((maker) => !sector || maker.sector === sector);
     const recent = text.trim() ? [] : recentIds.flatMap((id) => shown.filter((maker) => maker.id === id));
     const byLetter = groupBy(shown, letterOf);
     return [

@@ -28,8 +28,6 @@ export function ManufacturerBrowser({ read, onPick, renderEmpty }: ManufacturerB
         [data, recentIds, text, sector]
     );
     const sectors = SECTORS.filter((known) => data?.some((maker) => maker.sector === known));
-    // With only the saved models' makers to go by, finding none proves nothing.
-    const isUnknown = rows.length === 0 && read.isStandIn;
 
     return (
         <>
@@ -44,19 +42,12 @@ export function ManufacturerBrowser({ read, onPick, renderEmpty }: ManufacturerB
                         />
                     ))}
             </FilterBar>
-            <ReadView
-                read={isUnknown ? { ...read, data: undefined, status: 'unavailable' } : read}
-                skeleton={<SkeletonCards picture={44} count={8} />}
-            >
+            <ReadView read={read} skeleton={<SkeletonCards picture={44} count={8} />}>
                 {() => (
                     <ManufacturerList
                         filterKey={`${sector} ${text}`}
                         rows={rows}
-                        read={
-                            read.isStandIn && read.isUnconfirmed
-                                ? { ...read, more: 'unavailable', loadMore: read.refresh }
-                                : read
-                        }
+                        read={read}
                         onPick={onPick}
                         ListEmptyComponent={renderEmpty(text.trim())}
                     />

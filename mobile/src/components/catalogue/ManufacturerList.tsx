@@ -4,11 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../constants/theme';
 import { useManufacturerLink } from '../../hooks/catalogue/useCatalogueLinks';
-import { useFetchAhead } from '../../hooks/catalogue/useFetchAhead';
 import { useListJump } from '../../hooks/catalogue/useListJump';
 import { catalogue } from '../../i18n/catalogue';
-import { modelsReadOf } from '../../services/catalogue/browsing.service';
-import type { ScreenRead } from '../../services/fetchAhead.service';
 import { type ManufacturerListRow, RECENT_SECTION } from '../../utils/manufacturerRows';
 import { Card } from '../Card';
 import type { CardListProps } from '../CardList';
@@ -26,10 +23,7 @@ export interface ManufacturerListProps extends Pick<CardListProps<unknown>, 'rea
     onPick?(manufacturer: Manufacturer): void;
 }
 
-const screenOf = (row: ManufacturerListRow): ScreenRead | undefined =>
-    row.kind === 'heading' ? undefined : modelsReadOf(row.manufacturer);
-
-const ManufacturerCard = memo(function ManufacturerCard({
+export const ManufacturerCard = memo(function ManufacturerCard({
     manufacturer,
     onPick
 }: { manufacturer: Manufacturer } & Pick<ManufacturerListProps, 'onPick'>): ReactElement {
@@ -49,7 +43,6 @@ const ManufacturerCard = memo(function ManufacturerCard({
 
 export function ManufacturerList({ rows, filterKey, onPick, ...list }: ManufacturerListProps): ReactElement {
     const jump = useListJump<ManufacturerListRow>(filterKey);
-    const fetchAhead = useFetchAhead(jump.list, onPick ? undefined : rows, screenOf);
     const headings = useMemo(
         () => new Map(rows.flatMap((row, index) => (row.kind === 'heading' ? [[row.section, index] as const] : []))),
         [rows]
@@ -63,7 +56,6 @@ export function ManufacturerList({ rows, filterKey, onPick, ...list }: Manufactu
                 {...list}
                 ref={jump.list}
                 data={rows}
-                {...fetchAhead}
                 stickyHeaderIndices={useMemo(() => [...headings.values()], [headings])}
                 showsVerticalScrollIndicator={!hasRail}
                 renderItem={({ item, target }) =>

@@ -4,14 +4,15 @@ import { StyleSheet } from 'react-native';
 
 import { space } from '../../constants/theme';
 import { useManufacturerLink } from '../../hooks/catalogue/useCatalogueLinks';
-import type { KnownModel } from '../../hooks/catalogue/useModel';
+import type { CopiedModel, KnownModel } from '../../hooks/catalogue/useModel';
 import { catalogue } from '../../i18n/catalogue';
+import { Callout } from '../Callout';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 import { ManufacturerLogo } from './ManufacturerLogo';
 import { SaveModelControl } from './SaveModelControl';
 
-export function ModelHeader({ model }: { model: KnownModel }): ReactElement {
+export function ModelHeader({ model, detail }: { model: KnownModel; detail: CopiedModel | undefined }): ReactElement {
     const { manufacturer, equipmentType, partCount, manualCount } = model;
 
     return (
@@ -23,7 +24,8 @@ export function ModelHeader({ model }: { model: KnownModel }): ReactElement {
                 style={styles.manufacturer}
                 {...useManufacturerLink(manufacturer)}
             />
-            {partCount + manualCount > 0 && <SaveModelControl model={model} />}
+            {detail?.isUnlisted && <Callout tone="warning" message={catalogue.unlisted} />}
+            {partCount + manualCount > 0 && <SaveModelControl model={model} manuals={detail?.manuals ?? []} />}
         </Card>
     );
 }

@@ -3,12 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../constants/theme';
-import { useFetchAhead } from '../../hooks/catalogue/useFetchAhead';
 import { useListJump } from '../../hooks/catalogue/useListJump';
-import type { ModelsView } from '../../hooks/catalogue/useModels';
+import type { ModelFilter, ModelsView } from '../../hooks/catalogue/useModels';
 import { catalogue } from '../../i18n/catalogue';
-import { smallModelReadOf } from '../../services/catalogue/browsing.service';
-import type { ModelFilter } from '../../utils/modelFilter';
 import { AppText } from '../AppText';
 import { Callout } from '../Callout';
 import { CardList } from '../CardList';
@@ -25,7 +22,6 @@ export function ModelList({ view, filter }: { view: ModelsView; filter: ModelFil
     const { read, manufacturer, nearest } = view;
     const { text, equipmentType } = filter;
     const { list } = useListJump<ModelSummary>(`${equipmentType} ${text}`);
-    const fetchAhead = useFetchAhead(list, read.data, smallModelReadOf);
 
     const otherWays = manufacturer && <OtherWaysToFind manufacturer={manufacturer} model={text.trim()} />;
     const aroundNearest = {
@@ -51,7 +47,6 @@ export function ModelList({ view, filter }: { view: ModelsView; filter: ModelFil
             data={read.data}
             keyExtractor={idOf}
             renderItem={renderModel}
-            {...fetchAhead}
             {...(nearest && aroundNearest)}
             ListEmptyComponent={
                 read.status === 'loading' ? (

@@ -1,18 +1,19 @@
-import type { FittedPart, ModelDetail } from '@contract/catalogue.contract';
+import type { FittedPart } from '@contract/catalogue.contract';
 import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../constants/theme';
 import { useListJump } from '../../hooks/catalogue/useListJump';
-import type { KnownModel } from '../../hooks/catalogue/useModel';
+import type { CopiedModel, KnownModel } from '../../hooks/catalogue/useModel';
 import { useModelParts } from '../../hooks/catalogue/useModelParts';
-import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
 import type { Read } from '../../hooks/useRead';
 import { catalogue } from '../../i18n/catalogue';
 import type { ModelPartRow } from '../../utils/modelPartRows';
 import { Button } from '../Button';
 import { Chip } from '../Chip';
 import { ModelManuals } from '../manuals/ModelManuals';
+import { HiddenByFilters } from '../search/HiddenByFilters';
+import { QueryReading } from '../search/QueryReading';
 import { SkeletonCards } from '../Skeleton';
 import { StateMessage } from '../StateMessage';
 import { CategoryHeading } from './CategoryHeading';
@@ -34,7 +35,7 @@ const MANUAL_ROWS: Row[] = [
 export interface ModelPartsProps {
     /** Known before the parts are, when a row led here. */
     model: KnownModel;
-    read: Read<ModelDetail>;
+    read: Read<CopiedModel>;
 }
 
 const FittedPartCard = memo(function FittedPartCard({ part }: { part: FittedPart }): ReactElement {
@@ -47,7 +48,7 @@ const FittedPartCard = memo(function FittedPartCard({ part }: { part: FittedPart
 
 /** A model's parts by category and then its manuals, under a filter and a bar that jumps to each. */
 export function ModelParts({ model, read }: ModelPartsProps): ReactElement {
-    const view = useModelParts(read.data?.parts ?? NO_PARTS);
+    const view = useModelParts(model, read.data?.parts ?? NO_PARTS);
     const manuals = read.data?.manuals ?? [];
     const { filter, inStockOnly } = view;
     const { list, jumpTo } = useListJump<Row>(`${inStockOnly} ${filter}`);
@@ -61,7 +62,6 @@ export function ModelParts({ model, read }: ModelPartsProps): ReactElement {
             stickyIndices: [...headings.map(({ index }) => index), partRows.length]
         };
     }, [view.rows]);
-    const canJump = !useIsFirstFrame(read.data !== undefined);
     const hasParts = (read.data?.parts.length ?? model.partCount) > 0;
 
     function showAll(): void {
@@ -114,11 +114,16 @@ export function ModelParts({ model, read }: ModelPartsProps): ReactElement {
                         selected={inStockOnly}
                         onPress={() => view.setInStockOnly(!inStockOnly)}
                     />
-                    {canJump && manuals.length > 0 && jumpChip(catalogue.manuals, rows.length - MANUAL_ROWS.length)}
-                    {canJump &&
-                        categories.length > 1 &&
-                        categories.map(({ category, index }) => jumpChip(category, index))}
+                    {manuals.length > 0 && jumpChip(catalogue.manuals, rows.length - MANUAL_ROWS.length)}
+                    {categories.length > 1 && categories.map(({ category, index }) => jumpChip(category, index))}
                 </FilterBar>
+            )}
+            <QueryReading {...view.matches} />
+            {view.hiddenCount > 0 && (
+                <HiddenByFilters
+                    message={catalogue.hiddenByStock(view.hiddenCount)}
+                    onShow={() => view.setInStockOnly(false)}
+                />
             )}
             <SectionedList<Row>
                 ref={list}
@@ -127,7 +132,7 @@ export function ModelParts({ model, read }: ModelPartsProps): ReactElement {
                 stickyHeaderIndices={stickyIndices}
                 ListEmptyComponent={<SkeletonCards count={3} />}
                 renderItem={renderRow}
-                ListHeaderComponent={filter === '' ? <ModelHeader model={model} /> : null}
+                ListHeaderComponent={filter === '' ? <ModelHeader model={model} detail={read.data} /> : null}
             />
         </>
     );

@@ -4,6 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { space } from '../../constants/theme';
 import { usePartLink } from '../../hooks/catalogue/useCatalogueLinks';
+import { useCurrentPart } from '../../hooks/catalogue/useCurrentPart';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Column, Row } from '../Stack';
@@ -19,7 +20,8 @@ export interface PartLineProps {
     children?: ReactNode;
 }
 
-function PictureAndText({ part, renderText = (text) => text, children }: PartLineProps): ReactElement {
+function PictureAndText({ part: listed, renderText = (text) => text, children }: PartLineProps): ReactElement {
+    const part = useCurrentPart(listed);
     const ink = part.active ? 'text' : 'quiet';
     return (
         <>

@@ -1,4 +1,5 @@
 import type { ModelSummary } from '@contract/catalogue.contract';
+import type { Manual } from '@contract/manuals.contract';
 import { type ReactElement, useState } from 'react';
 
 import { useModelSaving } from '../../hooks/catalogue/useModelSaving';
@@ -14,7 +15,7 @@ import { ProgressBar } from '../ProgressBar';
 import { Column, Row } from '../Stack';
 
 /** Saves a model for offline, shows how far it has got, and then what is kept. */
-export function SaveModelControl({ model }: { model: ModelSummary }): ReactElement {
+export function SaveModelControl({ model, manuals }: { model: ModelSummary; manuals: Manual[] }): ReactElement {
     const { saved, progress, save, cancel, remove } = useModelSaving(model);
     const [isOfferingManuals, setIsOfferingManuals] = useState(false);
     const now = useNow();
@@ -34,7 +35,7 @@ export function SaveModelControl({ model }: { model: ModelSummary }): ReactEleme
                     <IconButton icon="trash-outline" label={catalogue.removeSaved(model.name)} onPress={remove} />
                 </Row>
                 <DownloadManualsSheet
-                    manuals={saved.model.manuals}
+                    manuals={manuals}
                     visible={isOfferingManuals}
                     title={catalogue.offerManuals}
                     onClose={() => setIsOfferingManuals(false)}

@@ -1,4 +1,4 @@
-import type { PartDetail } from '@contract/catalogue.contract';
+import { MAX_FILTER_LENGTH, type PartDetail } from '@contract/catalogue.contract';
 import { Fragment, type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -14,24 +14,17 @@ import { ModelRow } from '../catalogue/ModelRow';
 import { FilterBox } from '../FilterBox';
 import { Section } from '../Section';
 
-export interface CompatibleModelsProps {
-    part: PartDetail;
-    /** The list holds only the models saved on the device, so it proves nothing about any other. */
-    isSavedOnly: boolean;
-}
-
-export function CompatibleModels({ part, isSavedOnly }: CompatibleModelsProps): ReactElement {
+export function CompatibleModels({ part }: { part: PartDetail }): ReactElement {
     const [filter, setFilter] = useState('');
     const { models, rest, showMore } = useCompatibleModels(part, filter);
 
     function remark(): string | undefined {
-        if (isSavedOnly) return parts.onlySavedModels;
         if (rest === 'unavailable') return common.restNotOnDevice;
         if (models.length > 0 || rest !== 'none') return undefined;
         return part.modelCount === 0 ? parts.noModelsListed : parts.noCompatibleMatch(filter.trim());
     }
 
-    const count = part.modelCount > 0 && !isSavedOnly && (
+    const count = part.modelCount > 0 && (
         <AppText variant="small" ink="quiet">
             {countOf(part.modelCount, 'model')}
         </AppText>
@@ -40,7 +33,12 @@ export function CompatibleModels({ part, isSavedOnly }: CompatibleModelsProps): 
     return (
         <Section title={parts.compatibleModels} action={count}>
             {part.modelCount > MODELS_SHOWN_AT_FIRST && (
-                <FilterBox label={parts.filterCompatible} value={filter} onChangeText={setFilter} />
+                <FilterBox
+                    label={parts.filterCompatible}
+                    maxLength={MAX_FILTER_LENGTH}
+                    value={filter}
+                    onChangeText={setFilter}
+                />
             )}
             <Card flush>
                 {models.map((model, index) => (

@@ -1,21 +1,15 @@
-import type { PartDetail } from '@contract/catalogue.contract';
 import type { ReactElement } from 'react';
 
+import type { KnownPart } from '../../hooks/catalogue/usePart';
 import { parts } from '../../i18n/parts';
 import { PartCard } from '../catalogue/PartCard';
 import { Section } from '../Section';
 import { AvailabilityPanel, StockPanel } from './StockPanel';
 
-export interface PartAvailabilityProps {
-    part: PartDetail;
-    /** False while only a row's facts are known, when an empty `replacedBy` means nothing. */
-    hasDetails: boolean;
-}
-
 /** Stock, or that the part is no longer supplied; then whatever replaces it. */
-export function PartAvailability({ part, hasDetails }: PartAvailabilityProps): ReactElement {
+export function PartAvailability({ part }: { part: KnownPart }): ReactElement {
     const isReplaced = part.replacedBy.length > 0;
-    const advice = isReplaced ? parts.useReplacement : hasDetails ? parts.noReplacement : undefined;
+    const advice = isReplaced ? parts.useReplacement : part.knowsReplacements ? parts.noReplacement : undefined;
     return (
         <>
             {part.active ? (

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { radius, space, type Tone } from '../../constants/theme';
-import { useLiveStock } from '../../hooks/useLiveStock';
 import { useNow } from '../../hooks/useNow';
 import { usePalette } from '../../hooks/usePalette';
 import { parts } from '../../i18n/parts';
@@ -36,12 +35,11 @@ export function AvailabilityPanel({ icon, tone = 'quiet', text, detail }: Availa
 }
 
 /** How many there are, and how far to trust the figure. */
-export function StockPanel({ part }: { part: PartSummary }): ReactElement {
-    const stock = useLiveStock(part);
+export function StockPanel({ part: { stock } }: { part: PartSummary }): ReactElement {
     const now = useNow();
     const age = stock.updatedAt ? parts.updated(formatAge(stock.updatedAt, now)) : parts.neverCounted;
     const detail = compact([age, isStockStale(stock, now) && parts.mayBeOutOfDate]).join(', ');
-    return <AvailabilityPanel {...describeStock(stock)} detail={detail} />;
+    return <AvailabilityPanel {...describeStock(stock, now)} detail={detail} />;
 }
 
 const styles = StyleSheet.create({

@@ -49,7 +49,7 @@ export function FoundPartCard({ part, query, onPress }: FoundPartCardProps): Rea
     const styles = useStyles();
     const { kind, detail } = part.match;
     const reason = search.reasons[kind]?.(detail);
-    const terms = (kind === 'spelling' && detail) || query;
+    const terms = kind === 'spelling' || kind === 'synonym' ? `${detail ?? ''} ${query}` : query;
 
     function highlighted(text: string): ReactNode {
         return highlightRuns(text, terms, text === part.partNumber).map((run, place) =>

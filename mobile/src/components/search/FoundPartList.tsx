@@ -1,63 +1,111 @@
 import { type FoundPart, MAX_SEARCH_PAGES, SEARCH_PAGE_SIZE } from '@contract/search.contract';
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { space } from '../../constants/theme';
 import type { FoundPartsRead } from '../../hooks/search/useFoundParts';
 import { search } from '../../i18n/search';
-import { MAX_OFFLINE_RESULTS } from '../../services/search/offlineSearch';
 import { AppText } from '../AppText';
 import { CardList } from '../CardList';
 import { ReadView } from '../ReadView';
+import { Section } from '../Section';
+import { SkeletonCards } from '../Skeleton';
 import { Column } from '../Stack';
 import { Tag } from '../Tag';
 import { FoundPartCard } from './FoundPartCard';
+import { QueryReading } from './QueryReading';
+
+const MOST_SHOWN = MAX_SEARCH_PAGES * SEARCH_PAGE_SIZE;
+// Beyond the first screenful, so that a late answer moves nothing under a finger.
+const PARTS_BEFORE_INSET = 5;
+const INSET = { id: 'inset' } as const;
+
+type Row = FoundPart | typeof INSET;
 
 export interface FoundPartListProps {
     read: FoundPartsRead;
     query: string;
-    correctedQuery?: string | null;
+    /** Results of a likelier kind, above the parts. */
+    leading?: ReactElement | false;
+    /** Results of a less likely kind, after the first few parts. */
+    inset?: ReactElement | false;
     empty: ReactElement;
     onPress(part: FoundPart): void;
 }
 
-export function FoundPartList({ read, query, correctedQuery, empty, onPress }: FoundPartListProps): ReactElement {
-    const list = useRef<FlashListRef<FoundPart>>(null);
-    const firstId = read.data?.[0]?.id;
+export function FoundPartList({ read, query, leading, inset, empty, onPress }: FoundPartListProps): ReactElement {
+    const list = useRef<FlashListRef<Row>>(null);
+    const { data: parts, firstPage } = read;
+    const firstId = parts?.[0]?.id;
     useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query, firstId]);
 
-    const mostShown = read.isFromDevice ? MAX_OFFLINE_RESULTS : MAX_SEARCH_PAGES * SEARCH_PAGE_SIZE;
+    const hasInset = Boolean(inset);
+    const rows = useMemo(
+        (): Row[] =>
+            parts && hasInset
+                ? [...parts.slice(0, PARTS_BEFORE_INSET), INSET, ...parts.slice(PARTS_BEFORE_INSET)]
+                : (parts ?? []),
+        [parts, hasInset]
+    );
+
+    function renderRow({ item, index }: { item: Row; index: number }): ReactElement {
+        if ('match' in item)
+            return <FoundPartCard part={item} query={firstPage?.correctedQuery ?? query} onPress={onPress} />;
+        return (
+            <Column gap="md" style={styles.inset}>
+                {inset}
+                {index < rows.length - 1 && <Section title={search.moreParts} />}
+            </Column>
+        );
+    }
+
+    const header = leading ? (
+        <Column gap="md" style={styles.leading}>
+            {leading}
+            <Section title={search.parts} />
+        </Column>
+    ) : null;
     const endOfResults = (
         <AppText variant="small" ink="quiet" centred style={styles.end}>
-            {search.endOfResults(mostShown)}
+            {search.endOfResults(MOST_SHOWN)}
         </AppText>
     );
     return (
         <>
-            {(read.isFromDevice || Boolean(correctedQuery)) && (
-                <Column gap="xs" style={styles.notes} aria-live="polite">
-                    {read.isFromDevice && <Tag icon="cloud-offline-outline" tone="warning" text={search.fromDevice} />}
-                    {correctedQuery && <AppText variant="label">{search.corrected(correctedQuery)}</AppText>}
-                </Column>
+            {read.isPartial && (
+                <View style={styles.note} aria-live="polite">
+                    <Tag icon="phone-portrait-outline" tone="warning" text={search.fromDevice} />
+                </View>
             )}
+            <QueryReading {...firstPage} />
             <ReadView read={read}>
-                {(parts) =>
-                    parts.length === 0 ? (
-                        <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
-                            {empty}
+                {({ length }) =>
+                    length === 0 ? (
+                        <ScrollView
+                            testID="found-parts"
+                            keyboardShouldPersistTaps="handled"
+                            keyboardDismissMode="on-drag"
+                        >
+                            {(leading || inset) && (
+                                <Column gap="md" style={styles.alone}>
+                                    {leading}
+                                    {inset}
+                                </Column>
+                            )}
+                            {read.isStandIn ? <SkeletonCards /> : empty}
                         </ScrollView>
                     ) : (
                         <CardList
                             ref={list}
                             testID="found-parts"
                             read={read}
-                            data={parts}
+                            data={rows}
                             keyExtractor={({ id }) => id}
-                            renderItem={({ item }) => (
-                                <FoundPartCard part={item} query={correctedQuery ?? query} onPress={onPress} />
-                            )}
-                            {...(parts.length >= mostShown && { ListFooterComponent: endOfResults })}
+                            getItemType={(row) => ('match' in row ? 'part' : row.id)}
+                            renderItem={renderRow}
+                            ListHeaderComponent={header}
+                            {...(length >= MOST_SHOWN && { ListFooterComponent: endOfResults })}
                         />
                     )
                 }
@@ -67,6 +115,9 @@ export function FoundPartList({ read, query, correctedQuery, empty, onPress }: F
 }
 
 const styles = StyleSheet.create({
-    notes: { paddingHorizontal: space.md, paddingVertical: space.xs },
+    note: { paddingHorizontal: space.md, paddingVertical: space.xs },
+    leading: { paddingBottom: space.sm },
+    inset: { paddingTop: space.sm },
+    alone: { paddingHorizontal: space.md, paddingTop: space.sm },
     end: { padding: space.md }
 });

@@ -11,6 +11,7 @@ import { Card } from '../Card';
 import { IconDisc } from '../Icon';
 import { Sheet } from '../Sheet';
 import { Column, Row } from '../Stack';
+import { NearCodes } from './NearCodes';
 
 /** Says why a code opened nothing, and what to do about it. */
 export function MissSheet({ scanner: { miss, closeMiss, retry } }: { scanner: Scanner }): ReactElement | null {
@@ -25,7 +26,7 @@ export function MissSheet({ scanner: { miss, closeMiss, retry } }: { scanner: Sc
     }
 
     return (
-        <Sheet visible title={copy[miss.reason]} onClose={closeMiss}>
+        <Sheet visible title={isUnknown && miss.near ? copy.near : copy[miss.reason]} onClose={closeMiss}>
             <Card>
                 <Row gap="md">
                     <IconDisc name={isUnknown ? 'barcode-outline' : 'cloud-offline-outline'} tone="warning" />
@@ -36,6 +37,7 @@ export function MissSheet({ scanner: { miss, closeMiss, retry } }: { scanner: Sc
                     </Column>
                 </Row>
             </Card>
+            {miss.near && <NearCodes code={code} {...miss.near} onOpen={closeMiss} />}
             <AppText ink="quiet">{isUnknown ? copy.notFoundHint : copy.uncheckedHint}</AppText>
             {isUnknown ? (
                 <Column>

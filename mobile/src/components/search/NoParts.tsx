@@ -8,25 +8,21 @@ const MAX_QUOTED_LENGTH = 40;
 
 export interface NoPartsProps {
     query: string;
-    isFromDevice: boolean;
+    isPartial: boolean;
     isFiltered?: boolean;
     /** What to do next. */
     children?: ReactNode;
 }
 
-/** The device holds only some parts, so offline this never claims that the catalogue has none. */
-export function NoParts({ query, isFromDevice, isFiltered, children }: NoPartsProps): ReactElement {
-    const hint = isFiltered
-        ? search.nothingFilteredHint
-        : isFromDevice
-          ? search.nothingOfflineHint
-          : search.nothingHint;
+/** When the device holds only some parts, this never claims that the catalogue has none. */
+export function NoParts({ query, isPartial, isFiltered, children }: NoPartsProps): ReactElement {
+    const hint = isFiltered ? search.nothingFilteredHint : isPartial ? search.nothingOfflineHint : search.nothingHint;
     return (
         <StateMessage
-            icon={isFromDevice ? 'cloud-offline-outline' : 'search-outline'}
-            tone={isFromDevice ? 'quiet' : 'brand'}
+            icon={isPartial ? 'cloud-offline-outline' : 'search-outline'}
+            tone={isPartial ? 'quiet' : 'brand'}
             title={
-                isFromDevice
+                isPartial
                     ? search.nothingOffline
                     : search.nothingFor(truncate(query, { length: MAX_QUOTED_LENGTH, omission: '…' }))
             }

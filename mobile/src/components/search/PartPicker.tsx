@@ -21,7 +21,7 @@ export interface PartPickerProps {
 function PickerSearch({ onPick }: Pick<PartPickerProps, 'onPick'>): ReactElement {
     const [text, setText] = useState('');
     const results = usePartSearch(text);
-    const { query, correctedQuery, isFromDevice } = results;
+    const { query, isPartial } = results;
     return (
         <>
             <View style={styles.box}>
@@ -31,8 +31,7 @@ function PickerSearch({ onPick }: Pick<PartPickerProps, 'onPick'>): ReactElement
                 <FoundPartList
                     read={results}
                     query={query}
-                    correctedQuery={correctedQuery}
-                    empty={<NoParts query={query} isFromDevice={isFromDevice} />}
+                    empty={<NoParts query={query} isPartial={isPartial} />}
                     onPress={onPick}
                 />
             ) : (

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { space, TOUCH_TARGET } from '../../constants/theme';
+import { usePartsById } from '../../hooks/catalogue/useCurrentPart';
 import { useSearchHistory } from '../../hooks/search/useSearchHistory';
 import { common } from '../../i18n/common';
 import { search } from '../../i18n/search';
@@ -21,7 +22,8 @@ export interface SearchStartProps {
 
 /** Before anything is typed: recent searches and parts, or what can be searched for. */
 export function SearchStart({ onQuery, onPart }: SearchStartProps): ReactElement {
-    const { queries, parts, clearQueries, clearParts } = useSearchHistory();
+    const { queries, partIds, clearQueries, clearParts } = useSearchHistory();
+    const parts = usePartsById(partIds) ?? [];
     const clearButton = (label: string, onPress: () => void): ReactElement => (
         <Button look="plain" title={common.clear} label={label} onPress={onPress} />
     );
@@ -31,7 +33,7 @@ export function SearchStart({ onQuery, onPart }: SearchStartProps): ReactElement
             keyboardDismissMode="on-drag"
             contentContainerStyle={styles.content}
         >
-            {queries.length + parts.length === 0 && (
+            {queries.length + partIds.length === 0 && (
                 <StateMessage icon="search-outline" title={search.introTitle} hint={search.introHint} />
             )}
             {queries.length > 0 && (

@@ -1,13 +1,11 @@
-import { type FittedModel, listCompatibleModels, type PartDetail } from '@contract/catalogue.contract';
-import { matchesFilter } from '@contract/modelMatching';
+import type { FittedModel, PartDetail } from '@contract/catalogue.contract';
 import { useEffect, useState } from 'react';
 
-import { useDebounced } from '../useDebounced';
-import { usePagedRead } from '../useRead';
+import { compatibleModelsRead } from '../../services/catalogue/reads';
+import { useCatalogueList, useFilterText } from './useCatalogueRead';
 
 export const MODELS_SHOWN_AT_FIRST = 6;
 const MODELS_PER_STEP = 25;
-const TYPING_PAUSE_MS = 200;
 
 export interface CompatibleModelsView {
     models: FittedModel[];
@@ -16,32 +14,26 @@ export interface CompatibleModelsView {
     showMore(): void;
 }
 
-/** The part's own answer holds the first models. The server is asked only to filter or page beyond them. */
+/** The part's own answer holds the first models. The filter takes a piece of a name, or all that a rating plate says. */
 export function useCompatibleModels(part: PartDetail, filter: string): CompatibleModelsView {
     const [limit, setLimit] = useState(MODELS_SHOWN_AT_FIRST);
-    const q = useDebounced(filter.trim(), TYPING_PAUSE_MS);
-    const isWhole = part.models.length >= part.modelCount;
-    const asksServer = !isWhole && (filter.trim() !== '' || limit > part.models.length);
-    const atHand = part.models.filter(({ name, code, manufacturer }) =>
-        matchesFilter(filter, [name, code, manufacturer.name])
-    );
-    const read = usePagedRead(
-        listCompatibleModels,
-        { params: { id: part.id }, query: { q } },
-        { enabled: asksServer && q === filter.trim(), fallback: atHand }
-    );
-    const isAnswered = asksServer && !read.isStandIn && q === filter.trim();
-    const models = (isAnswered && read.data) || atHand;
+    const q = useFilterText(filter);
+    const hasEveryModel = part.models.length >= part.modelCount;
+    const needsRead = q !== '' || (!hasEveryModel && limit > part.models.length);
+    const read = useCatalogueList(compatibleModelsRead(part, q), { enabled: needsRead });
+    const models = (needsRead && read.data) || (q === '' ? part.models : []);
 
     const { loadMore } = read;
-    const needsPage = isAnswered && read.more === 'available' && limit > models.length;
+    const needsPage = needsRead && read.more === 'available' && limit > models.length;
     useEffect(() => void (needsPage && loadMore()), [needsPage, loadMore]);
 
     function restOf(): CompatibleModelsView['rest'] {
+        if (q !== filter.trim()) return 'loading';
         if (models.length > limit) return 'folded';
-        if (isWhole || (isAnswered && read.more === 'none')) return 'none';
-        if (read.more === 'unavailable' || (!isAnswered && read.isUnconfirmed)) return 'unavailable';
-        return needsPage || (asksServer && !isAnswered) ? 'loading' : 'folded';
+        if (!needsRead) return hasEveryModel ? 'none' : 'folded';
+        if (needsPage || read.status === 'loading') return 'loading';
+        if (read.more === 'available') return 'folded';
+        return !read.data || read.more === 'unavailable' || (read.isPartial && !hasEveryModel) ? 'unavailable' : 'none';
     }
 
     return { models: models.slice(0, limit), rest: restOf(), showMore: () => setLimit(limit + MODELS_PER_STEP) };

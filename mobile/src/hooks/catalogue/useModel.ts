@@ -1,36 +1,33 @@
-import { getModel, type ModelDetail, type ModelSummary } from '@contract/catalogue.contract';
+import type { Manufacturer, ModelSummary } from '@contract/catalogue.contract';
+import debounce from 'lodash/debounce';
 import { useEffect } from 'react';
 
-import { noteModelUsed, touched } from '../../services/catalogue/browsing.service';
-import { saveModel } from '../../services/catalogue/savedModels.service';
-import { useIsFirstFrame } from '../useIsFirstFrame';
-import { type Read, useRead } from '../useRead';
-import { useOnceSavedAreLoaded, useSavedModel } from './useSavedModels';
+import { type CopiedModel, modelRead } from '../../services/catalogue/reads';
+import { noteModelUsed } from '../../stores/catalogue.store';
+import type { Read } from '../useRead';
+import { useCatalogueRead } from './useCatalogueRead';
 
-export type KnownModel = ModelSummary & { manufacturer: { logoUrl?: string | null } };
+// Noting a model redraws Home, which can wait until this screen has opened.
+const OPENING_MS = 500;
+const noteSoon = debounce(noteModelUsed, OPENING_MS);
+
+export type { CopiedModel };
+export type KnownModel = ModelSummary & { manufacturer: Manufacturer };
 
 export interface ModelView {
     /** Known before the parts are, when a row led here. */
     summary: KnownModel | undefined;
-    read: Read<ModelDetail>;
+    read: Read<CopiedModel>;
 }
 
-/** A model from the server, the cache or its saved copy, whichever is newest. */
 export function useModel(id: string): ModelView {
-    const saved = useSavedModel(id);
-    const fetched = useOnceSavedAreLoaded(useRead(getModel, { params: { id } }, { fallback: saved?.model }));
-    const isSavedNewer = saved && fetched.data && saved.savedAt > (fetched.fetchedAt ?? 0);
-    const read = isSavedNewer ? { ...fetched, data: saved.model, fetchedAt: saved.savedAt } : fetched;
+    const read = useCatalogueRead(modelRead(id));
+    const summary = read.data ?? read.held;
+    useEffect(() => void (summary && noteSoon(summary)), [summary]);
+    useEffect(() => () => noteSoon.flush(), []);
 
-    const { data } = read;
-    // Noting it redraws Home, which can wait until this screen shows.
-    const isFirstFrame = useIsFirstFrame(data !== undefined);
-    useEffect(() => void (data && !isFirstFrame && noteModelUsed(data)), [data, isFirstFrame]);
-
-    function refresh(): Promise<unknown> {
-        if (saved) void saveModel(id).catch(() => undefined);
-        return read.refresh();
-    }
-
-    return { summary: data ?? (touched.model?.id === id ? touched.model : undefined), read: { ...read, refresh } };
+    // A few parts that were seen elsewhere must not pose as all that the model has.
+    const lacksParts =
+        read.isPartial && !summary?.isUnlisted && Number(summary?.parts.length) < Number(summary?.partCount);
+    return { summary, read: lacksParts ? { ...read, data: undefined, status: 'unavailable' } : read };
 }

@@ -5,7 +5,7 @@ import { common } from '../../i18n/common';
 import { haptics } from '../../platform/haptics';
 import { RequestFailure } from '../../services/apiClient';
 import { removeSavedModel, saveModel } from '../../services/catalogue/savedModels.service';
-import { type SavedModel, useSavedModelsStore } from '../../stores/catalogue.store';
+import { type SavedModel, useModelSavingStore } from '../../stores/catalogue.store';
 import { askToConfirm, showToast } from '../../stores/overlays.store';
 import { useSignInGate } from '../useSignInGate';
 import { useSavedModel } from './useSavedModels';
@@ -50,7 +50,7 @@ export function useModelSaving(model: ModelSummary): ModelSaving {
 
     return {
         saved: useSavedModel(model.id),
-        progress: useSavedModelsStore(({ progress }) => progress[model.id]),
+        progress: useModelSavingStore(({ progress }) => progress[model.id]),
         save: (onSaved) => gate(() => void saveAndTell(model, onSaved)),
         cancel: () => void removeOrTell(model.id),
         remove: () => void remove()

@@ -3,7 +3,6 @@ import { useMemo } from 'react';
 
 import { type SavedModel, useRecentlyBrowsedStore, useSavedModelsStore } from '../../stores/catalogue.store';
 import { byName } from '../../utils/naturalOrder';
-import type { Read } from '../useRead';
 
 export type { SavedModel };
 
@@ -25,13 +24,4 @@ export function useSavedModel(id: string): SavedModel | undefined {
 
 export function useRecentModels(): ModelSummary[] {
     return useRecentlyBrowsedStore(({ models }) => models);
-}
-
-export function useAreSavedModelsLoaded(): boolean {
-    return useSavedModelsStore(({ isLoaded }) => isLoaded);
-}
-
-/** At a cold start, "not on this device" must wait until the saved models have been read. */
-export function useOnceSavedAreLoaded<R extends Read<unknown>>(read: R): R {
-    return useAreSavedModelsLoaded() || read.status !== 'unavailable' ? read : { ...read, status: 'loading' };
 }

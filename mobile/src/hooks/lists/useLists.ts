@@ -1,6 +1,7 @@
 import type { PartsList } from '@contract/lists.contract';
 import { useFocusEffect } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import keyBy from 'lodash/keyBy';
 import { useCallback, useMemo } from 'react';
 
 import { type ListEdit, withUnsentEdits } from '../../services/lists/listEdits';
@@ -9,6 +10,7 @@ import { listWrite } from '../../services/lists/listWrite';
 import { quoteWrite } from '../../services/requests/quoteWrite';
 import { useListsStore } from '../../stores/lists.store';
 import { byName } from '../../utils/naturalOrder';
+import { usePartsById } from '../catalogue/useCurrentPart';
 import { type Read, useReadState } from '../useRead';
 import { useUser } from '../useUser';
 import { type QueuedWrite, useHasRefusal, useQueuedWrites } from '../useWrites';
@@ -56,7 +58,17 @@ export function useLists(openListId?: string): ListsRead {
 
 export function useList(id: string): { read: ListsRead; list: PartsList | undefined } {
     const read = useLists(id);
-    const list = read.data?.find((each) => each.id === id);
+    const synced = read.data?.find((each) => each.id === id);
+    const parts = usePartsById(synced?.items.map(({ partId }) => partId).sort() ?? []);
+    const list = useMemo(() => {
+        const byId = keyBy(parts, 'id');
+        return (
+            synced && {
+                ...synced,
+                items: synced.items.map((item) => ({ ...item, part: byId[item.partId] ?? item.part }))
+            }
+        );
+    }, [synced, parts]);
     if (list || !read.data || !(read.isSyncing || read.isUnconfirmed)) return { read, list };
     // Only the server can say that a list is gone.
     return { list, read: { ...read, data: undefined, status: read.isUnconfirmed ? 'unavailable' : 'loading' } };

@@ -7,12 +7,11 @@ import { fit } from '../../i18n/machines';
 import { plates } from '../../i18n/plates';
 import { scanner } from '../../i18n/scanner';
 import { haptics } from '../../platform/haptics';
-import { preparePart } from '../../services/catalogue/browsing.service';
 import type { ListRef } from '../../services/lists/lists.service';
 import { confirmFit } from '../../services/machines/fit.service';
 import { pickFromGallery } from '../../services/photos.service';
 import { codeInPicture } from '../../services/search/decoder.service';
-import { lookUpScan } from '../../services/search/scans.service';
+import { lookUpScan, type NearMatches } from '../../services/search/scans.service';
 import { showFailure } from '../../stores/overlays.store';
 import { rememberPart } from '../../stores/searchHistory.store';
 import { addToList } from '../lists/useListActions';
@@ -24,6 +23,7 @@ const PHOTO_SETTINGS = { quality: 0.9, imageType: 'jpg' } as const;
 export interface Miss {
     code: string;
     reason: 'notFound' | 'unchecked';
+    near?: NearMatches;
     /** For a code that was seen, not typed. A plate's own barcode is seldom in the catalogue, but its model may be. */
     readText?(): void;
 }
@@ -55,7 +55,6 @@ export function useOpenScanResult(): (code: string, parts: FoundPart[]) => void 
     return useCallback(
         (code, [first, second]) => {
             if (!first || second) return navigation.navigate('ScanResults', { code });
-            preparePart(first);
             rememberPart(first);
             navigation.navigate('Part', { id: first.id });
         },
@@ -99,12 +98,12 @@ export function useScanner(): Scanner {
         seenCodes.current.add(code);
         setRepeatedCode(undefined);
         setIsChecking(true);
-        const parts = await lookUpScan(code).finally(() => turn === lookUps.current && setIsChecking(false));
+        const { parts, near } = await lookUpScan(code).finally(() => turn === lookUps.current && setIsChecking(false));
         // A later code takes an earlier one's place, except that every one counts towards a list.
         if ((turn !== lookUps.current && !list) || !navigation.isFocused()) return;
         if (parts?.length) return take(code, parts);
         haptics.warning();
-        setMiss({ code, reason: parts ? 'notFound' : 'unchecked', readText });
+        setMiss({ code, near, reason: parts ? 'notFound' : 'unchecked', readText });
     }
 
     function photograph(): void {

@@ -7,7 +7,7 @@ import { rememberPart, rememberQuery, useSearchHistoryStore } from '../../stores
 
 export interface SearchHistory {
     queries: string[];
-    parts: PartSummary[];
+    partIds: string[];
     /** A query is kept once it is submitted or leads somewhere, not at each pause in typing. */
     keepQuery(text: string): void;
     openPart(part: PartSummary, query?: string): void;
@@ -31,6 +31,6 @@ export function useSearchHistory(): SearchHistory {
             rememberPart(part);
         },
         clearQueries: () => useSearchHistoryStore.setState({ queries: [] }),
-        clearParts: () => useSearchHistoryStore.setState({ parts: [] })
+        clearParts: () => useSearchHistoryStore.setState({ partIds: [] })
     };
 }

@@ -1,3 +1,4 @@
+import { MAX_FILTER_LENGTH } from '@contract/catalogue.contract';
 import { type ReactElement, useState } from 'react';
 
 import { FilterBar } from '../../components/catalogue/FilterBar';
@@ -22,7 +23,7 @@ export function ModelsScreen({ route }: ScreenProps<'Models'>): ReactElement {
             subtitle={catalogue.counts({ model: manufacturer?.modelCount ?? 0 })}
             read={read}
         >
-            <FilterBar label={catalogue.filterModels} value={text} onChangeText={setText}>
+            <FilterBar label={catalogue.filterModels} maxLength={MAX_FILTER_LENGTH} value={text} onChangeText={setText}>
                 {equipmentTypes.length > 1 &&
                     equipmentTypes.map((type) => (
                         <Chip

@@ -16,13 +16,11 @@ import { Screen } from '../../components/Screen';
 import { SpinPreview } from '../../components/spins/SpinPreview';
 import { sharePartNumber } from '../../hooks/catalogue/sharePartNumber';
 import { usePart } from '../../hooks/catalogue/usePart';
-import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
 import { parts } from '../../i18n/parts';
 import type { ScreenProps } from '../../navigation/params';
 
 export function PartScreen({ route }: ScreenProps<'Part'>): ReactElement {
-    const { read, knowledge } = usePart(route.params.id);
-    const isFirstFrame = useIsFirstFrame();
+    const read = usePart(route.params.id);
     const { data } = read;
     const share = data && (
         <IconButton icon="share-outline" label={parts.share} onPress={() => void sharePartNumber(data)} />
@@ -47,16 +45,16 @@ export function PartScreen({ route }: ScreenProps<'Part'>): ReactElement {
                     <>
                         <PartGallery part={part} />
                         <PartIdentity part={part} />
-                        <PartAvailability part={part} hasDetails={knowledge !== 'summary'} />
+                        <PartAvailability part={part} />
                         {part.active && <QuotePartButton part={part} />}
                         <SpinPreview part={part} />
-                        {isFirstFrame ? null : knowledge === 'summary' ? (
+                        {part.isSummary ? (
                             awaitedDetails
                         ) : (
                             <>
                                 <PartFacts part={part} />
                                 <PartManualMentions mentions={part.manualMentions} partNumber={part.partNumber} />
-                                <CompatibleModels part={part} isSavedOnly={knowledge === 'saved'} />
+                                <CompatibleModels part={part} />
                             </>
                         )}
                     </>

@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { CardList } from '../../components/CardList';
 import { SavedModelCard } from '../../components/catalogue/SavedModelCard';
 import { Screen } from '../../components/Screen';
-import { SkeletonCards } from '../../components/Skeleton';
 import { StateMessage } from '../../components/StateMessage';
-import { useAreSavedModelsLoaded, useSavedModels } from '../../hooks/catalogue/useSavedModels';
+import { useSavedModels } from '../../hooks/catalogue/useSavedModels';
 import { catalogue } from '../../i18n/catalogue';
 import { countOf } from '../../i18n/common';
 import type { ScreenProps } from '../../navigation/params';
@@ -14,7 +13,6 @@ import { formatBytes } from '../../utils/format';
 
 export function SavedModelsScreen({ navigation }: ScreenProps<'SavedModels'>): ReactElement {
     const saved = useSavedModels();
-    const isLoaded = useAreSavedModelsLoaded();
     const total = `${countOf(saved.length, 'model')} · ${formatBytes(sumBy(saved, 'sizeBytes'))}`;
     const none = (
         <StateMessage
@@ -30,7 +28,7 @@ export function SavedModelsScreen({ navigation }: ScreenProps<'SavedModels'>): R
                 data={saved}
                 keyExtractor={({ model }) => model.id}
                 renderItem={({ item }) => <SavedModelCard saved={item} />}
-                ListEmptyComponent={isLoaded ? none : <SkeletonCards count={2} />}
+                ListEmptyComponent={none}
             />
         </Screen>
     );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { CatalogueNotice } from '../../components/catalogue/CatalogueCopyCard';
 import { HomeModels } from '../../components/catalogue/HomeModels';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { HomeTiles } from '../../components/home/HomeTiles';
@@ -16,6 +17,7 @@ export function HomeScreen(): ReactElement {
             <HomeHeader />
             <ScrollView contentContainerStyle={styles.content}>
                 <MachineBar />
+                <CatalogueNotice />
                 <HomeTiles />
                 <HomeMachines />
                 <HomeModels />

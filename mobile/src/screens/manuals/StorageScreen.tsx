@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { CardList } from '../../components/CardList';
+import { CatalogueStorage } from '../../components/catalogue/CatalogueCopyCard';
 import { NOTHING_DOWNLOADED } from '../../components/manuals/EmptyLibrary';
 import { LibraryRowView } from '../../components/manuals/LibraryList';
 import { DeleteAllButton, StorageSummary } from '../../components/manuals/StorageSummary';
@@ -27,7 +28,12 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElem
                     keyExtractor={(row) => row.key}
                     getItemType={(row) => row.kind}
                     renderItem={({ item }) => <LibraryRowView row={item} />}
-                    ListHeaderComponent={rows.length > 0 ? <StorageSummary storage={storage} /> : null}
+                    ListHeaderComponent={
+                        <>
+                            <CatalogueStorage />
+                            {rows.length > 0 && <StorageSummary storage={storage} />}
+                        </>
+                    }
                     ListFooterComponent={rows.length > 0 ? <DeleteAllButton storage={storage} /> : null}
                     ListEmptyComponent={
                         <StateMessage {...NOTHING_DOWNLOADED} action={{ title: manualsCopy.browse, onPress: browse }} />

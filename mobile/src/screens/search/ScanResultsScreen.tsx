@@ -17,7 +17,7 @@ export function ScanResultsScreen({ navigation, route }: ScreenProps<'ScanResult
     const code = readableCode(route.params.code);
     const askForPartsId = (): void => navigation.navigate('PartsId', { description: scanner.partsIdDescription(code) });
     const empty = (
-        <NoParts query={code} isFromDevice={read.isFromDevice}>
+        <NoParts query={code} isPartial={read.isPartial}>
             <Button title={search.askToIdentify} icon="camera-outline" onPress={askForPartsId} />
         </NoParts>
     );

@@ -4,12 +4,15 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { FoundPartList } from '../../components/search/FoundPartList';
+import { HiddenByFilters } from '../../components/search/HiddenByFilters';
+import { ManualResults } from '../../components/search/ManualResults';
+import { NameResults, NameStrip } from '../../components/search/NameResults';
 import { NoParts } from '../../components/search/NoParts';
-import { RelatedStrip } from '../../components/search/RelatedStrip';
 import { SearchBox } from '../../components/search/SearchBox';
 import { SearchFilterRow } from '../../components/search/SearchFilterRow';
 import { SearchStart } from '../../components/search/SearchStart';
 import { type SearchFilters, usePartSearch } from '../../hooks/search/useFoundParts';
+import { useOtherResults } from '../../hooks/search/useOtherResults';
 import { useSearchHistory } from '../../hooks/search/useSearchHistory';
 import { scanner } from '../../i18n/scanner';
 import { search } from '../../i18n/search';
@@ -20,8 +23,13 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
     const [filters, setFilters] = useState<SearchFilters>({ manufacturerId: params?.manufacturerId });
     const { keepQuery, openPart } = useSearchHistory();
     const results = usePartSearch(text, filters);
-    const { query, correctedQuery, isFromDevice } = results;
+    const { query, isPartial, firstPage } = results;
     const isFiltered = Boolean(filters.manufacturerId || filters.inStock);
+    const { first, manuals, pages, ...names } = useOtherResults(results, isFiltered);
+    const inManuals = manuals.length + pages.length > 0 && (
+        <ManualResults manuals={manuals} pages={pages} query={query} />
+    );
+    const hiddenNumbers = firstPage?.hiddenByFilters?.map(({ partNumber }) => partNumber) ?? [];
 
     const scanButton = text === '' && (
         <IconButton
@@ -42,7 +50,7 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
         />
     );
     const empty = (
-        <NoParts query={query} isFromDevice={isFromDevice} isFiltered={isFiltered}>
+        <NoParts query={query} isPartial={isPartial} isFiltered={isFiltered}>
             {isFiltered && <Button title={search.clearFilters} onPress={() => setFilters({})} />}
             <Button
                 title={search.askToIdentify}
@@ -58,11 +66,18 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
             <SearchFilterRow filters={filters} onChange={setFilters} />
             {query ? (
                 <>
-                    <RelatedStrip query={query} />
+                    {first !== 'names' && <NameStrip {...names} />}
+                    {hiddenNumbers.length > 0 && (
+                        <HiddenByFilters
+                            message={search.hiddenByFilters(hiddenNumbers)}
+                            onShow={() => setFilters({})}
+                        />
+                    )}
                     <FoundPartList
                         read={results}
                         query={query}
-                        correctedQuery={correctedQuery}
+                        leading={first === 'names' ? <NameResults {...names} /> : first === 'pages' && inManuals}
+                        inset={first !== 'pages' && inManuals}
                         empty={empty}
                         onPress={(part) => openPart(part, query)}
                     />

@@ -1,33 +1,32 @@
 import { listStock, MAX_STOCK_BATCH } from '@contract/catalogue.contract';
-import type { Stock } from '@contract/parts.contract';
 import chunk from 'lodash/chunk';
 import debounce from 'lodash/debounce';
+import difference from 'lodash/difference';
 
-import { useLiveStockStore } from '../../stores/catalogue.store';
+import { askCopy } from '../../platform/catalogueCopy';
 import { useConnectionStore } from '../../stores/connection.store';
 import { callApi } from '../api.service';
+import { announceCopyChange } from './copy.service';
 
 export const STOCK_REFRESH_MS = 30_000;
 
 // Long enough for a screenful of rows to mount, and for a fling to pass rows by.
 const GATHER_MS = 400;
-const MAX_FIGURES_KEPT = 2_000;
 
 const watchers = new Set<{ partId: string }>();
 
-/** A row's own figure wins only when the supplier confirmed it later. */
-export function latestStock(own: Stock, live: Stock | undefined): Stock {
-    if (!live) return own;
-    return own.updatedAt && live.updatedAt && Date.parse(own.updatedAt) > Date.parse(live.updatedAt) ? own : live;
-}
+/** Parts that the catalogue has deleted, and the copy with it, though an old message may still show them. */
+export const deletedPartIds = new Set<string>();
 
 async function fetchStock(partIds: string[]): Promise<void> {
-    const { items } = await callApi(listStock, { query: { ids: partIds.join() } });
-    useLiveStockStore.setState((known) => {
-        const isFull = Object.keys(known).length > MAX_FIGURES_KEPT;
-        const figures = items.map(({ partId, ...stock }) => [partId, latestStock(known[partId] ?? stock, stock)]);
-        return { ...(isFull ? {} : known), ...Object.fromEntries(figures) };
-    }, true);
+    const askedAt = Date.now();
+    const { items: stock } = await callApi(listStock, { query: { ids: partIds.join() } });
+    const deleted = difference(
+        partIds,
+        stock.map(({ partId }) => partId)
+    );
+    for (const id of deleted) deletedPartIds.add(id);
+    if (await askCopy('keepPoll', { stock, gone: { parts: deleted } }, askedAt)) announceCopyChange();
 }
 
 /** Asks for every part on screen in one call. If it fails, the old figures stay and show their age. */

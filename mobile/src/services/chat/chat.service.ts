@@ -7,6 +7,7 @@ import { API_URL } from '../../config/server';
 import { useChatStore } from '../../stores/chat.store';
 import { currentSession, useSessionStore } from '../../stores/session.store';
 import { callApi } from '../api.service';
+import { keepAnswer } from '../catalogue/copy.service';
 import { recheckConnection } from '../connection.service';
 import { listsKey } from '../lists/listSync';
 import { eraseDeletedAccounts } from '../privacy/deletedAccounts.service';
@@ -51,6 +52,7 @@ function openClient(session: Session): ChatClient {
     });
     const { socket } = client.link;
     socket.on('message:new', (message) => void noticeMessage(session, message));
+    socket.on('message:new', (message) => keepAnswer(message));
     socket.on('lists:changed', refreshLists);
     // The socket is the first to know that the server has gone.
     socket.on('connect_error', () => recheckConnection());

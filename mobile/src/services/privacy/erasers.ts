@@ -14,6 +14,7 @@ import { currentSession } from '../../stores/session.store';
 import { photoFolderOf } from '../photos.service';
 import { forgetReads } from '../queryCache.service';
 import { forgetPartIdDraft } from '../requests/partIdDraft';
+import { forgetMisses } from '../search/misses.service';
 import { eraseWritesOf } from '../writes/writes.service';
 
 export interface Eraser {
@@ -34,6 +35,7 @@ export const ERASERS: Eraser[] = [
     { of: 'account', erase: forgetPartIdDraft },
     { of: 'history', erase: useSearchHistoryStore.erase },
     { of: 'history', erase: useScansStore.erase },
+    { of: 'history', erase: forgetMisses },
     { of: 'history', erase: useRecentlyBrowsedStore.erase },
     { of: 'history', erase: useMachinesStore.erase },
     { of: 'history', erase: useReadingStore.erase },

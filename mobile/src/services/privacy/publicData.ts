@@ -4,6 +4,11 @@ export const PUBLIC_KEYS = [
     'reads',
     // The version of what is stored.
     'format',
+    // A random secret, by which the server knows a device that has signed in before.
+    'device-key',
+    // How much of the catalogue is kept, and which models are saved.
+    'catalogue-choice',
+    'saved-models',
     // Whether this device has been asked to allow notifications.
     'notifications',
     // Which files of the plate reader are kept.
@@ -13,4 +18,4 @@ export const PUBLIC_KEYS = [
 ];
 
 /** The same for the top folders of `deviceFiles`. */
-export const PUBLIC_FOLDERS = ['manuals', 'models', 'plate-reader'];
+export const PUBLIC_FOLDERS = ['catalogue', 'manuals', 'models', 'plate-reader'];

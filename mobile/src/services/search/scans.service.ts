@@ -1,17 +1,17 @@
-import { findPartsByCode, type FoundPart, type FoundParts } from '@contract/search.contract';
+import { contentOf, gtinOf } from '@contract/barcode';
+import type { FoundModel } from '@contract/catalogue.contract';
+import type { FoundPart, FoundParts, MatchKind } from '@contract/search.contract';
+import { MAX_QUERY_LENGTH } from '@contract/searchQuery';
 
 import { scanner } from '../../i18n/scanner';
-import { useConnectionStore } from '../../stores/connection.store';
 import { isWaiting, rememberScan, settleScan, useScansStore } from '../../stores/scans.store';
-import { callApi } from '../api.service';
-import { RequestFailure } from '../apiClient';
-import { queryClient } from '../queryCache.service';
-import { type Pages, pagesKey } from '../reads.service';
-import { deviceIndex } from './deviceIndex.service';
-import { lookUpCodeOffline } from './offlineSearch';
+import { type CatalogueRead, fetchCatalogue, type Fetched } from '../catalogue/catalogueRead';
+import { codeRead, namesRead, searchRead } from '../catalogue/reads';
 
-// On one bar of signal the device's own answer is worth more than a long wait.
-const PATIENCE_MS = 5_000;
+const MOST_NEAR_MATCHES = 3;
+/** Fewer digits may as well be a mistyped part number. */
+const SHORTEST_SURE_BARCODE = 12;
+const NEAR_KINDS: MatchKind[] = ['number', 'old_number', 'number_prefix', 'fragment', 'look_alike', 'near_number'];
 
 function describe({ items, nextPage }: FoundParts): string {
     const [first, second] = items;
@@ -19,33 +19,40 @@ function describe({ items, nextPage }: FoundParts): string {
     return second ? scanner.partCount(items.length, nextPage !== null) : `${first.partNumber} ${first.name}`;
 }
 
-/** Null when the server cannot be reached. A refusal is thrown. */
-async function askServer(code: string, timeoutMs?: number): Promise<FoundParts | null> {
-    if (!useConnectionStore.getState().isOnline) return null;
-    const input = { query: { barcode: code } };
-    try {
-        const found = await callApi(findPartsByCode, input, { timeoutMs });
-        const pages = { pages: [found], pageParams: [null] };
-        queryClient.setQueryData<Pages<typeof findPartsByCode>>(pagesKey(findPartsByCode, input), pages);
-        return found;
-    } catch (error) {
-        if (error instanceof RequestFailure && error.isTransient) return null;
-        throw error;
-    }
-}
+/** A code that the copy lacks may be of a part added since, so only the server can say that there is none. */
+const partsWithCode = (code: string): Promise<Fetched<FoundParts>> =>
+    fetchCatalogue(codeRead(code), ({ items }) => items.length > 0);
 
-async function askDevice(code: string): Promise<FoundParts | null> {
-    const key = pagesKey(findPartsByCode, { query: { barcode: code } });
-    const [earlier] = queryClient.getQueryData<Pages<typeof findPartsByCode>>(key)?.pages ?? [];
-    const items = earlier?.items.length ? earlier.items : lookUpCodeOffline(await deviceIndex(), code);
-    return items.length > 0 ? { items, nextPage: null } : null;
-}
-
-/** The parts that a code leads to, or null when it could not be checked and has been kept for later. */
-export async function lookUpScan(code: string): Promise<FoundPart[] | null> {
-    const found = (await askServer(code, PATIENCE_MS)) ?? (await askDevice(code));
+/** The parts that a code leads to. They are null when it could not be checked and has been kept for later. */
+export async function lookUpScan(code: string): Promise<{ parts: FoundPart[] | null; near?: NearMatches }> {
+    const { answer, isConfirmed } = await partsWithCode(code);
+    const found = answer && (isConfirmed || answer.items.length > 0) ? answer : null;
     rememberScan(code, found && describe(found));
-    return found?.items ?? null;
+    const parts = found?.items ?? null;
+    return parts?.length ? { parts } : { parts, near: await nearMatchesOf(code, isConfirmed).catch(() => undefined) };
+}
+
+export interface NearMatches {
+    models: FoundModel[];
+    parts: FoundPart[];
+}
+
+/** For a code that is no part's: the models that it may name, and numbers that are nearly the same. */
+async function nearMatchesOf(code: string, isServerInReach: boolean): Promise<NearMatches | undefined> {
+    const text = contentOf(code);
+    // A check digit shows that a barcode was read rightly, so its neighbours are other things.
+    if (text.length >= SHORTEST_SURE_BARCODE && gtinOf(code)) return undefined;
+    const ask = async <Answer>(read: CatalogueRead<Answer>): Promise<Answer | null | undefined> =>
+        isServerInReach ? (await fetchCatalogue(read)).answer : read.fromCopy(null);
+    const [names, found] = await Promise.all([
+        ask(namesRead(text)),
+        ask(searchRead({ q: text.slice(0, MAX_QUERY_LENGTH) }))
+    ]);
+    const models = (names?.models ?? []).filter(({ match }) => match !== 'partial').slice(0, MOST_NEAR_MATCHES);
+    const parts = (found?.items ?? [])
+        .filter(({ match }) => NEAR_KINDS.includes(match.kind))
+        .slice(0, MOST_NEAR_MATCHES);
+    return models.length + parts.length > 0 ? { models, parts } : undefined;
 }
 
 export interface CheckedScan {
@@ -54,12 +61,14 @@ export interface CheckedScan {
     parts: FoundPart[];
 }
 
+const REFUSED: Fetched<FoundParts> = { answer: { items: [], nextPage: null }, isConfirmed: true };
+
 /** Looks up the kept codes, oldest first, until the signal goes again. */
 export async function checkWaitingScans(): Promise<CheckedScan[]> {
     const checked: CheckedScan[] = [];
     for (const { code } of useScansStore.getState().scans.filter(isWaiting).reverse()) {
-        const found = await askServer(code).catch(() => ({ items: [], nextPage: null }));
-        if (!found) break;
+        const { answer: found, isConfirmed } = await partsWithCode(code).catch(() => REFUSED);
+        if (!found || !isConfirmed) break;
         settleScan(code, describe(found));
         checked.push({ code, outcome: describe(found), parts: found.items });
     }

@@ -1,24 +1,25 @@
-import type { ModelSummary } from '@contract/catalogue.contract';
-import { listManuals, MAX_MANUAL_QUERY_LENGTH } from '@contract/manuals.contract';
+import type { ModelSummary, NameMatches } from '@contract/catalogue.contract';
 import type { NamedRef } from '@contract/parts.contract';
-import { searchNames } from '@contract/search.contract';
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { radius, space, TOUCH_TARGET } from '../../constants/theme';
 import { useManufacturerLink, useModelLink } from '../../hooks/catalogue/useCatalogueLinks';
 import { themedStyles } from '../../hooks/usePalette';
-import { useRead } from '../../hooks/useRead';
+import { catalogue } from '../../i18n/catalogue';
 import { search } from '../../i18n/search';
 import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { ManufacturerCard } from '../catalogue/ManufacturerList';
+import { ModelRow } from '../catalogue/ModelRow';
 import { ChipRow } from '../Chip';
 import { Icon, type IconName } from '../Icon';
+import { Section } from '../Section';
 import { Column } from '../Stack';
 import { Touchable, type TouchableProps } from '../Touchable';
 
-const MAX_MANUALS = 4;
-const READ_OPTIONS = { keepPrevious: true, keep: 'never' } as const;
+const MODELS_SHOWN_AT_FIRST = 3;
 
 interface RelatedLinkProps extends Omit<TouchableProps, 'children'> {
     icon: IconName;
@@ -52,31 +53,46 @@ function ModelLink({ model }: { model: ModelSummary }): ReactElement {
     return <RelatedLink icon="build-outline" title={model.name} detail={detail} {...useModelLink(model)} />;
 }
 
-/** Matching makers, models and manuals, on one line so that the first part stays in view. */
-export function RelatedStrip({ query }: { query: string }): ReactElement | null {
-    const navigation = useNavigation();
-    const names = useRead(searchNames, { query: { q: query } }, READ_OPTIONS).data;
-    const manuals = useRead(listManuals, { query: { q: query.slice(0, MAX_MANUAL_QUERY_LENGTH) } }, READ_OPTIONS).data;
-    if (!names?.manufacturers.length && !names?.models.length && !manuals?.items.length) return null;
+/** Matching makers and models on one line, so that the first part stays in view. */
+export function NameStrip({ manufacturers, models }: NameMatches): ReactElement | null {
+    const likely = models.filter(({ match }) => match !== 'partial');
+    if (manufacturers.length + likely.length === 0) return null;
     return (
         <ChipRow>
-            {names?.manufacturers.map((maker) => (
+            {manufacturers.map((maker) => (
                 <ManufacturerLink key={maker.id} maker={maker} />
             ))}
-            {names?.models.map((model) => (
+            {likely.map((model) => (
                 <ModelLink key={model.id} model={model} />
-            ))}
-            {manuals?.items.slice(0, MAX_MANUALS).map(({ id, title, manufacturer }) => (
-                <RelatedLink
-                    key={id}
-                    icon="book-outline"
-                    title={title}
-                    detail={search.related.manual(manufacturer.name)}
-                    onPress={() => navigation.navigate('Manual', { id })}
-                />
             ))}
         </ChipRow>
     );
+}
+
+/** The same in full, when they are what was most likely asked for. */
+export function NameResults({ manufacturers, models }: NameMatches): ReactElement {
+    const [limit, setLimit] = useState(MODELS_SHOWN_AT_FIRST);
+    const isGuess = models[0]?.match === 'slip' || models[0]?.match === 'partial';
+    const makerSection = manufacturers.length > 0 && (
+        <Section key="makers" title={catalogue.manufacturers}>
+            {manufacturers.map((maker) => (
+                <ManufacturerCard key={maker.id} manufacturer={maker} />
+            ))}
+        </Section>
+    );
+    const modelSection = models.length > 0 && (
+        <Section key="models" title={isGuess ? search.nearestModels : catalogue.models}>
+            <Card flush>
+                {models.slice(0, limit).map((model) => (
+                    <ModelRow key={model.id} model={model} withManufacturer />
+                ))}
+                {models.length > limit && (
+                    <Button look="plain" title={search.moreModels} onPress={() => setLimit(Infinity)} />
+                )}
+            </Card>
+        </Section>
+    );
+    return <>{models[0]?.match === 'exact' ? [modelSection, makerSection] : [makerSection, modelSection]}</>;
 }
 
 const layout = StyleSheet.create({ words: { flexShrink: 1 } });
