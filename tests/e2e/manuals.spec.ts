@@ -129,7 +129,7 @@ test('a download pauses, outlasts a restart, is updated and is deleted', async (
     await app.checkScreen('storage');
     await deleteButton(app, COMBI.title).click();
     await app.button('Delete').click();
-    await expect(app.text('Nothing downloaded yet')).toBeVisible();
+    await expect(app.text('No manuals downloaded yet')).toBeVisible();
     await app.checkScreen('storage-empty');
 });
 
@@ -160,7 +160,7 @@ test("a part names its manuals, and a model's download together after a warning 
     await app.open('downloads');
     await app.button('Delete all').click();
     await app.page.getByRole('dialog').getByRole('button', { name: 'Delete all' }).click();
-    await expect(app.text('Nothing downloaded yet')).toBeVisible();
+    await expect(app.text('No manuals downloaded yet')).toBeVisible();
 });
 
 test('Acceptance 10: a downloaded manual opens in airplane mode, under the offline strip', async ({

@@ -8,6 +8,8 @@ it.each([
     ['Pressostat Größe 2', 'grosse press', false, '[Press]ostat [Größe] 2'],
     ['Spring for O-ring', 'ring', false, 'Spring for O-[ring]'],
     ['🔧 Door gasket', 'gasket for door', false, '🔧 [Door] [gasket]'],
+    ['Уплотнитель двери', 'двери', false, 'Уплотнитель [двери]'],
+    ['Capacitor 16 µF', '16uf', false, 'Capacitor [16 µF]'],
     ['Hinge', '%', false, 'Hinge']
 ])('marks %s for "%s"', (text, query, isNumber, expected) => {
     const runs = highlightRuns(text, query, isNumber);

@@ -30,7 +30,7 @@ export const manualsCopy = {
     emptyLibraryHint: 'New ones appear here as they are added.',
     noneOfType: 'No manuals of that type',
     showEverything: 'Show all manuals',
-    nothingDownloaded: 'Nothing downloaded yet',
+    nothingDownloaded: 'No manuals downloaded yet',
     nothingDownloadedHint: 'Download a manual while you have signal, and it opens anywhere.',
     nothingFound: (query: string): string => `Nothing found for “${query}”`,
     nothingFoundHint: 'Try the maker, the model or a fault code. Scanned manuals have no searchable text.',

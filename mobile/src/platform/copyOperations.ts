@@ -31,15 +31,8 @@ export interface CopyStatus extends CopyState {
 
 type OpenCopy = CatalogueDb & Pick<CopyFile, 'isDurable'>;
 
-/** Gives the space of dropped parts back to the device, once there is much of it. */
-async function shrink(db: CatalogueDb): Promise<void> {
-    const isSparse =
-        await sql`select 1 from pragma_freelist_count, pragma_page_count where freelist_count * 4 > page_count`.first(
-            db
-        );
-    if (isSparse) await sql`vacuum`.run(db);
-    await sql`pragma wal_checkpoint(truncate)`.run(db);
-}
+/** The space of dropped parts goes back to the device only once the log has been written to the file. */
+const shrink = (db: CatalogueDb): Promise<void> => sql`pragma wal_checkpoint(truncate)`.run(db);
 
 const operations = {
     ...catalogue,

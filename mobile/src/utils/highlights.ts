@@ -1,5 +1,7 @@
-import { foldText, searchKey } from '../../../contract/searchKey';
+import { foldText, searchKey, WORD_PATTERN } from '../../../contract/searchKey';
 import { lookAlikeKey, queryWordsOf } from '../../../contract/searchQuery';
+
+const LETTER = new RegExp(WORD_PATTERN);
 
 export interface TextRun {
     text: string;
@@ -17,7 +19,7 @@ function lettersOf(characters: string[]): Letter[] {
     const folded = characters.flatMap((character, source) =>
         [...foldText(character)].map((value) => ({ value, source }))
     );
-    const isLetter = (at: number): boolean => /[a-z0-9]/.test(folded[at]?.value ?? '');
+    const isLetter = (at: number): boolean => LETTER.test(folded[at]?.value ?? '');
     return folded.flatMap((letter, at) => (isLetter(at) ? [{ ...letter, startsWord: !isLetter(at - 1) }] : []));
 }
 
