@@ -6,7 +6,7 @@ import { searchKey, sortKey } from '../../contract/searchKey';
 import { filterPiecesOf } from '../../contract/textFilter';
 import { anyOf, type CatalogueDb, type Sql, sql } from '../database';
 import { foundModels, matchPlate } from '../search/plates';
-import { holdingFragment } from '../terms';
+import { holdingFragment, idOf } from '../terms';
 import { readManufacturer } from './makers';
 import { readModelSummaries } from './modelSummaries';
 
@@ -70,7 +70,9 @@ export async function readModels(
 
     const ofType = equipmentType ? sql`m.equipment_type = ${equipmentType}` : sql`true`;
     const fragment = holdingFragment(maxBy(filterPiecesOf(q), 'length') ?? '');
-    const source = fragment ? sql`model_words(${fragment}) w cross join models m on m.id = w.rowid` : sql`models m`;
+    const source = fragment
+        ? sql`model_words(${fragment}) w cross join models m on m.id = ${idOf(sql`w.rowid`)}`
+        : sql`models m`;
     const ids = await sql`
         select m.id from ${source}
         where m.maker_id = ${makerId} and ${ofType} and ${pastCursor(page)} and ${passesFilter(q, sql`m.keys`, sql`m.words`)}
