@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import {
     type AccountChanges,
     type Credentials,
@@ -13,11 +15,14 @@ import {
     type User
 } from '@contract/accounts.contract';
 
+import { newId } from '../platform/ids';
 import { currentSession } from '../stores/session.store';
 import { callApi } from './api.service';
 import { eraseFromDevice } from './privacy/leaving.service';
 import { revokeLater, revokeWaitingTokens } from './revocation.service';
 import { dropSession, keepSession } from './session.service';
+
+const DEVICE_KEY = 'device-key';
 
 async function leaveDevice({ token, user }: Session): Promise<void> {
     await dropSession(token);
@@ -29,16 +34,23 @@ async function keepUser(user: User): Promise<void> {
     if (session?.user.id === user.id) await keepSession({ ...session, user });
 }
 
+/** The server remembers the devices that have signed in, so that strangers' wrong guesses cannot lock them out. */
+async function fromThisDevice<Body>(body: Body): Promise<{ body: Body & { deviceKey: string } }> {
+    const deviceKey = (await AsyncStorage.getItem(DEVICE_KEY)) ?? newId();
+    await AsyncStorage.setItem(DEVICE_KEY, deviceKey);
+    return { body: { ...body, deviceKey } };
+}
+
 export async function signIn(body: Credentials): Promise<void> {
-    await keepSession(await callApi(login, { body }));
+    await keepSession(await callApi(login, await fromThisDevice(body)));
 }
 
 export async function signUp(body: Registration): Promise<void> {
-    await keepSession(await callApi(register, { body }));
+    await keepSession(await callApi(register, await fromThisDevice(body)));
 }
 
 export async function signInWithResetCode(body: PasswordReset): Promise<void> {
-    await keepSession(await callApi(resetPassword, { body }));
+    await keepSession(await callApi(resetPassword, await fromThisDevice(body)));
 }
 
 export async function changeAccount(body: AccountChanges): Promise<void> {
