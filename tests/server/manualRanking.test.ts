@@ -6,15 +6,7 @@ import { writeCompanion } from '../../mobile/src/services/downloads/manualFolder
 import { seedManual } from '../support/manuals';
 import { serverForFile } from '../support/serverForFile';
 
-jest.mock('../../mobile/src/platform/files', () => {
-    const files = new Map();
-    const deviceFiles = {
-        write: async (path: string, text: string) => files.set(path, text),
-        readText: async (path: string) => files.get(path) ?? null,
-        remove: async (path: string) => files.delete(path)
-    };
-    return { deviceFiles };
-});
+jest.mock('../../mobile/src/platform/files', () => jest.requireActual('../support/memoryFiles'));
 
 const server = serverForFile();
 

@@ -19,15 +19,25 @@ export function fileAt(path: string): File {
     return new File(Paths.document, path);
 }
 
+// Both phones remove a file before they move another over it. If the app is killed in between, this one is whole.
+const successorOf = (path: string): File => fileAt(`${path}.next`);
+
 export const deviceFiles: DeviceFiles = {
     async write(path, content) {
         const draft = fileAt(`${path}.draft`);
         draft.create({ intermediates: true, overwrite: true });
-        draft.write(content);
+        try {
+            draft.write(content);
+        } catch (error) {
+            draft.delete();
+            throw error;
+        }
+        if (fileAt(path).exists) draft.moveSync(successorOf(path), { overwrite: true });
         draft.moveSync(fileAt(path), { overwrite: true });
     },
     async readText(path) {
         const file = fileAt(path);
+        if (!file.exists && successorOf(path).exists) successorOf(path).moveSync(file);
         return file.exists ? file.text() : null;
     },
     async uriOf(path) {
