@@ -4,6 +4,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { AppState } from 'react-native';
 
+import oldDevice from '../../tests/fixtures/device-1.1.0.json';
 import { deviceFiles } from '../src/platform/files';
 import { checkDownloads } from '../src/services/downloads/downloadCheck';
 import { openCopy } from '../src/services/downloads/downloadedCopy';
@@ -16,8 +17,10 @@ import {
 } from '../src/services/downloads/downloadQueue';
 import { manualsNamed, searchDownloads } from '../src/services/downloads/downloadSearch';
 import { downloadStatusOf, isShortOfSpace } from '../src/services/downloads/downloadStatus';
+import { upgradePlaces } from '../src/services/viewer/places';
 import { useConnectionStore } from '../src/stores/connection.store';
 import { useDownloadsStore } from '../src/stores/downloads.store';
+import { useReadingStore } from '../src/stores/reading.store';
 import { ManualServer, sha256Of } from './support/manualServer';
 import { answerWith, installPhoneFetch } from './support/nativeFetch';
 import { installPhoneDisk, type PhoneDisk } from './support/nativeFiles';
@@ -316,6 +319,25 @@ describe('a downloaded manual', () => {
         spies.push(reading);
         expect(await searchDownloads([manual], 'e43', 20)).toEqual([]);
         expect(reading.mock.calls).toEqual([[expect.stringContaining('/index/')]]);
+    });
+
+    it('that release 1.1.0 stored is indexed with no signal, keeps its bookmarks, and then gets new links', async () => {
+        for (const [path, base64] of Object.entries(oldDevice.files)) {
+            await deviceFiles.write(path.replace('.pdf/0', '.pdf'), new Uint8Array(Buffer.from(base64, 'base64')));
+        }
+        useReadingStore.setState(JSON.parse(oldDevice.storage.reading).state);
+        useConnectionStore.setState({ isOnline: false });
+        await upgradePlaces();
+        await upgradePlaces();
+        await restartApp();
+        const old = state().copies[1].manual;
+        expect(useReadingStore.getState().bookmarks).toEqual({ 1: [{ [old.sha256]: 2 }] });
+        expect(await searchDownloads([old], 'ab1234', 20)).toMatchObject([{ page: 2 }]);
+
+        server.republish(old);
+        await checkDownloads();
+        expect(await openCopy(state().copies[1]).links()).toEqual(server.links);
+        await expectReadable(old);
     });
 
     it('is found by name and by its text', async () => {

@@ -85,7 +85,7 @@ export class ManualServer {
         const found = this.withdrawn.has(id) ? undefined : this.current.get(id);
         if (!found) return answerWithJson(404, { error: { code: 'not_found' } });
         const { manual, texts } = found;
-        const bytes = this.files.get(manual.fileUrl)!;
+        const bytes = this.files.get(manual.fileUrl) ?? new Uint8Array();
         const blocks = Array.from({ length: Math.ceil(bytes.length / CHECKSUM_BLOCK_BYTES) }, (_, index) =>
             sha256Of(bytes.subarray(index * CHECKSUM_BLOCK_BYTES, (index + 1) * CHECKSUM_BLOCK_BYTES))
         );

@@ -27,7 +27,7 @@ export function RevisionNotice({
     return (
         <View role="status" style={styles.frame}>
             <Callout tone={missed ? 'warning' : 'info'} icon="documents-outline" message={message}>
-                <Row wrap gap="none">
+                <Row wrap gap="none" style={styles.actions}>
                     {status === 'outdated' && <Button title={viewer.update} look="plain" onPress={start} />}
                     {openOlderCopy && <Button title={viewer.openDownload} look="plain" onPress={openOlderCopy} />}
                     <Button title={viewer.dismiss} look="plain" onPress={() => setIsDismissed(true)} />
@@ -37,4 +37,7 @@ export function RevisionNotice({
     );
 }
 
-const styles = StyleSheet.create({ frame: { paddingHorizontal: space.md, paddingBottom: space.sm } });
+const styles = StyleSheet.create({
+    frame: { paddingHorizontal: space.md, paddingBottom: space.sm },
+    actions: { justifyContent: 'flex-end', marginVertical: -space.sm }
+});
