@@ -34,10 +34,11 @@ export function plateQuery({ manufacturer, model }: PlateFields, lines: string[]
     return compact(text).join('\n').slice(0, MAX_FILTER_LENGTH);
 }
 
-/** What may be a part's code, the likeliest first. */
+/** What may be a part's code, the likeliest first. On a machine's plate, a number with no label is not. */
 export function partCodesOn({ barcodes, fields, lines }: PlateReading): string[] {
     const words = lines.flatMap((line) => line.split(' '));
-    const unclaimed = loneCodesIn([...lines, ...words]).filter((code) => code !== fields.serial);
+    const unclaimed =
+        fields.model && fields.serial ? [] : loneCodesIn([...lines, ...words]).filter((code) => code !== fields.serial);
     const codes = [...barcodes, fields.partNumber, fields.model, ...unclaimed];
     return uniq(compact(codes.map((code) => code.replaceAll('\0', '').trim().slice(0, MAX_SCAN_LENGTH)))).slice(
         0,

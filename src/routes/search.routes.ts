@@ -15,7 +15,8 @@ export const searchRoutes: Route[] = [
     route(searchNames, async ({ context, asker, query }) => {
         const names = await context.catalogue.read('findNames', query.q);
         const wasFound = names.manufacturers.length > 0 || names.models.length > 0;
-        context.misses.note(asker.owner, { kind: 'plate', text: query.q }, wasFound);
+        // A whole reading holds a serial number, so the app reports only its maker and model.
+        if (!query.q.includes('\n')) context.misses.note(asker.owner, { kind: 'plate', text: query.q }, wasFound);
         return names;
     }),
     route(findPartsByCode, async ({ context, asker, query }) => {

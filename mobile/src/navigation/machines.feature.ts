@@ -1,4 +1,5 @@
 import { useMachineWork } from '../hooks/machines/useMachineWork';
+import { useReaderUpkeep } from '../hooks/plates/useReaderUpkeep';
 import { machines } from '../i18n/machines';
 import { MachineScreen } from '../screens/machines/MachineScreen';
 import { MachinesScreen } from '../screens/machines/MachinesScreen';
@@ -16,5 +17,8 @@ export const machinesFeature: Feature = {
         Machines: { ...forAccounts, component: MachinesScreen, path: 'machines', title: machines.title },
         Machine: { ...forAccounts, component: MachineScreen, path: 'machines/:id', title: machines.machine }
     },
-    useBackgroundWork: useMachineWork
+    useBackgroundWork() {
+        useMachineWork();
+        useReaderUpkeep();
+    }
 };

@@ -35,6 +35,8 @@ export function takeInHand(inHand: MachineInHand | null): void {
 export interface Fitment {
     model: string;
     parts: Map<string, FittedPart>;
+    /** False when the device has only some of the model's parts, and so cannot say that another is not listed. */
+    isWhole: boolean;
 }
 
 /** What is listed for the machine in hand. It is read once, for all the rows that give a verdict. */

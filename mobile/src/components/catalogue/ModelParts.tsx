@@ -40,7 +40,7 @@ export interface ModelPartsProps {
 
 const FittedPartCard = memo(function FittedPartCard({ part }: { part: FittedPart }): ReactElement {
     return (
-        <PartCard part={part} style={styles.row}>
+        <PartCard withoutFit part={part} style={styles.row}>
             {part.note && <FitmentNote note={part.note} />}
         </PartCard>
     );

@@ -7,6 +7,7 @@ import { usePartLink } from '../../hooks/catalogue/useCatalogueLinks';
 import { useCurrentPart } from '../../hooks/catalogue/useCurrentPart';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { FitVerdict } from '../machines/FitVerdict';
 import { Column, Row } from '../Stack';
 import { Tag } from '../Tag';
 import { CataloguePicture } from './CataloguePicture';
@@ -18,9 +19,16 @@ export interface PartLineProps {
     renderText?(text: string): ReactNode;
     /** Beneath the name: a fitment note, or why a search found it. */
     children?: ReactNode;
+    /** For a model's own parts, where a verdict on each would say nothing. */
+    withoutFit?: boolean;
 }
 
-function PictureAndText({ part: listed, renderText = (text) => text, children }: PartLineProps): ReactElement {
+function PictureAndText({
+    part: listed,
+    renderText = (text) => text,
+    children,
+    withoutFit
+}: PartLineProps): ReactElement {
     const part = useCurrentPart(listed);
     const ink = part.active ? 'text' : 'quiet';
     return (
@@ -41,6 +49,7 @@ function PictureAndText({ part: listed, renderText = (text) => text, children }:
                         {children}
                     </Column>
                 )}
+                {!withoutFit && <FitVerdict part={part} />}
                 <Row gap="xs" wrap style={styles.beneath}>
                     <StockChip part={part} />
                     {part.spinSetId && <Tag icon="sync" tone="brand" text="360°" />}

@@ -38,13 +38,12 @@ export interface PlateFindingsProps {
 /** The best few matches to confirm, above what was read, which can be corrected. */
 export function PlateFindings({ scan, photo, onPart, onCode, onRetry, onClose }: PlateFindingsProps): ReactElement {
     const navigation = useNavigation();
-    const { fields, correct, state, machines, models, parts, sure } = usePlateFindings(scan.reading);
+    const { fields, correct, state, hasMatch, machines, models, parts, sure } = usePlateFindings(scan.reading);
     const equipment = {
         manufacturer: fields.manufacturer.trim(),
         model: fields.model.trim(),
         serial: fields.serial.trim()
     };
-    const hasMatch = machines.length + parts.length > 0 || models.some(({ match }) => match !== 'partial');
     const isMiss = !hasMatch && (scan.reading !== undefined || fields.model + fields.partNumber !== '');
     const isPhotoAtFault = scan.failure === 'noText' || scan.failure === 'notPicture';
 

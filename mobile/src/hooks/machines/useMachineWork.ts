@@ -1,20 +1,21 @@
-import { getModel, type ModelDetail } from '@contract/catalogue.contract';
+import type { ModelDetail } from '@contract/catalogue.contract';
 import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
 import map from 'lodash/map';
 import { useEffect } from 'react';
 
+import { modelRead } from '../../services/catalogue/reads';
 import { provideForOffline } from '../../services/machines/provision.service';
 import { useConnectionStore } from '../../stores/connection.store';
 import { useDownloadsStore } from '../../stores/downloads.store';
 import { machineInHand, takeInHand, useFitmentStore, useMachinesStore } from '../../stores/machines.store';
+import { type CatalogueView, useCatalogueRead } from '../catalogue/useCatalogueRead';
 import { useSavedModel } from '../catalogue/useSavedModels';
 import { useNow } from '../useNow';
-import { useRead } from '../useRead';
 import { useMachineInHand, useMachines } from './useMachines';
 
-function useModelOf(modelId: string | null | undefined): ModelDetail | undefined {
-    return useRead(getModel, { params: { id: modelId ?? '' } }, { enabled: Boolean(modelId) }).data;
+function useModelOf(modelId: string | null | undefined): CatalogueView<ModelDetail> {
+    return useCatalogueRead(modelRead(modelId ?? ''), { enabled: Boolean(modelId) });
 }
 
 /** How much of a machine's model is on the device. */
@@ -23,7 +24,7 @@ export function useOfflineProvision(modelId: string | null): {
     isSaved: boolean;
     manualsKept: number;
 } {
-    const model = useModelOf(modelId);
+    const model = useModelOf(modelId).data;
     const manualsKept = useDownloadsStore(({ copies }) => model?.manuals.filter(({ id }) => id in copies).length ?? 0);
     return { model, isSaved: useSavedModel(modelId ?? '') !== undefined, manualsKept };
 }
@@ -31,7 +32,7 @@ export function useOfflineProvision(modelId: string | null): {
 /** Keeps the machine in hand true, and My machines ready for a place with no signal. */
 export function useMachineWork(): void {
     const inHand = useMachineInHand();
-    const model = useModelOf(inHand?.modelId);
+    const { data: model, isPartial } = useModelOf(inHand?.modelId);
     const machines = useMachines().data;
     const { isOnline, isMetered } = useConnectionStore();
     const now = useNow();
@@ -42,8 +43,10 @@ export function useMachineWork(): void {
 
     useEffect(() => {
         const parts = new Map(model?.parts.map((part) => [part.id, part]));
-        useFitmentStore.setState({ fitment: model && { model: model.name, parts } });
-    }, [model]);
+        useFitmentStore.setState({
+            fitment: model && { model: model.name, parts, isWhole: !isPartial || parts.size >= model.partCount }
+        });
+    }, [model, isPartial]);
 
     // It follows edits of the kept machine, also from another device. Once that is removed, only its model stays in hand.
     useEffect(() => {

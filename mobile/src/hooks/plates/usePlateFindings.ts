@@ -9,6 +9,7 @@ import { useState } from 'react';
 
 import { lookUpPlate } from '../../services/plates/plateLookUp.service';
 import { useMachines } from '../machines/useMachines';
+import { useMissReport } from '../search/useMissReport';
 import { useDebounced } from '../useDebounced';
 
 const TYPING_PAUSE_MS = 300;
@@ -24,6 +25,8 @@ export interface PlateFindings {
     correct(field: keyof PlateFields, value: string): void;
     /** `unchecked`: only the part of the catalogue that is on the device could be asked. */
     state: 'looking' | 'checked' | 'unchecked';
+    /** A model that agrees only in part is offered, but is no match. */
+    hasMatch: boolean;
     machines: Machine[];
     models: FoundModel[];
     parts: FoundPart[];
@@ -46,6 +49,7 @@ export function usePlateFindings(reading = NOTHING_READ): PlateFindings {
         queryKey: ['public', 'plate', question],
         queryFn: () => lookUpPlate(question),
         placeholderData: keepPreviousData,
+        networkMode: 'always',
         gcTime: 0,
         staleTime: 0,
         meta: { keep: 'never' }
@@ -55,6 +59,10 @@ export function usePlateFindings(reading = NOTHING_READ): PlateFindings {
     const fields = corrected ?? completedFields(reading, names, partCodes);
     const elsewhere = corrected ? [] : [...reading.lines, ...reading.barcodes];
     const machines = machinesOnPlate(useMachines().data ?? [], fields.serial, elsewhere);
+
+    const hasMatch = machines.length + parts.length > 0 || models.some(({ match }) => match !== 'partial');
+    const sought = fields.model && `${fields.manufacturer} ${fields.model}`.trim();
+    useMissReport('plate', sought, { isFromDevice: true, isPartial: !found?.isComplete }, hasMatch);
 
     function whatIsSure(): PlateFindings['sure'] {
         const [[machine], [part], [barcode]] = [machines, parts, reading.barcodes];
@@ -69,6 +77,7 @@ export function usePlateFindings(reading = NOTHING_READ): PlateFindings {
         fields,
         correct: (field, value) => setCorrected({ ...fields, [field]: value }),
         state: isFetching || settled !== corrected ? 'looking' : found?.isComplete ? 'checked' : 'unchecked',
+        hasMatch,
         machines,
         models,
         parts,

@@ -8,7 +8,12 @@ import type { CatalogueList } from '../catalogue/useCatalogueRead';
 const SETTLED_MS = 2_000;
 
 /** Reports text for which a whole copy found nothing. */
-export function useMissReport(kind: Miss['kind'], text: string, read: CatalogueList<unknown>, isFound: boolean): void {
+export function useMissReport(
+    kind: Miss['kind'],
+    text: string,
+    read: Pick<CatalogueList<unknown>, 'isFromDevice' | 'isPartial'>,
+    isFound: boolean
+): void {
     const isMiss = text !== '' && read.isFromDevice && !read.isPartial && !isFound;
     useEffect(() => {
         if (!isMiss) return;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ModelParts } from '../../components/catalogue/ModelParts';
 import { AskInChatButton } from '../../components/chat/AskInChatButton';
+import { MachineBar } from '../../components/machines/MachineBar';
 import { ReadView } from '../../components/ReadView';
 import { Screen } from '../../components/Screen';
 import { useModel } from '../../hooks/catalogue/useModel';
@@ -19,6 +20,7 @@ export function ModelScreen({ route }: ScreenProps<'Model'>): ReactElement {
             read={read}
             actions={summary && <AskInChatButton compact subject={{ model: summary }} />}
         >
+            {summary && <MachineBar inset offer={summary} />}
             <ReadView read={{ ...read, data: read.data || read.status === 'loading' ? summary : undefined }}>
                 {(model) => <ModelParts key={model.id} model={model} read={read} />}
             </ReadView>

@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 import { Callout } from '../../components/Callout';
 import { IconButton } from '../../components/IconButton';
 import { PartManualMentions } from '../../components/manuals/PartManualMentions';
+import { FitVerdict } from '../../components/machines/FitVerdict';
+import { ListedInstead } from '../../components/machines/ListedInstead';
+import { MachineBar } from '../../components/machines/MachineBar';
 import { CompatibleModels } from '../../components/parts/CompatibleModels';
 import { PartActions } from '../../components/parts/PartActions';
 import { PartAvailability } from '../../components/parts/PartAvailability';
@@ -40,11 +43,14 @@ export function PartScreen({ route }: ScreenProps<'Part'>): ReactElement {
             actions={share}
             footer={data && <PartActions part={data} />}
         >
+            <MachineBar />
             <ReadView read={read} skeleton={<PartSkeleton whole />}>
                 {(part) => (
                     <>
                         <PartGallery part={part} />
                         <PartIdentity part={part} />
+                        <FitVerdict part={part} isBrief />
+                        <ListedInstead part={part} />
                         <PartAvailability part={part} />
                         {part.active && <QuotePartButton part={part} />}
                         <SpinPreview part={part} />

@@ -5,6 +5,7 @@ import { CatalogueStorage } from '../../components/catalogue/CatalogueCopyCard';
 import { NOTHING_DOWNLOADED } from '../../components/manuals/EmptyLibrary';
 import { LibraryRowView } from '../../components/manuals/LibraryList';
 import { DeleteAllButton, StorageSummary } from '../../components/manuals/StorageSummary';
+import { PlateReaderRow } from '../../components/plates/PlateReaderRow';
 import { Screen } from '../../components/Screen';
 import { SkeletonCards } from '../../components/Skeleton';
 import { StateMessage } from '../../components/StateMessage';
@@ -31,6 +32,7 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElem
                     ListHeaderComponent={
                         <>
                             <CatalogueStorage />
+                            <PlateReaderRow />
                             {rows.length > 0 && <StorageSummary storage={storage} />}
                         </>
                     }

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { MachineBar } from '../../components/machines/MachineBar';
 import { Screen } from '../../components/Screen';
 import { FoundPartList } from '../../components/search/FoundPartList';
 import { HiddenByFilters } from '../../components/search/HiddenByFilters';
@@ -11,6 +12,7 @@ import { NoParts } from '../../components/search/NoParts';
 import { SearchBox } from '../../components/search/SearchBox';
 import { SearchFilterRow } from '../../components/search/SearchFilterRow';
 import { SearchStart } from '../../components/search/SearchStart';
+import { useMachineInHand } from '../../hooks/machines/useMachines';
 import { type SearchFilters, usePartSearch } from '../../hooks/search/useFoundParts';
 import { useOtherResults } from '../../hooks/search/useOtherResults';
 import { useSearchHistory } from '../../hooks/search/useSearchHistory';
@@ -22,7 +24,8 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
     const [text, setText] = useState(params?.q ?? '');
     const [filters, setFilters] = useState<SearchFilters>({ manufacturerId: params?.manufacturerId });
     const { keepQuery, openPart } = useSearchHistory();
-    const results = usePartSearch(text, filters);
+    const modelId = useMachineInHand()?.modelId ?? undefined;
+    const results = usePartSearch(text, { ...filters, modelId });
     const { query, isPartial, firstPage } = results;
     const isFiltered = Boolean(filters.manufacturerId || filters.inStock);
     const { first, manuals, pages, ...names } = useOtherResults(results, isFiltered);
@@ -63,6 +66,7 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
 
     return (
         <Screen title={search.title} headerContent={box} read={query ? results : undefined}>
+            <MachineBar inset />
             <SearchFilterRow filters={filters} onChange={setFilters} />
             {query ? (
                 <>

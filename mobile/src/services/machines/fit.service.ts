@@ -32,21 +32,24 @@ function listedInstead({ parts }: Fitment, { name, category }: PartSummary): Fit
 }
 
 /** A model with no fitment gives no verdict, since nothing is known either way. */
+function isUnlisted({ parts, isWhole }: Fitment, { id }: PartSummary): boolean {
+    return isWhole && parts.size > 0 && !parts.has(id);
+}
+
 export function verdictOn(fitment: Fitment | undefined, part: PartSummary): Verdict | undefined {
-    if (!fitment?.parts.size) return undefined;
-    const { model, parts } = fitment;
-    const fitted = parts.get(part.id);
-    return fitted
-        ? { model, fits: true, note: fitted.note }
-        : { model, fits: false, listed: listedInstead(fitment, part) };
+    if (!fitment) return undefined;
+    const { model } = fitment;
+    const fitted = fitment.parts.get(part.id);
+    if (fitted) return { model, fits: true, note: fitted.note };
+    return isUnlisted(fitment, part) ? { model, fits: false, listed: listedInstead(fitment, part) } : undefined;
 }
 
 /** Whether to go on with these parts. It asks only if some are not listed for the machine in hand. */
 export async function confirmFit(parts: PartSummary[], confirmLabel: string): Promise<boolean> {
     const { fitment } = useFitmentStore.getState();
-    const unlisted = parts.filter(({ id }) => !fitment?.parts.has(id));
+    const unlisted = parts.filter((part) => fitment && isUnlisted(fitment, part));
     const [first, second] = unlisted;
-    if (!fitment?.parts.size || !first) return true;
+    if (!fitment || !first) return true;
     const listed = second ? [] : map(listedInstead(fitment, first), 'partNumber');
     const sentences = [
         copy.question(map(unlisted, 'partNumber')),

@@ -1,19 +1,18 @@
-import { getModel } from '@contract/catalogue.contract';
 import noop from 'lodash/noop';
 
 import { deviceFiles } from '../../platform/files';
 import { useDownloadsStore } from '../../stores/downloads.store';
 import { useMachinesStore } from '../../stores/machines.store';
 import { currentSession } from '../../stores/session.store';
-import { callApi } from '../api.service';
+import { modelRead } from '../catalogue/reads';
 import { saveModel } from '../catalogue/savedModels.service';
 import { queueDownloads } from '../downloads/downloadQueue';
 import { isShortOfSpace } from '../downloads/downloadStatus';
 
 async function provide(id: string, isWanted: () => boolean): Promise<void> {
     if (!isWanted() || useMachinesStore.getState().providedModelIds.includes(id)) return;
-    const { manuals } = await callApi(getModel, { params: { id } });
     await saveModel(id);
+    const manuals = (await modelRead(id).fromCopy(null))?.manuals ?? [];
     if (isShortOfSpace(manuals, await deviceFiles.freeBytes(), useDownloadsStore.getState()) || !isWanted()) return;
     useMachinesStore.setState(({ providedModelIds }) => ({ providedModelIds: [...providedModelIds, id] }));
     await queueDownloads(manuals, { wifiOnly: true });

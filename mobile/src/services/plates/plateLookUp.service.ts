@@ -1,8 +1,11 @@
 import type { NameMatches } from '@contract/catalogue.contract';
-import { findPartsByCode, type FoundPart, searchNames, searchParts } from '@contract/search.contract';
+import type { FoundPart } from '@contract/search.contract';
+import noop from 'lodash/noop';
 import uniqBy from 'lodash/uniqBy';
 
-import { callApi } from '../api.service';
+import { fetchCatalogue } from '../catalogue/catalogueRead';
+import { codeRead, namesRead } from '../catalogue/reads';
+import { nearMatchesOf } from '../search/scans.service';
 
 const MAX_PARTS = 4;
 
@@ -23,25 +26,22 @@ export interface PlateAnswer {
     isComplete: boolean;
 }
 
-const unanswered = (): undefined => undefined;
-
 export async function lookUpPlate({ text, codes, partNumber }: PlateQuestion): Promise<PlateAnswer> {
-    const [names, ...byCode] = await Promise.all([
-        callApi(searchNames, { query: { q: text } }).catch(unanswered),
-        ...codes.map((barcode) => callApi(findPartsByCode, { query: { barcode } }).catch(unanswered))
+    const answers = await Promise.all([
+        fetchCatalogue(namesRead(text)),
+        ...codes.map((code) => fetchCatalogue(codeRead(code)))
     ]);
+    const [names, ...byCode] = answers;
+    const isComplete = answers.every(({ isConfirmed }) => isConfirmed);
     const exact = uniqBy(
-        byCode.flatMap((found) => found?.items ?? []),
+        byCode.flatMap(({ answer }) => answer?.items ?? []),
         'id'
     );
-    const near =
-        exact.length === 0 && partNumber
-            ? await callApi(searchParts, { query: { q: partNumber } }).catch(unanswered)
-            : undefined;
+    const near = exact.length === 0 && partNumber ? await nearMatchesOf(partNumber, isComplete).catch(noop) : undefined;
     return {
-        names,
-        parts: (near?.items ?? exact).slice(0, MAX_PARTS),
-        partCodes: codes.filter((_, place) => byCode[place]?.items.length),
-        isComplete: names !== undefined
+        names: names.answer,
+        parts: (near?.parts ?? exact).slice(0, MAX_PARTS),
+        partCodes: codes.filter((_, place) => byCode[place]?.answer?.items.length),
+        isComplete
     };
 }

@@ -38,7 +38,7 @@ export interface NearMatches {
 }
 
 /** For a code that is no part's: the models that it may name, and numbers that are nearly the same. */
-async function nearMatchesOf(code: string, isServerInReach: boolean): Promise<NearMatches | undefined> {
+export async function nearMatchesOf(code: string, isServerInReach: boolean): Promise<NearMatches | undefined> {
     const text = contentOf(code);
     // A check digit shows that a barcode was read rightly, so its neighbours are other things.
     if (text.length >= SHORTEST_SURE_BARCODE && gtinOf(code)) return undefined;
