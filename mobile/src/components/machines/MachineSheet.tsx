@@ -1,4 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import partition from 'lodash/partition';
 import { type ReactElement, useState } from 'react';
 
 import { useMachines } from '../../hooks/machines/useMachines';
@@ -22,8 +23,8 @@ export function MachineSheet({ machine, onClose }: { machine: MachineInHand; onC
     const navigation = useNavigation();
     const whenSignedIn = useSignInGate();
     const [isKeeping, setIsKeeping] = useState(false);
-    const { id, modelId } = machine;
-    const others = useMachines().data?.filter((other) => other.id !== id) ?? [];
+    const { modelId } = machine;
+    const [[kept], others] = partition(useMachines().data, ({ id }) => id === machine.id);
     // Keeping may go by way of sign-in, and the sheet is here again afterwards.
     if (!useIsFocused()) return null;
     if (isKeeping) {
@@ -51,10 +52,10 @@ export function MachineSheet({ machine, onClose }: { machine: MachineInHand; onC
                     icon="construct"
                     title={machine.name ?? machine.model}
                     detail={copy.describe(machine)}
-                    onPress={id ? closeAnd(() => navigation.navigate('Machine', { id })) : openModel}
+                    onPress={kept ? closeAnd(() => navigation.navigate('Machine', { id: kept.id })) : openModel}
                 />
             </Card>
-            {!id && (
+            {!kept && (
                 <Button
                     title={copy.keep}
                     icon="bookmark-outline"

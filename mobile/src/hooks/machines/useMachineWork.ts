@@ -48,13 +48,11 @@ export function useMachineWork(): void {
         });
     }, [model, isPartial]);
 
-    // It follows edits of the kept machine, also from another device. Once that is removed, only its model stays in hand.
+    // It follows edits of the kept machine, also from another device.
     useEffect(() => {
         const held = machineInHand();
-        if (!held?.id || !machines) return;
-        const { id, name, ...unkept } = held;
-        const current = machines.find((machine) => machine.id === id) ?? unkept;
-        if (!isEqual(current, held)) useMachinesStore.setState({ inHand: current });
+        const current = machines?.find(({ id }) => id === held?.id);
+        if (current && !isEqual(current, held)) useMachinesStore.setState({ inHand: current });
     }, [machines]);
 
     const heldId = inHand?.id;

@@ -58,9 +58,11 @@ export function usePlateScan(): PlateScanner {
     }
 
     async function outcomeOf(started: PlateScan): Promise<PlateReading | PlateFailure> {
+        const kept = await keptReader();
+        if (kept) page.warmUp(kept);
         const photo = await photoAsBase64(started.photoUri).catch(() => undefined);
         if (!photo) return 'notPicture';
-        const files = (await keptReader()) ?? (await fetchReaderIfWanted());
+        const files = kept ?? (await fetchReaderIfWanted());
         if (!files || latest.current !== started) return 'declined';
         const reading = await page.read(files, photo).catch(() => undefined);
         if (!reading) return 'stopped';

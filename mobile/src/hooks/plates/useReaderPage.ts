@@ -18,6 +18,8 @@ export interface ReaderFrame {
 }
 
 interface ReaderPage {
+    /** Starts the page while the photo is still being prepared. */
+    warmUp(files: ReaderFiles): void;
     read(files: ReaderFiles, photo: string): Promise<PlateReading>;
     stop(): void;
 }
@@ -66,16 +68,21 @@ function readerPage(showFrame: (frame?: ReaderFrame) => void): ReaderPage {
         }
     }
 
-    return { read, stop };
+    function warmUp(files: ReaderFiles): void {
+        link ??= start(files);
+        stopSoon();
+    }
+
+    return { warmUp, read, stop };
 }
 
 /**
  * The reader starts with the first photo. WebAssembly never shrinks its memory, so the page is ended when the screen is
  * left or stands idle. The screen must draw `frame` while there is one.
  */
-export function useReaderPage(): { frame: ReaderFrame | undefined; read: ReaderPage['read'] } {
+export function useReaderPage(): Omit<ReaderPage, 'stop'> & { frame: ReaderFrame | undefined } {
     const [frame, setFrame] = useState<ReaderFrame>();
-    const [{ read, stop }] = useState(() => readerPage(setFrame));
+    const [{ stop, ...page }] = useState(() => readerPage(setFrame));
     useFocusEffect(useCallback(() => stop, [stop]));
-    return { frame, read };
+    return { ...page, frame };
 }

@@ -75,6 +75,7 @@ export function useScanner(): Scanner {
     // Refs, since reads come faster than renders.
     const tasksUnderWay = useRef(0);
     const seenCodes = useRef(new Set<string>());
+    const isShooting = useRef(false);
     const lookUps = useRef(0);
 
     /** The camera's reads are ignored until the task is done. */
@@ -107,11 +108,15 @@ export function useScanner(): Scanner {
     }
 
     function photograph(): void {
+        if (isShooting.current || !camera.current) return;
+        isShooting.current = true;
         // The shutter wins over a barcode that is still being looked up.
         lookUps.current++;
         setIsChecking(false);
         run(async () => {
-            const photo = await camera.current?.takePictureAsync(PHOTO_SETTINGS);
+            const photo = await camera.current
+                ?.takePictureAsync(PHOTO_SETTINGS)
+                .finally(() => (isShooting.current = false));
             if (photo) plate.read(photo.uri);
         }, scanner.noPhoto);
     }

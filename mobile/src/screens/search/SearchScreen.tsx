@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { MachineBar } from '../../components/machines/MachineBar';
+import { MatchingMachines } from '../../components/machines/MatchingMachines';
 import { Screen } from '../../components/Screen';
 import { FoundPartList } from '../../components/search/FoundPartList';
 import { HiddenByFilters } from '../../components/search/HiddenByFilters';
@@ -70,6 +71,7 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
             <SearchFilterRow filters={filters} onChange={setFilters} />
             {query ? (
                 <>
+                    <MatchingMachines query={query} />
                     {first !== 'names' && <NameStrip {...names} />}
                     {hiddenNumbers.length > 0 && (
                         <HiddenByFilters

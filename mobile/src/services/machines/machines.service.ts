@@ -5,7 +5,7 @@ import isEmpty from 'lodash/isEmpty';
 import pickBy from 'lodash/pickBy';
 
 import { newId } from '../../platform/ids';
-import { type MachineInHand, takeInHand } from '../../stores/machines.store';
+import { type MachineInHand, machineInHand, takeInHand } from '../../stores/machines.store';
 import { currentSession } from '../../stores/session.store';
 import { callApi } from '../api.service';
 import type { RequestFailure } from '../apiClient';
@@ -47,4 +47,5 @@ export async function editMachine(machine: Machine, details: MachineDetails): Pr
 
 export async function removeMachine(machine: Machine): Promise<void> {
     await enqueueWrite(machineWrite, { type: 'remove', machine });
+    if (machineInHand()?.id === machine.id) takeInHand(null);
 }
