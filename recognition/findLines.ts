@@ -1,4 +1,4 @@
-import { type Box, type Model, type Pixels, planesOf, withFullContrast } from './pixels';
+import { type Box, type Model, type Pixels, planesOf, withEvenLight } from './pixels';
 
 /** The model takes sides that are multiples of this. */
 const GRID = 32;
@@ -71,7 +71,7 @@ function boxAround(core: Point[], angle: number): Box {
 export async function findLines(model: Model, picture: Pixels, region: Box, scale: number): Promise<Box[]> {
     const sideOf = (side: number): number => Math.max(1, Math.round(side / scale / GRID)) * GRID;
     const [width, height] = [sideOf(region.width), sideOf(region.height)];
-    const map = await model(withFullContrast(planesOf(picture, region, width, height)));
+    const map = await model(withEvenLight(planesOf(picture, region, width, height)));
     const inPicture = ([x, y]: Point): Point => [
         region.x + ((x + 0.5) / width - 0.5) * region.width,
         region.y + ((y + 0.5) / height - 0.5) * region.height

@@ -75,3 +75,49 @@ export function withFullContrast(planes: Planes): Planes {
     const gain = 2 / (lightest - darkest || 2);
     return { ...planes, data: planes.data.map((value) => (value - darkest) * gain - 1) };
 }
+
+const LIGHT_RADIUS = 24;
+/** Keeps the grain of a bare surface from being made to look like print. */
+const LEAST_SPREAD = 0.06;
+const EVEN_SPREAD = 0.55;
+
+/** Each value becomes a mean of those around it, by a running average in each of the four directions. */
+function smoothed(values: Float32Array, width: number): Float32Array {
+    const means = values.slice();
+    function sweep(start: number, step: number, count: number): void {
+        let mean = 0;
+        for (let seen = 1, place = start; seen <= count; seen++, place += step) {
+            means[place] = mean += ((means[place] ?? 0) - mean) / Math.min(seen, LIGHT_RADIUS);
+        }
+    }
+    const height = values.length / width;
+    for (let row = 0; row < height; row++) {
+        sweep(row * width, 1, width);
+        sweep((row + 1) * width - 1, -1, width);
+    }
+    for (let column = 0; column < width; column++) {
+        sweep(column, width, height);
+        sweep(values.length - width + column, -width, height);
+    }
+    return means;
+}
+
+/** Gives each neighbourhood the same brightness and contrast, so that print under glare or grease stands out too. */
+export function withEvenLight({ data, width, height }: Planes): Planes {
+    const even = new Float32Array(data.length);
+    for (let start = 0; start < data.length; start += width * height) {
+        const plane = data.subarray(start, start + width * height);
+        const detail = smoothed(plane, width).map((mean, place) => (plane[place] ?? 0) - mean);
+        const variances = smoothed(
+            detail.map((value) => value ** 2),
+            width
+        );
+        even.set(
+            detail.map((value, place) =>
+                Math.max(-1, Math.min(1, (value * EVEN_SPREAD) / (LEAST_SPREAD + Math.sqrt(variances[place] ?? 0))))
+            ),
+            start
+        );
+    }
+    return { data: even, width, height };
+}
