@@ -81,9 +81,7 @@ export function machinesOnPlate(machines: Machine[], serial: string, elsewhere: 
 
 /** Two makers may use one serial number, so a machine opens unasked only when the plate names no other model. */
 export function isSurely(machine: Machine, serial: string, names: NameMatches | undefined): boolean {
-    const modelIds = map(names?.models, 'id');
-    return (
-        shapeOf(machine.serial) === shapeOf(serial) &&
-        (modelIds.length === 0 || modelIds.includes(machine.modelId ?? ''))
-    );
+    const models = names?.models ?? [];
+    const agrees = models.some(({ id }) => id === machine.modelId) || models.every(({ match }) => match === 'partial');
+    return agrees && shapeOf(machine.serial) === shapeOf(serial);
 }

@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
@@ -9,11 +10,13 @@ import { type MakerMention, makerWordsOf, mentionOf } from '../../contract/textF
 import { type CatalogueDb, sql } from '../database';
 import { makersWhere } from '../read/makers';
 import { readModelSummaries } from '../read/modelSummaries';
+import { makersLike, modelsLike } from './plateLikeness';
 import { scoreOf } from './plateScore';
 import { likelySpans, sightingsAt, sightingsNear, sightingsOfSlips, touchingSpans } from './plateSightings';
 
 const MAX_MANUFACTURERS = 3;
 const MAX_MODELS = 5;
+const MAX_OF_OTHER_MAKERS = 2;
 const MAX_POINTERS = 6;
 const MAX_SLIPPED_POINTERS = 2;
 
@@ -25,6 +28,8 @@ export interface PlateMatch {
     /** Where on the plate it was found. */
     start: number;
 }
+
+type Offer = Pick<PlateMatch, 'id' | 'match'>;
 
 async function makersOn(db: CatalogueDb, plate: Plate): Promise<Map<number, MakerMention>> {
     const makers = await sql`select id, name from makers where instr(${plate.key}, first_word)`.all<{
@@ -89,9 +94,24 @@ export async function matchPlate(
     return { makers, models: ranked() };
 }
 
-export async function foundModels(db: CatalogueDb, matches: PlateMatch[]): Promise<FoundModel[]> {
+export async function foundModels(db: CatalogueDb, matches: Offer[]): Promise<FoundModel[]> {
     const kinds = new Map(matches.map(({ id, match }) => [String(id), match]));
     return (await readModelSummaries(db, [...kinds.keys()])).map((model) => ({ ...model, match: kinds.get(model.id) }));
+}
+
+/** Text in several lines comes from a camera. Its like models go behind the firm matches, and before the loose ones. */
+async function withLikeModels(db: CatalogueDb, text: string, matches: PlateMatch[], named: number[]): Promise<Offer[]> {
+    const plate = readPlate(text);
+    const makerIds = [...named, ...(await makersLike(db, plate))];
+    const [firm, loose] = partition(matches, ({ match }) => match !== 'partial');
+    const [ofMakers, ofOthers] = partition(firm, ({ makerId }) => makerIds.includes(makerId));
+    const like = await modelsLike(db, plate, makerIds);
+    // The maker on a plate may be only its dealer or its owner, so another's best matches keep their places.
+    const others = ofOthers.slice(0, MAX_OF_OTHER_MAKERS);
+    return uniqBy(
+        [...ofMakers, ...others, ...like.map((id): Offer => ({ id, match: 'partial' })), ...firm, ...loose],
+        'id'
+    );
 }
 
 /** The few makers and models that best answer to a text. A maker is not listed beside a model that it leads to. */
@@ -99,13 +119,16 @@ export async function findNames(db: CatalogueDb, text: string): Promise<NameMatc
     const key = makerWordsOf(text).join('');
     if (key.length < MIN_QUERY_LENGTH) return { manufacturers: [], models: [] };
     const { makers, models } = await matchPlate(db, text);
-    const shown = models.slice(0, MAX_MODELS);
-    const mentioned = [...makers.keys()].filter((id) => !shown.some(({ makerId }) => makerId === id));
+    const offers = text.includes('\n') ? await withLikeModels(db, text, models, [...makers.keys()]) : models;
+    const shown = await foundModels(db, offers.slice(0, MAX_MODELS));
+    const mentioned = [...makers.keys()].filter(
+        (id) => !shown.some(({ manufacturerId }) => manufacturerId === String(id))
+    );
     const begun = sql`select maker_id from maker_words where word >= ${key} and word < ${`${key}\uffff`}`;
     const found = await makersWhere(db, sql`k.id in (${begun} union select value from json_each(${mentioned}))`);
     const manufacturers = sortBy(found, [
         ({ id }) => -(makers.get(Number(id))?.length ?? 0),
         ({ name }) => !makerWordsOf(name).join('').startsWith(key)
     ]);
-    return { manufacturers: manufacturers.slice(0, MAX_MANUFACTURERS), models: await foundModels(db, shown) };
+    return { manufacturers: manufacturers.slice(0, MAX_MANUFACTURERS), models: shown };
 }

@@ -23,6 +23,16 @@ test('with its labels worn away, a plate still gives its maker, model and serial
     expect(completedFields(readingOf([...reading.lines, '77120034']), names).serial).toBe('');
 });
 
+test('a misread logo and a misread model still offer the model, and its neighbour is shown beside an exact match', async () => {
+    const db = await copyOf({
+        models: ['KCCF140WH', 'KCCF170WH', 'KCBM180'].map((name) => ({ manufacturer: 'Kelvinator', name }))
+    });
+    const offered = async (text: string) =>
+        (await findNames(db, text)).models.map(({ name, match }) => `${name} ${match}`);
+    expect(await offered('KELVNATOR\nNSF\nXCCF140WH')).toEqual(['KCCF140WH partial', 'KCCF170WH partial']);
+    expect(await offered('KELVINATOR\nMODEL KCCF170WH')).toEqual(['KCCF170WH exact', 'KCCF140WH partial']);
+});
+
 test("any code on a part's label may be its number, but a machine's stray numbers are not", () => {
     expect(partCodesOn(readingOf(['Drain pump W10712394', '230V', '50/60Hz']))).toEqual(['W10712394']);
     expect(partCodesOn(readingOf(['191048'], { model: 'CHP95', serial: 'ML041307' }))).toEqual(['CHP95']);

@@ -65,7 +65,7 @@ export const machines = {
     serial: 'Serial number',
     noSerial: 'Not recorded',
     note: 'Note',
-    noteHint: 'Our team can see your machines when you contact us.',
+    noteHint: 'Our team can see your machines, and these notes.',
     remove: 'Remove machine',
     removeTitle: (name: string): string => `Remove ${name}?`,
     removeHint: 'It goes from all your devices. Its pictures and manuals stay until you delete them in Storage.',

@@ -62,14 +62,10 @@ function Prompt({
     );
 }
 
-function lookOf(isOn = false): Pick<IconButtonProps, 'ink' | 'fill'> {
-    return isOn ? { ink: 'onGold', fill: 'gold' } : { ink: 'onBrand', fill: 'strip' };
-}
-
 function Control({ caption, isOn, ...button }: IconButtonProps & { caption: string; isOn?: boolean }): ReactElement {
     return (
         <Column gap="xs" grow>
-            <IconButton size={56} {...lookOf(isOn)} {...button} />
+            <IconButton size={56} ink={isOn ? 'onGold' : 'onBrand'} fill={isOn ? 'gold' : 'strip'} {...button} />
             <AppText variant="tag" ink="onBrand" centred aria-hidden>
                 {caption}
             </AppText>
@@ -130,13 +126,16 @@ export function ScanCamera({ isLive, scanner, onFailure }: ScanCameraProps): Rea
                     onPress={() => setHasTorch(!hasTorch)}
                 />
             </Row>
-            <IconButton
-                icon={isFullyZoomed ? 'remove' : 'add'}
-                label={isFullyZoomed ? copy.zoomOut : copy.zoomIn}
-                style={styles.zoom}
-                {...lookOf(zoomStep > 0)}
-                onPress={() => setZoomStep(isFullyZoomed ? 0 : zoomStep + 1)}
-            />
+            <Row style={styles.zoom}>
+                <Control
+                    caption={copy.controls.zoom}
+                    isOn={zoomStep > 0}
+                    size={40}
+                    icon={isFullyZoomed ? 'remove' : 'add'}
+                    label={isFullyZoomed ? copy.zoomOut : copy.zoomIn}
+                    onPress={() => setZoomStep(isFullyZoomed ? 0 : zoomStep + 1)}
+                />
+            </Row>
         </View>
     );
 }
@@ -199,6 +198,6 @@ const useStyles = themedStyles((palette) => ({
         backgroundColor: palette.strip
     },
     promptText: { flexShrink: 1 },
-    zoom: { position: 'absolute', top: space.sm, right: space.sm },
+    zoom: { position: 'absolute', top: space.xs, right: 0, width: 76 },
     controls: { alignItems: 'flex-end', paddingHorizontal: space.sm, paddingBottom: space.md }
 }));

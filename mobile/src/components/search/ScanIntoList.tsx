@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { useLists } from '../../hooks/lists/useLists';
 import type { Scanner } from '../../hooks/search/useScanner';
 import { useSignInGate } from '../../hooks/useSignInGate';
 import { scanner as copy } from '../../i18n/scanner';
@@ -15,7 +14,6 @@ export function ScanIntoList({ scanner: { list, setList } }: { scanner: Scanner 
     const whenSignedIn = useSignInGate();
     const isFocused = useIsFocused();
     const [isPicking, setIsPicking] = useState(false);
-    const itemCount = useLists().data?.find(({ id }) => id === list?.id)?.itemCount ?? 0;
     const pick = (): void => whenSignedIn(() => setIsPicking(true));
     return (
         <>
@@ -23,7 +21,7 @@ export function ScanIntoList({ scanner: { list, setList } }: { scanner: Scanner 
                 <ContextBar
                     icon="list"
                     title={copy.addingTo(list.name)}
-                    detail={copy.addingHint(itemCount)}
+                    detail={copy.addingHint}
                     label={copy.changeList(list.name)}
                     clear={{ label: copy.stopAdding, onPress: () => setList(undefined) }}
                     onPress={pick}

@@ -50,8 +50,9 @@ export function PartScreen({ route }: ScreenProps<'Part'>): ReactElement {
                         <PartGallery part={part} />
                         <PartIdentity part={part} />
                         <FitVerdict part={part} isBrief />
-                        <ListedInstead part={part} />
+
                         <PartAvailability part={part} />
+                        <ListedInstead part={part} />
                         {part.active && <QuotePartButton part={part} />}
                         <SpinPreview part={part} />
                         {part.isSummary ? (

@@ -28,7 +28,7 @@ export interface PlateAnswer {
 
 export async function lookUpPlate({ text, codes, partNumber }: PlateQuestion): Promise<PlateAnswer> {
     const answers = await Promise.all([
-        fetchCatalogue(namesRead(text)),
+        text ? fetchCatalogue(namesRead(text)) : { answer: undefined, isConfirmed: true },
         ...codes.map((code) => fetchCatalogue(codeRead(code)))
     ]);
     const [names, ...byCode] = answers;
