@@ -19,7 +19,7 @@ export interface SoughtWord {
 const MAX_QUERY_WORDS = 8;
 const MIN_PREFIX_LENGTH = 4;
 const QUESTION_WORDS = 'a an does how in is mean meaning my on showing shows to what'.split(' ').map(termOf);
-const NOT_WORD = /[^\p{L}\p{M}\p{N}]+/gu;
+const SPACE_OR_PUNCTUATION = /[\s!-/:-@[-`{-~\u00a1-\u00bf\u00d7\u00f7\u2010-\u2bff]+/g;
 const DISPLAY_CODE = /^(?:[efa]|al)\d{1,3}$/;
 
 function soughtWordOf(query: string, found: Term | FaultCode, isLast: boolean): SoughtWord {
@@ -63,7 +63,9 @@ export function namesOf({ manufacturer, title, type, models }: Manual): string {
     const equipment = [manufacturer.name, ...models.flatMap(({ name, code }) => [name, code ?? ''])];
     return [equipment, [title, type, 'manual']]
         .map((names) =>
-            ` ${foldText(names.join(' '))} `.replace(/([a-z])(?=\d)|(\d)(?=[a-z])/g, '$1$2 ').replace(NOT_WORD, ' ')
+            ` ${foldText(names.join(' '))} `
+                .replace(/([a-z])(?=\d)|(\d)(?=[a-z])/g, '$1$2 ')
+                .replace(SPACE_OR_PUNCTUATION, ' ')
         )
         .join('|');
 }

@@ -10,6 +10,11 @@ import { build, type Plugin } from 'esbuild';
 
 const COMMAND = require.resolve(`hermes-engine-cli/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermes`);
 
+// The app's own Hermes has this.
+const ARRAY_AT = `Object.defineProperty(Array.prototype, 'at', {
+    value: function (index) { return this[index < 0 ? this.length + index : index]; }
+});`;
+
 /** Runs a module and gives what it printed, as JSON. `standIns` replaces each import whose path ends in one of its keys. */
 export async function runInHermes(
     entry: string,
@@ -24,8 +29,7 @@ export async function runInHermes(
         }
     };
     const { outputFiles } = await build({ entryPoints: [entry], bundle: true, write: false, plugins: [replacing] });
-    // React Native's preset would rewrite every Unicode pattern, and Hermes reads those itself.
-    const lowered = ['class-properties', 'classes', 'block-scoping', 'async-to-generator'];
+    const lowered = ['class-properties', 'classes', 'block-scoping', 'async-to-generator', 'unicode-regex'];
     const { code } = (await transformAsync(outputFiles[0].text, {
         configFile: false,
         compact: true,
@@ -35,7 +39,7 @@ export async function runInHermes(
     const folder = await mkdtemp(path.join(tmpdir(), 'spares-hermes-'));
     try {
         const script = path.join(folder, 'script.js');
-        await writeFile(script, `var input = ${JSON.stringify(input)};\n${code}`);
+        await writeFile(script, `${ARRAY_AT}\nvar input = ${JSON.stringify(input)};\n${code}`);
         return JSON.parse((await promisify(execFile)(COMMAND, ['-O', '-w', script])).stdout);
     } finally {
         await rm(folder, { recursive: true });
