@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, rmSync, utimesSync } from 'node:fs';
+import { existsSync, promises as disk, readdirSync, rmSync, utimesSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { ImportOptions } from '../../src/services/import/import.types';
 import { titleOf, typeOf } from '../../src/services/import/manualFolder/naming';
+import { isTemporary } from '../../src/services/media/temporaryFiles';
+import { eventually } from '../support/eventually';
 import { counts, importPath, importsForFile, writeInput } from '../support/imports';
 import { makePdf } from '../support/pdfs';
 
@@ -89,6 +91,18 @@ test('what is misfiled or broken is named by its path, and the rest is taken', a
         }
     });
     expect(await rowsOf('select name from manufacturers')).toEqual([{ name: 'Norvale' }]);
+});
+
+test('a full disk stops the run in plain words, and leaves no temporary file', async () => {
+    await file('Norvale/large.pdf', 'large');
+    const filling = jest.spyOn(disk, 'writeFile').mockImplementation(async (partial) => {
+        writeFileSync(String(partial), 'half');
+        throw Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
+    });
+    await expect(load().finally(() => filling.mockRestore())).rejects.toThrow('is full');
+    const stored = () => readdirSync(server.runtime.publicDir, { recursive: true, encoding: 'utf8' });
+    await eventually(async () => expect(stored().filter(isTemporary)).toEqual([]));
+    expect(await load()).toMatchObject(counts(1, 0, 0));
 });
 
 test('a stopped run is finished by the next, which clears away what a killed one left', async () => {
