@@ -124,6 +124,10 @@ for (const [keeping, signIn] of Object.entries({
             await server.db.updateTable('stock').set({ quantity: 0 }).execute();
             await app.open('models/1');
             await expect(rowOf(app, 'AB-1234')).toContainText('Out of stock');
+            await app.context.setOffline(true);
+            await expect(app.text('Offline copy')).toBeVisible();
+            await app.field('Filter this model’s parts').fill('gaskt');
+            await expect(app.text('Showing results for “gasket”')).toBeVisible();
 
             await coldStartOffline(app, server);
             await app.page.clock.install({ time: Date.now() + 2 * 3_600_000 });
