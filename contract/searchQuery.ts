@@ -1,12 +1,9 @@
-import { searchKey, wordsOf } from './searchKey';
-
-export { wordsOf };
+import { searchKey } from './searchKey';
 
 export const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 200;
 export const MIN_FRAGMENT_LENGTH = 4;
 
-export const MAX_QUERY_WORDS = 10;
 export const FILLER_WORDS = new Set(['and', 'for', 'of', 'the', 'with']);
 
 const LATIN = 'abcdefghijklmnopqrstuvwxyz';
@@ -20,13 +17,6 @@ const PASSES_FOR_ANOTHER = new RegExp(`[${LOOK_ALIKES.map((group) => group.slice
 
 export function isSearchable(query: string): boolean {
     return query.trim().length >= MIN_QUERY_LENGTH && searchKey(query) !== '';
-}
-
-/** The words that a result must have. "Gasket for Hobart" asks for two. */
-export function queryWordsOf(query: string): string[] {
-    const words = wordsOf(query);
-    const telling = words.filter((word) => !FILLER_WORDS.has(word));
-    return (telling.length > 0 ? telling : words).slice(0, MAX_QUERY_WORDS);
 }
 
 /** A search key in which characters that pass for each other on a worn label are equal. */
@@ -92,14 +82,6 @@ export function splitFormsOf(word: string): string[][] {
     return Array.from(word.slice(3), (_, at) => [word.slice(0, at + 1), word.slice(at + 1)]).filter(
         ([first, second]) => first?.length !== 2 && first !== second
     );
-}
-
-/** How else a name may spell one word of a query: by one word or by two. */
-export function spellingsOf(words: string[], place: number, withTypos: boolean): string[][] {
-    const [before, word = '', after] = [words[place - 1], words[place], words[place + 1]];
-    const joined = [...(before ? [before + word] : []), ...(after ? [word + after] : [])];
-    const single = [...pluralFormsOf(word), ...joined].map((form) => [form]);
-    return [...single, ...splitFormsOf(word), ...(withTypos ? typoFormsOf(word) : []).map((form) => [form])];
 }
 
 /** What a part number with one wrong character may have been, as search keys. */

@@ -1,9 +1,10 @@
 import { MODEL_LABEL, PART_LABEL, SERIAL_LABEL } from '../../contract/plates';
 import { foldText, searchKey } from '../../contract/searchKey';
-import { FILLER_WORDS, MAX_QUERY_WORDS } from '../../contract/searchQuery';
+import { FILLER_WORDS } from '../../contract/searchQuery';
 import { sizeOf, tokensIn } from '../../contract/tokens';
 import { canBeHead, mainClauseOf } from '../terms';
 
+const MAX_QUERY_WORDS = 10;
 const MAX_RUN_WORDS = 6;
 
 // A label counts only before a code, so that "type K" keeps its first word. A serial number says nothing of a part.

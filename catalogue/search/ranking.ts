@@ -178,7 +178,7 @@ async function addGuesses(list: HitList, question: Question): Promise<string[]> 
     const corrected = await withTypos(list.db, question.slots);
     const slots = corrected ?? question.slots;
     if (corrected) await addByWords(list, corrected);
-    if (!isMeasure) await addNearNumbers(list, key);
+    if (!isMeasure || /^\w{7,}$/.test(typed)) await addNearNumbers(list, key);
     // Four digits beside a word are more likely a size than a number misread.
     const codes = question.codes.filter((run) => run.key.length >= MIN_UNMISTAKABLE_LENGTH);
     if (list.isEmpty) for (const addLookAlikes of await besideWords(list, codes, slots, addFragments)) addLookAlikes();

@@ -1,5 +1,5 @@
-import { foldText, searchKey, WORD_PATTERN } from '../../../contract/searchKey';
-import { lookAlikeKey, queryWordsOf } from '../../../contract/searchQuery';
+import { foldText, searchKey, WORD_PATTERN, wordsOf } from '../../../contract/searchKey';
+import { FILLER_WORDS, lookAlikeKey } from '../../../contract/searchQuery';
 
 const LETTER = new RegExp(WORD_PATTERN);
 
@@ -46,8 +46,8 @@ export function highlightRuns(text: string, query: string, isNumber: boolean): T
     }
 
     if (!mark(searchKey(query))) {
-        queryWordsOf(query)
-            .filter((word) => !isNumber || word.length >= 4)
+        wordsOf(query)
+            .filter((word) => !FILLER_WORDS.has(word) && (!isNumber || word.length >= 4))
             .forEach(mark);
     }
 
