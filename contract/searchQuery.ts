@@ -59,11 +59,10 @@ function alphabetOf(text: string): string {
 function slipsOf(text: string, alphabet: string): string[] {
     const slips = new Set<string>();
     for (let at = 0; at <= text.length; at++) {
-        const [before, after] = [text.slice(0, at), text.slice(at)];
-        slips.add(before + after.slice(1));
+        const [before, after, rest] = [text.slice(0, at), text.slice(at), text.slice(at + 1)];
+        slips.add(before + rest);
         slips.add(before + after.slice(1, 2) + after.slice(0, 1) + after.slice(2));
-        for (const character of alphabet)
-            slips.add(before + character + after).add(before + character + after.slice(1));
+        for (const character of alphabet) slips.add(before + character + after).add(before + character + rest);
     }
     slips.delete(text);
     return [...slips];

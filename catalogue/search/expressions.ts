@@ -62,6 +62,7 @@ export function tiersOf(slots: Slot[], scope: Scope): string[] {
     for (const stage of STAGES) {
         if (tiers.has(widest)) break;
         const matches = stage
+            .filter((forms) => slots.some(({ wordings }) => wordings.some(({ form }) => form === forms.at(-1))))
             .map((forms) => ({ forms, all: havingAll(slots, scope, forms) }))
             .filter(({ all }) => !tiers.has(all));
         for (const things of [subjects.slice(-1), subjects.slice(0, -1)]) {

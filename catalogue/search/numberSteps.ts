@@ -167,8 +167,9 @@ export async function addNearNumbers(list: HitList, key: string, also = ANY_PART
     if (slips.length === 0) return;
     await list.take(
         sql`
-            select p.id from ${CODED_PARTS}
-            where c.kind in (${CODE.number}, ${CODE.oldNumber}) and c.key in ${anyOf(slips)} and ${list.isCandidate} and ${also}
+            select p.id from json_each(${slips}) slip cross join ${CODED_PARTS}
+            where c.kind in (${CODE.number}, ${CODE.oldNumber}) and c.key = slip.value
+                and ${list.isCandidate} and ${also}
             group by p.id
             order by min(nullif(instr(${easySlipsOf(key)}, json_quote(c.key)), 0)) nulls last,
                 min(c.kind), not ${list.fits}, min(c.key), p.id`,

@@ -34,12 +34,11 @@ interface PartCodes {
     models: string;
 }
 
-function sightingOf(slot: Slot, { name, manufacturer }: PartSummary): Sighting {
-    const tokens = tokensOf(name);
+function sightingOf(slot: Slot, tokens: string[], makerId: number): Sighting {
     const tokenWith = ({ word, isOpen, makerIds }: KnownWord): string | undefined =>
         tokens.find((token) =>
             isOpen ? token.startsWith(word) : token === word || (/\d/.test(word) && termsOf(token).includes(word))
-        ) ?? (makerIds.includes(Number(manufacturer.id)) ? word : undefined);
+        ) ?? (makerIds.includes(makerId) ? word : undefined);
     const seen = slot.wordings.find(({ words }) => words.every(tokenWith));
     const wording =
         seen ??
@@ -60,8 +59,11 @@ function sightingOf(slot: Slot, { name, manufacturer }: PartSummary): Sighting {
 }
 
 function explainWords({ kind, model }: Reason, slots: Slot[], part: PartSummary): Explanation {
+    const tokens = tokensOf(part.name);
     const sightings = slots.map((slot): Sighting =>
-        model?.slots.includes(slot) ? { form: 'literal', text: slot.text } : sightingOf(slot, part)
+        model?.slots.includes(slot)
+            ? { form: 'literal', text: slot.text }
+            : sightingOf(slot, tokens, Number(part.manufacturer.id))
     );
     const has = (...forms: Form[]): boolean => sightings.some(({ form }) => forms.includes(form));
     // Both halves of "micro switch" become "microswitch".

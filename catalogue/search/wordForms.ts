@@ -103,7 +103,8 @@ async function lookUp(
     words: string[],
     bounds: [string, string][]
 ): Promise<{ known: Map<string, KnownWord>; between: string[][] }> {
-    const isBetween = sql`word > bound.value->>0 and word < bound.value->>1`;
+    // A pair of dimensions completes nothing, since its part has each of the two as well.
+    const isBetween = sql`word > bound.value->>0 and word < bound.value->>1 and word not glob '[0-9]*x[0-9]*'`;
     const found = await sql`
         with asked as materialized (select value as word from json_each(${[...new Set(words)]})),
             bound as materialized (select key as place, value from json_each(${bounds}))

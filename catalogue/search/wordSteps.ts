@@ -16,6 +16,8 @@ import type { Slot } from './wordForms';
 
 // The parts of more models than this are read from `fitment`, since the text index seeks each term in turn.
 const MAX_MODEL_TERMS = 24;
+// So many parts fit more models than this that it is quicker to check each match than to gather them.
+const MAX_GATHERED_MODELS = 1000;
 
 const KINDS: Record<Scope, MatchKind> = { name: 'name', maker: 'maker', details: 'description' };
 
@@ -103,7 +105,10 @@ async function addFitted(list: HitList, slots: Slot[], run: Run, ids: number[]):
             cross join parts p on p.id = part_id where ${list.isCandidate}`;
         return list.take(fitted, reason);
     }
-    const isFitted = sql`${idOf(sql`w.rowid`)} in (select part_id from fitment where model_id in ${anyOf(ids)})`;
+    const isFitted =
+        ids.length > MAX_GATHERED_MODELS
+            ? sql`exists (select 1 from json_each(p.models) fit where fit.value in ${anyOf(ids)})`
+            : sql`${idOf(sql`w.rowid`)} in (select part_id from fitment where model_id in ${anyOf(ids)})`;
     const scopes: Scope[] = widens(rest, 'details', 'maker') ? ['maker', 'details'] : ['maker'];
     for (const scope of scopes) {
         const tiers = list.room > 0 ? tiersOf(rest, scope) : [];
