@@ -1,8 +1,8 @@
 export type SqlValue = string | number | null;
 
 /**
- * All that the catalogue asks of SQLite, which must have FTS5 and JSON. A binding may bind any number as a real, and may
- * keep every statement prepared: values are always parameters.
+ * All that the catalogue asks of SQLite, which must have FTS5 and JSON. A binding may bind any number as a real, and
+ * may keep every statement prepared: values are always parameters.
  */
 export interface CatalogueDb {
     /** Runs one statement, and gives its rows by column name. */

@@ -69,7 +69,10 @@ export function mentionOf(makerName: string, words: string[]): MakerMention | nu
     return mentions.sort((a, b) => b.length - a.length)[0] ?? null;
 }
 
-/** The makers that a filter asks for, in their order: by a piece of the name or, failing that, as a plate names them. */
+/**
+ * The makers that a filter asks for, in their order: by a piece of the name or, failing that, as a plate names
+ * them.
+ */
 export function filterMakers<Maker extends { name: string }>(makers: Maker[], filter: string): Maker[] {
     const telling = makerWordsOf(filter).join('');
     const containing = makers.filter(

@@ -162,7 +162,8 @@ async function keepParts(
     const fresher = await sql`
         select id, active, stock.pass is not null as isFed from parts join stock on part_id = id, copy
         where id in ${anyOf(ids)}
-            and (seen_at between ${askedAt + 1} and ${Date.now()} or (stock.pass is not null and applied_at > ${askedAt - SERVER_LAG_MS}))
+            and (seen_at between ${askedAt + 1} and ${Date.now()}
+                or (stock.pass is not null and applied_at > ${askedAt - SERVER_LAG_MS}))
     `.all<{ id: number; active: number; isFed: number }>(db);
     for (const { id, active, isFed } of fresher) {
         if (isFed) parts.delete(id);
@@ -188,7 +189,10 @@ async function keepParts(
     await sql`update stock set seen_at = max(coalesce(seen_at, 0), ${askedAt}) where part_id in ${anyOf(ids)}`.run(db);
 }
 
-/** Writes what the API answered into the copy, where the newest wins. `askedAt` is when the request began, by this device's clock. */
+/**
+ * Writes what the API answered into the copy, where the newest wins. `askedAt` is when the request began, by
+ * this device's clock.
+ */
 export function keepAnswer(db: CatalogueDb, answer: Answer, askedAt: number): Promise<void> {
     return inTransaction(db, async () => {
         const parts = [...(answer.model?.parts ?? []), ...(answer.parts ?? [])];

@@ -75,7 +75,8 @@ export async function readModels(
         : sql`models m`;
     const ids = await sql`
         select m.id from ${source}
-        where m.maker_id = ${makerId} and ${ofType} and ${pastCursor(page)} and ${passesFilter(q, sql`m.keys`, sql`m.words`)}
+        where m.maker_id = ${makerId} and ${ofType} and ${pastCursor(page)}
+            and ${passesFilter(q, sql`m.keys`, sql`m.words`)}
         order by m.sort_key, m.name limit ${MODELS_PER_PAGE + 1}`.ids(db);
     if (ids.length > 0) {
         const items = await readModelSummaries(db, ids.slice(0, MODELS_PER_PAGE));

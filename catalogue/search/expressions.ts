@@ -53,7 +53,10 @@ function beingThing(slot: Slot, forms: readonly Form[]): string | null {
     return either(lastWords.filter(({ heads }) => heads > 0).map((word) => termIn(FIELD.head, word)));
 }
 
-/** Expressions for the parts that have every slot, best first: the closest forms, and the thing before its accessories. */
+/**
+ * Expressions for the parts that have every slot, best first: the closest forms, and the thing before its
+ * accessories.
+ */
 export function tiersOf(slots: Slot[], scope: Scope): string[] {
     const widest = havingAll(slots, scope);
     if (widest === null) return [];

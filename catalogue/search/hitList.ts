@@ -67,7 +67,8 @@ export class HitList {
         if (inStock) condition = sql`${condition} and (select quantity from stock where part_id = p.id) > 0`;
         if (!manufacturerId) return condition;
         return sql`${condition} and (p.maker_id = ${manufacturerId} or exists (
-            select 1 from json_each(p.models) fit cross join models m on m.id = fit.value where m.maker_id = ${manufacturerId}
+            select 1 from json_each(p.models) fit cross join models m on m.id = fit.value
+            where m.maker_id = ${manufacturerId}
         ))`;
     }
 

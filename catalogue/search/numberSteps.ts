@@ -112,7 +112,8 @@ export async function addBeginnings(list: HitList, key: string, kind: number): P
         await list.take(
             sql`
                 select distinct p.id from ${CODED_PARTS}
-                where c.kind = ${kind} and c.key > ${key} and c.key < ${`${key}\uffff`} and ${list.isCandidate} and ${also}
+                where c.kind = ${kind} and c.key > ${key} and c.key < ${`${key}\uffff`}
+                    and ${list.isCandidate} and ${also}
                 order by c.key, c.part_id`,
             { kind: kind === CODE.stockCode ? 'stock_code' : 'number_prefix', isKey: (other) => other.startsWith(key) }
         );

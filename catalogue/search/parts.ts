@@ -69,7 +69,10 @@ export async function findByCode(db: CatalogueDb, scanned: string, page = 1): Pr
     return { items, nextPage };
 }
 
-/** Answers `GET /models/:id/search`. Text too short to search for matches every part. Null if the copy lacks the model. */
+/**
+ * Answers `GET /models/:id/search`. Text too short to search for matches every part. Null if the copy lacks the
+ * model.
+ */
 export async function findInModel(db: CatalogueDb, modelId: string, q: string): Promise<ModelPartMatches | null> {
     const model = (await listedModel(db, modelId)) ?? (await pinnedModel(db, modelId));
     if (!model) return null;

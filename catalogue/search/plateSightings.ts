@@ -72,11 +72,11 @@ function keysAround(db: CatalogueDb, value: string, makerIds: number[]): Promise
     const ofMaker = makerIds.length > 0 ? sql`+mk.maker_id in ${anyOf(makerIds)}` : sql`true`;
     const keys = sql`select ${KEY_COLUMNS} from model_keys mk where ${ofMaker} and instr(mk.key, ${stem}) = 1`;
     return sql`
-        select * from (${keys} and shape >= ${stemShape} and shape < ${shape} order by shape desc limit ${MAX_NEIGHBOURS})
+        select * from (${keys} and shape >= ${stemShape} and shape < ${shape}
+            order by shape desc limit ${MAX_NEIGHBOURS})
         union all
-        select * from (${keys} and shape >= ${shape} and shape < ${`${stemShape}\uffff`} order by shape limit ${MAX_NEIGHBOURS})`.all(
-        db
-    );
+        select * from (${keys} and shape >= ${shape} and shape < ${`${stemShape}\uffff`}
+            order by shape limit ${MAX_NEIGHBOURS})`.all(db);
 }
 
 /** The models that are nearly what the plate says from one place onwards. */

@@ -10,7 +10,8 @@ const MAX_RUN_WORDS = 6;
 // A label counts only before a code, so that "type K" keeps its first word. A serial number says nothing of a part.
 const BEFORE_CODE = '[ .:#]+(?=(?:[a-z]{1,4} )?\\S*\\d)';
 const LABEL = new RegExp(
-    `(?:^|\\s)(?:(?:${PART_LABEL}|${MODEL_LABEL}|part|ref|sku|code|number|no)${BEFORE_CODE}|${SERIAL_LABEL}[ .:#]+\\S*\\d{4}\\S*)`,
+    `(?:^|\\s)(?:(?:${PART_LABEL}|${MODEL_LABEL}|part|ref|sku|code|number|no)${BEFORE_CODE}|` +
+        `${SERIAL_LABEL}[ .:#]+\\S*\\d{4}\\S*)`,
     'g'
 );
 

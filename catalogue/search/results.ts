@@ -89,9 +89,8 @@ async function detailsOf(
     );
     if (needy.length === 0) return new Map();
     const rows = await sql`
-        select id, stock_code as stockCode, replaces, models from parts where id in ${anyOf(needy.map(({ id }) => id))}`.all<PartCodes>(
-        db
-    );
+        select id, stock_code as stockCode, replaces, models from parts
+        where id in ${anyOf(needy.map(({ id }) => id))}`.all<PartCodes>(db);
     const reasons = new Map(needy.map(({ id, reason }) => [id, reason]));
     const modelIds = rows.map(({ id, models }) => {
         const fitted = new Set(JSON.parse(models) as number[]);

@@ -109,7 +109,8 @@ async function lookUp(
         with asked as materialized (select value as word from json_each(${[...new Set(words)]})),
             bound as materialized (select key as place, value from json_each(${bounds}))
         select json_group_array(json_array(place, word, names, heads, details, maker_id)) as words from (
-            select null as place, word, names, heads, details, null as maker_id from asked cross join vocabulary using (word)
+            select null as place, word, names, heads, details, null as maker_id
+            from asked cross join vocabulary using (word)
             union all
             select null, word, 0, 0, 0, maker_id from asked cross join maker_words using (word)
             union all
