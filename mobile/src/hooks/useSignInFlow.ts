@@ -54,7 +54,7 @@ export function useRegisterForm(): ContractForm<Registration, Registration> {
 
 export function useResetPasswordForm(): ContractForm<PasswordReset, PasswordReset> {
     const carryOn = useCarryOn();
-    const blank = { email: useSessionStore.getState().typedEmail ?? '', code: '', password: '' };
+    const blank: PasswordReset = { email: useSessionStore.getState().typedEmail ?? '', code: '', password: '' };
     return useContractForm(resetPassword.body, blank, (values) => signInWithResetCode(values).then(carryOn));
 }
 
