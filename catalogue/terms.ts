@@ -17,6 +17,9 @@ export const FIELD = {
     fragment: ':'
 } as const;
 
+/** Pairs of dimensions are countless and complete nothing, so the vocabulary leaves them out. */
+export const DIMENSION_PAIR = /^[\d.]+(mm)?x\d/;
+
 /** Words that never say what a thing is. */
 export const QUALIFIERS = new Set(
     (

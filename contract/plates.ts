@@ -1,6 +1,6 @@
 import { foldText, searchKey, WORD_PATTERN } from './searchKey';
 import type { KeySpan } from './textFilter';
-import { sizeOf, tokensIn } from './tokens';
+import { sizeOf, type Token, tokensIn } from './tokens';
 
 // The sources of patterns for what a plate prints before each value, in folded text.
 const NUMBER_WORD = '(?:[ .-]{0,2}(?:number|num|no|nr|n°|#))';
@@ -32,6 +32,18 @@ export interface Plate {
     asides: KeySpan[];
 }
 
+/** A unit may instead be the label of the next number: "CWB-5 Volts: 120", "SCC 61 VOLTS 230". */
+function ratingsIn(folded: string): Token[] {
+    return tokensIn(folded).flatMap((token) => {
+        const { text, start, end } = token;
+        const after = folded.slice(end, end + 2);
+        const endsCode = folded[start - 1] === '-' && text.includes(' ');
+        if (!sizeOf(text)?.values || endsCode || /^ ?[:=]/.test(after)) return [];
+        const label = /^ \d/.test(after) ? / (volts|amps|watts)$/.exec(text) : null;
+        return { ...token, end: label ? start + label.index : end };
+    });
+}
+
 export function readPlate(text: string): Plate {
     const folded = foldText(text);
     const placeOf = (index: number): number => searchKey(folded.slice(0, index)).length;
@@ -40,15 +52,7 @@ export function readPlate(text: string): Plate {
             start: placeOf(index),
             end: placeOf(index + found.length)
         }));
-    // In "CWB-5 Volts: 120" the unit belongs to the number after it.
-    const ratings = tokensIn(folded)
-        .filter(({ text: token, end }) => sizeOf(token)?.values && !/^ ?[:=]/.test(folded.slice(end, end + 2)))
-        .map(({ start, end }) => ({
-            start: placeOf(start),
-            end: placeOf(end),
-            isJoined: folded[start - 1] === '-' && folded.slice(start, end).includes(' ')
-        }))
-        .filter(({ isJoined }) => !isJoined);
+    const ratings = ratingsIn(folded).map(({ start, end }) => ({ start: placeOf(start), end: placeOf(end) }));
     const asides = [...ratings, ...spansOf(RATING_AFTER_LABEL), ...spansOf(OTHER_NUMBER)];
     const labelled = new Set([LABEL_OF_MODEL, ...TOUCHING_LABELS].flatMap(spansOf).map(({ end }) => end));
 

@@ -3,7 +3,7 @@ import { FILLER_WORDS } from '../../contract/searchQuery';
 import { termsOf, tokensOf } from '../../contract/tokens';
 import { anyOf, type CatalogueDb, selectRows, sql } from '../database';
 import type { StoredPart } from '../storedPart';
-import { FIELD, type NameReading } from '../terms';
+import { DIMENSION_PAIR, FIELD, type NameReading } from '../terms';
 import { type Change, changeTextIndex, type IndexEntry } from './textIndex';
 
 interface FittedModel {
@@ -85,5 +85,9 @@ export async function changeWords(
         return [part.id, name.rank, terms.join(' ')];
     });
     await changeTextIndex(db, 'part_words', change, entries);
-    await changeVocabulary(db, change, [...tallies.values()]);
+    await changeVocabulary(
+        db,
+        change,
+        [...tallies.values()].filter(({ word }) => !DIMENSION_PAIR.test(word))
+    );
 }

@@ -3,6 +3,7 @@ import { FILLER_WORDS, pluralFormsOf, splitFormsOf, typoFormsOf } from '../../co
 import { termKey, tradeSynonymsOf } from '../../contract/thesaurus';
 import { readingsOf } from '../../contract/tokens';
 import { anyOf, type CatalogueDb, sql } from '../database';
+import { DIMENSION_PAIR } from '../terms';
 import { type QueryWord, runsOf } from './query';
 
 // A beginning with more completions than this is left for the text index to complete, which is slower.
@@ -103,8 +104,7 @@ async function lookUp(
     words: string[],
     bounds: [string, string][]
 ): Promise<{ known: Map<string, KnownWord>; between: string[][] }> {
-    // A pair of dimensions completes nothing, since its part has each of the two as well.
-    const isBetween = sql`word > bound.value->>0 and word < bound.value->>1 and word not glob '[0-9]*x[0-9]*'`;
+    const isBetween = sql`word > bound.value->>0 and word < bound.value->>1`;
     const found = await sql`
         with asked as materialized (select value as word from json_each(${[...new Set(words)]})),
             bound as materialized (select key as place, value from json_each(${bounds}))
@@ -137,6 +137,8 @@ async function lookUp(
         known.set(word, entry);
         if (place !== null) between[place]?.add(word);
     }
+    for (const word of words.filter((it) => DIMENSION_PAIR.test(it)))
+        known.set(word, { word, names: 1, heads: 0, details: 1, makerIds: [] });
     return { known, between: between.map((set) => [...set]) };
 }
 

@@ -17,6 +17,8 @@ export function openSqlite(file: string): SqliteFile {
     connection.exec(
         'pragma busy_timeout = 10000; pragma journal_mode = wal; pragma synchronous = normal; pragma cache_size = -32000'
     );
+    // Each page of a build touches the same index pages, so checkpoints come every 40 MB instead of every 4.
+    connection.exec('pragma wal_autocheckpoint = 10000');
     const prepared = remembering((statement) => connection.prepare(statement));
     return {
         batchSize: BATCH_SIZE,

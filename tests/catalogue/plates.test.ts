@@ -32,6 +32,8 @@ it.each([
     ['Model AH 115V', 'CMA Dish Machines AH exact'],
     ['Model BB59 S/N 12345', 'Beverage Air BB59 exact'],
     ['Model BB59-S S/N 12345', 'Beverage Air BB59-S exact'],
+    ['MODEL CWB 5 VOLTS 120', 'Hatco CWB-5 exact'],
+    ['Hatco C-6 1 PH', 'Hatco C-6 exact'],
     ['MODEL: CWB-5 VOLTS: 120', 'Hatco CWB-5 exact'],
     ['Hobart 230 V Serial 12345 AM15', 'Hobart AM15 exact'],
     ['Hobart\nVOLTS 230 60\nAM15', 'Hobart AM15 exact'],
