@@ -32,7 +32,7 @@ export function useListSync(): void {
 
 /** The last synced lists, in name order, with the edits that are still on their way. They are synced on focus. */
 export function useLists(openListId?: string): ListsRead {
-    useUser();
+    const isSignedIn = useUser() !== undefined;
     const query = useQuery({ ...listsOptions(), refetchOnMount: false });
     const { data: synced, refetch } = query;
     const unsent = useQueuedWrites(listWrite);
@@ -40,8 +40,8 @@ export function useLists(openListId?: string): ListsRead {
     useFocusEffect(
         useCallback(() => {
             useListsStore.setState({ openListId });
-            void refetch();
-        }, [openListId, refetch])
+            if (isSignedIn) void refetch();
+        }, [openListId, isSignedIn, refetch])
     );
 
     const lists = useMemo(() => {

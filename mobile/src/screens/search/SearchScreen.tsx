@@ -54,12 +54,12 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
         />
     );
     const empty = (
-        <NoParts query={query} isPartial={isPartial} isFiltered={isFiltered}>
+        <NoParts query={query} isPartial={isPartial} isFiltered={isFiltered} isAside={first !== 'parts'}>
             {isFiltered && <Button title={search.clearFilters} onPress={() => setFilters({})} />}
             <Button
                 title={search.askToIdentify}
                 icon="camera-outline"
-                look={isFiltered ? 'secondary' : 'primary'}
+                look={isFiltered || first !== 'parts' ? 'secondary' : 'primary'}
                 onPress={() => navigation.navigate('PartsId', { description: query })}
             />
         </NoParts>

@@ -53,8 +53,11 @@ const holdsPartsOf = (makerId: string | undefined, holds: Holding | null): boole
 
 export const manufacturersRead: ReadOf<typeof listManufacturers> = {
     ...served(listManufacturers, {}),
-    fromCopy: async () => ({ items: await askCopy('readManufacturers'), nextPage: null }),
-    coverageOf: ({ items }, holds) => (holds ? 'whole' : items.length > 0 ? 'seen' : 'partial'),
+    async fromCopy() {
+        const items = await askCopy('readManufacturers');
+        return items.length > 0 ? { items, nextPage: null } : null;
+    },
+    coverageOf: (_, holds) => (holds ? 'whole' : 'seen'),
     freshForMs: 5 * 60_000
 };
 
