@@ -14,7 +14,7 @@ import type { CopyTasks, Outcome, ReadName } from './copyWorker';
 // One more than the heavy answers that are made at once, so that a search never waits behind them.
 const READER_THREADS = 3;
 // Left alone, each thread's heap grows as if it had the machine to itself.
-const THREAD_MEMORY = { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 16 };
+const THREAD_MEMORY = { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 16 };
 const THREAD_FILE = require.resolve('./copyWorker');
 // Tests run the source, and Node 20 does not hand a process's loader on to its threads.
 const THREAD_FLAGS = THREAD_FILE.endsWith('.ts') ? ['--require', 'tsx/cjs'] : [];

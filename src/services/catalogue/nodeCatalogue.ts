@@ -138,7 +138,9 @@ export class NodeCatalogue {
         const { database, logger } = this.runtime;
         let page = await readFeed(database.system, { cursor: this.cursor ?? (await this.storedCursor()) });
         // A copy that is answering stays usable through a full pass. Any other is quicker to build from nothing.
-        if (page.afresh && !this.mark) {
+        const isBuilding = page.afresh && !this.mark;
+        const isLongBuild = isBuilding && page.more;
+        if (isBuilding) {
             logger.info('Building the copy of the catalogue');
             await this.file.empty();
             this.isDamaged = false;
@@ -149,6 +151,8 @@ export class NodeCatalogue {
             await this.file.writer.run('apply', page.json);
             this.cursor = page.cursor;
             if (!next) {
+                // A new thread starts without the memory that the build left behind.
+                if (isLongBuild) await this.file.writer.stop().then(() => this.file.writer.run('prepare'));
                 this.mark = page.mark;
                 return;
             }
