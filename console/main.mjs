@@ -18,7 +18,16 @@ const READABLE_TABLES = `
 globalThis.__env__ = { CHECKPOINT_DISABLE: '1' };
 
 // Studio sorts columns by name, which would leave what a row is called out of sight.
-const NAMING_COLUMNS = { parts: 'part_number,name', models: 'name', manufacturers: 'name', manuals: 'title' };
+const NAMING_COLUMNS = {
+    parts: 'part_number,name',
+    models: 'name',
+    manufacturers: 'name',
+    manuals: 'title',
+    diagrams: 'title,page',
+    diagram_rows: 'label,printed_number',
+    diagram_marks: 'diagram_id,label',
+    manual_readings: 'manual_id,status'
+};
 let openTable;
 function pinNamingColumns() {
     const view = new URLSearchParams(location.hash.slice(1) || 'schema=public&table=parts');

@@ -29,7 +29,7 @@ export const manualSchema = z
         pages: z.int(),
         sizeBytes: z.int(),
         sha256: z.string(),
-        hasText: z.boolean().describe('False for a scan, which cannot be searched'),
+        hasText: z.boolean().describe('False for a scan, until its text has been recognised'),
         contentVersion: z.int().optional().describe('Changes whenever its text, links or drawings are read again'),
         createdAt: timestamp,
         updatedAt: timestamp.describe('When the file last changed')

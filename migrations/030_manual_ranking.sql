@@ -28,3 +28,4 @@ create table manual_revisions (
 );
 
 grant select on manual_revisions to spares_app;
+grant select (content_version, index_version) on manuals to spares_app;

@@ -4,6 +4,7 @@ import type { AccountsTables } from '../services/accounts/accounts.tables';
 import type { CatalogueTables } from '../services/catalogue/catalogue.tables';
 import type { ChatTables } from '../services/chat/chat.tables';
 import type { FeedTables } from '../services/feed/feed.tables';
+import type { DiagramsTables } from '../services/diagrams/diagrams.tables';
 import type { IdempotencyTables } from '../services/idempotency/idempotency.tables';
 import type { ImportTables } from '../services/import/import.tables';
 import type { ListsTables } from '../services/lists/lists.tables';
@@ -21,6 +22,7 @@ export type Schema = AccountsTables &
     CatalogueTables &
     ChatTables &
     FeedTables &
+    DiagramsTables &
     IdempotencyTables &
     ImportTables &
     ListsTables &

@@ -5,6 +5,7 @@ import type { Job } from './job';
 import { manualsJobs } from './manuals.job';
 import { pruningJob } from './pruning.job';
 import { pushJobs } from './push.job';
+import { recognitionJob } from './recognition.job';
 import { temporaryFilesJob } from './temporaryFiles.job';
 import { uploadsJobs } from './uploads.job';
 
@@ -13,6 +14,7 @@ export const allJobs: Job[] = [
     ...dropFolderJobs,
     inboxJob,
     ...manualsJobs,
+    recognitionJob,
     ...pushJobs,
     ...uploadsJobs,
     temporaryFilesJob,

@@ -3,6 +3,7 @@ import { checkDatabase } from '../services/health/health.service';
 import { accountsRoutes } from './accounts.routes';
 import { catalogueRoutes } from './catalogue.routes';
 import { chatRoutes } from './chat.routes';
+import { diagramsRoutes } from './diagrams.routes';
 import { listsRoutes } from './lists.routes';
 import { machinesRoutes } from './machines.routes';
 import { manualsRoutes } from './manuals.routes';
@@ -21,7 +22,7 @@ import { withdrawalsRoutes } from './withdrawals.routes';
 export const routesBySubject: Record<string, Route[]> = {
     Search: searchRoutes,
     Catalogue: [...catalogueRoutes, ...spinsRoutes],
-    Manuals: [...manualsRoutes, ...viewerRoutes],
+    Manuals: [...manualsRoutes, ...diagramsRoutes, ...viewerRoutes],
     Accounts: accountsRoutes,
     Chat: chatRoutes,
     Lists: listsRoutes,

@@ -14,7 +14,8 @@ import {
     findManuals,
     manualById,
     manualsWithIds,
-    textOfManual
+    textOfManual,
+    versionOfManual
 } from '../services/manuals/manuals.service';
 import { pageMovesOf } from '../services/manuals/pageMoves.service';
 import { findInManuals } from '../services/manuals/pageSearch.service';
@@ -22,7 +23,7 @@ import { linksOfManual } from '../services/manuals/partLinks.service';
 import { type Route, route } from './route';
 
 // Each of these answers can run to megabytes.
-const wholeManual: RateRule = { name: 'whole manual', limit: 300, windowMinutes: 1 };
+export const wholeManual: RateRule = { name: 'whole manual', limit: 300, windowMinutes: 1 };
 
 export const manualsRoutes: Route[] = [
     route(listManuals, ({ db, query }) => findManuals(db, query)),
@@ -37,8 +38,17 @@ export const manualsRoutes: Route[] = [
         nextPage: null
     })),
     route(getManual, ({ db, params }) => manualById(db, params.id)),
-    route(getManualLinks, ({ db, params }) => linksOfManual(db, params.id), { rateRules: [wholeManual] }),
-    route(getManualText, ({ db, params }) => textOfManual(db, params.id), { rateRules: [wholeManual] }),
+    route(getManualLinks, ({ db, params }) => linksOfManual(db, params.id), {
+        rateRules: [wholeManual],
+        heavy: {
+            versionOf: ({ db, context, params }) =>
+                Promise.all([versionOfManual(db, params.id), context.catalogue.version()])
+        }
+    }),
+    route(getManualText, ({ db, params }) => textOfManual(db, params.id), {
+        rateRules: [wholeManual],
+        heavy: { versionOf: ({ db, params }) => versionOfManual(db, params.id) }
+    }),
     route(getManualPageMoves, ({ db, params, query }) => pageMovesOf(db, params.id, query), {
         rateRules: [wholeManual],
         heavy: {}

@@ -13,6 +13,8 @@ const MEMORY_GUARD = `
 /** Makes this process one of a `WorkerProcesses`. It yields the processor to the API, and ends at its memory limit. */
 export function serveTasks<Task>(perform: (task: Task) => Promise<unknown>): void {
     setPriority(Math.min(getPriority() + NICER_BY, constants.priority.PRIORITY_LOW));
+    // No stack leaves this process, and the source maps of pdf.js alone would take much of its memory.
+    process.setSourceMapsEnabled(false);
     new Worker(MEMORY_GUARD, { eval: true, execArgv: [], workerData: Number(process.argv[2]) * 1e6 }).unref();
 
     const answer = (outcome: TaskOutcome): unknown => process.send?.(outcome);

@@ -78,7 +78,7 @@ test('the editor has rights on the catalogue’s tables and no others', async ()
             and (has_any_column_privilege(oid, 'select, insert, update') or has_table_privilege(oid, 'delete, truncate'))
         order by relname`);
     expect(tables.map(({ relname }: any) => relname).join(' ')).toBe(
-        'manual_models manuals manufacturers models part_models part_replacements parts spin_sets stock synonyms'
+        'diagram_marks diagram_rows diagrams manual_models manual_readings manuals manufacturers models part_models part_replacements parts spin_sets stock synonyms'
     );
     const privileged = await edit(`
         select proname from pg_proc where prosecdef and pronamespace = 'public'::regnamespace

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { DateTime } from 'luxon';
 
 import type { Runtime } from '../../runtime';
+import { thumbnailFolderOf } from '../recognition/findings';
 import { pageImageFileOf, pageImageFolderOf } from '../viewer/pageImageFiles';
 import { manualFileOf } from './manualFiles';
 
@@ -29,6 +30,7 @@ async function removeRetiredFiles({ database: { system: db }, publicDir }: Runti
             // An import stores the file before its row.
             if (await changedSince(file, before)) continue;
             await rm(file, { force: true });
+            await rm(thumbnailFolderOf(publicDir, sha256), { recursive: true, force: true });
             await rm(pageImageFolderOf(publicDir, sha256), { recursive: true, force: true });
         }
         await db.deleteFrom('retiredManualFiles').where('sha256', '=', sha256).execute();

@@ -10,7 +10,7 @@ import { shrinkIfHuge } from './hugeImages';
 
 /** The part of pdf.js's own canvas factory that its types leave out. */
 interface CanvasFactory {
-    create(width: number, height: number): { canvas: { data(): Buffer } };
+    create(width: number, height: number): { canvas: { data(): Buffer; width: number; height: number } };
 }
 
 export interface PagePixels {
@@ -54,6 +54,8 @@ export async function renderPixels(pdf: PDFDocumentProxy, page: PDFPageProxy, sc
 
     await page.render({ canvas: canvas as never, viewport }).promise;
     page.cleanup();
-    // A copy: the canvas frees this memory when collected, which may be before the caller has read it.
-    return { data: Buffer.from(canvas.data()), width, height };
+    // The pixels are copied, and the canvas's own are freed now instead of when it is collected.
+    const data = Buffer.from(canvas.data());
+    canvas.width = canvas.height = 1;
+    return { data, width, height };
 }
