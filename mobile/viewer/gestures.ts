@@ -61,6 +61,10 @@ function zoomByStep(reader: Reader, at: Point): void {
 function followTaps(reader: Reader, press: (target: Target) => void): void {
     let firstTap: (Point & { timer: number }) | undefined;
 
+    // A browser moves a finger's click onto the nearest button, which would hide that others were as near.
+    let touched: Point | undefined;
+    reader.scroller.addEventListener('pointerdown', ({ clientX: x, clientY: y }) => (touched = { x, y }));
+
     reader.scroller.addEventListener('click', ({ clientX: x, clientY: y, detail, target }) => {
         // A keyboard or a screen reader presses the button itself.
         const pressed = detail === 0 && targetOf(target as Element);
@@ -72,7 +76,7 @@ function followTaps(reader: Reader, press: (target: Target) => void): void {
         firstTap = undefined;
         if (isSecond) return zoomByStep(reader, { x, y });
 
-        const near = getSelection()?.type === 'Range' ? undefined : targetNear({ x, y });
+        const near = getSelection()?.type === 'Range' ? undefined : targetNear(touched ?? { x, y });
         const timer = setTimeout(() => {
             firstTap = undefined;
             if (near) press(near);

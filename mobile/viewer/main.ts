@@ -8,7 +8,7 @@ import styles from './viewer.css';
 let reader: Reader | undefined;
 
 async function press(target: Target): Promise<void> {
-    if ('key' in target) return tellApp({ type: 'partPressed', key: target.key });
+    if ('keys' in target) return tellApp({ type: 'partPressed', keys: target.keys });
     if ('url' in target) return tellApp({ type: 'linkPressed', url: target.url });
     const page = await reader?.file.pageOf(target.destination);
     if (page) reader?.goTo(page);
@@ -25,6 +25,10 @@ listenToApp((message) => {
             return reader?.find(message.query, message.current);
         case 'partKeys':
             return reader?.markParts(message.keys);
+        case 'recognised':
+            return reader?.markRecognised(message.callouts, message.scannedPages);
+        case 'light':
+            return reader?.light(message.lit);
         case 'readOutline':
             return void reader?.file.outline().then((entries) => tellApp({ type: 'outline', entries }));
     }

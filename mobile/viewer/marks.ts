@@ -2,6 +2,7 @@ import type { PDFPageProxy } from 'pdfjs-dist';
 
 import { findInText } from '@contract/pageText';
 import { linkedNumbersIn } from '@contract/printedNumbers';
+import type { PageCallout } from '@contract/viewerMessages';
 
 import type { Box, Point } from './layout';
 import type { Destination } from './manualFile';
@@ -13,7 +14,10 @@ const MAX_MATCHES_MARKED = 300;
 /** Print is far smaller than a fingertip, so a tap this near a mark presses it. */
 const TAP_REACH = 22;
 
-export type Target = { key: string } | { url: string } | { destination: Destination };
+/** A callout that is hardly further from a tap than the nearest may be the one that was meant. */
+const TAP_DOUBT = 9;
+
+export type Target = { keys: string[] } | { url: string } | { destination: Destination };
 
 interface LinkAnnotation {
     subtype: string;
@@ -40,8 +44,28 @@ function buttonAt(box: Box, className: string, label: string, target: Target): H
 export function partMarks(pageText: PageText, page: number, keys: Set<string>): HTMLElement[] {
     if (keys.size === 0) return [];
     return linkedNumbersIn(pageText.text, page, keys).flatMap(({ key, start, end }) =>
-        pageText.boxesOf({ start, end }).map((box) => buttonAt(box, 'part', pageText.text.slice(start, end), { key }))
+        pageText
+            .boxesOf({ start, end })
+            .map((box) => buttonAt(box, 'part', pageText.text.slice(start, end), { keys: [key] }))
     );
+}
+
+export function calloutMarks(callouts: PageCallout[]): HTMLElement[] {
+    return callouts.flatMap(({ key, name, marks }) =>
+        marks.map((box) => buttonAt(box, 'callout', name, { keys: [key] }))
+    );
+}
+
+function keysOf(mark: Element): string[] {
+    const target = targets.get(mark);
+    return target && 'keys' in target ? target.keys : [];
+}
+
+/** Gives the first that it lit. */
+export function light(marks: HTMLElement[], keys: string[]): HTMLElement | undefined {
+    const lit = marks.filter((mark) => keysOf(mark).some((key) => keys.includes(key)));
+    for (const mark of lit) mark.setAttribute('aria-current', 'true');
+    return lit[0];
 }
 
 export function matchMarks(pageText: PageText, query: string, currentIndex?: number): HTMLElement[] {
@@ -74,12 +98,16 @@ export function targetOf(element: Element): Target | undefined {
 }
 
 export function targetNear({ x, y }: Point): Target | undefined {
-    let nearest: { button: Element; distance: number } | undefined;
-    for (const button of document.querySelectorAll('button')) {
+    const inReach = Array.from(document.querySelectorAll('button'), (button) => {
         const { left, right, top, bottom } = button.getBoundingClientRect();
-        const distance = Math.hypot(Math.max(left - x, 0, x - right), Math.max(top - y, 0, y - bottom));
-        if (distance < (nearest?.distance ?? TAP_REACH)) nearest = { button, distance };
-    }
-    nearest?.button.animate({ background: ['rgb(0 0 0 / 0.35)', 'transparent'] }, 350);
-    return nearest && targets.get(nearest.button);
+        return { button, distance: Math.hypot(Math.max(left - x, 0, x - right), Math.max(top - y, 0, y - bottom)) };
+    }).filter(({ distance }) => distance < TAP_REACH);
+    const [nearest, ...others] = inReach.sort((one, other) => one.distance - other.distance);
+    if (!nearest) return undefined;
+    nearest.button.animate({ background: ['rgb(0 0 0 / 0.35)', 'transparent'] }, 350);
+    if (!nearest.button.matches('.callout')) return targets.get(nearest.button);
+    const rivals = others.filter(
+        ({ button, distance }) => button.matches('.callout') && distance < nearest.distance + TAP_DOUBT
+    );
+    return { keys: [nearest, ...rivals].flatMap(({ button }) => keysOf(button)) };
 }

@@ -1,4 +1,4 @@
-import type { ManualToOpen, MatchPlace } from '@contract/viewerMessages';
+import type { LitParts, ManualToOpen, MatchPlace, PageCallout } from '@contract/viewerMessages';
 
 import { tellApp } from './app';
 import { type Box, clamp, Layout, MAX_ZOOM, type Point } from './layout';
@@ -10,6 +10,9 @@ const LOOK_AROUND = 0.6;
 
 /** The page that crosses this share of the view's height is the one being read. */
 const READING_LINE = 0.35;
+
+/** The share of the view's height that is sure to be seen: above the keyboard for a match, and above its bar for a part. */
+const CLEAR_SHARE = { mark: 0.5, button: 0.7 };
 
 const TOP_LEFT: Point = { x: 0, y: 0 };
 
@@ -34,7 +37,8 @@ export class Reader {
     /** Kept from before a resize, which may itself move the scroll position. */
     private scrolledTo = TOP_LEFT;
     private reportedPage = 0;
-    private mustRevealMatch = false;
+    /** The mark to scroll to when it appears: the current match, or a lit part. */
+    private awaited?: 'mark' | 'button';
 
     constructor(manual: ManualToOpen) {
         this.layout = new Layout(manual.pages);
@@ -42,9 +46,16 @@ export class Reader {
         this.context = {
             manual,
             file: this.file,
-            marking: { partKeys: new Set(), query: '', current: null },
-            onAspect: (page, aspect) => this.rearrange(() => this.layout.learnAspect(page, aspect)),
-            onCurrentMatch: (mark) => this.revealMatch(mark)
+            marking: {
+                partKeys: new Set(),
+                callouts: [],
+                scannedPages: new Set(),
+                lit: null,
+                query: '',
+                current: null,
+                onShown: (page, mark) => this.reveal(page, mark)
+            },
+            onAspect: (page, aspect) => this.rearrange(() => this.layout.learnAspect(page, aspect))
         };
         this.scroller.append(this.column);
         document.body.append(this.scroller);
@@ -73,25 +84,38 @@ export class Reader {
 
     markParts(keys: string[]): void {
         this.context.marking.partKeys = new Set(keys);
-        this.sheets.forEach((sheet) => sheet.markParts());
+        this.sheets.forEach((sheet) => sheet.marks.markParts());
+    }
+
+    markRecognised(callouts: PageCallout[], scannedPages: number[]): void {
+        Object.assign(this.context.marking, { callouts, scannedPages: new Set(scannedPages) });
+        this.sheets.forEach((sheet) => sheet.marks.markParts());
+        // The sheets that are scans fetch their words.
+        if (scannedPages.length > 0) this.refresh();
+    }
+
+    light(lit: LitParts | null): void {
+        this.context.marking.lit = lit;
+        if (lit) this.awaited = 'button';
+        if (lit && lit.page !== this.reportedPage) this.goTo(lit.page);
+        this.sheets.forEach((sheet) => sheet.marks.markParts());
     }
 
     find(query: string, current: MatchPlace | null): void {
         Object.assign(this.context.marking, { query, current });
-        this.mustRevealMatch = current !== null;
+        if (current) this.awaited = 'mark';
         if (current && current.page !== this.reportedPage) this.goTo(current.page);
-        this.sheets.forEach((sheet) => sheet.markMatches());
+        this.sheets.forEach((sheet) => sheet.marks.markMatches());
     }
 
-    private revealMatch(mark: HTMLElement): void {
-        const page = this.context.marking.current?.page;
-        if (!this.mustRevealMatch || !page) return;
-        this.mustRevealMatch = false;
+    private reveal(page: number, mark: Element): void {
+        if (mark.localName !== this.awaited) return;
+        const clearShare = CLEAR_SHARE[this.awaited];
+        this.awaited = undefined;
         const { left, right, top, bottom } = mark.getBoundingClientRect();
         const { clientWidth, clientHeight } = this.scroller;
         if (left < 0 || right > clientWidth) this.scroller.scrollLeft += (left + right - clientWidth) / 2;
-        // The keyboard may cover the lower half.
-        if (top < 0 || bottom > clientHeight / 2) this.scroller.scrollTop += top - clientHeight * READING_LINE;
+        if (top < 0 || bottom > clientHeight * clearShare) this.scroller.scrollTop += top - clientHeight * READING_LINE;
         this.pinned = { page, scrollTop: this.scroller.scrollTop, isAtTop: false };
         this.refresh();
     }

@@ -1,13 +1,13 @@
 import type { PDFPageProxy } from 'pdfjs-dist';
 
-import type { ManualToOpen, MatchPlace } from '@contract/viewerMessages';
+import type { ManualToOpen } from '@contract/viewerMessages';
 
 import { askApp, bytesOf } from './app';
 import { type Box, clamp } from './layout';
 import type { ManualFile } from './manualFile';
-import { linkMarks, matchMarks, partMarks } from './marks';
+import { type Marking, MarkLayers } from './markLayers';
 import { discardCanvas, paint, paintPicture, WHOLE_PAGE } from './painting';
-import { PageText, TEXT_LAYER_WIDTH } from './textLayer';
+import { TEXT_LAYER_WIDTH } from './textLayer';
 
 /** Pages that fly past in less time than this are never loaded. */
 const SETTLE_MS = 60;
@@ -17,19 +17,12 @@ const DETAIL_MARGIN = 0.2;
 
 const LARGE_IMAGE_FROM_WIDTH = 600;
 
-export interface Marking {
-    partKeys: Set<string>;
-    query: string;
-    current: MatchPlace | null;
-}
-
 /** What every sheet shares. */
 export interface SheetContext {
     manual: ManualToOpen;
     file: ManualFile;
     marking: Marking;
     onAspect(page: number, aspect: number): void;
-    onCurrentMatch(mark: HTMLElement): void;
 }
 
 export interface SheetView {
@@ -62,12 +55,10 @@ function covers(outer: Box, inner: Box): boolean {
  */
 export class Sheet {
     readonly element = document.createElement('section');
-    private readonly matches = document.createElement('div');
-    private readonly parts = document.createElement('div');
+    readonly marks: MarkLayers;
     private view?: SheetView;
     private image?: Promise<void>;
     private page?: PDFPageProxy;
-    private text?: PageText;
     /** The fitted width that it was drawn for; 0 for the server's picture. */
     private whole?: { canvas: HTMLCanvasElement; width: number };
     private detail?: { canvas: HTMLCanvasElement; width: number; region: Box };
@@ -81,6 +72,7 @@ export class Sheet {
     ) {
         this.element.setAttribute('aria-label', `${context.manual.labels.page} ${number}`);
         this.element.dataset.note = String(number);
+        this.marks = new MarkLayers(this.element, number, context.marking);
     }
 
     show(view: SheetView): void {
@@ -96,19 +88,6 @@ export class Sheet {
         const mayPostpone = this.timer === undefined || this.whole?.width === view.fittedWidth;
         this.view = view;
         if (mayPostpone) this.schedule();
-    }
-
-    markParts(): void {
-        if (this.text) this.parts.replaceChildren(...partMarks(this.text, this.number, this.context.marking.partKeys));
-    }
-
-    markMatches(): void {
-        if (!this.text) return;
-        const { query, current } = this.context.marking;
-        const currentIndex = current?.page === this.number ? current.index : undefined;
-        this.matches.replaceChildren(...matchMarks(this.text, query, currentIndex));
-        const mark = this.matches.querySelector<HTMLElement>('.current');
-        if (mark) this.context.onCurrentMatch(mark);
     }
 
     /** Abandons work under way and takes it up again. What is drawn stays. */
@@ -168,6 +147,7 @@ export class Sheet {
         this.element.prepend(canvas);
         this.whole = { canvas, width: 0 };
         this.context.onAspect(this.number, canvas.height / canvas.width);
+        this.marks.show();
     }
 
     private async draw({ box, fittedWidth, visible }: SheetView, signal: AbortSignal): Promise<void> {
@@ -183,6 +163,7 @@ export class Sheet {
             discardCanvas(this.whole?.canvas);
             this.element.prepend(canvas);
             this.whole = { canvas, width: fittedWidth };
+            this.marks.show();
         }
 
         if (!visible || box.width <= fittedWidth) {
@@ -196,12 +177,6 @@ export class Sheet {
             this.detail = { canvas, width: box.width, region };
         }
 
-        if (this.text) return;
-        const [text, links] = await Promise.all([PageText.of(page), linkMarks(page, this.context.manual.labels.page)]);
-        signal.throwIfAborted();
-        this.text = text;
-        this.element.append(text.element, this.matches, ...links, this.parts);
-        this.markParts();
-        this.markMatches();
+        await this.marks.readText(page, this.context.manual.labels.page, signal);
     }
 }

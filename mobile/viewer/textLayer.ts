@@ -1,11 +1,16 @@
 import type { PDFPageProxy } from 'pdfjs-dist';
 
+import type { Scan } from '@contract/diagrams.contract';
 import { joinPageText, type TextRun, type TextSpan } from '@contract/pageText';
+import { runsOfScan, SCAN_WIDTH } from '@contract/scanText';
 
 import type { Box } from './layout';
 
 /** The layer is laid out once at this width, and scaled to the page by CSS. */
 export const TEXT_LAYER_WIDTH = 1000;
+
+/** As a share of the size of the type. */
+const SPACE_WIDTH = 0.28;
 
 type TextContent = Awaited<ReturnType<PDFPageProxy['getTextContent']>>;
 
@@ -20,6 +25,31 @@ async function readTextContent(page: PDFPageProxy): Promise<TextContent> {
     return content;
 }
 
+/** Puts a scan's recognised words before the page's own text, as runs that pdf.js can lay out with it. */
+function addScan(content: TextContent, scan: Scan, page: PDFPageProxy): void {
+    const viewport = page.getViewport({ scale: SCAN_WIDTH / page.getViewport({ scale: 1 }).width });
+    const inPdf = (x: number, y: number): [number, number] => viewport.convertToPdfPoint(x, y) as [number, number];
+    const runs = runsOfScan(scan);
+    const items = scan.lines.flat().map(([text, x, y, length, size], index) => {
+        const run = runs[index] ?? { str: text, hasEOL: true };
+        const [startX, startY] = inPdf(x, y);
+        const [nextX, nextY] = inPdf(x + size * Math.cos(scan.angle), y + size * Math.sin(scan.angle));
+        const [along, up] = [nextX - startX, nextY - startY];
+        const height = Math.hypot(along, up);
+        const width = height * (length / size + (run.hasEOL ? 0 : SPACE_WIDTH));
+        return {
+            ...run,
+            dir: 'ltr',
+            fontName: 'scan',
+            width,
+            height,
+            transform: [along, up, -up, along, startX, startY]
+        };
+    });
+    content.items.unshift(...items);
+    content.styles.scan = { fontFamily: 'sans-serif', ascent: 0.8, descent: -0.2, vertical: false };
+}
+
 /** A page's text, invisible over its picture: for selecting, for screen readers, and for finding where words lie. */
 export class PageText {
     readonly text: string;
@@ -32,8 +62,9 @@ export class PageText {
         this.text = joinPageText(runs);
     }
 
-    static async of(page: PDFPageProxy): Promise<PageText> {
+    static async of(page: PDFPageProxy, scan?: Scan): Promise<PageText> {
         const content = await readTextContent(page);
+        if (scan) addScan(content, scan, page);
         const viewport = page.getViewport({ scale: TEXT_LAYER_WIDTH / page.getViewport({ scale: 1 }).width });
         const container = document.createElement('div');
         container.style.setProperty('--total-scale-factor', String(viewport.scale * viewport.userUnit));

@@ -81,6 +81,37 @@ button {
     box-shadow: inset 0 calc(max(1px, var(--bleed) / 2) * -1) #8d1b3d;
 }
 
+.callout {
+    margin: calc(var(--bleed) * -1) calc(var(--bleed) * -2);
+    padding: var(--bleed) calc(var(--bleed) * 2);
+    border-radius: 999px;
+    background: rgb(141 27 61 / 0.13);
+    box-shadow: 0 0 0 max(1px, calc(var(--bleed) / 2)) rgb(141 27 61 / 0.75);
+}
+
+/* The ring keeps its size at any zoom, so that the eye finds it on a whole page. */
+button[aria-current] {
+    z-index: 1;
+    background: rgb(255 176 46 / 0.4);
+    box-shadow:
+        0 0 0 3px #b45309,
+        0 0 0 10px rgb(255 176 46 / 0.45);
+}
+
+@media (prefers-reduced-motion: no-preference) {
+    button[aria-current] {
+        animation: close-in 500ms ease-out;
+    }
+}
+
+@keyframes close-in {
+    from {
+        box-shadow:
+            0 0 0 3px #b45309,
+            0 0 0 48px rgb(255 176 46 / 0.3);
+    }
+}
+
 /* pdf.js places each run of text and sets these variables; the rules that use them are the embedder's. */
 .text {
     position: absolute;

@@ -151,6 +151,7 @@ test('a model with 3,000 parts has categories to jump to, collapse and filter', 
     await app.open(`models/${model.id}`);
     await expect(app.text('Norvale · Code C61-UK')).toBeVisible();
     await expect(rowOf(app, 'P-5')).toContainText('230 V only');
+    await expect(app.text('Combi service manual')).toBeInViewport();
     await app.checkScreen('model');
 
     await app.button('Doors, 600 parts').first().click();
@@ -161,9 +162,6 @@ test('a model with 3,000 parts has categories to jump to, collapse and filter', 
     await expect(rowOf(app, 'P-4')).toBeInViewport({ ratio: 1 });
     expect(await app.button(/^P-\d/).count()).toBeLessThan(100);
     await app.checkScreen('model-jumped');
-    await app.button('Jump to Manuals').click();
-    await expect(app.text('Combi service manual')).toBeInViewport();
-    await app.checkScreen('model-manuals');
 
     await app.field('Filter this model’s parts').fill('2995 hinges');
     await expect(app.button('Doors, 1 part').first()).toBeVisible();

@@ -239,7 +239,7 @@ test('sharing signs in and downloads, after which everything works with no signa
             await expect.poll(() => viewer.inkShare(page)).toBeCloseTo(SCAN_INK_SHARE, 1);
         }
         await app.button('Find').click();
-        await expect(app.text('This manual is a scan, so it has no searchable text.')).toBeVisible();
+        await expect(app.text('This manual is a scan. It can be searched once we have read it')).toBeVisible();
         await app.checkScreen('viewer-scan-offline');
     });
 

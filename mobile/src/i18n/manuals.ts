@@ -33,7 +33,7 @@ export const manualsCopy = {
     nothingDownloaded: 'No manuals downloaded yet',
     nothingDownloadedHint: 'Download a manual while you have signal, and it opens anywhere.',
     nothingFound: (query: string): string => `Nothing found for “${query}”`,
-    nothingFoundHint: 'Try the maker, the model or a fault code. Scanned manuals have no searchable text.',
+    nothingFoundHint: 'Try the maker, the model or a fault code.',
     nothingInDownloadsHint: 'Only the manuals on this device were searched.',
     onlyScans: 'No searchable text',
     scansNotSearched: (titles: string[]): string =>
@@ -81,7 +81,6 @@ export const manualsCopy = {
     worksOffline: 'Free, and readable with no signal',
     waitForWifi: 'Wait for Wi-Fi',
     waitForWifiHint: 'Use no mobile data',
-    noModelManuals: 'No manuals for this model yet.',
 
     storage: 'Downloads',
     openStorage: 'Downloads and storage',

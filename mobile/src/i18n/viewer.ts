@@ -48,9 +48,10 @@ export const viewer = {
         loading: 'Searching…',
         unavailable: 'Find needs signal, or a downloaded copy',
         none: 'No matches',
-        noneInText: 'Not in the text. Scanned pages cannot be searched.'
+        noneInText: 'No matches. Some pages have no text to search.'
     },
-    scanned: 'This manual is a scan, so it has no searchable text.',
+    scanned: 'This manual is a scan, and none of its text has been recognised.',
+    stillBeingRead: 'This manual is a scan. It can be searched once we have read it, so try again later.',
 
     share: 'Share',
     shareFailed: 'The manual could not be shared.',
@@ -59,10 +60,6 @@ export const viewer = {
     leaveMessage: (url: string): string => `This link in the manual leads to:\n${url}`,
     leaveConfirm: 'Open link',
     linkFailed: 'Nothing on this device can open that link.',
-
-    partsOnPage: (count: number): string => (count === 1 ? 'Part on this page' : 'Parts with this number'),
-    replaces: (number: string): string => `Replaces ${number}`,
-    viewPart: 'View part',
 
     waiting: 'Waiting for signal to load more pages',
     unavailable: 'This manual is not on this device',

@@ -8,6 +8,8 @@ export type ViewerParams = {
         page?: number;
         /** The SHA-256 of the revision that `page` is of. Left out, it is the latest. */
         revision?: string;
+        /** The id of a part whose callouts to light on that page. */
+        part?: string;
         find?: string;
         /** Which of the page's matches to select, from 0. */
         match?: number;

@@ -92,7 +92,8 @@ export class ManualServer {
         const parts: Record<string, object> = {
             checksums: { blocks },
             text: { pages: texts },
-            links: { items: this.links }
+            links: { items: this.links },
+            diagrams: { pending: false, scannedPages: [], items: [] }
         };
         return answerWithJson(200, { sha256: manual.sha256, ...(parts[part] ?? manual) });
     }

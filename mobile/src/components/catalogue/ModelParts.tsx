@@ -1,6 +1,6 @@
 import type { FittedPart } from '@contract/catalogue.contract';
 import { memo, type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { space } from '../../constants/theme';
 import { useListJump } from '../../hooks/catalogue/useListJump';
@@ -22,15 +22,11 @@ import { FitmentNote } from './FitmentNote';
 import { ModelHeader } from './ModelHeader';
 import { OtherWaysToFind } from './OtherWaysToFind';
 import { PartCard } from './PartCard';
-import { ListHeading, SectionedList } from './SectionedList';
+import { SectionedList } from './SectionedList';
 
-type Row = ModelPartRow | { kind: 'none' | 'manualsHeading' | 'manuals'; key: string };
+type Row = ModelPartRow | { kind: 'none'; key: string };
 
 const NO_PARTS: FittedPart[] = [];
-const MANUAL_ROWS: Row[] = [
-    { kind: 'manualsHeading', key: 'manuals heading' },
-    { kind: 'manuals', key: 'manuals' }
-];
 
 export interface ModelPartsProps {
     /** Known before the parts are, when a row led here. */
@@ -46,10 +42,9 @@ const FittedPartCard = memo(function FittedPartCard({ part }: { part: FittedPart
     );
 });
 
-/** A model's parts by category and then its manuals, under a filter and a bar that jumps to each. */
+/** A model's drawings and manuals and then its parts, under a filter and a bar that jumps to each category. */
 export function ModelParts({ model, read }: ModelPartsProps): ReactElement {
     const view = useModelParts(model, read.data?.parts ?? NO_PARTS);
-    const manuals = read.data?.manuals ?? [];
     const { filter, inStockOnly } = view;
     const { list, jumpTo } = useListJump<Row>(`${inStockOnly} ${filter}`);
 
@@ -57,9 +52,9 @@ export function ModelParts({ model, read }: ModelPartsProps): ReactElement {
         const partRows: Row[] = view.rows.length > 0 ? view.rows : [{ kind: 'none', key: 'none' }];
         const headings = view.rows.flatMap((row, index) => (row.kind === 'category' ? [{ ...row, index }] : []));
         return {
-            rows: [...partRows, ...MANUAL_ROWS],
+            rows: partRows,
             categories: headings,
-            stickyIndices: [...headings.map(({ index }) => index), partRows.length]
+            stickyIndices: headings.map(({ index }) => index)
         };
     }, [view.rows]);
     const hasParts = (read.data?.parts.length ?? model.partCount) > 0;
@@ -80,14 +75,6 @@ export function ModelParts({ model, read }: ModelPartsProps): ReactElement {
             };
             return <CategoryHeading category={category} count={count} isOpen={isOpen} onToggle={toggle} />;
         }
-        if (item.kind === 'manualsHeading')
-            return <ListHeading title={catalogue.manuals} target={target} style={styles.manualsHeading} />;
-        if (item.kind === 'manuals')
-            return (
-                <View style={styles.row}>
-                    <ModelManuals manuals={manuals} />
-                </View>
-            );
         return (
             <StateMessage
                 icon="search-outline"
@@ -100,8 +87,11 @@ export function ModelParts({ model, read }: ModelPartsProps): ReactElement {
         );
     }
 
-    const jumpChip = (text: string, index: number): ReactElement => (
-        <Chip key={index} text={text} label={catalogue.jumpTo(text)} onPress={() => jumpTo(index)} />
+    const header = (
+        <>
+            <ModelManuals modelId={model.id} manuals={read.data?.manuals ?? []} />
+            <ModelHeader model={model} detail={read.data} />
+        </>
     );
 
     return (
@@ -114,8 +104,15 @@ export function ModelParts({ model, read }: ModelPartsProps): ReactElement {
                         selected={inStockOnly}
                         onPress={() => view.setInStockOnly(!inStockOnly)}
                     />
-                    {manuals.length > 0 && jumpChip(catalogue.manuals, rows.length - MANUAL_ROWS.length)}
-                    {categories.length > 1 && categories.map(({ category, index }) => jumpChip(category, index))}
+                    {categories.length > 1 &&
+                        categories.map(({ category, index }) => (
+                            <Chip
+                                key={index}
+                                text={category}
+                                label={catalogue.jumpTo(category)}
+                                onPress={() => jumpTo(index)}
+                            />
+                        ))}
                 </FilterBar>
             )}
             <QueryReading {...view.matches} />
@@ -132,7 +129,7 @@ export function ModelParts({ model, read }: ModelPartsProps): ReactElement {
                 stickyHeaderIndices={stickyIndices}
                 ListEmptyComponent={<SkeletonCards count={3} />}
                 renderItem={renderRow}
-                ListHeaderComponent={filter === '' ? <ModelHeader model={model} detail={read.data} /> : null}
+                ListHeaderComponent={filter === '' ? header : null}
             />
         </>
     );

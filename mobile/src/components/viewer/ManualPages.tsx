@@ -12,6 +12,7 @@ import { LEAST_WEB_VIEW } from '../../platform/viewerHtml';
 import { showToast } from '../../stores/overlays.store';
 import { StateMessage } from '../StateMessage';
 import { Tag } from '../Tag';
+import { PagePartsBar } from './PagePartsBar';
 
 const WEB_VIEW_IN_STORE = 'market://details?id=com.google.android.webview';
 
@@ -72,6 +73,7 @@ export function ManualPages({ reader }: { reader: ManualReader }): ReactElement 
                     style={StyleSheet.absoluteFill}
                 />
             )}
+            {status === 'reading' && <PagePartsBar reader={reader} />}
             {status === 'waiting' && (
                 <View role="status" style={styles.notice}>
                     <Tag icon="cloud-offline-outline" tone="warning" text={viewer.waiting} />

@@ -76,7 +76,11 @@ export function Reader({ opened, start }: ReaderProps): ReactElement {
             )}
             {find.isOpen && !manual.hasText && (
                 <View style={styles.scanned}>
-                    <Callout tone="info" icon="scan-outline" message={viewer.scanned} />
+                    <Callout
+                        tone="info"
+                        icon="scan-outline"
+                        message={reader.parts.isBeingRead ? viewer.stillBeingRead : viewer.scanned}
+                    />
                 </View>
             )}
             <RevisionNotice opened={opened} missed={start.missed} />

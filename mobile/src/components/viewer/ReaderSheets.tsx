@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { ManualReader } from '../../hooks/viewer/useManualReader';
 import { ContentsSheet } from './ContentsSheet';
 import { JumpSheet } from './JumpSheet';
+import { PagePartsSheet } from './PagePartsSheet';
 import { PartSheet } from './PartSheet';
 
 export function ReaderSheets({ reader }: { reader: ManualReader }): ReactElement | null {
@@ -17,5 +18,6 @@ export function ReaderSheets({ reader }: { reader: ManualReader }): ReactElement
     if (!sheet) return null;
     if (sheet === 'contents') return <ContentsSheet reader={reader} onPick={pick} onClose={close} />;
     if (sheet === 'jump') return <JumpSheet pages={manual.pages} onPick={pick} onClose={close} />;
-    return <PartSheet link={sheet.link} onClose={close} />;
+    if (sheet === 'parts') return <PagePartsSheet reader={reader} />;
+    return <PartSheet manual={manual} entries={sheet} onClose={close} />;
 }

@@ -10,7 +10,9 @@ import { useUser } from '../useUser';
 import { type Attachment, queueMessage } from './useComposer';
 
 export type ChatSubject =
-    { part: PartSummary } | { model: ModelCard } | { manual: ManualCard & { sha256: string }; page: number };
+    | { part: PartSummary }
+    | { model: ModelCard }
+    | { manual: ManualCard & { sha256: string }; page: number; question?: string };
 
 const DOUBLE_TAP_MS = 700;
 
@@ -36,7 +38,8 @@ export function useAskInChat(): ((subject: ChatSubject) => void) | undefined {
     async function ask(subject: ChatSubject): Promise<void> {
         const user = currentSession()?.user;
         if (user?.role !== 'customer') return;
-        const isQueued = await queueMessage({ channelId: user.id, text: '', ...attachmentOf(subject) });
+        const text = ('manual' in subject && subject.question) || '';
+        const isQueued = await queueMessage({ channelId: user.id, text, ...attachmentOf(subject) });
         if (isQueued) navigation.navigate('Ask');
     }
     return (subject) => unlessDoubleTap(() => whenSignedIn(() => void ask(subject)));

@@ -1,4 +1,3 @@
-import type { ManualLink } from '@contract/manuals.contract';
 import type { OutlineEntry } from '@contract/viewerMessages';
 import { useFocusEffect } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
@@ -10,23 +9,25 @@ import { viewer } from '../../i18n/viewer';
 import { enterReadingMode } from '../../platform/readingMode';
 import { askToConfirm, showToast } from '../../stores/overlays.store';
 import { notePage } from '../../stores/reading.store';
+import type { PagePart } from '../../utils/pageParts';
 import { type ManualDownload, useDownload } from '../manuals/useDownload';
 import { type Bookmarks, useBookmarks } from './useBookmarks';
-import { useManualLinks } from './useManualContent';
 import { type ManualFind, useManualFind } from './useManualFind';
 import type { OpenManual } from './useOpenManual';
+import { type PageParts, usePageParts } from './usePageParts';
 import { useShareManual } from './useShareManual';
 import type { StartingPoint } from './useStartingPoint';
 import { useViewerPage, type ViewerPage } from './useViewerPage';
 
 const MAX_SHOWN_URL_LENGTH = 200;
 
-export type ReaderSheet = 'contents' | 'jump' | { link: ManualLink };
+export type ReaderSheet = 'contents' | 'jump' | 'parts' | PagePart[];
 
 export interface ManualReader extends OpenManual, Bookmarks, Omit<ViewerPage, 'send'> {
     page: number;
     goTo(page: number): void;
     find: ManualFind;
+    parts: PageParts;
     /** Undefined while it is being read. */
     outline: OutlineEntry[] | undefined;
     downloadStatus: ManualDownload['status'];
@@ -49,22 +50,21 @@ export function useManualReader(opened: OpenManual, start: StartingPoint): Manua
     const [sheet, showSheet] = useState<ReaderSheet>();
     const [outline, setOutline] = useState<{ sha256: string; entries: OutlineEntry[] }>();
     const bookmarks = useBookmarks(opened.manual);
-    const links = useManualLinks(opened);
 
     const { send, ...viewerPage } = useViewerPage(opened, page, (event) => {
         if (event.type === 'position') setPage(event.page);
         if (event.type === 'outline') setOutline({ sha256, entries: event.entries });
         if (event.type === 'linkPressed') void followLink(event.url);
-        const link = event.type === 'partPressed' && links.find(({ key }) => key === event.key);
-        if (link) showSheet({ link });
+        const pressed = event.type === 'partPressed' ? parts.behind(event.keys) : [];
+        if (pressed.length > 0) showSheet(pressed);
     });
+    const parts: PageParts = usePageParts(opened, page, send, start);
     const find = useManualFind(opened, page, send, start);
     const downloadStatus = useDownload(opened.latest).status;
     const share = useShareManual(opened, downloadStatus);
 
     useFocusEffect(enterReadingMode);
     useEffect(() => notePage(id, sha256, page), [id, sha256, page]);
-    useEffect(() => send?.({ type: 'partKeys', keys: links.map(({ key }) => key) }), [send, links]);
 
     const entries = outline?.sha256 === sha256 ? outline.entries : undefined;
     const needsOutline = sheet === 'contents' && !entries;
@@ -81,6 +81,7 @@ export function useManualReader(opened: OpenManual, start: StartingPoint): Manua
             send?.({ type: 'goTo', page: wanted });
         },
         find,
+        parts,
         outline: entries,
         ...bookmarks,
         downloadStatus,

@@ -21,7 +21,7 @@ async function startingPointOf({ manual, latest }: OpenManual, link: Link | unde
     const { revision = latest.sha256, find } = link;
     const page = await followLinkedPage(manual, revision, link.page);
     if (!page) return { page: 1, find, missed: { page: link.page, wantedBy: 'link' } };
-    return revision === manual.sha256 ? { ...link, page } : { page, find };
+    return revision === manual.sha256 ? { ...link, page } : { page, find, part: link.part };
 }
 
 /** Where to open the revision that is shown. `key` changes whenever the reader should start afresh. */

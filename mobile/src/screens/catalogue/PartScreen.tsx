@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Callout } from '../../components/Callout';
+import { ShowOnDrawing } from '../../components/drawings/ShowOnDrawing';
 import { IconButton } from '../../components/IconButton';
 import { PartManualMentions } from '../../components/manuals/PartManualMentions';
 import { FitVerdict } from '../../components/machines/FitVerdict';
@@ -54,6 +55,7 @@ export function PartScreen({ route }: ScreenProps<'Part'>): ReactElement {
                         <PartAvailability part={part} />
                         <ListedInstead part={part} />
                         {part.active && <QuotePartButton part={part} />}
+                        <ShowOnDrawing partId={part.id} isInManuals={part.manualMentions.length > 0} />
                         <SpinPreview part={part} />
                         {part.isSummary ? (
                             awaitedDetails

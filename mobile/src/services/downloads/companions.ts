@@ -1,9 +1,11 @@
 // What the server reads from a manual's file is kept beside it, and fetched again when the server has read it anew.
+import { getManualDiagrams } from '@contract/diagrams.contract';
 import { getManualLinks, getManualText, type Manual } from '@contract/manuals.contract';
 import isEqual from 'lodash/isEqual';
 
 import { callApi } from '../api.service';
 import type { SendOptions } from '../apiClient';
+import { allEnded, fetchScansAndThumbnails, listHeldDrawings } from './downloadedDrawings';
 import { dropIndex } from './downloadIndex';
 import { type Companions, readCompanion, writeCompanion } from './manualFolder';
 
@@ -14,7 +16,8 @@ type Source<Content> = (id: string, options: SendOptions) => Promise<[sha256: st
 
 const SOURCES: { [Name in ServedName]: Source<Companions[Name]> } = {
     texts: (id, options) => callApi(getManualText, { params: { id } }, options).then((it) => [it.sha256, it.pages]),
-    links: (id, options) => callApi(getManualLinks, { params: { id } }, options).then((it) => [it.sha256, it.items])
+    links: (id, options) => callApi(getManualLinks, { params: { id } }, options).then((it) => [it.sha256, it.items]),
+    diagrams: (id, options) => callApi(getManualDiagrams, { params: { id } }, options).then((it) => [it.sha256, it])
 };
 
 /** False when the server has a newer revision, since it has companions only for its newest. */
@@ -22,6 +25,7 @@ export async function fetchCompanion(manual: Manual, name: ServedName, options: 
     const [sha256, content] = await SOURCES[name](manual.id, options);
     if (sha256 !== manual.sha256) return false;
     if (isEqual(content, await readCompanion(manual, name))) return true;
+    if ('scannedPages' in content) await listHeldDrawings(manual, content);
     await writeCompanion(manual, name, content);
     if (name === 'texts') await dropIndex(manual);
     return true;
@@ -29,8 +33,8 @@ export async function fetchCompanion(manual: Manual, name: ServedName, options: 
 
 export async function fetchCompanions(manual: Manual, signal?: AbortSignal): Promise<boolean> {
     const names = Object.keys(SOURCES) as ServedName[];
-    const fetches = names.map((name) => fetchCompanion(manual, name, { signal, timeoutMs: COMPANION_TIMEOUT_MS }));
-    // All must end before a failure is thrown, or a late write could follow the clean-up.
-    await Promise.allSettled(fetches);
-    return (await Promise.all(fetches)).every(Boolean);
+    const options = { signal, timeoutMs: COMPANION_TIMEOUT_MS };
+    const fetched = await allEnded(names.map((name) => fetchCompanion(manual, name, options)));
+    const diagrams = fetched.every(Boolean) && (await readCompanion(manual, 'diagrams'));
+    return diagrams ? fetchScansAndThumbnails(manual, diagrams, options) : false;
 }

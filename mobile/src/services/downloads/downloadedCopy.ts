@@ -1,3 +1,4 @@
+import type { ManualDiagrams, Scan } from '@contract/diagrams.contract';
 import type { Manual, ManualLink } from '@contract/manuals.contract';
 import once from 'lodash/once';
 
@@ -5,6 +6,7 @@ import { largeFiles } from '../../platform/largeFiles';
 import { useConnectionStore } from '../../stores/connection.store';
 import type { LocalManual } from '../../stores/downloads.store';
 import { fetchCompanion } from './companions';
+import { readHeldScan } from './downloadedDrawings';
 import { readCompanion } from './manualFolder';
 
 const FRESH_LINKS_TIMEOUT_MS = 3_000;
@@ -16,6 +18,11 @@ export interface DownloadedCopy {
     readRange(begin: number, end: number): Promise<Uint8Array<ArrayBuffer>>;
     links(): Promise<ManualLink[]>;
     texts(): Promise<string[]>;
+    /** Null for a download that has not been brought up to date since drawings were first read. */
+    diagrams(): Promise<ManualDiagrams | null>;
+    /** Asks the server for them again. */
+    renewDiagrams(): Promise<boolean>;
+    scan(page: number): Promise<Scan | undefined>;
     share(): Promise<void>;
 }
 
@@ -32,6 +39,9 @@ export function openCopy({ manual, localPath }: LocalManual): DownloadedCopy {
             return (await readCompanion(manual, 'links')) ?? [];
         },
         texts: async () => (await readCompanion(manual, 'texts')) ?? [],
+        diagrams: async () => (await readCompanion(manual, 'diagrams')) ?? null,
+        renewDiagrams: () => fetchCompanion(manual, 'diagrams', {}),
+        scan: (page) => readHeldScan(manual, page),
         share: () => largeFiles.sharePdf(localPath)
     };
 }

@@ -1,4 +1,5 @@
 // Each revision of a manual has its own folder, so an update never touches the copy that is being read.
+import type { ManualDiagrams } from '@contract/diagrams.contract';
 import type { Manual, ManualLink } from '@contract/manuals.contract';
 import { foldText } from '@contract/searchKey';
 
@@ -14,6 +15,7 @@ export interface Companions {
     checksums: string[];
     texts: string[];
     links: ManualLink[];
+    diagrams: ManualDiagrams;
 }
 
 export function folderOf({ id, sha256 }: Manual): string {

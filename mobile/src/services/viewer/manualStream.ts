@@ -1,7 +1,9 @@
+import { getManualScans, type Scan } from '@contract/diagrams.contract';
 import { pathOf } from '@contract/endpoint';
 import type { Manual } from '@contract/manuals.contract';
 import { getManualPageImage, type PageImageSize } from '@contract/viewer.contract';
 
+import { callApi } from '../api.service';
 import { failureOf } from '../apiClient';
 import { fetchBytes } from '../fetchBytes';
 
@@ -27,4 +29,10 @@ export function fetchPageImage(
 ): Promise<Uint8Array> {
     const path = pathOf(getManualPageImage, { params: { id, sha256, page }, query: { size } });
     return fetchBytes(path, { type: getManualPageImage.produces, signal, usesHttpCache: true });
+}
+
+export async function fetchScan({ id, sha256 }: Manual, page: number, signal: AbortSignal): Promise<Scan> {
+    const served = await callApi(getManualScans, { params: { id }, query: { from: page } }, { signal });
+    if (served.sha256 !== sha256 || !served.items[0]) throw new Error('The manual has been revised');
+    return served.items[0];
 }

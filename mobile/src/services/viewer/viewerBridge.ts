@@ -5,7 +5,8 @@ import attempt from 'lodash/attempt';
 import { readViewerAsset } from '../../platform/viewerAssets';
 import { base64Of } from '../../utils/base64';
 import { RequestFailure } from '../apiClient';
-import { fetchPageImage, fetchRange } from './manualStream';
+import type { DownloadedCopy } from '../downloads/downloadedCopy';
+import { fetchPageImage, fetchRange, fetchScan } from './manualStream';
 
 /** Few enough that a page's picture, which does not queue, finds room on a weak link. */
 export const RANGES_AT_ONCE = 3;
@@ -28,7 +29,7 @@ export type PageEvent = Exclude<PageMessage, { type: 'request' | 'unreadable' | 
 export interface BridgeEnds {
     manual: Manual;
     /** Asked at each read, so that a download that finishes takes over from the stream. */
-    localFile(): { readRange(begin: number, end: number): Promise<Uint8Array> } | undefined;
+    localFile(): Pick<DownloadedCopy, 'readRange' | 'scan'> | undefined;
     post(text: string): void;
     onEvent(event: PageEvent): void;
     onStatus(status: BridgeStatus): void;
@@ -80,8 +81,9 @@ export class ViewerBridge {
 
     private async answer(id: number, resource: Resource): Promise<void> {
         try {
-            // A picture only stands in for the page, so it is not worth a second try.
-            const reading = resource.kind === 'image' ? this.read(resource).catch(() => null) : this.persist(resource);
+            // The page can be read without its picture or its recognised words, so they are not worth a second try.
+            const isOptional = resource.kind === 'image' || resource.kind === 'scan';
+            const reading = isOptional ? this.read(resource).catch(() => null) : this.persist(resource);
             const data = await reading;
             if (data !== null && resource.kind !== 'bundle') this.hasShownContent = true;
             this.send({ type: 'reply', id, data });
@@ -123,6 +125,11 @@ export class ViewerBridge {
         if (resource.kind === 'bundle') return readViewerAsset(resource.name);
         if (resource.kind === 'image') {
             return base64Of(await fetchPageImage(manual, resource.page, resource.size, signal));
+        }
+        if (resource.kind === 'scan') {
+            return JSON.stringify(
+                (await localFile()?.scan(resource.page)) ?? (await fetchScan(manual, resource.page, signal))
+            );
         }
 
         const { begin, end } = resource;
