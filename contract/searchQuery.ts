@@ -56,13 +56,13 @@ function alphabetOf(text: string): string {
 }
 
 /** Everything one slip away: a character missed, added, changed, or swapped with the next. */
-function slipsOf(text: string, alphabet: string): string[] {
+function slipsOf(text: string, alphabetAt: (at: number) => string): string[] {
     const slips = new Set<string>();
     for (let at = 0; at <= text.length; at++) {
         const [before, after, rest] = [text.slice(0, at), text.slice(at), text.slice(at + 1)];
         slips.add(before + rest);
         slips.add(before + after.slice(1, 2) + after.slice(0, 1) + after.slice(2));
-        for (const character of alphabet) slips.add(before + character + after).add(before + character + rest);
+        for (const character of alphabetAt(at)) slips.add(before + character + after).add(before + character + rest);
     }
     slips.delete(text);
     return [...slips];
@@ -70,7 +70,8 @@ function slipsOf(text: string, alphabet: string): string[] {
 
 /** What a mistyped word may have been. Short words are left alone: one slip turns them into too many others. */
 export function typoFormsOf(word: string): string[] {
-    return /^\D{4,24}$/.test(word) ? slipsOf(word, alphabetOf(word)) : [];
+    const letters = alphabetOf(word);
+    return /^\D{4,24}$/.test(word) ? slipsOf(word, () => letters) : [];
 }
 
 /** "icemaker", "oring" and "spz1230" as two words. Two letters alone are too often a word by chance. */
@@ -83,8 +84,15 @@ export function splitFormsOf(word: string): string[][] {
     );
 }
 
-/** What a part number with one wrong character may have been, as search keys. */
-export function nearNumbersOf(query: string): string[] {
-    const key = searchKey(query);
-    return /^(?=.*\d).{5,20}$/.test(key) ? slipsOf(key, alphabetOf(key) + DIGITS) : [];
+/**
+ * What a part number with one wrong character may have been, as search keys. The `likely` ones are far fewer: they
+ * have no new letter between two digits.
+ */
+export function nearNumbersOf(key: string, extent: 'likely' | 'all' = 'all'): string[] {
+    if (!/^(?=.*\d).{5,20}$/.test(key)) return [];
+    const characters = alphabetOf(key) + DIGITS;
+    const isAmongDigits = (at: number): boolean => /^\d\d$/.test(key.charAt(at - 1) + key.charAt(at));
+    return slipsOf(key, (at) =>
+        extent === 'likely' && isAmongDigits(at) && at < key.length - 1 ? DIGITS : characters
+    );
 }

@@ -162,10 +162,7 @@ function easySlipsOf(key: string): string[] {
         );
 }
 
-/** Numbers and old numbers that are one slip away. */
-export async function addNearNumbers(list: HitList, key: string, also = ANY_PART): Promise<void> {
-    const slips = nearNumbersOf(key);
-    if (slips.length === 0) return;
+async function addSlips(list: HitList, key: string, slips: string[], also: Sql): Promise<void> {
     await list.take(
         sql`
             select p.id from json_each(${slips}) slip cross join ${CODED_PARTS}
@@ -176,4 +173,12 @@ export async function addNearNumbers(list: HitList, key: string, also = ANY_PART
                 min(c.kind), not ${list.fits}, min(c.key), p.id`,
         { kind: 'near_number', isKey: (other) => slips.includes(other) }
     );
+}
+
+/** Numbers and old numbers that are one slip away. Unlikely slips are tried only if no likely one finds a part. */
+export async function addNearNumbers(list: HitList, key: string, also = ANY_PART): Promise<void> {
+    const likely = nearNumbersOf(key, 'likely');
+    if (likely.length === 0) return;
+    await addSlips(list, key, [...likely, ...easySlipsOf(key)], also);
+    if (list.isEmpty) await addSlips(list, key, nearNumbersOf(key), also);
 }
