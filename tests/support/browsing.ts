@@ -106,3 +106,9 @@ export async function coldStartOffline(app: BrowserApp, server: { stop(): Promis
     await app.relaunch();
     await app.open(link);
 }
+
+/** Stops the plate reader's files being fetched in the middle of a timing. */
+export function withoutPlateReader({ context }: BrowserApp) {
+    const removed = JSON.stringify({ state: { files: null, wasRemoved: true }, version: 1 });
+    return context.addInitScript(`if (location.host) localStorage['plate-reader'] = ${JSON.stringify(removed)}`);
+}

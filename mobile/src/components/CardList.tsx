@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type Ref } from 'react';
+import { type ReactElement, type Ref, useDeferredValue } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { space } from '../constants/theme';
@@ -47,12 +47,14 @@ function MoreRows({ more, loadMore }: Partial<Paging>): ReactElement | null {
 /** A long list of cards, of which only those near the view are mounted. */
 export function CardList<Item>({ read, ...props }: CardListProps<Item>): ReactElement {
     const refreshControl = usePullToRefresh(read?.refresh);
+    // Rows out of sight are drawn in the background, after those in view.
+    const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
     return (
         <FlashList
             ItemSeparatorComponent={Gap}
             contentContainerStyle={styles.content}
             CellRendererComponent={ListCell}
-            drawDistance={DRAW_DISTANCE}
+            drawDistance={drawDistance}
             overrideProps={DRAW_IN_ONE_PASS}
             ListFooterComponent={<MoreRows more={read?.more} loadMore={read?.loadMore} />}
             keyboardShouldPersistTaps="handled"

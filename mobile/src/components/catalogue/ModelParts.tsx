@@ -1,5 +1,5 @@
 import type { FittedPart } from '@contract/catalogue.contract';
-import { memo, type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useDeferredValue, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { space } from '../../constants/theme';
@@ -57,6 +57,7 @@ export function ModelParts({ model, read }: ModelPartsProps): ReactElement {
             stickyIndices: headings.map(({ index }) => index)
         };
     }, [view.rows]);
+    const jumps = useDeferredValue(categories, []);
     const hasParts = (read.data?.parts.length ?? model.partCount) > 0;
 
     function showAll(): void {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 
 import { Callout } from '../../components/Callout';
 import { ShowOnDrawing } from '../../components/drawings/ShowOnDrawing';
@@ -26,6 +26,8 @@ import type { ScreenProps } from '../../navigation/params';
 export function PartScreen({ route }: ScreenProps<'Part'>): ReactElement {
     const read = usePart(route.params.id);
     const { data } = read;
+    // What lies below the first screenful is drawn in the background, so that the top takes touches sooner.
+    const showsDetails = useDeferredValue(true, false);
     const share = data && (
         <IconButton icon="share-outline" label={parts.share} onPress={() => void sharePartNumber(data)} />
     );
@@ -57,7 +59,7 @@ export function PartScreen({ route }: ScreenProps<'Part'>): ReactElement {
                         {part.active && <QuotePartButton part={part} />}
                         <ShowOnDrawing partId={part.id} isInManuals={part.manualMentions.length > 0} />
                         <SpinPreview part={part} />
-                        {part.isSummary ? (
+                        {!showsDetails ? null : part.isSummary ? (
                             awaitedDetails
                         ) : (
                             <>
