@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import '../App';
+import '../src/navigation/features';
 import { eraseFromDevice, watchHistoryOwner } from '../src/services/privacy/leaving.service';
 import { PUBLIC_KEYS } from '../src/services/privacy/publicData';
 import { createDeviceStore } from '../src/stores/deviceStore';

@@ -10,9 +10,13 @@ const stored = ({ page }: BrowserApp) => page.evaluate(() => JSON.stringify(loca
 
 async function undeclared({ page }: BrowserApp) {
     const keys = await page.evaluate(() => Object.keys(localStorage));
-    const folders: string[] = await page.evaluate(
-        'navigator.storage.getDirectory().then((top) => Array.fromAsync(top.keys()))'
-    );
+    const folders: string[] = await page.evaluate(`(async () => {
+        const filled = [];
+        for await (const [name, entry] of await navigator.storage.getDirectory()) {
+            if (entry.kind === 'file' || !(await entry.keys().next()).done) filled.push(name);
+        }
+        return filled;
+    })()`);
     return [
         ...keys.filter((key) => !PUBLIC_KEYS.includes(key.split('.')[0])),
         ...folders.filter((name) => !PUBLIC_FOLDERS.includes(name))

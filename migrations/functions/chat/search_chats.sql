@@ -36,7 +36,7 @@ begin
         select w.channel_id, w.seq, w.note_id, w.created_at, pattern
         from unnest(patterns[cardinality(indexed) + 1:]) pattern join written w on w.search_text like pattern
         where patterns <> indexed
-            and w.channel_id = any (array(select distinct channel_id from first_hits h where h.pattern = patterns[1]))
+            and w.channel_id in (select channel_id from first_hits h where h.pattern = patterns[1])
     )
     select distinct on (channel_id) channel_id, seq, note_id
     from hits

@@ -4,6 +4,8 @@ export const host = {
     /** The phone scales text by itself. */
     textScale: 1,
     canPullToRefresh: true,
+    /** Whether FlashList stays put as rows are added above. In a browser it loses its place if they are tall. */
+    keepsListPlace: true,
     /** Props that make a `Pressable` report a touch the moment it lands. */
     pressAtOnce: {},
     /** What comes before a screen's path in a link. */

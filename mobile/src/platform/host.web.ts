@@ -9,6 +9,7 @@ export const host: typeof Native.host = {
     // react-native-web sizes text in pixels, which would ignore the browser's font size setting.
     textScale: parseFloat(getComputedStyle(document.documentElement).fontSize) / 16,
     canPullToRefresh: false,
+    keepsListPlace: false,
     pressAtOnce: { delayPressIn: 0 },
     linkBase: 'app',
     savesData: () => (navigator as { connection?: { saveData: boolean } }).connection?.saveData ?? false,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import findLast from 'lodash/findLast';
-import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 
 import { useDebounced } from '../useDebounced';
 import type { ChatRow, OpenConversation } from './useConversation';
@@ -58,6 +58,15 @@ export function useMessageScroll(
         if (isAtLatest && !isSeeking) ref.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
     }
     useEffect(stayAtLatest, [isAtLatest, isSeeking, isLoaded, isSettled]);
+
+    // When older messages arrive above, the row that was first is put back where it stood.
+    const firstKey = useRef<string>(undefined);
+    useLayoutEffect(() => {
+        const index = rows.findIndex(({ key }) => key === firstKey.current);
+        firstKey.current = rows[0]?.key;
+        if (host.keepsListPlace || isAtLatest || index < 1) return;
+        void ref.current?.scrollToIndex({ index, viewOffset: lastOffset.current });
+    }, [rows, isAtLatest]);
 
     function reportShown(offset: number): void {
         const list = ref.current;
