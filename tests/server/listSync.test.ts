@@ -188,3 +188,21 @@ test('a list whose name another device took is kept with its items, and goes onc
         ['Van 1', 1]
     ]);
 });
+
+test('a quote that version 1.1 queued, with no lines, still goes, and only once if that version had sent it', async () => {
+    const account = await server.account();
+    const device = await deviceOf(account);
+    for (const name of ['Unsent', 'Answer lost']) {
+        const [id, { id: listId }] = [randomUUID(), await listOf(account, [parts[0].id], name)];
+        const payload = { listId, listName: name, itemCount: 1 };
+        const write = { id, kind: 'quote-request', lane: `list:${listId}`, payload, queuedAt: 1 };
+        await device.storage.setItem(`write:${account.user.id}:${id}`, JSON.stringify(write));
+        if (name !== 'Unsent') await account.api.post('/quote-requests').set('Idempotency-Key', id).send({ listId });
+    }
+    await (await device.launch()).sendAll();
+    expect(device.unsent).toEqual([]);
+    expect((await account.api.get('/requests')).body.items).toMatchObject([
+        { subject: 'Unsent', itemCount: 1 },
+        { subject: 'Answer lost' }
+    ]);
+});

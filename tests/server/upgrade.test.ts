@@ -50,6 +50,15 @@ test('manuals, covers and photos are still served', async () => {
     for (const file of before.files) await accounts.customer.api.get(file).expect(200);
 });
 
+test('its messages are found by the inbox search, and its answered requests keep their outcome', async () => {
+    const { api } = accounts.agent;
+    const [{ text }] = (await accounts.customer.api.get('/chat/messages')).body.items;
+    const q = text.split(' ').reverse().join(' ');
+    expect((await api.get('/chat/channels').query({ q })).body.items).toMatchObject([{ preview: { text } }]);
+    const { items } = (await api.get('/request-queue')).body;
+    expect(items).toContainEqual(expect.objectContaining({ status: 'identified', outcome: 'identified' }));
+});
+
 test('the conversation and the numbering of requests carry on', async () => {
     const chat = await connectChat(server.url, accounts.customer.token);
     expect(await chat.send({ text: 'Thank you' }).finally(chat.close)).toMatchObject({ message: { seq: 4 } });

@@ -79,7 +79,7 @@ export async function changeConversation(
         throw new Refusal(409, 'holder_changed', 'A colleague has just changed who holds this conversation.');
     }
     if (ifLastSeq !== undefined && ifLastSeq !== entry.lastSeq) {
-        throw new Refusal(409, 'new_message', 'A new message has just come. Read it first.');
+        throw new Refusal(409, 'new_message', 'There is a newer message. Read it first.');
     }
 
     if (assigneeId !== undefined) await assign(db, agentId, entry, assigneeId?.toLowerCase() ?? null);

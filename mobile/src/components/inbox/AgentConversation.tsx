@@ -83,6 +83,6 @@ const useStyles = themedStyles((palette) => ({
     panes: { flex: 1, flexDirection: 'row' },
     bar: { borderBottomWidth: 1, borderColor: palette.border },
     tags: { paddingHorizontal: space.md },
-    panel: { flexGrow: 0, width: 320, borderLeftWidth: 1, borderColor: palette.border },
+    panel: { flexGrow: 0, width: 300, borderLeftWidth: 1, borderColor: palette.border },
     panelContent: { gap: space.md, padding: space.md }
 }));

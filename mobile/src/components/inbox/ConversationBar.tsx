@@ -1,12 +1,10 @@
 import type { InboxEntry } from '@contract/inbox.contract';
 import { type ReactElement, useState } from 'react';
 
-import { useConversationState } from '../../hooks/chat/useChatClient';
 import { useConversationActions } from '../../hooks/chat/useInbox';
 import { useTeam } from '../../hooks/chat/useTeam';
 import { useUser } from '../../hooks/useUser';
 import { inbox } from '../../i18n/inbox';
-import { lastSeqOf } from '../../services/chat/transcript';
 import { Card } from '../Card';
 import { Chip, ChipRow } from '../Chip';
 import { ListRow } from '../ListRow';
@@ -52,8 +50,7 @@ function Colleagues({ holderId, onPick }: { holderId?: string; onPick(agentId: s
 /** Claim, hand over, resolve, snooze and label. */
 export function ConversationBar({ entry }: { entry: InboxEntry }): ReactElement {
     const user = useUser();
-    const lastSeqShown = useConversationState(entry.id, ({ messages }) => lastSeqOf(messages));
-    const actions = useConversationActions(entry, lastSeqShown);
+    const actions = useConversationActions(entry);
     const { isBusy, assign, setResolved, snooze } = actions;
     const [sheet, setSheet] = useState<'hand over' | 'snooze' | 'labels'>();
     const closeSheet = (): void => setSheet(undefined);

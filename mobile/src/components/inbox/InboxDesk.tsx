@@ -28,6 +28,6 @@ export function InboxDesk({ tab, openId, onOpen }: InboxListProps): ReactElement
 
 const useStyles = themedStyles((palette) => ({
     desk: { flex: 1, flexDirection: 'row', backgroundColor: palette.page },
-    list: { width: 400, borderRightWidth: 1, borderColor: palette.border },
+    list: { width: 360, borderRightWidth: 1, borderColor: palette.border },
     pane: { flex: 1, minWidth: 0, justifyContent: 'center' }
 }));

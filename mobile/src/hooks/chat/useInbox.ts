@@ -21,6 +21,7 @@ import { useDebounced } from '../useDebounced';
 import { type PagedRead, usePagedRead } from '../useRead';
 import { useUser } from '../useUser';
 import { useQueuedWrites } from '../useWrites';
+import { useChatClient } from './useChatClient';
 
 const SEARCH_DELAY_MS = 300;
 
@@ -72,7 +73,8 @@ export interface ConversationActions {
 }
 
 /** Each says what the agent was looking at, so that the server can refuse one that events have overtaken. */
-export function useConversationActions(entry: InboxEntry, lastSeqShown: number): ConversationActions {
+export function useConversationActions(entry: InboxEntry): ConversationActions {
+    const conversation = useChatClient()?.conversation(entry.id);
     const agentId = useUser()?.id;
     const { mutate: change, isPending } = useMutation({
         networkMode: 'always',
@@ -87,8 +89,8 @@ export function useConversationActions(entry: InboxEntry, lastSeqShown: number):
             if (isColleagues && !(await askToConfirm(inbox.takeQuestion(assignee.displayName)))) return;
             change({ assigneeId, ifAssigneeId: assignee?.id ?? null });
         },
-        setResolved: (resolved) => change({ resolved, ifLastSeq: resolved ? lastSeqShown : undefined }),
-        snooze: (snoozeUntil) => change({ snoozeUntil, ifLastSeq: snoozeUntil ? lastSeqShown : undefined }),
+        setResolved: (resolved) => change({ resolved, ifLastSeq: resolved ? conversation?.seenSeq : undefined }),
+        snooze: (snoozeUntil) => change({ snoozeUntil, ifLastSeq: snoozeUntil ? conversation?.seenSeq : undefined }),
         setLabel: (label, isOn) => change(isOn ? { addLabel: label } : { removeLabel: label })
     };
 }

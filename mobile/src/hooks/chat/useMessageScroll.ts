@@ -3,6 +3,7 @@ import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import findLast from 'lodash/findLast';
 import { type RefObject, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 
+import { host } from '../../platform/host';
 import { useDebounced } from '../useDebounced';
 import type { ChatRow, OpenConversation } from './useConversation';
 
@@ -70,8 +71,10 @@ export function useMessageScroll(
 
     function reportShown(offset: number): void {
         const list = ref.current;
-        if (!list || !isLoaded || isSeeking) return;
-        onShown?.(lastSeqAbove(list, rows, isAtLatest ? Infinity : offset + list.getWindowSize().height));
+        // On the way to the divider the list may stand anywhere, unless it has only just opened there.
+        const opensAtDivider = !isSettled && initialScrollIndex === dividerIndex;
+        if (!list || !isLoaded || (isSeeking && !opensAtDivider)) return;
+        onShown?.(lastSeqAbove(list, rows, isAtLatest && !isSeeking ? Infinity : offset + list.getWindowSize().height));
     }
     const reportWithoutScroll = useEffectEvent(() => reportShown(ref.current?.getAbsoluteLastScrollOffset() ?? 0));
     useEffect(() => reportWithoutScroll(), [rows, onShown, isAtLatest, isSeeking, isLoaded]);
