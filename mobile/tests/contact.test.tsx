@@ -9,6 +9,7 @@ const openURL = jest.spyOn(Linking, 'openURL');
 test.each([
     ['phone', '020 7946 0018', 'tel:02079460018'],
     ['phone', '+44 (0)20 7946-0018', 'tel:+442079460018'],
+    ['phone', '020 7946 0018 ext. 204', 'tel:02079460018,204'],
     ['email', 'van?cc=x@example.com', 'mailto:van%3Fcc%3Dx@example.com']
 ] as const)('a tap on the %s %s hands over %s', (kind, address, url) => {
     openURL.mockResolvedValueOnce(true);

@@ -147,6 +147,7 @@ export const queue = {
     status: 'Status',
     statusHint: 'The customer is notified of a new status. It cannot be moved back.',
     linkPart: 'Link a part',
+    partsOf: (model: string): string => `Parts of ${model}`,
     changePart: 'Change part',
     unlinkPart: 'Unlink',
     note: 'Note for the customer',

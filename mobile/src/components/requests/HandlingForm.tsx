@@ -10,13 +10,14 @@ import { Button } from '../Button';
 import { Callout } from '../Callout';
 import { PartCard } from '../catalogue/PartCard';
 import { HolderTag } from '../inbox/ConversationTags';
-import { PartPicker } from '../search/PartPicker';
 import { Section } from '../Section';
 import { Column, Row } from '../Stack';
 import { TextField } from '../TextField';
 import { ChoiceChips } from './ChoiceChips';
+import { RequestPartPicker } from './RequestPartPicker';
 
-function LinkedPart({ handling: { part, partError, edit } }: { handling: RequestHandling }): ReactElement {
+function LinkedPart({ request, handling }: { request: SupplierRequest; handling: RequestHandling }): ReactElement {
+    const { part, partError, edit } = handling;
     const [isPicking, setIsPicking] = useState(false);
     return (
         <Column>
@@ -32,7 +33,8 @@ function LinkedPart({ handling: { part, partError, edit } }: { handling: Request
                 {part && <Button title={queue.unlinkPart} look="plain" onPress={() => edit({ part: null })} />}
             </Row>
             <Callout message={partError} />
-            <PartPicker
+            <RequestPartPicker
+                request={request}
                 visible={isPicking}
                 onPick={(picked) => edit({ part: picked })}
                 onClose={() => setIsPicking(false)}
@@ -71,7 +73,7 @@ export function HandlingForm({ request }: { request: SupplierRequest }): ReactEl
                         </AppText>
                     )}
                 </Column>
-                {handling.canLinkPart && <LinkedPart handling={handling} />}
+                {handling.canLinkPart && <LinkedPart request={request} handling={handling} />}
                 <TextField
                     label={queue.note}
                     multiline

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import findLast from 'lodash/findLast';
-import { type RefObject, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { host } from '../../platform/host';
 import { useDebounced } from '../useDebounced';
@@ -12,6 +12,7 @@ const AT_LATEST_WITHIN = 80;
 const ROW_FOOT = 32;
 // For 100 ms after it has loaded, FlashList keeps returning to its starting row, and would undo a scroll of ours.
 const LIST_SETTLES_MS = 150;
+const PINNED_MS = 300;
 
 export interface ScrollPosition {
     isAtLatest: boolean;
@@ -21,7 +22,7 @@ export interface ScrollPosition {
 type List = FlashListRef<ChatRow>;
 type ScrollProps = Pick<
     FlashListProps<ChatRow>,
-    'onLoad' | 'onScroll' | 'onContentSizeChange' | 'initialScrollIndex'
+    'onLoad' | 'onScroll' | 'onContentSizeChange' | 'onCommitLayoutEffect' | 'initialScrollIndex'
 > & {
     ref: RefObject<List | null>;
 };
@@ -33,6 +34,12 @@ function lastSeqAbove(list: List, rows: ChatRow[], edge: number): number {
         return 'seq' in each && list.getFirstItemOffset() + y + height - ROW_FOOT <= edge;
     });
     return (row?.type === 'message' && row.seq) || 0;
+}
+
+/** How many times the rows from this one on would fill the list's window. */
+function screensBelow(list: List, index: number): number {
+    const height = list.getChildContainerDimensions().height - (list.getLayout(index)?.y ?? 0);
+    return (height - ROW_FOOT) / list.getWindowSize().height;
 }
 
 /**
@@ -60,21 +67,32 @@ export function useMessageScroll(
     }
     useEffect(stayAtLatest, [isAtLatest, isSeeking, isLoaded, isSettled]);
 
-    // When older messages arrive above, the row that was first is put back where it stood.
-    const firstKey = useRef<string>(undefined);
-    useLayoutEffect(() => {
-        const index = rows.findIndex(({ key }) => key === firstKey.current);
-        firstKey.current = rows[0]?.key;
-        if (host.keepsListPlace || isAtLatest || index < 1) return;
-        void ref.current?.scrollToIndex({ index, viewOffset: lastOffset.current });
-    }, [rows, isAtLatest]);
+    // While older messages are being measured above, the row that was first is put back where it stood.
+    const top = useRef<{ firstKey?: string; pin?: { key: string; offset: number; until: number } }>({});
+    function keepPlace(): void {
+        const { firstKey } = top.current;
+        top.current.firstKey = rows[0]?.key;
+        if (firstKey && firstKey !== rows[0]?.key) {
+            top.current.pin = { key: firstKey, offset: lastOffset.current, until: Date.now() + PINNED_MS };
+        }
+        const { pin } = top.current;
+        if (!pin || isAtLatest || Date.now() > pin.until) return;
+        const layout = ref.current?.getLayout(rows.findIndex(({ key }) => key === pin.key));
+        console.log(
+            'PIN',
+            layout?.y,
+            pin.offset,
+            ref.current?.getAbsoluteLastScrollOffset(),
+            ref.current?.getScrollableNode().scrollTop,
+            pin.until - Date.now()
+        );
+        if (layout) ref.current?.scrollToOffset({ offset: layout.y + pin.offset, animated: false });
+    }
 
     function reportShown(offset: number): void {
         const list = ref.current;
-        // On the way to the divider the list may stand anywhere, unless it has only just opened there.
-        const opensAtDivider = !isSettled && initialScrollIndex === dividerIndex;
-        if (!list || !isLoaded || (isSeeking && !opensAtDivider)) return;
-        onShown?.(lastSeqAbove(list, rows, isAtLatest && !isSeeking ? Infinity : offset + list.getWindowSize().height));
+        if (!list || !isLoaded || isSeeking) return;
+        onShown?.(lastSeqAbove(list, rows, isAtLatest ? Infinity : offset + list.getWindowSize().height));
     }
     const reportWithoutScroll = useEffectEvent(() => reportShown(ref.current?.getAbsoluteLastScrollOffset() ?? 0));
     useEffect(() => reportWithoutScroll(), [rows, onShown, isAtLatest, isSeeking, isLoaded]);
@@ -83,8 +101,7 @@ export function useMessageScroll(
         const list = ref.current;
         if (list && isAtLatest) {
             await list.scrollToIndex({ index: dividerIndex });
-            const unreadHeight = list.getChildContainerDimensions().height - (list.getLayout(dividerIndex)?.y ?? 0);
-            if (unreadHeight - list.getWindowSize().height > ROW_FOOT) onAtLatestChange(false);
+            if (screensBelow(list, dividerIndex) > 1) onAtLatestChange(false);
         }
         setReachedDivider(divider);
     });
@@ -100,7 +117,12 @@ export function useMessageScroll(
         listProps: {
             ref,
             initialScrollIndex,
-            onLoad: () => setIsLoaded(true),
+            onLoad() {
+                setIsLoaded(true);
+                // A few short messages are in sight already, and an agent may answer them at once.
+                if (ref.current && screensBelow(ref.current, dividerIndex) < 0.5) setReachedDivider(divider);
+            },
+            onCommitLayoutEffect: host.keepsListPlace ? undefined : keepPlace,
             onContentSizeChange: stayAtLatest,
             // Only scrolling up leaves the latest message. A new one or the keyboard moves the end away too, and must not.
             onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
