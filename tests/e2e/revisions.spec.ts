@@ -29,11 +29,16 @@ async function downloadFirstEdition(app: BrowserApp, server: TestServer) {
 
 test('a link opens the edition that it means, on the very line', async ({ app, server }) => {
     const part = await seedPart(server.db, { partNumber: 'NW-5500', replaces: ['OL-4400'] });
-    const first = await downloadFirstEdition(app, server);
+    const { id } = await downloadFirstEdition(app, server);
+    await app.open(`manuals/${id}?page=3`);
+    await app.button('Ask in chat').click();
+    const card = app.button(/Norvale manual, page 3/);
+    await expect(card).toBeVisible();
     await seedManual(server.runtime, { title, pages: SECOND_EDITION });
     const viewer = new ViewerPage(app);
 
     await test.step('a search hit streams the new edition', async () => {
+        await app.open('manuals');
         await app.field('Search manuals').fill('combi fault E42');
         await app.button(/Page 4.*E42 Contactor/).click();
         await viewer.expectPage(4);
@@ -58,8 +63,9 @@ test('a link opens the edition that it means, on the very line', async ({ app, s
         await expect(app.text('another edition')).toBeHidden();
     });
 
-    await test.step('a link made in the first edition follows its page', async () => {
-        await app.open(`manuals/${first.id}?page=3&revision=${first.sha256}`);
+    await test.step('a chat card from the first edition follows its page', async () => {
+        await app.open('chat');
+        await card.click();
         await viewer.expectPage(5);
     });
 });
