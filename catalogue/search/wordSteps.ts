@@ -82,10 +82,11 @@ interface NamedModels {
 
 async function modelsNamedIn({ db }: HitList, slots: Slot[], runs: Run[]): Promise<NamedModels[]> {
     const asked = runs.map((run) => [namingModel(run, slots), plateShapeOf(run.key), run.key]);
+    // Without json(), newer versions of SQLite take a subquery's result for plain text.
     const found = await sql`
         select json_group_array(json_array(
-            (select json_group_array(model_id) from model_keys where shape = c1 and key = c2 and not is_alias),
-            (select json_group_array(${idOf(sql`rowid`)}) from model_words(c0))
+            json((select json_group_array(model_id) from model_keys where shape = c1 and key = c2 and not is_alias)),
+            json((select json_group_array(${idOf(sql`rowid`)}) from model_words(c0)))
         )) as ids
         from (${selectRows(asked)})`.first<{ ids: string }>(db);
     const ids = JSON.parse(found?.ids ?? '[]') as NamedModels['groups'][];

@@ -1,14 +1,12 @@
 // The browser's copy of the catalogue. SQLite can reach the origin's private files only from a worker.
-import type { CatalogueDb, SqlValue } from '@catalogue/index';
-import startSqlite, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+import startSqlite, { type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
-import memoize from 'lodash/memoize';
 import once from 'lodash/once';
 
 import { type AskCopy, serveCopy } from '../src/platform/copyOperations';
+import { bindingOf } from './binding';
 
 const FILE = '/catalogue.db';
-const BATCH_SIZE = 2_000;
 const OPEN_ATTEMPTS = 30;
 const OPEN_PAUSE_MS = 100;
 
@@ -34,24 +32,6 @@ const openPool = once(async (): Promise<SAHPoolUtil | undefined> => {
     }
     return undefined;
 });
-
-function bindingOf(database: Database): CatalogueDb {
-    const prepared = memoize((text: string) => database.prepare(text));
-    return {
-        batchSize: BATCH_SIZE,
-        async query<Row>(text: string, parameters: SqlValue[]) {
-            const statement = prepared(text);
-            const rows: Row[] = [];
-            try {
-                if (parameters.length > 0) statement.bind(parameters);
-                while (statement.step()) rows.push(statement.get({}) as Row);
-            } finally {
-                statement.reset(true);
-            }
-            return rows;
-        }
-    };
-}
 
 const askCopy: AskCopy = serveCopy(async () => {
     const pool = await openPool();

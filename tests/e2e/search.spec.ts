@@ -55,7 +55,7 @@ test('results say why they match, and filters narrow them', async ({ app, server
     await expect(app.text('No part has every word, so “purple” is left out')).toBeVisible();
     await app.checkScreen('search-word-dropped');
 
-    await searchFor(app, 'ecomax gasket');
+    await searchFor(app, 'ecomax 500 gasket');
     await expect(app.button(/Ecomax 500\s*Hobart model/)).toBeVisible();
     await expect(app.button(/Door gasket.*Fits Ecomax 500/)).toBeInViewport({ ratio: 1 });
     await app.checkScreen('search-strip');

@@ -105,8 +105,8 @@ export function ModelParts({ model, read }: ModelPartsProps): ReactElement {
                         selected={inStockOnly}
                         onPress={() => view.setInStockOnly(!inStockOnly)}
                     />
-                    {categories.length > 1 &&
-                        categories.map(({ category, index }) => (
+                    {jumps.length > 1 &&
+                        jumps.map(({ category, index }) => (
                             <Chip
                                 key={index}
                                 text={category}

@@ -11,7 +11,7 @@ import { currentSession } from '../../stores/session.store';
 import { RequestFailure } from '../apiClient';
 import { queryClient } from '../queryCache.service';
 import type { PageParam } from '../reads.service';
-import { onCopyChange } from './copy.service';
+import { onCopyChange, reportCopyFailure } from './copy.service';
 
 /** Long enough for an answer that was fetched at touch-down to reach its screen. */
 const HANDOVER_MS = 3_000;
@@ -62,7 +62,12 @@ export const isFed = ({ status, hold }: CopyState): boolean =>
 const isFedNow = (): boolean => currentSession() !== null && isFed(useCopyStore.getState());
 
 async function askDevice<Answer>(read: CatalogueRead<Answer>, page: PageParam): Promise<CopyAnswer<Answer>> {
-    const [{ holds }, answer] = await Promise.all([askCopy('copyState'), read.fromCopy(page)]);
+    const [{ holds }, answer] = await Promise.all([askCopy('copyState'), read.fromCopy(page)]).catch(
+        (error: unknown) => {
+            reportCopyFailure(error);
+            throw error;
+        }
+    );
     return answer === null
         ? { answer: undefined, coverage: 'partial' }
         : { answer, coverage: read.coverageOf(answer, holds) };

@@ -57,14 +57,14 @@ export async function writeToCopy(records: Answer, askedAt: number): Promise<voi
     announceCopyChange();
 }
 
-// A full disk fails every write, and the screens then work from the server.
-const reportOnce = once(reportCrash);
+/** When the copy fails, as on a full disk, screens work from the server and hide the fault. Once is enough to hear of it. */
+export const reportCopyFailure = once(reportCrash);
 
 /** Writes an answer's parts, models and makers to the copy. `callApi` does so by itself; call it for what comes by socket. */
 export function keepAnswer(answer: unknown, askedAt = Date.now()): void {
     const records = recordsIn(answer);
     const { manufacturers, models, parts } = records;
-    if (manufacturers.length + models.length + parts.length > 0) writeToCopy(records, askedAt).catch(reportOnce);
+    if (manufacturers.length + models.length + parts.length > 0) writeToCopy(records, askedAt).catch(reportCopyFailure);
 }
 
 let batch: { ids: string[]; parts: Promise<Record<string, PartSummary>> } | undefined;
