@@ -16,6 +16,8 @@ import { useConnectionStore } from '../src/stores/connection.store';
 import { useOverlaysStore } from '../src/stores/overlays.store';
 import { type Answer, answerWith, answerWithJson, cutOff, installPhoneFetch } from './support/nativeFetch';
 
+jest.mock('../src/services/connection.service');
+
 const mockPosted: any[] = [];
 jest.mock('react-native-webview/lib/RNCWebViewNativeComponent', () => ({
     __esModule: true,

@@ -11,6 +11,9 @@ export const test = journey.extend<{ camera: ReturnType<typeof fakeCamera> }>({
     }
 });
 
+/** For an expectation that waits for a plate to be read, which takes a busy machine far longer than a phone. */
+export const WHILE_READING = { timeout: 60_000 };
+
 export const NO_CAMERA = { args: ['--use-fake-device-for-media-stream', '--deny-permission-prompts'] };
 
 export async function scanPicture(app: BrowserApp, buffer: Buffer) {

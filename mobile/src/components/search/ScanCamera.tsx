@@ -18,6 +18,8 @@ import { Column, Row } from '../Stack';
 
 // Shares of the lens's range. Zooming lets a phone read a small label from beyond its closest focus.
 const ZOOM_STEPS = [0, 0.2, 0.35];
+// A barcode has usually been read by then. Otherwise the plate reader starts, to be ready for the shutter.
+const BARCODE_AIMING_MS = 1_500;
 const MAX_CODE_LENGTH = 20;
 const CORNER = 36;
 const CORNER_LINE = 4;
@@ -79,6 +81,12 @@ export function ScanCamera({ isLive, scanner, onFailure }: ScanCameraProps): Rea
     const [zoomStep, setZoomStep] = useState(0);
     const isFullyZoomed = zoomStep === ZOOM_STEPS.length - 1;
     useEffect(() => prepareBarcodeDecoder(), []);
+    const { warmUp } = scanner.plate;
+    const mayBeAimingAtPlate = isLive && !scanner.list;
+    useEffect(() => {
+        const timer = mayBeAimingAtPlate ? setTimeout(warmUp, BARCODE_AIMING_MS) : undefined;
+        return () => clearTimeout(timer);
+    }, [mayBeAimingAtPlate, warmUp]);
 
     return (
         <View style={styles.camera}>

@@ -1,5 +1,5 @@
 import { getPlateReader, type PlateReading, type ReaderFiles } from '@contract/plateReader.contract';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { type PlateFailure, plates as copy } from '../../i18n/plates';
 import { photoFiles } from '../../platform/photoFiles';
@@ -9,7 +9,7 @@ import { photoAsBase64 } from '../../services/photos.service';
 import { fetchReader, keptReader, sizeOfReader } from '../../services/plates/readerFiles.service';
 import { useConnectionStore } from '../../stores/connection.store';
 import { askToConfirm } from '../../stores/overlays.store';
-import { usePlatePhoto } from '../../stores/plateReader.store';
+import { usePlatePhoto, usePlateReaderStore } from '../../stores/plateReader.store';
 import { formatBytes } from '../../utils/format';
 import { type ReaderFrame, useReaderPage } from './useReaderPage';
 
@@ -23,6 +23,8 @@ export interface PlateScan {
 export interface PlateScanner {
     scan: PlateScan | undefined;
     frame: ReaderFrame | undefined;
+    /** Starts the reader ahead of a photo, if it is on the device. */
+    warmUp(): void;
     read(photoUri: string): void;
     close(): void;
 }
@@ -52,6 +54,12 @@ export function usePlateScan(): PlateScanner {
     );
     useEffect(() => () => void (latest.current = undefined), []);
 
+    const { warmUp: startPage } = page;
+    const warmUp = useCallback(() => {
+        const { files } = usePlateReaderStore.getState();
+        if (files) startPage(files);
+    }, [startPage]);
+
     function show(next: PlateScan | undefined): void {
         latest.current = next;
         setScan(next);
@@ -59,7 +67,7 @@ export function usePlateScan(): PlateScanner {
 
     async function outcomeOf(started: PlateScan): Promise<PlateReading | PlateFailure> {
         const kept = await keptReader();
-        if (kept) page.warmUp(kept);
+        warmUp();
         const photo = await photoAsBase64(started.photoUri).catch(() => undefined);
         if (!photo) return 'notPicture';
         const files = kept ?? (await fetchReaderIfWanted());
@@ -76,5 +84,11 @@ export function usePlateScan(): PlateScanner {
         show({ ...started, ...(typeof outcome === 'string' ? { failure: outcome } : { reading: outcome }) });
     }
 
-    return { scan, frame: page.frame, read: (uri) => void read({ photoUri: uri }), close: () => show(undefined) };
+    return {
+        scan,
+        frame: page.frame,
+        warmUp,
+        read: (uri) => void read({ photoUri: uri }),
+        close: () => show(undefined)
+    };
 }

@@ -18,7 +18,6 @@ export interface ReaderFrame {
 }
 
 interface ReaderPage {
-    /** Starts the page while the photo is still being prepared. */
     warmUp(files: ReaderFiles): void;
     read(files: ReaderFiles, photo: string): Promise<PlateReading>;
     stop(): void;
@@ -55,9 +54,14 @@ function readerPage(showFrame: (frame?: ReaderFrame) => void): ReaderPage {
         return started;
     }
 
+    function running(files: ReaderFiles): ReaderLink {
+        if (!link || link.isClosed) link = start(files);
+        return link;
+    }
+
     async function read(files: ReaderFiles, photo: string): Promise<PlateReading> {
         stopSoon.cancel();
-        const used = (link ??= start(files));
+        const used = running(files);
         try {
             const reading = await used.read(photo);
             stopSoon();
@@ -69,7 +73,7 @@ function readerPage(showFrame: (frame?: ReaderFrame) => void): ReaderPage {
     }
 
     function warmUp(files: ReaderFiles): void {
-        link ??= start(files);
+        running(files);
         stopSoon();
     }
 
@@ -77,8 +81,8 @@ function readerPage(showFrame: (frame?: ReaderFrame) => void): ReaderPage {
 }
 
 /**
- * The reader starts with the first photo. WebAssembly never shrinks its memory, so the page is ended when the screen is
- * left or stands idle. The screen must draw `frame` while there is one.
+ * WebAssembly never shrinks its memory, so the reader's page is ended when the screen is left or stands idle.
+ * The screen must draw `frame` while there is one.
  */
 export function useReaderPage(): Omit<ReaderPage, 'stop'> & { frame: ReaderFrame | undefined } {
     const [frame, setFrame] = useState<ReaderFrame>();

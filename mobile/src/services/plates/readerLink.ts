@@ -21,14 +21,14 @@ export interface ReaderEnds {
 
 /** The app's side of the bridge to one reader page. Once anything has failed, every reading fails. */
 export class ReaderLink {
+    isClosed = false;
     private hear: (message: ReaderMessage) => void = noop;
-    private isClosed = false;
     /** The page takes one thing at a time. */
     private lastTurn: Promise<unknown>;
 
     constructor(private readonly ends: ReaderEnds) {
         this.lastTurn = this.load();
-        this.lastTurn.catch(noop);
+        this.lastTurn.catch(() => this.close());
     }
 
     /** Takes a JPEG in base64. */
