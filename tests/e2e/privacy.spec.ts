@@ -1,7 +1,7 @@
 import { PUBLIC_FOLDERS, PUBLIC_KEYS } from '../../mobile/src/services/privacy/publicData';
 import { type BrowserApp, DESK } from '../support/browserApp';
 import { seedPart } from '../support/catalogue';
-import { filter, inLog, say, sendPhoto, writeAs } from '../support/chatJourney';
+import { filter, inLog, sendPhoto, writeAs } from '../support/chatJourney';
 import { expect, test } from '../support/journey';
 import { listOf, submitPartId } from '../support/requests';
 import deviceOfVersion1 from '../fixtures/device-1.1.0.json';

@@ -141,7 +141,7 @@ export const queue = {
     overtaken: (status: string, part: string | undefined, note: string | null): string =>
         `A colleague saved this request while you were working on it. It is now ${status}` +
         `${part ? `, with ${part} linked` : ''}${note ? `, and its note reads “${note}”` : ''}. ` +
-        'Your changes are still here. Check them, then save again to replace theirs.',
+        'Yours was not saved. What you typed is still here, and saving again replaces theirs.',
     handling: 'Request Handling',
     handle: 'Our answer',
     status: 'Status',

@@ -112,7 +112,7 @@ export function useRequestHandling(request: SupplierRequest): RequestHandling {
         isSaving: isPending,
         partError,
         failure: partError || error?.status === 409 ? undefined : error?.message,
-        isOvertaken: isOvertaken && hasChanges,
+        isOvertaken,
         setHeld: (isHeld) => mutate({ isHeld }, { onError: showFailure }),
         // What was typed while it saved is kept.
         save: () => mutate(body, { onSuccess: () => setDraft((latest) => (latest === draft ? {} : latest)) })
