@@ -5,12 +5,13 @@ import { type Form, FORMS, type KnownWord, type Slot, type Wording } from './wor
 export type Scope = 'name' | 'maker' | 'details';
 
 const WRITTEN_OUT: Form[] = ['literal', 'spelling', 'abbreviation'];
-export const WHOLE_WORDS: Form[] = [...WRITTEN_OUT, 'synonym'];
+export const WHOLE_WORDS: Form[] = [...WRITTEN_OUT, 'synonym', 'paraphrase'];
 
 // The forms allowed at each stage. Within a stage the thing itself comes first, so "Wheels" is before "Wheel bracket".
 const STAGES: (readonly Form[])[][] = [
     [['literal'], ['literal', 'spelling']],
     [WRITTEN_OUT],
+    [[...WRITTEN_OUT, 'synonym']],
     [WHOLE_WORDS],
     [[...WRITTEN_OUT, 'beginning']],
     [[...WHOLE_WORDS, 'beginning']],
@@ -23,7 +24,7 @@ function termIn(field: string, { word, isOpen }: KnownWord): string {
 }
 
 function wordIn(scope: Scope, known: KnownWord, form: Form): string | null {
-    const makerIds = scope === 'name' || form === 'synonym' ? [] : known.makerIds;
+    const makerIds = scope === 'name' || form === 'synonym' || form === 'paraphrase' ? [] : known.makerIds;
     const fields = scope === 'details' ? [FIELD.maker, FIELD.fittedMaker] : [FIELD.maker];
     return either([
         known.names > 0 ? termIn(FIELD.name, known) : null,
@@ -36,15 +37,15 @@ function wordingsIn(forms: readonly Form[], { wordings }: Slot): Wording[] {
     return wordings.filter(({ form }) => forms.includes(form));
 }
 
+/** The halves of a word count only in a name. "Gas" and "kit" somewhere in the details are no "gaskit". */
+function having({ form, words }: Wording, scope: Scope): string | null {
+    const isSplit = form === 'spelling' && words.length > 1;
+    return every(words.map((word) => wordIn(isSplit ? 'name' : scope, word, form)));
+}
+
 /** Matches the parts that have every slot. */
 export function havingAll(slots: Slot[], scope: Scope, forms: readonly Form[] = FORMS): string | null {
-    return every(
-        slots.map((slot) =>
-            either(
-                wordingsIn(forms, slot).map(({ form, words }) => every(words.map((word) => wordIn(scope, word, form))))
-            )
-        )
-    );
+    return every(slots.map((slot) => either(wordingsIn(forms, slot).map((wording) => having(wording, scope)))));
 }
 
 /** Matches the parts that are the thing that a slot names. */

@@ -69,11 +69,12 @@ function explainWords({ kind, model }: Reason, slots: Slot[], part: PartSummary)
     // Both halves of "micro switch" become "microswitch".
     const textOf = (some: Sighting[]): string =>
         [...new Set(some.flatMap(({ text, form }) => (form === 'literal' ? text : text.split(' '))))].join(' ');
-    const reworded = has('spelling', 'typo', 'synonym') ? textOf(sightings) : null;
+    const reworded = has('spelling', 'typo', 'synonym', 'paraphrase') ? textOf(sightings) : null;
     if (kind === 'model') return { match: { kind, detail: null }, reworded };
     if (kind === 'description')
         return { match: { kind, detail: textOf(sightings.filter((it) => it.isInDetails)) }, reworded };
-    if (reworded) return { match: { kind: has('synonym') ? 'synonym' : 'spelling', detail: reworded }, reworded };
+    if (reworded)
+        return { match: { kind: has('synonym', 'paraphrase') ? 'synonym' : 'spelling', detail: reworded }, reworded };
     return { match: { kind: kind === 'name' && has('beginning') ? 'name_prefix' : kind, detail: null }, reworded };
 }
 

@@ -10,8 +10,8 @@ import { type QueryWord, runsOf } from './query';
 const MAX_COMPLETIONS = 60;
 const MIN_BEGINNING_LENGTH = 2;
 
-/** The ways in which a part may have a word, closest first. */
-export const FORMS = ['literal', 'spelling', 'abbreviation', 'synonym', 'beginning', 'typo'] as const;
+/** The ways in which a part may have a word, closest first. A paraphrase is a synonym of several words together. */
+export const FORMS = ['literal', 'spelling', 'abbreviation', 'synonym', 'paraphrase', 'beginning', 'typo'] as const;
 export type Form = (typeof FORMS)[number];
 
 /** A word of the catalogue, and how many parts have it in each field. */
@@ -45,8 +45,13 @@ interface Guess {
 const guessed = (form: Form, phrases: string[][]): Guess[] => phrases.map((words) => ({ form, words }));
 const alone = (words: string[]): string[][] => words.map((word) => [word]);
 
-/** For each word, the synonyms of every phrase that it is in. */
-async function synonymsOf(db: CatalogueDb, words: QueryWord[]): Promise<string[][]> {
+interface Synonyms {
+    ofWord: string[];
+    /** Of every longer phrase that the word is in. */
+    ofPhrases: string[];
+}
+
+async function withSynonyms(db: CatalogueDb, words: QueryWord[]): Promise<(QueryWord & Synonyms)[]> {
     const phrases = runsOf(words).map((run) => ({ ...run, key: termKey(run.key) }));
     const added = await sql`
         select key, terms from synonyms where key in ${anyOf(phrases.map(({ key }) => key))}`.all<{
@@ -57,9 +62,10 @@ async function synonymsOf(db: CatalogueDb, words: QueryWord[]): Promise<string[]
         ...tradeSynonymsOf(key),
         ...added.filter((row) => row.key === key).flatMap(({ terms }) => JSON.parse(terms) as string[])
     ];
-    return words.map((_, place) => [
-        ...new Set(phrases.filter(({ from, to }) => from <= place && place < to).flatMap(({ key }) => termsFor(key)))
-    ]);
+    return words.map((word, place) => {
+        const around = phrases.filter(({ from, to }) => from <= place && place < to && to - from > 1);
+        return { ...word, ofWord: termsFor(termKey(word.text)), ofPhrases: around.flatMap(({ key }) => termsFor(key)) };
+    });
 }
 
 function withPlurals(term: string): string[][] {
@@ -69,10 +75,9 @@ function withPlurals(term: string): string[][] {
 }
 
 function guessesFor(
-    { text, kind }: QueryWord,
+    { text, kind, ofWord, ofPhrases }: QueryWord & Synonyms,
     before: QueryWord | undefined,
-    after: QueryWord | undefined,
-    synonyms: string[]
+    after: QueryWord | undefined
 ): Guess[] {
     // "PT 100" may be written PT100, but 1 and 2 are not 12.
     const canJoin = (other?: QueryWord): other is QueryWord =>
@@ -86,9 +91,10 @@ function guessesFor(
         ]),
         ...guessed(
             'abbreviation',
-            synonyms.filter((term) => term.startsWith(text) && !term.includes(' ')).flatMap(withPlurals)
+            ofWord.filter((term) => term.startsWith(text) && !term.includes(' ')).flatMap(withPlurals)
         ),
-        ...guessed('synonym', synonyms.flatMap(withPlurals))
+        ...guessed('synonym', ofWord.flatMap(withPlurals)),
+        ...guessed('paraphrase', ofPhrases.flatMap(withPlurals))
     ];
 }
 
@@ -153,11 +159,9 @@ function wordingsOf(guesses: Guess[], known: Map<string, KnownWord>): Wording[] 
     return wordings;
 }
 
-export async function slotsFor(db: CatalogueDb, words: QueryWord[]): Promise<Slot[]> {
-    const synonyms = await synonymsOf(db, words);
-    const guesses = words.map((word, place) =>
-        guessesFor(word, words[place - 1], words[place + 1], synonyms[place] ?? [])
-    );
+export async function slotsFor(db: CatalogueDb, typed: QueryWord[]): Promise<Slot[]> {
+    const words = await withSynonyms(db, typed);
+    const guesses = words.map((word, place) => guessesFor(word, words[place - 1], words[place + 1]));
     const { known, between } = await lookUp(
         db,
         guesses.flat().flatMap((guess) => guess.words),
@@ -177,7 +181,7 @@ export async function slotsFor(db: CatalogueDb, words: QueryWord[]): Promise<Slo
                 words: [{ word: word.text, names: 1, heads: 1, details: 1, makerIds, isOpen }]
             });
         }
-        return { ...word, wordings, isTradeTerm: (synonyms[place] ?? []).length > 0 };
+        return { ...word, wordings, isTradeTerm: word.ofWord.length + word.ofPhrases.length > 0 };
     });
 }
 

@@ -34,6 +34,7 @@ const NAMES = [
     'Thermostat knob',
     'Status lamp',
     'Control PCB',
+    'Controller',
     'VALVE,SOLENOID ASSY',
     'Pre-rinse faucet',
     'Foil tape',
@@ -83,7 +84,7 @@ beforeAll(async () => {
             ...['741', '746', '749'].map((digits) => ({ partNumber: `NV-${digits}`, name: 'Fan motor' })),
             { partNumber: 'ТЭН-100', name: 'Coil' },
             { partNumber: 'КЭН-100', name: 'Coil' },
-            { partNumber: 'АВ-5501', name: 'Hinge' },
+            { partNumber: 'АВ-5501', name: 'Hinge kit', description: 'For gas oven doors' },
             ...NAMES.map((name, place) => ({ partNumber: `Q${place}`, name }))
         ],
         synonyms: [['whatsit', 'dingbat holder']]
@@ -151,6 +152,7 @@ describe('words', () => {
         ['safety stat', 'Hi-limit thermostat', 'synonym hi limit thermostat'],
         ['solenoid valve assembly', 'VALVE,SOLENOID ASSY', 'synonym solenoid valve assy'],
         ['whatsits', 'Dingbat holder', 'synonym dingbat holder'],
+        ['door gaskit', 'Door gasket', 'spelling door gasket'],
         ['seal', 'Pump seal', 'name'],
         ['wheel', 'Lower basket wheels', 'name_prefix'],
         ['heat element', 'Heating element 1.5kW', 'name_prefix'],
