@@ -60,8 +60,8 @@ export function selectRows(rows: unknown[][]): Sql {
     return sql`select ${columns} from (select jsonb(value) as row from json_each(${rows}) limit -1 offset 0)`;
 }
 
-/** Selects `key` and `value`, four times as fast as rows. Keys may repeat, and hold only letters and digits. */
-export function selectPairs(pairs: [key: string, value: number][]): Sql {
+/** Selects `key` and `value`, four times as fast as rows. Keys may repeat, and must need no escaping in JSON. */
+export function selectPairs(pairs: [key: string, value: number | bigint][]): Sql {
     const members = pairs.map((pair) => `"${pair[0]}":${pair[1]}`);
     return sql`select key, value from json_each(${`{${members.join()}}`})`;
 }

@@ -53,6 +53,8 @@ const TABLES = [
 const SCHEMA = [
     ...TABLES.map((table) => `create table ${table}`),
     ...TEXT_INDEXES.map((name) => `create virtual table ${name} using ${TEXT_INDEX}`),
+    // Merging eight segments at a time, and not four, rewrites each entry fewer times during a build.
+    ...TEXT_INDEXES.map((name) => `insert into ${name} (${name}, rank) values ('automerge', 8)`),
     // Small pages let a search for a rare word and a common one skip most of the common one's entries.
     `insert into part_words (part_words, rank) values ('pgsz', 500)`,
     'create index models_in_order on models (maker_id, sort_key)',

@@ -84,14 +84,20 @@ export function readName(name: string): NameReading {
 
 // A row of a text index is numbered by its record's rank and then its id. The index therefore gives the shortest names
 // first, and a search stops at a full page however common its words are.
-const ID_BITS = new Sql('53');
+const ID_BITS = 53;
+const ID_SHIFT = new Sql(`<< ${ID_BITS}`);
 
+export function entryNumberOf(rank: number, id: number): number | bigint {
+    return rank === 0 ? id : (BigInt(rank) << BigInt(ID_BITS)) | BigInt(id);
+}
+
+/** The same in SQL. */
 export function entryOf(rank: Sql, id: Sql): Sql {
-    return sql`(((${rank}) << ${ID_BITS}) | (${id}))`;
+    return sql`(((${rank}) ${ID_SHIFT}) | (${id}))`;
 }
 
 export function idOf(entry: Sql): Sql {
-    return sql`(${entry} & ((1 << ${ID_BITS}) - 1))`;
+    return sql`(${entry} & ((1 ${ID_SHIFT}) - 1))`;
 }
 
 // Half of a rare ideograph is not text that SQLite can hold.

@@ -1,6 +1,6 @@
-import { type CatalogueDb, selectRows, Sql, sql } from '../database';
+import { type CatalogueDb, selectPairs, Sql, sql } from '../database';
 import type { TEXT_INDEXES } from '../schema';
-import { entryOf } from '../terms';
+import { entryNumberOf } from '../terms';
 
 /** Whether records are entering the indexes or leaving them. They leave under the terms that they entered with. */
 export type Change = 'add' | 'remove';
@@ -17,10 +17,11 @@ export async function changeTextIndex(
     const table = new Sql(index);
     // FTS5 writes a new segment whenever a row comes out of order.
     entries.sort((a, b) => a[1] - b[1] || a[0] - b[0]);
+    const pairs = entries.map(([id, rank, terms]): [string, number | bigint] => [terms, entryNumberOf(rank, id)]);
     await sql`
         insert into ${table} (${table}, rowid, terms)
-        select ${change === 'remove' ? 'delete' : null}, ${entryOf(sql`c1`, sql`c0`)}, c2
-        from (${selectRows(entries)})`.run(db);
+        select ${change === 'remove' ? 'delete' : null}, value, key
+        from (${selectPairs(pairs)})`.run(db);
 }
 
 /** For a table that is itself an index. `columns` are all of its columns. */
