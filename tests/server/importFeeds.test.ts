@@ -30,6 +30,19 @@ describe('stock', () => {
         expect(await valuesOf('select expected_date from stock where quantity = 0')).toEqual(['2099-05-01']);
     });
 
+    test('a restock clears the expected date, unless the file repeats one that is still to come', async () => {
+        const dated = (quantity: number) => [
+            `${STOCK},expected_date`,
+            `Norvale,A1,${quantity},2099-05-01`,
+            `Norvale,A2,${quantity},2025-05-01`
+        ];
+        await run('stock', [...dated(0), 'Norvale,A3,0,2099-05-01']);
+        await run('stock', dated(2));
+        await run('stock', [STOCK, 'Norvale,A3,2']);
+        const dates = await valuesOf('select expected_date from stock where quantity = 2 order by part_id');
+        expect(dates).toEqual(['2099-05-01', null, null]);
+    });
+
     test('rows that disagree are refused together', async () => {
         const { reasons } = await run('stock', [STOCK, 'Norvale,A1,12', 'Norvale,A2,1', 'norvale,a1,0']);
         const both = saying('"12" on line 2, "0" on line 4');

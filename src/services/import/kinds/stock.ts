@@ -94,6 +94,12 @@ export const stockKind = bulkKind({
             where not exists (select from stock where part_id = s.part_id)
             order by part_id`;
         const isAllKnown = (await rowsAffected(db, confirm)) === rowsTaken;
+        if (given.has('expected_date')) {
+            // A restock clears the date, but a file that repeats one still to come says that more is on order.
+            await sql`
+                update stock t set expected_date = s.expected_date from staged s
+                where t.part_id = s.part_id and s.expected_date > current_date and t.expected_date is null`.execute(db);
+        }
         return { changed: rows[0]?.changed ?? 0, added: isAllKnown ? 0 : await rowsAffected(db, insert) };
     }
 });
