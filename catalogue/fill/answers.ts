@@ -1,4 +1,6 @@
+import difference from 'lodash/difference';
 import isEmpty from 'lodash/isEmpty';
+import map from 'lodash/map';
 import omit from 'lodash/omit';
 import uniqBy from 'lodash/uniqBy';
 
@@ -12,8 +14,12 @@ import { removeModels, writeMakers, writeManuals, writeModels } from './names';
 import { removeParts, writeParts } from './parts';
 import { refreshPins } from './pins';
 
-// A server answers from its own copy, which may be this far behind the feed.
-const SERVER_LAG_MS = 2000;
+// A server answers from its own copy, which is minutes behind the feed after a large import. Only stock and `active`
+// are always current. The feed sends a change once, so a record that an answer set back would stay wrong for good.
+const SERVER_LAG_MS = 15 * 60_000;
+
+/** Over `copy`: the feed may have brought what the answering server did not yet know. */
+const isFeedAhead = (askedAt: number): Sql => sql`(progress is not null or applied_at > ${askedAt - SERVER_LAG_MS})`;
 
 export type SeenPart = PartSummary &
     Partial<Pick<PartDetail, 'description' | 'barcodes' | 'imageUrls' | 'replaces' | 'models' | 'modelCount'>>;
@@ -27,31 +33,46 @@ export interface Answer {
     manuals?: Manual[];
     /** What a part leaves out stays as it is stored. */
     parts?: SeenPart[];
+    /** A poll. It is read from the database itself, and so is its `gone`. */
     stock?: PartStock[];
     /** The server says that these no longer exist. */
     gone?: { parts?: string[]; models?: string[] };
 }
 
-/** The records that the feed has not vouched for since the answer was asked for. */
+/** Those of the records that only the feed may change or remove. */
+async function leftToFeed(
+    db: CatalogueDb,
+    table: string,
+    ids: (string | number)[],
+    askedAt: number
+): Promise<number[]> {
+    if (ids.length === 0) return [];
+    const id = new Sql(table === 'stock' ? 'part_id' : 'id');
+    return sql`
+        select ${id} as id from ${new Sql(table)} record, copy
+        where ${id} in ${anyOf(ids.map(Number))} and record.pass is not null and ${isFeedAhead(askedAt)}`.ids(db);
+}
+
 async function newerThanFeed<Item extends { id: string }>(
     db: CatalogueDb,
     table: string,
     items: Item[],
     askedAt: number
 ): Promise<Item[]> {
-    if (items.length === 0) return [];
-    const fresher = await sql`
-        select id from ${new Sql(table)} record, copy
-        where id in ${anyOf(items.map(({ id }) => id))} and record.pass is not null
-            and (copy.progress is not null or applied_at > ${askedAt - SERVER_LAG_MS})`.ids(db);
-    const skipped = new Set(fresher.map(String));
-    return uniqBy(items, 'id').filter(({ id }) => !skipped.has(id));
+    const skipped = new Set(await leftToFeed(db, table, map(items, 'id'), askedAt));
+    return uniqBy(items, 'id').filter(({ id }) => !skipped.has(Number(id)));
 }
 
 async function keepNames(db: CatalogueDb, answer: Answer, parts: SeenPart[], askedAt: number): Promise<void> {
     const whole = answer.model ? [answer.model] : [];
-    const makers = [...(answer.manufacturers ?? []), ...whole.map(({ manufacturer }) => manufacturer)];
-    const models = [...(answer.models ?? []), ...whole, ...parts.flatMap((part) => part.models ?? [])];
+    const makers = map(whole, 'manufacturer');
+    const models: ModelSummary[] = [...whole];
+    // One that the feed has not sent may be one that it has deleted. A whole model is kept, since it may be pinned next.
+    const hasEveryName = await sql`select 1 from copy where holds is not null and ${isFeedAhead(askedAt)}`.first(db);
+    if (!hasEveryName) {
+        makers.push(...(answer.manufacturers ?? []));
+        models.push(...(answer.models ?? []), ...parts.flatMap((part) => part.models ?? []));
+    }
     const manuals = [...(answer.manuals ?? []), ...whole.flatMap((model) => model.manuals)];
 
     const named = uniqBy(
@@ -146,7 +167,8 @@ async function keepParts(
     const ids = [...figures.map(({ partId }) => Number(partId)), ...fitted];
     if (ids.length === 0) return;
 
-    const parts = new Map((await storedParts(db, ids)).map((part) => [part.id, part]));
+    const stored = new Map((await storedParts(db, ids)).map((part) => [part.id, part]));
+    const parts = new Map(stored);
     function change(id: string | number, edit: (part: StoredPart) => StoredPart): void {
         const part = parts.get(Number(id));
         if (part) parts.set(part.id, edit(part));
@@ -158,17 +180,16 @@ async function keepParts(
         for (const { id, note } of model.parts) change(id, (part) => withFit(part, model.id, note));
     }
 
+    for (const id of await leftToFeed(db, 'stock', ids, askedAt))
+        change(id, (part) => ({ ...part, ...stored.get(id), active: part.active }));
+
     // An answer that was overtaken by another still adds its details, but cannot bring a withdrawn part back.
     const fresher = await sql`
-        select id, active, stock.pass is not null as isFed from parts join stock on part_id = id, copy
+        select id, active from parts join stock on part_id = id, copy
         where id in ${anyOf(ids)}
-            and (seen_at between ${askedAt + 1} and ${Date.now()}
-                or (stock.pass is not null and applied_at > ${askedAt - SERVER_LAG_MS}))
-    `.all<{ id: number; active: number; isFed: number }>(db);
-    for (const { id, active, isFed } of fresher) {
-        if (isFed) parts.delete(id);
-        else change(id, (part) => ({ ...part, active: Boolean(active) }));
-    }
+            and (seen_at between ${askedAt + 1} and ${Date.now()} or (stock.pass is not null and applied_at > ${askedAt}))
+    `.all<{ id: number; active: number }>(db);
+    for (const { id, active } of fresher) change(id, (part) => ({ ...part, active: Boolean(active) }));
     await writeParts(db, [...parts.values()]);
 
     if (figures.length === 0) return;
@@ -178,15 +199,24 @@ async function keepParts(
         expectedDate,
         updatedAt && Date.parse(updatedAt)
     ]);
+    // The latest poll is right even if its figure is the older one, as it is after a restore.
+    const polled = anyOf(stock.map(({ partId }) => Number(partId)));
     await sql`
         insert into stock (part_id, quantity, expected_date, updated_at)
         select * from (${selectRows(rows)}) where exists (select 1 from parts where id = c0)
         on conflict do update
         set quantity = excluded.quantity, expected_date = excluded.expected_date, updated_at = excluded.updated_at
         where excluded.updated_at > coalesce(updated_at, 0) or (
-            coalesce(excluded.updated_at = updated_at, true) and part_id not in ${anyOf(fresher.map(({ id }) => id))}
+            (coalesce(excluded.updated_at = updated_at, true) or part_id in ${polled})
+            and part_id not in ${anyOf(map(fresher, 'id'))}
         )`.run(db);
     await sql`update stock set seen_at = max(coalesce(seen_at, 0), ${askedAt}) where part_id in ${anyOf(ids)}`.run(db);
+}
+
+async function removeGone(db: CatalogueDb, { gone = {}, stock }: Answer, askedAt: number): Promise<void> {
+    const [parts, models] = [map(gone.parts, Number), map(gone.models, Number)];
+    await removeParts(db, stock ? parts : difference(parts, await leftToFeed(db, 'stock', parts, askedAt)));
+    await removeModels(db, difference(models, await leftToFeed(db, 'models', models, askedAt)));
 }
 
 /**
@@ -198,8 +228,7 @@ export function keepAnswer(db: CatalogueDb, answer: Answer, askedAt: number): Pr
         const parts = [...(answer.model?.parts ?? []), ...(answer.parts ?? [])];
         await keepNames(db, answer, parts, askedAt);
         await keepParts(db, answer, parts, askedAt);
-        await removeParts(db, (answer.gone?.parts ?? []).map(Number));
-        await removeModels(db, (answer.gone?.models ?? []).map(Number));
-        if (answer.model) await refreshPins(db);
+        await removeGone(db, answer, askedAt);
+        if (answer.model) await refreshPins(db, answer.model.id);
     });
 }

@@ -68,13 +68,19 @@ function partOf(row: FeedPage['parts'][number]): StoredPart {
     return Object.assign(facts, { replaces, models, notes, stockCode, modelCount: null });
 }
 
-async function writeStock(db: CatalogueDb, { stock, outside, confirmed }: FeedPage, pass: number): Promise<void> {
+async function writeStock(db: CatalogueDb, page: FeedPage, pass: number): Promise<void> {
+    const { stock, outside, confirmed, asOf } = page;
     if (stock.length > 0) {
+        // An answer brought a later figure while this page was on its way. The feed has yet to send that one.
+        const isOvertaken = sql`seen_at > (select applied_at from copy)
+            and updated_at > max(${Date.parse(asOf)}, coalesce(excluded.updated_at, 0))`;
         await sql`
             insert into stock (part_id, quantity, expected_date, updated_at, pass)
             select *, ${pass} from (${selectRows(stock)}) where exists (select 1 from parts where id = c0)
-            on conflict do update set quantity = excluded.quantity, expected_date = excluded.expected_date,
-                updated_at = excluded.updated_at, pass = excluded.pass`.run(db);
+            on conflict do update set pass = excluded.pass,
+                quantity = iif(${isOvertaken}, quantity, excluded.quantity),
+                expected_date = iif(${isOvertaken}, expected_date, excluded.expected_date),
+                updated_at = iif(${isOvertaken}, updated_at, excluded.updated_at)`.run(db);
     }
     if (outside.length > 0) await sql`update stock set pass = null where part_id in ${anyOf(outside)}`.run(db);
     const ranges = confirmedRanges(confirmed);
@@ -88,15 +94,16 @@ async function writeStock(db: CatalogueDb, { stock, outside, confirmed }: FeedPa
 
 /** Drops what a full pass did not send. A copy of chosen makers keeps the other parts that were seen or saved. */
 async function finishPass(db: CatalogueDb, pass: number, holding: Holding): Promise<void> {
+    for (const kind of FEED_KINDS.filter((other) => other !== 'parts')) {
+        await REMOVERS[kind](db, await sql`select id from ${new Sql(kind)} where pass is not ${pass}`.ids(db));
+    }
+    await refreshPins(db);
     const isKept = holding === 'all' ? sql`false` : IS_WANTED;
     await removeParts(
         db,
         await sql`select part_id as id from stock where pass is not ${pass} and not ${isKept}`.ids(db)
     );
     await sql`update stock set pass = null where pass <> ${pass}`.run(db);
-    for (const kind of FEED_KINDS.filter((other) => other !== 'parts')) {
-        await REMOVERS[kind](db, await sql`select id from ${new Sql(kind)} where pass is not ${pass}`.ids(db));
-    }
     for (const index of TEXT_INDEXES) await new Sql(`insert into ${index} (${index}) values ('optimize')`).run(db);
     await sql`update copy set holds = ${JSON.stringify(holding)}, progress = null`.run(db);
 }
@@ -105,7 +112,7 @@ async function finishPass(db: CatalogueDb, pass: number, holding: Holding): Prom
 export function applyPage(db: CatalogueDb, page: FeedPage, holding: Holding = 'all'): Promise<void> {
     return inTransaction(db, async () => {
         const [{ pass, progress } = { pass: 0, progress: null }] = await sql`
-            update copy set cursor = ${page.cursor}, pass = pass + ${Number(page.afresh)}, applied_at = ${Date.now()},
+            update copy set cursor = ${page.cursor}, pass = pass + ${Number(page.afresh)},
                 progress = iif(${Number(page.afresh)} or progress is not null, ${page.progress ?? 1}, null),
                 as_of = coalesce(${page.more ? null : page.asOf}, as_of)
             returning pass, progress`.all<{ pass: number; progress: number | null }>(db);
@@ -116,15 +123,12 @@ export function applyPage(db: CatalogueDb, page: FeedPage, holding: Holding = 'a
         await writeParts(db, page.parts.map(partOf));
         for (const kind of FEED_KINDS) if (page.deleted[kind].length > 0) await REMOVERS[kind](db, page.deleted[kind]);
         await writeStock(db, page, pass);
-        await removeParts(
-            db,
-            await sql`select part_id as id from stock where part_id in ${anyOf(page.outside)} and not ${IS_WANTED}`.ids(
-                db
-            )
-        );
-        if (page.more) return;
-        await refreshPins(db);
-        if (progress !== null) await finishPass(db, pass, holding);
+        await sql`update copy set applied_at = ${Date.now()}`.run(db);
+        // Until a full pass ends, the copy must go on holding all that `holds` says.
+        if (progress !== null) return page.more ? undefined : finishPass(db, pass, holding);
+        const unwanted = sql`select part_id as id from stock where part_id in ${anyOf(page.outside)} and not ${IS_WANTED}`;
+        await removeParts(db, await unwanted.ids(db));
+        if (!page.more) await refreshPins(db);
     });
 }
 

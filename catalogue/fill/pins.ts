@@ -10,8 +10,10 @@ async function writePin(db: CatalogueDb, modelId: number): Promise<void> {
     if (listed) await replaceRows(db, 'pins', [[modelId, listed.model, listed.fits]]);
 }
 
-export async function refreshPins(db: CatalogueDb): Promise<void> {
-    for (const id of await sql`select model_id as id from pins`.ids(db)) await writePin(db, id);
+/** Only for models that are known to be listed still, since a deleted one loses its parts before it goes. */
+export async function refreshPins(db: CatalogueDb, modelId?: string): Promise<void> {
+    const which = modelId ? sql`model_id = ${modelId}` : sql`true`;
+    for (const id of await sql`select model_id as id from pins where ${which}`.ids(db)) await writePin(db, id);
 }
 
 /** The model must be in the copy already. */

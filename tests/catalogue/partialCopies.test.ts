@@ -105,6 +105,65 @@ it('keeps a pinned model and its parts when the model is deleted and the copy gi
     expect(await numbersFor(phone, 'pump')).toEqual(['P-100', 'P-200']);
 });
 
+it('keeps the parts of a pinned model whose deletion only a full pass shows', async () => {
+    const phone = await emptyCopy();
+    const model = (await readModel(server, '1'))!;
+    await keepAnswer(phone, { model }, 1);
+    await pinModel(phone, '1');
+    await applyPage(phone, { ...wholePage({ parts: SEED.parts.map((part) => ({ ...part, fits: [] })) }), more: true });
+    await keepAnswer(phone, { model: { ...model, id: '2', name: 'Wash 6', parts: [] } }, Date.now());
+    await applyPage(phone, feedPage({}));
+    expect(await readModel(phone, '1')).toMatchObject({ isUnlisted: true, parts: { length: 2 } });
+});
+
+it('holds every part until a pass for fewer makers has ended', async () => {
+    const phone = await copyOf(SEED);
+    await applyPage(phone, { ...wholePage({ parts: SEED.parts.slice(0, 2) }), more: true }, ['1']);
+    await applyPage(phone, feedPage({ outside: [3], more: true }), ['1']);
+    expect([(await copyState(phone)).holds, await numbersFor(phone, 'booster')]).toEqual(['all', ['P-300']]);
+    await applyPage(phone, feedPage({}), ['1']);
+    expect([(await copyState(phone)).holds, await numbersFor(phone, 'booster')]).toEqual([['1'], []]);
+});
+
+describe('a server whose own copy is behind the feed', () => {
+    it('cannot remove what the feed has sent, though a poll can', async () => {
+        const phone = await copyOf(SEED);
+        await keepAnswer(phone, { gone: { parts: ['1'], models: ['1'] } }, Date.now() + MINUTE);
+        expect(await readModel(phone, '1')).toEqual(await readModel(server, '1'));
+        await keepAnswer(phone, { stock: [], gone: { parts: ['1'] } }, Date.now() + MINUTE);
+        expect(await readPart(phone, '1')).toBeNull();
+    });
+
+    it('cannot undo an edit or bring back a model, for as long as the feed is followed', async () => {
+        const phone = await copyOf({ parts: [{ partNumber: 'P-100', name: 'Waste pump' }] });
+        const outdated = { parts: [(await readPart(server, '1'))!] };
+        await keepAnswer(phone, outdated, Date.now() + MINUTE);
+        expect(await readPart(phone, '1')).toMatchObject({ name: 'Waste pump', replaces: [] });
+        expect(await readModel(phone, '1')).toBeNull();
+        await keepAnswer(phone, outdated, Date.now() + 60 * MINUTE);
+        expect(await readPart(phone, '1')).toEqual(outdated.parts[0]);
+    });
+});
+
+it('takes an older figure from the latest poll, as after a restore', async () => {
+    const guest = await emptyCopy();
+    await keepAnswer(guest, { parts: await readParts(server, [1]) }, 1);
+    await keepAnswer(guest, figure(2, STOCK_TAKEN_AT - MINUTE), 3);
+    await keepAnswer(guest, figure(4, STOCK_TAKEN_AT - 2 * MINUTE), 2);
+    expect(await readPart(guest, '1')).toMatchObject({ stock: { quantity: 2 } });
+});
+
+it('keeps a figure that overtook a slow page, but not against a page read after it', async () => {
+    const phone = await copyOf(SEED);
+    const pageAt = (at: number) =>
+        feedPage({ stock: [[1, 9, null, STOCK_TAKEN_AT]], asOf: new Date(at).toISOString() });
+    await keepAnswer(phone, figure(2, STOCK_TAKEN_AT + MINUTE), Date.now() + MINUTE);
+    await applyPage(phone, pageAt(STOCK_TAKEN_AT));
+    expect(await readPart(phone, '1')).toMatchObject({ stock: { quantity: 2 } });
+    await applyPage(phone, pageAt(STOCK_TAKEN_AT + 2 * MINUTE));
+    expect(await readPart(phone, '1')).toMatchObject({ stock: { quantity: 9 } });
+});
+
 it('keeps nothing of a page that fails', async () => {
     const phone = await copyOf(SEED);
     const isFull = (statement: string) => statement.includes('into stock');
