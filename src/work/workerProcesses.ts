@@ -68,7 +68,7 @@ export class WorkerProcesses<Task extends object> {
     private start(): ChildProcess {
         const child = fork(this.workerFile, [String(this.limits.maxMegabytes)], {
             // Otherwise glibc keeps the large blocks that a page's picture has freed.
-            env: { ...process.env, MALLOC_MMAP_THRESHOLD_: '131072' },
+            env: { ...process.env, MALLOC_MMAP_THRESHOLD_: '2000000' },
             serialization: 'advanced',
             stdio: ['ignore', 'ignore', 'inherit', 'ipc']
         });

@@ -4,7 +4,7 @@ import { BrowserApp, type LaunchOptions } from './browserApp';
 import { startTestServer, type TestServer } from './testServer';
 
 // The server's workers are TypeScript here, and inherit this.
-process.execArgv.push('--import', 'tsx');
+process.execArgv.push('--require', 'tsx/cjs');
 
 interface Fixtures {
     /** Set with `test.use`. */

@@ -15,6 +15,8 @@ export interface Callout extends Rect {
 
 /** With this share of the items called out in text, the picture is not read. */
 const ENOUGH_IN_TEXT = 0.6;
+/** A drawing with this many other callouts in text belongs to another table, so its picture is not read either. */
+const MAX_UNEXPECTED = 10;
 /** When this share of the callouts have a balloon or a leader, those without one are something else. */
 const HOUSE_STYLE_SHARE = 0.7;
 /** Page numbers and chapter tabs lie within this share of the page's edge. */
@@ -48,7 +50,8 @@ export async function calloutsOn(layout: PageLayout, picture: PagePicture, keys:
     });
     const found = [inHouseStyle(picture, commonestStyle(labels, expectedCount))];
 
-    if (expectedCount(found.flat()) < keys.size * ENOUGH_IN_TEXT) {
+    const inText = expectedCount(found.flat());
+    if (inText < keys.size * ENOUGH_IN_TEXT && labelCountOf(found.flat()) - inText < MAX_UNEXPECTED) {
         const taken = [...layout.tables.map(({ area }) => area), ...layout.texts.map((text) => grown(text, 2))].map(
             inPixels
         );

@@ -27,9 +27,9 @@ interface Match {
 const MAX_TABLE_PAGES = 6;
 const MAX_DRAWING_PAGES = 2;
 /** The share of a table's items that a page must call out to be its drawing. */
-const MIN_COVERAGE = { samePage: 0.2, otherPage: 0.35 };
-/** The share of a page's callouts that a table on another page must list. */
-const MIN_EXPLAINED = 0.7;
+const MIN_COVERAGE = { samePage: 0.2, otherPage: 0.35, pageAfter: 0.6 };
+/** The share of a page's callouts that its table must list. */
+const MIN_EXPLAINED = { samePage: 0.5, otherPage: 0.7 };
 /** Tables or drawings continue each other when they share fewer of their labels than this. */
 const MAX_REPEATED = 0.34;
 
@@ -80,10 +80,12 @@ async function drawnBeside(pages: Pages, page: number, rows: ListedRow[]): Promi
     const own = rowsOf(lists.flat(), page);
     const whole = await matchOf(pages, page, lists.length > 1 ? own : rows);
     if (calledOut([whole]).length < 2 || coverageOf({ ...whole, rows: own }) < MIN_COVERAGE.samePage) return [];
-    if (lists.length === 1) return [whole];
+    if (lists.length === 1) return explainedOf(whole) >= MIN_EXPLAINED.samePage ? [whole] : [];
     return shareAmong(lists, whole.callouts)
         .map((callouts, index) => ({ page, rows: rowsOf(lists[index] ?? [], page), callouts }))
-        .filter((match) => coverageOf(match) >= MIN_COVERAGE.otherPage && explainedOf(match) >= MIN_EXPLAINED);
+        .filter(
+            (match) => coverageOf(match) >= MIN_COVERAGE.otherPage && explainedOf(match) >= MIN_EXPLAINED.otherPage
+        );
 }
 
 /** The drawing on a page without tables, if it calls out items of the table that the `others` do not. */
@@ -94,9 +96,9 @@ async function drawnApart(pages: Pages, page: number, rows: ListedRow[], others:
     const { keyed } = await pages.layoutOf(page);
     const isItsDrawing =
         coverageOf(match) >= MIN_COVERAGE.otherPage &&
-        explainedOf(match) >= MIN_EXPLAINED &&
+        explainedOf(match) >= MIN_EXPLAINED.otherPage &&
         shareIn(calledOut([match]), calledOut(others)) < MAX_REPEATED &&
-        shareIn(calledOut([match]), keyed) < MIN_EXPLAINED;
+        shareIn(calledOut([match]), keyed) < MIN_EXPLAINED.otherPage;
     return isItsDrawing ? [match] : [];
 }
 
@@ -104,7 +106,7 @@ async function drawnApart(pages: Pages, page: number, rows: ListedRow[], others:
 async function drawnAfter(pages: Pages, page: number, rows: ListedRow[]): Promise<Match[]> {
     if ((await pages.layoutOf(page)).tables.length > 0) return [];
     const [match] = await drawnApart(pages, page, rows, []);
-    if (!match) return [];
+    if (!match || coverageOf(match) < MIN_COVERAGE.pageAfter) return [];
     const rival = { ...match, rows: await rowsFrom(pages, page + 1) };
     return coverageOf(match) * explainedOf(match) >= coverageOf(rival) * explainedOf(rival) ? [match] : [];
 }

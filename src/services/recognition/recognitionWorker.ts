@@ -11,6 +11,7 @@ import { serveTasks } from '../../work/serveTasks';
 import { calloutsOn } from '../diagrams/callouts';
 import type { PageLayout } from '../diagrams/pageLayout';
 import { openPdf, renderPixels } from '../manuals/pdfPages';
+import { unloadProseReader } from './engines';
 import { grown, type Rect, scaled } from './geometry';
 import { type PagePicture, thresholdOf } from './ink';
 import { readPage } from './pageReading';
@@ -24,12 +25,14 @@ export type RecognitionTask = PageWork & { file: string; page: number };
 const PIXELS_PER_POINT = 300 / 72;
 /** An A4 page at that resolution. A larger page is drawn more coarsely, so that memory stays bounded. */
 const MAX_PIXELS = 9_000_000;
+/** With both models loaded, there may be too little of the worker's memory left to draw in. */
+const MAX_BYTES_BEFORE_DRAWING = 470_000_000;
 /** Thin lines fade as a drawing shrinks, so they are darkened. */
 const THUMBNAIL = { side: 320, marginShare: 0.04, contrast: 1.6 };
 
 let opened: { file: string; pdf: PDFDocumentProxy } | undefined;
 /** A page is looked at again once the table after it has been read. */
-const pictures = new LRUCache<number, PagePicture>({ max: 3 });
+const pictures = new LRUCache<number, PagePicture>({ max: 4 });
 
 setFlagsFromString('--expose-gc');
 const collectGarbage = runInNewContext('gc') as () => void;
@@ -49,6 +52,7 @@ async function drawInGrey(pdf: PDFDocumentProxy, number: number): Promise<PagePi
 async function pictureOf(pdf: PDFDocumentProxy, number: number): Promise<PagePicture> {
     const kept = pictures.get(number);
     if (kept) return kept;
+    if (process.memoryUsage.rss() > MAX_BYTES_BEFORE_DRAWING) await unloadProseReader();
     const picture = await drawInGrey(pdf, number);
     pictures.set(number, picture);
     // Drawing leaves some 200 MB in canvases, which the collector does not count and would leave to pile up.
