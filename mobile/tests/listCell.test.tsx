@@ -4,16 +4,6 @@ import { Text } from 'react-native';
 import { CardList } from '../src/components/CardList';
 import { ListCell } from '../src/components/ListCell';
 
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-    const sized = (height: number) => () => ({ x: 0, y: 0, width: 360, height });
-    return {
-        ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-        measureParentSize: sized(700),
-        measureFirstChildLayout: sized(700),
-        measureItemLayout: sized(100)
-    };
-});
-
 const listOf = (data: string[]) => <CardList data={data} renderItem={({ item }) => <Text>{item}</Text>} />;
 
 test("a row's size that is reported after the list has become shorter is ignored", async () => {
