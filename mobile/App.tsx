@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -23,11 +23,10 @@ export function App(): ReactElement | null {
                     <KeyboardProvider>
                         <QueryClientProvider client={queryClient}>
                             <OfflineStrip />
-                            {/* Its own provider, so that screens leave no second gap for a status bar that the strip has cleared. */}
-                            <SafeAreaProvider>
+                            <View style={styles.screens}>
                                 <RootNavigator />
                                 <OverlayHost />
-                            </SafeAreaProvider>
+                            </View>
                         </QueryClientProvider>
                     </KeyboardProvider>
                 </SafeAreaProvider>
@@ -35,3 +34,5 @@ export function App(): ReactElement | null {
         </PaletteContext>
     );
 }
+
+const styles = StyleSheet.create({ screens: { flex: 1 } });

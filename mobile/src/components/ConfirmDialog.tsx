@@ -20,7 +20,7 @@ export function ConfirmDialog({
     const { title, message, confirmLabel, cancelLabel = common.cancel, destructive } = question;
     const styles = useStyles();
     return (
-        <ModalLayer label={title} onClose={() => onAnswer(false)}>
+        <ModalLayer staysOnTop label={title} onClose={() => onAnswer(false)}>
             <View style={styles.anchor}>
                 <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
                     <AppText variant="heading" role="heading" aria-level={2}>

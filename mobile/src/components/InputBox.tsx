@@ -1,7 +1,8 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { radius, space } from '../constants/theme';
+import { useAutoFocus } from '../hooks/useAutoFocus';
 import { themedStyles, usePalette } from '../hooks/usePalette';
 import { textStyles } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -23,11 +24,15 @@ export function InputBox({
     style,
     onFocus,
     onBlur,
+    ref,
     ...props
 }: InputBoxProps): ReactElement {
     const styles = useStyles();
     const palette = usePalette();
     const [isFocused, setIsFocused] = useState(false);
+    const input = useRef<TextInput>(null);
+    useImperativeHandle(ref, () => input.current as TextInput, []);
+    const autoFocus = useAutoFocus(input, props.autoFocus);
     return (
         <View style={[styles.box, isFocused && styles.focused, invalid && styles.invalid]}>
             {icon && <Icon name={icon} size={20} ink="quiet" />}
@@ -37,6 +42,8 @@ export function InputBox({
                 placeholderTextColor={palette.quiet}
                 maxFontSizeMultiplier={2}
                 {...props}
+                ref={input}
+                autoFocus={autoFocus}
                 style={[styles.input, props.multiline && styles.multiline, style]}
                 onFocus={(event) => {
                     setIsFocused(true);

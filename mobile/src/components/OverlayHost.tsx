@@ -1,23 +1,19 @@
-import { type ReactElement, useEffect, useId } from 'react';
+import type { ReactElement } from 'react';
 
+import { useScreenInsets } from '../hooks/useScreenInsets';
+import { useLayersStore } from '../stores/layers.store';
 import { useOverlaysStore } from '../stores/overlays.store';
 import { ConfirmDialog } from './ConfirmDialog';
 import { ToastView } from './ToastView';
 
-/** Draws toasts and questions. Each modal holds one, since iOS shows nothing over a modal but its own children. */
-export function OverlayHost(): ReactElement | null {
-    const id = useId();
-    const { hosts, question } = useOverlaysStore();
-
-    useEffect(() => {
-        useOverlaysStore.setState((state) => ({ hosts: [...state.hosts, id] }));
-        return () => useOverlaysStore.setState((state) => ({ hosts: state.hosts.filter((host) => host !== id) }));
-    }, [id]);
-
-    if (hosts.at(-1) !== id) return null;
+/** Draws toasts and questions. An open modal would cover these toasts, so it draws them itself. */
+export function OverlayHost(): ReactElement {
+    const question = useOverlaysStore((state) => state.question);
+    const isCovered = useLayersStore(({ layers }) => layers.length > 0);
+    const { top } = useScreenInsets();
     return (
         <>
-            <ToastView />
+            {!isCovered && <ToastView topInset={top} />}
             {question && <ConfirmDialog question={question} onAnswer={question.answer} />}
         </>
     );

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_WIDTH, space } from '../constants/theme';
 import { themedStyles } from '../hooks/usePalette';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import type { Read } from '../hooks/useRead';
+import { useScreenInsets } from '../hooks/useScreenInsets';
 import { common } from '../i18n/common';
 import { host } from '../platform/host';
 import { AppText } from './AppText';
@@ -68,7 +68,7 @@ function ScreenHeader({ title, subtitle, tab, actions, headerContent, read }: Sc
 export function Screen(props: ScreenProps): ReactElement {
     const { tab, read, scroll, wide, footer, children } = props;
     const styles = useStyles();
-    const { top, bottom, left, right } = useSafeAreaInsets();
+    const { top, bottom, left, right } = useScreenInsets();
     const refreshControl = usePullToRefresh(read?.refresh);
     return (
         <View

@@ -9,7 +9,6 @@ import { common } from '../i18n/common';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
-import { OverlayHost } from './OverlayHost';
 import { Row } from './Stack';
 
 export interface SheetProps {
@@ -44,7 +43,6 @@ export function Sheet({ visible, title, onClose, tall, children }: SheetProps): 
                     )}
                 </View>
             </KeyboardAvoidingView>
-            <OverlayHost />
         </ModalLayer>
     );
 }

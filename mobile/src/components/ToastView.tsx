@@ -1,6 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, space, TOUCH_TARGET } from '../constants/theme';
 import { themedStyles } from '../hooks/usePalette';
@@ -53,13 +52,12 @@ function PassingToast({ toast }: { toast: ToastContent }): ReactElement {
 }
 
 /** The oldest announcement and the latest toast, below the header. */
-export function ToastView(): ReactElement | null {
+export function ToastView({ topInset }: { topInset: number }): ReactElement | null {
     const styles = useStyles();
-    const { top } = useSafeAreaInsets();
     const { toast, announcements } = useOverlaysStore();
     if (!toast && !announcements[0]) return null;
     return (
-        <Column style={[styles.anchor, { top: top + 60 }]}>
+        <Column style={[styles.anchor, { top: topInset + 60 }]}>
             {announcements[0] && <ToastCard tone="info" message={announcements[0]} action={acknowledge} />}
             {toast && <PassingToast toast={toast} />}
         </Column>

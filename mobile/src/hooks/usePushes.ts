@@ -1,11 +1,14 @@
 import { registerDevice } from '@contract/push.contract';
 import { useLinkTo } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import compact from 'lodash/compact';
 import { useEffect } from 'react';
 
+import { host } from '../platform/host';
 import { push } from '../platform/push';
 import { callApi } from '../services/api.service';
 import { deservesBanner, linkIn } from '../services/notifications.service';
+import { closeLayers } from '../stores/layers.store';
 import { useSessionStore } from '../stores/session.store';
 
 const REGISTER_AGAIN_MS = 60 * 60_000;
@@ -54,7 +57,8 @@ export function usePushes(onNews: (link: string) => void): void {
                 const link = linkIn(data);
                 if (!link) return;
                 onNews(link);
-                push.follow(link, linkTo);
+                closeLayers();
+                linkTo(`/${compact([host.linkBase, link]).join('/')}`);
             }),
         [onNews, linkTo]
     );

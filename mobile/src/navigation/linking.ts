@@ -1,5 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { createURL, getInitialURL } from 'expo-linking';
 
 import { host } from '../platform/host';
 import { stackScreens, tabs } from './features';
@@ -8,6 +8,8 @@ import type { RootParams } from './params';
 /** `spareparts://parts/12` on a phone, `/app/parts/12` on the web. Back from a link leads Home. */
 export const linking: LinkingOptions<RootParams> = {
     prefixes: [createURL('/'), 'spareparts://'],
+    // The navigator's own gives up after 150 ms, which loses the link on a slow cold start.
+    getInitialURL,
     config: {
         path: host.linkBase,
         initialRouteName: 'Tabs',

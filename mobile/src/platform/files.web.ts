@@ -55,7 +55,9 @@ export const deviceFiles: DeviceFiles = {
     sizeOf: async (path) => (await blobAt(path))?.size ?? 0,
     async list(path) {
         const folder = await folderAt(path.split('/')).catch(nullIfMissing);
-        return folder ? Array.fromAsync(folder.keys()) : [];
+        const names: string[] = [];
+        for await (const name of folder?.keys() ?? []) names.push(name);
+        return names;
     },
     async remove(path) {
         const { folders, name } = split(path);

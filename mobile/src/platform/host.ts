@@ -8,6 +8,8 @@ export const host = {
     keepsListPlace: true,
     /** Props that make a `Pressable` report a touch the moment it lands. */
     pressAtOnce: {},
+    /** Props that keep a keyboard's focus out of a covered `View`. */
+    outOfReach: {},
     /** What comes before a screen's path in a link. */
     linkBase: undefined as string | undefined,
     /** Only browsers tell an app that the user has asked to save data. */

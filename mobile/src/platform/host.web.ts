@@ -11,6 +11,7 @@ export const host: typeof Native.host = {
     canPullToRefresh: false,
     keepsListPlace: false,
     pressAtOnce: { delayPressIn: 0 },
+    outOfReach: { inert: true },
     linkBase: 'app',
     savesData: () => (navigator as { connection?: { saveData: boolean } }).connection?.saveData ?? false,
     showTabIcon: (url) => document.querySelector('link[rel~="icon"]')?.setAttribute('href', url),

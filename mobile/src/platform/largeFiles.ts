@@ -2,6 +2,7 @@ import { FileMode, type FileHandle } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 
 import { fileAt } from './files';
+import { withSystemSheet } from './presenting';
 
 export interface LargeFile {
     /** 0 for a file that is not there. */
@@ -44,5 +45,8 @@ export const largeFiles: LargeFiles = {
         if (!file.exists) file.create({ intermediates: true });
         atOffset(path, FileMode.ReadWrite, offset, (at) => at.writeBytes(bytes));
     },
-    sharePdf: (path) => Sharing.shareAsync(fileAt(path).uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' })
+    sharePdf: (path) =>
+        withSystemSheet(() =>
+            Sharing.shareAsync(fileAt(path).uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' })
+        )
 };

@@ -1,6 +1,5 @@
 import { ANDROID_CHANNEL_ID, type DeviceRegistration } from '@contract/push.contract';
 import { isRunningInExpoGo } from 'expo';
-import { createURL, openURL } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import noop from 'lodash/noop';
 import { Platform } from 'react-native';
@@ -31,7 +30,6 @@ export interface PushPlatform {
     watchArrivals(onArrival: (data: unknown) => boolean): Unsubscribe;
     /** Includes the tap that started the app. */
     watchTaps(onTap: (data: unknown) => void): Unsubscribe;
-    follow(link: string, linkTo: (path: string) => void): void;
     /** For a browser, which gets no pushes: news from its socket, shown only while its tab is hidden. */
     showIfHidden(notice: Notice): void;
     dismiss(link: string): void;
@@ -88,7 +86,6 @@ export const push: PushPlatform = {
         take(Notifications.getLastNotificationResponse());
         return () => subscription.remove();
     },
-    follow: (link) => void openURL(createURL(link)),
     showIfHidden: noop,
     // The server names each notification by its link.
     dismiss: (link) => void Notifications.dismissNotificationAsync(link).catch(noop),

@@ -2,7 +2,6 @@ import type { PushData } from '@contract/push.contract';
 import attempt from 'lodash/attempt';
 import noop from 'lodash/noop';
 
-import { host } from './host';
 import type { NotificationPermission, PushPlatform } from './push';
 
 const shown = new Map<string, Notification>();
@@ -27,8 +26,6 @@ export const push: PushPlatform = {
         tapHandlers.add(onTap);
         return () => void tapHandlers.delete(onTap);
     },
-    // Opening the address would reload the page, and lose what an agent was typing.
-    follow: (link, linkTo) => linkTo(`/${host.linkBase}/${link}`),
     showIfHidden({ title, body, link }) {
         if (!document.hidden || !permission().granted) return;
         // Closed first, since one that only replaces another makes no sound.

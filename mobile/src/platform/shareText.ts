@@ -1,7 +1,9 @@
 import { Share } from 'react-native';
 
+import { withSystemSheet } from './presenting';
+
 /** Says how the text was handed over, since a copy needs confirming and a share sheet does not. */
 export async function shareText(message: string): Promise<'shared' | 'copied'> {
-    await Share.share({ message });
+    await withSystemSheet(() => Share.share({ message }));
     return 'shared';
 }

@@ -5,6 +5,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { deviceFiles } from '../platform/files';
 import { newId } from '../platform/ids';
 import { photoFiles } from '../platform/photoFiles';
+import { withSystemSheet } from '../platform/presenting';
 
 /** A compressed photo on this device. It is plain JSON, and stays valid across restarts and app updates. */
 export interface KeptPhoto {
@@ -26,11 +27,13 @@ export interface Picture {
 
 /** The system's picker, which needs no permission. A browser and older Android pickers may give more than the limit. */
 export async function pickPictures(limit: number): Promise<Picture[]> {
-    const { assets } = await launchImageLibraryAsync({
-        mediaTypes: 'images',
-        allowsMultipleSelection: limit > 1,
-        selectionLimit: limit
-    });
+    const { assets } = await withSystemSheet(() =>
+        launchImageLibraryAsync({
+            mediaTypes: 'images',
+            allowsMultipleSelection: limit > 1,
+            selectionLimit: limit
+        })
+    );
     return assets ?? [];
 }
 

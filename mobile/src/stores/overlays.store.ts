@@ -20,11 +20,9 @@ interface OverlaysState {
     /** Each stays until it is acknowledged, oldest first. */
     announcements: string[];
     question?: Question & { answer(confirmed: boolean): void };
-    /** Mounted hosts, innermost last. Only that one draws, since a modal covers all beneath it. */
-    hosts: string[];
 }
 
-export const useOverlaysStore = create<OverlaysState>(() => ({ hosts: [], announcements: [] }));
+export const useOverlaysStore = create<OverlaysState>(() => ({ announcements: [] }));
 
 export function showToast(toast: ToastContent): void {
     useOverlaysStore.setState({ toast });

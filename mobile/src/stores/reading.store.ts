@@ -1,4 +1,5 @@
 import type { Manual } from '@contract/manuals.contract';
+import findLast from 'lodash/findLast';
 import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
 
@@ -29,7 +30,7 @@ export function pageIn({ sha256 }: Manual, place: Place | undefined): number | n
 
 /** The last revision in which the place was found. */
 export function lastSeen(place: Place): { sha256: string; page: number } {
-    const [sha256 = UNKNOWN_REVISION, page] = Object.entries(place).findLast(([, number]) => number !== null) ?? [];
+    const [sha256 = UNKNOWN_REVISION, page] = findLast(Object.entries(place), ([, number]) => number !== null) ?? [];
     return { sha256, page: page ?? 1 };
 }
 

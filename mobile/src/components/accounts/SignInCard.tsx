@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, space } from '../../constants/theme';
 import { useBrand } from '../../hooks/useBrand';
 import { themedStyles } from '../../hooks/usePalette';
+import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { common } from '../../i18n/common';
 import { AppText } from '../AppText';
 import { BrandSurface } from '../BrandSurface';
@@ -26,7 +26,7 @@ export function SignInCard({
     const styles = useStyles();
     const navigation = useNavigation();
     const { name } = useBrand();
-    const { top, bottom } = useSafeAreaInsets();
+    const { top, bottom } = useScreenInsets();
     return (
         <BrandSurface style={[styles.page, { paddingTop: top }]}>
             <KeyboardAwareScrollView

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_WIDTH, radius, space } from '../../constants/theme';
 import { useBrand } from '../../hooks/useBrand';
 import { useNow } from '../../hooks/useNow';
 import { themedStyles } from '../../hooks/usePalette';
+import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { useUser } from '../../hooks/useUser';
 import { accounts } from '../../i18n/accounts';
 import { common } from '../../i18n/common';
@@ -26,7 +26,7 @@ export function HomeHeader(): ReactElement {
     const brand = useBrand();
     const greeting = home.greeting(new Date(useNow()).getHours());
     return (
-        <BrandSurface style={[styles.header, { paddingTop: useSafeAreaInsets().top }]}>
+        <BrandSurface style={[styles.header, { paddingTop: useScreenInsets().top }]}>
             <Column gap="md" style={styles.content}>
                 <Row>
                     <LogoTile size={44} />
