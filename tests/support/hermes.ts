@@ -40,7 +40,7 @@ export async function runInHermes(
     try {
         const script = path.join(folder, 'script.js');
         await writeFile(script, `${ARRAY_AT}\nvar input = ${JSON.stringify(input)};\n${code}`);
-        return JSON.parse((await promisify(execFile)(COMMAND, ['-O', '-w', script])).stdout);
+        return JSON.parse((await promisify(execFile)(COMMAND, ['-O', '-w', script], { maxBuffer: Infinity })).stdout);
     } finally {
         await rm(folder, { recursive: true });
     }
