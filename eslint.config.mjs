@@ -16,6 +16,9 @@ function layer(files, above, packages = []) {
     return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
 
+// The navigators import every screen, so the layers below them may import only the screens' parameters.
+const NAVIGATORS = 'navigation(?!/params$)';
+
 const app = (folder) => [`mobile/src/${folder}/**`];
 
 export default defineConfig(
@@ -60,8 +63,16 @@ export default defineConfig(
     layer(['{catalogue,recognition}/**'], ['src', 'mobile']),
     layer(['src/services/**'], ['routes', 'middleware', 'cli', 'jobs', 'demo'], ['express', 'socket.io']),
     layer(['src/routes/**'], ['cli', 'jobs', 'demo'], ['kysely', 'pg']),
-    layer(app('screens'), ['services', 'stores', 'platform']),
-    layer(app('{components,hooks}'), ['screens']),
-    layer(app('{services,stores}'), ['screens', 'components', 'hooks']),
-    layer(app('{platform,utils,constants,config,i18n}'), ['screens', 'components', 'hooks', 'services', 'stores'])
+    layer(['mobile/src/navigation/params.ts'], ['.+']),
+    layer(app('screens'), [NAVIGATORS, 'services', 'stores', 'platform']),
+    layer(app('{components,hooks}'), [NAVIGATORS, 'screens']),
+    layer(app('{services,stores}'), [NAVIGATORS, 'screens', 'components', 'hooks']),
+    layer(app('{platform,utils,constants,config,i18n}'), [
+        NAVIGATORS,
+        'screens',
+        'components',
+        'hooks',
+        'services',
+        'stores'
+    ])
 );

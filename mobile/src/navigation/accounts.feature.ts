@@ -7,8 +7,6 @@ import { ResetPasswordScreen } from '../screens/accounts/ResetPasswordScreen';
 import { SignInScreen } from '../screens/accounts/SignInScreen';
 import type { Feature } from './feature';
 
-export type AccountsParams = { SignIn: undefined; Register: undefined; ResetPassword: undefined; Account: undefined };
-
 export const accountsFeature: Feature = {
     screens: {
         SignIn: { component: SignInScreen, path: 'sign-in', title: accounts.signIn },

@@ -8,14 +8,6 @@ import { PartScreen } from '../screens/catalogue/PartScreen';
 import { SavedModelsScreen } from '../screens/catalogue/SavedModelsScreen';
 import type { Feature } from './feature';
 
-export type CatalogueParams = {
-    Manufacturers: undefined;
-    Models: { manufacturerId: string };
-    Model: { id: string };
-    Part: { id: string };
-    SavedModels: undefined;
-};
-
 export const catalogueFeature: Feature = {
     screens: {
         Manufacturers: { component: ManufacturersScreen, path: 'manufacturers', title: catalogue.manufacturers },

@@ -6,11 +6,6 @@ import { ChatScreen } from '../screens/chat/ChatScreen';
 import { ConversationScreen } from '../screens/chat/ConversationScreen';
 import type { FeatureWithTab } from './feature';
 
-export type ChatParams = {
-    Ask: undefined;
-    Conversation: { channelId: string };
-};
-
 const signedInOnly = { access: 'account', signInHint: chat.signInHint } as const;
 
 export const chatFeature: FeatureWithTab = {

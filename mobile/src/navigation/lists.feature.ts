@@ -4,10 +4,6 @@ import { ListScreen } from '../screens/lists/ListScreen';
 import { MyListsScreen } from '../screens/lists/MyListsScreen';
 import type { FeatureWithTab } from './feature';
 
-export type ListsParams = {
-    List: { id: string };
-};
-
 const forAccounts = { access: 'account', signInHint: lists.signInHint } as const;
 
 export const listsFeature: FeatureWithTab = {

@@ -5,11 +5,6 @@ import { MachineScreen } from '../screens/machines/MachineScreen';
 import { MachinesScreen } from '../screens/machines/MachinesScreen';
 import type { Feature } from './feature';
 
-export type MachinesParams = {
-    Machines: undefined;
-    Machine: { id: string };
-};
-
 const forAccounts = { access: 'account', signInHint: machines.signInHint } as const;
 
 export const machinesFeature: Feature = {

@@ -4,10 +4,6 @@ import { ManualsScreen } from '../screens/manuals/ManualsScreen';
 import { StorageScreen } from '../screens/manuals/StorageScreen';
 import type { FeatureWithTab } from './feature';
 
-export type ManualsParams = {
-    Storage: undefined;
-};
-
 export const manualsFeature: FeatureWithTab = {
     screens: { Storage: { component: StorageScreen, path: 'downloads', title: manualsCopy.storage } },
     tab: { component: ManualsScreen },

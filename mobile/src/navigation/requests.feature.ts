@@ -1,4 +1,3 @@
-import type { PartsIdPrefill } from '../hooks/requests/usePartsIdForm';
 import { refreshRequestAt } from '../hooks/requests/useRequest';
 import { usePushes } from '../hooks/usePushes';
 import { partsId, queue, requests } from '../i18n/requests';
@@ -9,15 +8,6 @@ import { RequestHandlingScreen } from '../screens/requests/RequestHandlingScreen
 import { RequestQueueScreen } from '../screens/requests/RequestQueueScreen';
 import { RequestScreen } from '../screens/requests/RequestScreen';
 import type { Feature } from './feature';
-
-export type RequestsParams = {
-    PartsId: PartsIdPrefill | undefined;
-    PartsIdReceipt: { id: string };
-    MyRequests: undefined;
-    Request: { id: string };
-    RequestQueue: undefined;
-    RequestHandling: { id: string };
-};
 
 const asking = { access: 'account', title: partsId.title, signInHint: partsId.signInHint } as const;
 const following = { access: 'account', signInHint: requests.mineSignInHint } as const;

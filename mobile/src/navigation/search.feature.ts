@@ -6,12 +6,6 @@ import { ScanResultsScreen } from '../screens/search/ScanResultsScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import type { Feature } from './feature';
 
-export type SearchParams = {
-    Search: { q?: string; manufacturerId?: string } | undefined;
-    Scanner: { recent?: 'open' } | undefined;
-    ScanResults: { code: string };
-};
-
 export const searchFeature: Feature = {
     screens: {
         Search: { component: SearchScreen, path: 'search', title: search.title },

@@ -2,11 +2,6 @@ import { spins } from '../i18n/spins';
 import { SpinScreen } from '../screens/spins/SpinScreen';
 import type { Feature } from './feature';
 
-export type SpinsParams = {
-    /** `id` is the spin set's. */
-    Spin: { id: string; partNumber?: string };
-};
-
 export const spinsFeature: Feature = {
     screens: {
         // A swipe to the right spins the part, so on iOS it must not also go back.

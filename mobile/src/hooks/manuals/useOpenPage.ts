@@ -1,13 +1,13 @@
 import { getManual, type Manual } from '@contract/manuals.contract';
 import { useNavigation } from '@react-navigation/native';
 
-import type { ViewerParams } from '../../navigation/viewer.feature';
+import type { StackParams } from '../../navigation/params';
 import { isOutdatedBy } from '../../services/downloads/downloadStatus';
 import { queryClient } from '../../services/queryCache.service';
 import { readKey } from '../../services/reads.service';
 
 /** Opens a page of the very revision that a search hit or a part names, whichever revision is on the device. */
-export function useOpenPage(): (manual: Manual, place: Omit<ViewerParams['Manual'], 'id' | 'revision'>) => void {
+export function useOpenPage(): (manual: Manual, place: Omit<StackParams['Manual'], 'id' | 'revision'>) => void {
     const navigation = useNavigation();
     return (manual, place) => {
         const { id, sha256: revision } = manual;

@@ -10,6 +10,7 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { partsId } from '../../i18n/requests';
+import type { PartsIdPrefill } from '../../navigation/params';
 import { newId } from '../../platform/ids';
 import { discardPhoto, keepPhoto, type KeptPhoto } from '../../services/photos.service';
 import {
@@ -46,11 +47,6 @@ export interface PartsIdForm extends ContractForm<TypedPartIdDetails, z.output<t
     addPhoto(photo: KeptPhoto): void;
     removePhoto(photo: KeptPhoto): void;
 }
-
-/** `photo: 'plate'` attaches the photo that the Scanner has just read. */
-export type PartsIdPrefill = Partial<Record<'manufacturer' | 'model' | 'serial' | 'description', string>> & {
-    photo?: 'plate';
-};
 
 /** The machine in hand fills what the prefill leaves out, unless that names some other equipment. */
 function equipmentFor({

@@ -1,7 +1,7 @@
 import { getManual, type Manual } from '@contract/manuals.contract';
 import { useEffect, useState } from 'react';
 
-import type { ViewerParams } from '../../navigation/viewer.feature';
+import type { StackParams } from '../../navigation/params';
 import type { DownloadedCopy } from '../../services/downloads/downloadedCopy';
 import { isOutdatedBy } from '../../services/downloads/downloadStatus';
 import { useDownloadsStore } from '../../stores/downloads.store';
@@ -22,7 +22,7 @@ export interface OpenManual {
 }
 
 /** A downloaded manual opens without a word from the server, unless a link means a page of a newer revision. */
-export function useOpenManual({ id, page, revision }: ViewerParams['Manual']): Read<OpenManual> {
+export function useOpenManual({ id, page, revision }: StackParams['Manual']): Read<OpenManual> {
     const { copy, isLoaded } = useDownloadedCopy(id);
     const newer = useDownloadsStore(({ copies }) => copies[id]?.newer);
     const fallback = useReadingStore(({ recent }) => recent.find((manual) => manual.id === id));

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { ViewerParams } from '../../navigation/viewer.feature';
+import type { StackParams } from '../../navigation/params';
 import { followLinkedPage, followPlaces, readingPlaceIn } from '../../services/viewer/places';
 import type { OpenManual } from './useOpenManual';
 
-type Link = ViewerParams['Manual'];
+type Link = StackParams['Manual'];
 
 export interface StartingPoint extends Omit<Link, 'id' | 'revision'> {
     page: number;
