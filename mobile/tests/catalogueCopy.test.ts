@@ -1,12 +1,19 @@
 // The phone's copy, through the real JavaScript of expo-sqlite and of Expo's fetch.
+import { QueryClientProvider } from '@tanstack/react-query';
+import { renderHook, waitFor } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
+import { createElement, type ReactNode } from 'react';
 
 import { feedPage, wholePage } from '../../tests/support/copies';
+import { useRecentParts } from '../src/hooks/search/useSearchHistory';
 import { fetchCatalogue } from '../src/services/catalogue/catalogueRead';
 import { chooseCatalogue, followFeed } from '../src/services/catalogue/feed.service';
+import { latestOf, refreshWatchedStock, watchStock } from '../src/services/catalogue/liveStock.service';
 import { codeRead, modelRead, namesRead, searchRead } from '../src/services/catalogue/reads';
+import { queryClient } from '../src/services/queryCache.service';
 import { useCatalogueChoiceStore, useCopyStore } from '../src/stores/catalogueCopy.store';
 import { useConnectionStore } from '../src/stores/connection.store';
+import { rememberPart } from '../src/stores/searchHistory.store';
 import { useSessionStore } from '../src/stores/session.store';
 import { answerWithJson, cutOff, installPhoneFetch } from './support/nativeFetch';
 import { databases } from './support/nativeSqlite';
@@ -128,6 +135,35 @@ test('a disk that fills during a page loses only that page', async () => {
     file().connection.exec('pragma max_page_count = 1000000');
     await followFeed();
     expect(state()).toMatchObject({ hold: undefined, status: { holds: 'all' } });
+});
+
+test('a poll that cannot be stored is still shown, until a later one can', async () => {
+    async function poll(quantity: number, active: boolean) {
+        const figure = { quantity, state: 'low', expectedDate: null, updatedAt: new Date().toISOString() };
+        installPhoneFetch(async () => answerWithJson(200, { items: [{ partId: '1', active, ...figure }] }));
+        const stopWatching = watchStock('1');
+        refreshWatchedStock.flush();
+        stopWatching();
+        await waitFor(async () => expect(await latestOf('1')).toMatchObject({ active, stock: { quantity } }));
+    }
+    await followFeed();
+    file().connection.exec('pragma query_only = true');
+    await poll(2, false).finally(() => file().connection.exec('pragma query_only = false'));
+    await poll(3, true);
+});
+
+test('where the copy does not outlast a restart, recent parts are fetched again', async () => {
+    await followFeed();
+    const forgotten = { ...(await latestOf('1')), id: '9000', partNumber: 'ZZ-9' };
+    installPhoneFetch(async () => answerWithJson(200, forgotten));
+    rememberPart(forgotten);
+    useCopyStore.setState({ status: { ...state().status!, isDurable: false } });
+    const wrapper = ({ children }: { children: ReactNode }) =>
+        createElement(QueryClientProvider, { client: queryClient }, children);
+    const { result, unmount } = await renderHook(useRecentParts, { wrapper });
+    await waitFor(() => expect(result.current).toMatchObject([{ partNumber: 'ZZ-9' }]));
+    await unmount();
+    queryClient.clear();
 });
 
 test('a damaged file is replaced and filled again, and meanwhile is not taken for the whole', async () => {

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { space, TOUCH_TARGET } from '../../constants/theme';
-import { usePartsById } from '../../hooks/catalogue/useCurrentPart';
-import { useSearchHistory } from '../../hooks/search/useSearchHistory';
+import { useRecentParts, useSearchHistory } from '../../hooks/search/useSearchHistory';
 import { common } from '../../i18n/common';
 import { search } from '../../i18n/search';
 import { Button } from '../Button';
@@ -22,8 +21,8 @@ export interface SearchStartProps {
 
 /** Before anything is typed: recent searches and parts, or what can be searched for. */
 export function SearchStart({ onQuery, onPart }: SearchStartProps): ReactElement {
-    const { queries, partIds, clearQueries, clearParts } = useSearchHistory();
-    const parts = usePartsById(partIds) ?? [];
+    const { queries, clearQueries, clearParts } = useSearchHistory();
+    const parts = useRecentParts();
     const clearButton = (label: string, onPress: () => void): ReactElement => (
         <Button look="plain" title={common.clear} label={label} onPress={onPress} />
     );
@@ -33,7 +32,7 @@ export function SearchStart({ onQuery, onPart }: SearchStartProps): ReactElement
             keyboardDismissMode="on-drag"
             contentContainerStyle={styles.content}
         >
-            {queries.length + partIds.length === 0 && (
+            {queries.length === 0 && parts?.length === 0 && (
                 <StateMessage icon="search-outline" title={search.introTitle} hint={search.introHint} />
             )}
             {queries.length > 0 && (
@@ -51,7 +50,7 @@ export function SearchStart({ onQuery, onPart }: SearchStartProps): ReactElement
                     </Card>
                 </Section>
             )}
-            {parts.length > 0 && (
+            {parts && parts.length > 0 && (
                 <Section title={search.recentParts} action={clearButton(search.clearParts, clearParts)}>
                     {parts.map((part) => (
                         <PartCard key={part.id} part={part} onPress={() => onPart(part)} />

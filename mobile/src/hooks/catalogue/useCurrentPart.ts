@@ -7,7 +7,7 @@ import { useCallback, useMemo } from 'react';
 
 import { COPY_QUERY } from '../../services/catalogue/catalogueRead';
 import { partInCopy } from '../../services/catalogue/copy.service';
-import { deletedPartIds, watchStock } from '../../services/catalogue/liveStock.service';
+import { latestOf, watchStock } from '../../services/catalogue/liveStock.service';
 
 /** A part as the copy has it now, however old the answer that it came in. Its stock is polled while its screen is in front. */
 export function useCurrentPart<Part extends PartSummary | undefined>(part: Part): Part {
@@ -16,9 +16,7 @@ export function useCurrentPart<Part extends PartSummary | undefined>(part: Part)
     const { data: newer } = useQuery({
         ...COPY_QUERY,
         queryKey: ['copy', 'part', id],
-        queryFn: id
-            ? async () => (await partInCopy(id)) ?? (deletedPartIds.has(id) ? { active: false } : {})
-            : skipToken,
+        queryFn: id ? () => latestOf(id) : skipToken,
         // Most rows are up to date, and need not be drawn again.
         select: useCallback((held: Partial<PartSummary>) => (!part || isMatch(part, held) ? undefined : held), [part])
     });

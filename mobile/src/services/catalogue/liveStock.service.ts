@@ -1,12 +1,14 @@
 import { listStock, MAX_STOCK_BATCH } from '@contract/catalogue.contract';
+import type { PartSummary } from '@contract/parts.contract';
 import chunk from 'lodash/chunk';
 import debounce from 'lodash/debounce';
 import difference from 'lodash/difference';
+import noop from 'lodash/noop';
 
 import { askCopy } from '../../platform/catalogueCopy';
 import { useConnectionStore } from '../../stores/connection.store';
 import { callApi } from '../api.service';
-import { announceCopyChange } from './copy.service';
+import { announceCopyChange, partInCopy, reportCopyFailure } from './copy.service';
 
 export const STOCK_REFRESH_MS = 30_000;
 
@@ -15,8 +17,13 @@ const GATHER_MS = 400;
 
 const watchers = new Set<{ partId: string }>();
 
-/** Parts that the catalogue has deleted, and the copy with it, though an old message may still show them. */
-export const deletedPartIds = new Set<string>();
+/** What the last poll said that the copy cannot: that a part on an old message is deleted, or anything if the disk is full. */
+const unkept = new Map<string, Partial<PartSummary>>();
+
+/** The latest that this device knows of a part. */
+export async function latestOf(partId: string): Promise<Partial<PartSummary>> {
+    return { ...(await partInCopy(partId).catch(noop)), ...unkept.get(partId) };
+}
 
 async function fetchStock(partIds: string[]): Promise<void> {
     const askedAt = Date.now();
@@ -25,8 +32,16 @@ async function fetchStock(partIds: string[]): Promise<void> {
         partIds,
         stock.map(({ partId }) => partId)
     );
-    for (const id of deleted) deletedPartIds.add(id);
-    if (await askCopy('keepPoll', { stock, gone: { parts: deleted } }, askedAt)) announceCopyChange();
+    for (const id of deleted) unkept.set(id, { active: false });
+    try {
+        const hasChanged = await askCopy('keepPoll', { stock, gone: { parts: deleted } }, askedAt);
+        const keptAtLast = stock.filter(({ partId }) => unkept.delete(partId));
+        if (hasChanged || keptAtLast.length > 0) announceCopyChange();
+    } catch (error) {
+        reportCopyFailure(error);
+        for (const { partId, active, ...figure } of stock) unkept.set(partId, { active, stock: figure });
+        announceCopyChange();
+    }
 }
 
 /** Asks for every part on screen in one call. If it fails, the old figures stay and show their age. */
