@@ -137,6 +137,5 @@ export function ModelParts({ model, read }: ModelPartsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    row: { marginHorizontal: space.md, marginVertical: space.xs },
-    manualsHeading: { paddingTop: space.md }
+    row: { marginHorizontal: space.md, marginVertical: space.xs }
 });
