@@ -9,6 +9,8 @@ import { lineReader } from '../../recognition/readLine';
 import { PLATE_CHARACTERS, readPicture, type TextModels } from '../../recognition/readPicture';
 import { bytesOf } from '../viewer/app';
 
+const MAX_PHOTO_SIDE = 2_000;
+
 type Bytes = Uint8Array<ArrayBuffer>;
 
 const arriving = new Map<string, { body: ReadableStream<Bytes>; writer: WritableStreamDefaultWriter<Bytes> }>();
@@ -43,10 +45,12 @@ const loading = load();
 
 async function pixelsOf(photo: Blob): Promise<ImageData> {
     const bitmap = await createImageBitmap(photo);
-    const { width, height } = bitmap;
+    const scale = Math.min(1, MAX_PHOTO_SIDE / Math.max(bitmap.width, bitmap.height));
+    const [width, height] = [Math.ceil(bitmap.width * scale), Math.ceil(bitmap.height * scale)];
     const canvas = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
     if (!canvas) throw new Error('There is no canvas');
-    canvas.drawImage(bitmap, 0, 0);
+    Object.assign(canvas, { fillStyle: 'white', imageSmoothingQuality: 'high' }).fillRect(0, 0, width, height);
+    canvas.drawImage(bitmap, 0, 0, width, height);
     bitmap.close();
     return canvas.getImageData(0, 0, width, height);
 }

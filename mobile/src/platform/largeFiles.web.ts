@@ -22,7 +22,7 @@ async function joinPieces(path: string): Promise<Blob> {
     return new Blob(parts, { type: 'application/pdf' });
 }
 
-function base64Of(blob: Blob): Promise<string> {
+export function base64OfBlob(blob: Blob): Promise<string> {
     return new Promise((resolve, reject) => {
         const reader = new FileReader();
         reader.onload = () => resolve(String(reader.result).replace(/^[^,]*,/, ''));
@@ -37,7 +37,7 @@ export const largeFiles: LargeFiles = {
         return {
             size: blob.size,
             read: async (begin, end) => new Uint8Array(await blob.slice(begin, end).arrayBuffer()),
-            base64: () => base64Of(blob)
+            base64: () => base64OfBlob(blob)
         };
     },
     writeAt: (path, offset, bytes) => deviceFiles.write(`${path}/${offset}`, bytes),

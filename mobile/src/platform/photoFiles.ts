@@ -12,6 +12,8 @@ export interface PhotoPost {
 /** Photos by the address that the camera, the gallery or `deviceFiles.uriOf` gave. */
 export interface PhotoFiles {
     read(uri: string): Promise<Uint8Array<ArrayBuffer>>;
+    /** The photo untouched. Only a browser gives it, since only there can a web page decode whatever was picked. */
+    base64ForPage?(uri: string): Promise<string>;
     /** Removes the app's own temporary copy, if it can. The gallery's original is never touched. */
     drop(uri: string): void;
     /** As a multipart body, with progress, which `fetch` does not give. Rejects when no answer comes. */

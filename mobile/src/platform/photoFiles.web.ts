@@ -1,9 +1,11 @@
 import { createUpload } from '@contract/uploads.contract';
 
+import { base64OfBlob } from './largeFiles.web';
 import type { PhotoFiles } from './photoFiles';
 
 export const photoFiles: PhotoFiles = {
     read: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+    base64ForPage: async (uri) => base64OfBlob(await (await fetch(uri)).blob()),
     drop: (uri) => URL.revokeObjectURL(uri),
     async post(uri, { url, headers, signal, onProgress }) {
         const form = new FormData();

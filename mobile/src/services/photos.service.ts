@@ -91,6 +91,8 @@ export async function keepPhoto(accountId: string, uri: string): Promise<KeptPho
 
 /** An upright JPEG for the plate reader, which knows nothing of HEIC. The picture itself is left where it is. */
 export async function photoAsBase64(uri: string): Promise<string | undefined> {
+    // In a browser, scaling a picture here would freeze the screen.
+    if (photoFiles.base64ForPage) return photoFiles.base64ForPage(uri);
     const image = await scaleToFit(uri);
     const saved = await image
         .saveAsync({ format: SaveFormat.JPEG, compress: 0.92, base64: true })
