@@ -36,7 +36,7 @@ const mark = `${folder}/mark.png`;
 const config: ExpoConfig = {
     name: supplierName ?? 'Spare Parts',
     slug: 'spare-parts-catalog',
-    version: '1.1.0',
+    version: '1.2.0',
     scheme: 'spareparts',
     icon,
     // Shown until the server has been reached.
