@@ -33,6 +33,13 @@ async function seedDishwasher(server: TestServer, ...morePages: ReturnType<typeo
     return { part, manual: await seedManual(server.runtime, { title, type: 'parts', models: ['DW4000'], pages }) };
 }
 
+async function tapBetweenCallouts(app: BrowserApp, viewer: ViewerPage) {
+    const [one, other] = await Promise.all(
+        [4, 5].map(async (item) => (await viewer.sheet(2).getByLabel(`Item ${item},`).boundingBox())!)
+    );
+    await app.page.touchscreen.tap((one.x + other.x + one.width) / 2, (one.y + other.y + one.height) / 2);
+}
+
 test('a drawing leads to its parts, and a part to its drawing', async ({ app, server }) => {
     const { part } = await seedDishwasher(server);
     await readManuals(server);
@@ -64,15 +71,27 @@ test('a drawing leads to its parts, and a part to its drawing', async ({ app, se
     });
 
     await test.step('a tap between two callouts offers both, and an unknown number can be asked about', async () => {
-        const [one, other] = await Promise.all(
-            [4, 5].map(async (item) => (await viewer.sheet(2).getByLabel(`Item ${item},`).boundingBox())!)
-        );
-        await app.page.touchscreen.tap((one.x + other.x + one.width) / 2, (one.y + other.y + one.height) / 2);
+        await tapBetweenCallouts(app, viewer);
         await expect(sheetOf(app)).toContainText(/Which item\?(?=.*NV-5213)(?=.*NV-5214)/);
         await app.checkScreen('drawing-which');
         await sheetOf(app).getByRole('button', { name: 'Ask in chat' }).first().click();
         await expect(app.text(/^Can you supply NV-521[34] \(/)).toBeVisible();
     });
+});
+
+test('a part that two neighbouring callouts share opens one list picker', async ({ app, server }) => {
+    await seedPart(server.db, { partNumber: 'NV-8000', name: 'Seal kit', replaces: ['NV-5213', 'NV-5214'] });
+    const { manual } = await seedDishwasher(server);
+    await readManuals(server);
+    const account = await server.account();
+    await account.api.post('/lists').send({ name: 'Van 1' });
+    const viewer = new ViewerPage(app);
+    await app.openAs(account, `manuals/${manual.id}?page=2`);
+    await viewer.drawn(2);
+    await tapBetweenCallouts(app, viewer);
+    await expect(app.button('Add to list')).toHaveCount(2);
+    await app.button('Add to list').last().click();
+    await expect(app.page.getByText('Van 1', { exact: true })).toHaveCount(1);
 });
 
 test('drawings and scanned words reach an earlier download, and work with no signal', async ({ launchApp, server }) => {

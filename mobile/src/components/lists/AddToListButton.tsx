@@ -11,20 +11,24 @@ import { useListsStore } from '../../stores/lists.store';
 import { Button, type ButtonProps } from '../Button';
 import { ListPicker } from './ListPicker';
 
-const pickFor = (pickingForPartId?: string): void => useListsStore.setState({ pickingForPartId });
+const pickFor = (pickingFor?: string): void => useListsStore.setState({ pickingFor });
 const close = (): void => pickFor(undefined);
 
+export interface AddToListButtonProps extends Pick<ButtonProps, 'look' | 'style'> {
+    part: PartSummary;
+    /** Tells apart two buttons for the same part on one screen, so that only one opens its picker. */
+    place?: number;
+}
+
 /** A guest signs in first. A sheet that holds this button must hide while its screen is not focused. */
-export function AddToListButton({
-    part,
-    ...button
-}: { part: PartSummary } & Pick<ButtonProps, 'look' | 'style'>): ReactElement {
+export function AddToListButton({ part, place = 0, ...button }: AddToListButtonProps): ReactElement {
     const afterSignIn = useSignInGate();
-    const isPicking = useListsStore((state) => state.pickingForPartId === part.id);
+    const name = `${part.id} ${place}`;
+    const isPicking = useListsStore((state) => state.pickingFor === name);
     const isFocused = useIsFocused();
 
     async function add(): Promise<void> {
-        if (await confirmFit([part], fit.addAnyway)) afterSignIn(() => pickFor(part.id));
+        if (await confirmFit([part], fit.addAnyway)) afterSignIn(() => pickFor(name));
     }
 
     return (

@@ -16,13 +16,19 @@ import { Sheet } from '../Sheet';
 import { Column, Row } from '../Stack';
 import { PagePartLine } from './PagePartLine';
 
-function PartActions({ part, onOpen }: { part: PartSummary; onOpen(id: string): void }): ReactElement {
+interface PartActionsProps {
+    part: PartSummary;
+    place: number;
+    onOpen(id: string): void;
+}
+
+function PartActions({ part, place, onOpen }: PartActionsProps): ReactElement {
     const { active } = useCurrentPart(part);
     return (
         <>
             <ListedInstead part={part} onPick={({ id }) => onOpen(id)} />
             <Row wrap>
-                {active && <AddToListButton part={part} look="secondary" style={styles.action} />}
+                {active && <AddToListButton part={part} place={place} look="secondary" style={styles.action} />}
                 <Button title={drawingsCopy.viewPart} onPress={() => onOpen(part.id)} style={styles.action} />
             </Row>
         </>
@@ -52,8 +58,8 @@ export function PartSheet({ manual, entries, onClose }: PartSheetProps): ReactEl
         navigation.navigate('Part', { id });
     }
 
-    function actionsOf({ part, row }: PagePart): ReactElement | undefined {
-        if (part) return <PartActions part={part} onOpen={openPart} />;
+    function actionsOf({ part, row }: PagePart, place: number): ReactElement | undefined {
+        if (part) return <PartActions part={part} place={place} onOpen={openPart} />;
         if (!row) return undefined;
         const question = drawingsCopy.question(row.printedNumber, row.description);
         return <AskInChatButton subject={{ manual, page: row.page, question }} />;
@@ -65,7 +71,7 @@ export function PartSheet({ manual, entries, onClose }: PartSheetProps): ReactEl
                 <Card key={index}>
                     <Column gap="md">
                         <PagePartLine entry={entry} />
-                        {actionsOf(entry)}
+                        {actionsOf(entry, index)}
                     </Column>
                 </Card>
             ))}
