@@ -10,6 +10,7 @@ import { nextStatuses, type RequestStatus } from '@contract/requestStatus';
 import { useMutation } from '@tanstack/react-query';
 import get from 'lodash/get';
 import isEmpty from 'lodash/isEmpty';
+import isMatch from 'lodash/isMatch';
 import { useState } from 'react';
 
 import { common } from '../../i18n/common';
@@ -64,7 +65,7 @@ export function useRequestHandling(request: SupplierRequest): RequestHandling {
     // Only what this agent changed is sent, so that a colleague's change to the rest survives.
     const body = {
         ...(status !== stored.status && { status }),
-        ...(note.trim() !== stored.note && { agentNote: note }),
+        ...(note.trim() !== stored.note && { agentNote: note.trim() || null }),
         ...(canLinkPart && part?.id !== stored.part?.id && { identifiedPartId: part?.id ?? null })
     };
     const hasChanges = Object.keys(body).length > 0;
@@ -84,8 +85,11 @@ export function useRequestHandling(request: SupplierRequest): RequestHandling {
             return remember(saved);
         } catch (failure) {
             if (get(failure, 'status') !== 409) throw failure;
-            remember(await callApi(getRequest, { params }));
-            setIsOvertaken(true);
+            const latest = remember(await callApi(getRequest, { params }));
+            // A save whose answer was lost is refused when it is repeated, although no colleague did anything.
+            const isSaved = latest.revision - 1 === ifRevision && isMatch(latest, change);
+            setIsOvertaken(!isSaved);
+            if (isSaved) return latest;
             throw failure;
         }
     }
