@@ -103,7 +103,7 @@ export const requestSummarySchema = z
         assignee,
         ownerId: recordId.nullable(),
         subject: z.string().describe("The list's name, or the start of the part's description"),
-        equipment: z.string().describe('Manufacturer and model; empty for a quote'),
+        equipment: z.string().describe('Manufacturer and model; empty for a quote that names no machine'),
         itemCount: z.int(),
         companyName: z.string().nullable().describe('Null once the account is deleted'),
         createdAt: timestamp

@@ -8,6 +8,7 @@ test('with a machine in hand, search, Part and lists say what fits, and an unlis
     const { model } = await seedOvens(server.db);
     const account = await server.account();
     const { body: van } = await account.api.post('/lists').send({ name: 'Van 1' });
+    await app.page.clock.install();
     await app.openAs(account, `models/${model.id}`);
     await expect(app.button(/AB-1234/)).toBeVisible();
     await app.checkScreen('model-offer');
@@ -37,6 +38,12 @@ test('with a machine in hand, search, Part and lists say what fits, and an unlis
     await app.button('Quote anyway').click();
     await expect(app.text(/For Abbotsby Primaplus 100/)).toBeVisible();
     await app.checkScreen('quote-machine');
+    // The quote names the machine that was confirmed, although it lapses meanwhile.
+    await app.page.clock.fastForward('11:00:00');
+    await app.button('Send request').click();
+    await expect
+        .poll(async () => (await account.api.get('/quote-requests')).body.items)
+        .toMatchObject([{ model: OVEN.model }]);
 });
 
 test('a model with no fitment gives no verdict, and the machine in hand lapses after a working day', async ({
@@ -102,6 +109,12 @@ test('a machine kept offline reaches another device, and its serial reaches the 
     await app.button('Quote this part').click();
     await app.button('Send request').click();
     await expect.poll(() => sent('/quote-requests')).toMatchObject([OVEN]);
+    await app.open(`parts/${pump.id}`);
+    await expect(app.text(/Fits Primaplus 100/).first()).toBeVisible();
+    await app.button('Ask in chat').click();
+    await expect
+        .poll(async () => (await sent('/chat/messages'))[1])
+        .toMatchObject({ partId: pump.id, modelId: model.id, serial: OVEN.serial });
 
     await app.open();
     await app.button(/^Grand Hotel/).scrollIntoViewIfNeeded();

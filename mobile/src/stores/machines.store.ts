@@ -1,4 +1,5 @@
 import type { FittedPart } from '@contract/catalogue.contract';
+import type { ModelCard } from '@contract/chat.contract';
 import type { Machine } from '@contract/machines.contract';
 import { create } from 'zustand';
 
@@ -33,7 +34,7 @@ export function takeInHand(inHand: MachineInHand | null): void {
 }
 
 export interface Fitment {
-    model: string;
+    model: ModelCard;
     parts: Map<string, FittedPart>;
     /** False when the device has only some of the model's parts, and so cannot say that another is not listed. */
     isWhole: boolean;

@@ -20,7 +20,7 @@ function QuotePartSheet({ part, onClose }: { part: PartSummary; onClose(): void 
     const navigation = useNavigation();
     const machine = useMachineInHand();
     const form = useContractForm(lineFormSchema, { quantity: '1', note: '' }, async (line) => {
-        await queueQuote({ listName: part.partNumber }, [{ ...line, partId: part.id }]);
+        await queueQuote({ listName: part.partNumber }, [{ ...line, partId: part.id }], machine);
         onClose();
         navigation.navigate('MyRequests');
     });

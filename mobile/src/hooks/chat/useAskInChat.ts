@@ -3,7 +3,7 @@ import { type PartSummary, partSummarySchema } from '@contract/parts.contract';
 import { useNavigation } from '@react-navigation/native';
 import throttle from 'lodash/throttle';
 
-import { machineInHand } from '../../stores/machines.store';
+import { machineInHand, useFitmentStore } from '../../stores/machines.store';
 import { currentSession } from '../../stores/session.store';
 import { useSignInGate } from '../useSignInGate';
 import { useUser } from '../useUser';
@@ -12,7 +12,7 @@ import { type Attachment, queueMessage } from './useComposer';
 export type ChatSubject =
     | { part: PartSummary }
     | { model: ModelCard }
-    | { manual: ManualCard & { sha256: string }; page: number; question?: string };
+    | { manual: ManualCard & { sha256: string; modelIds?: string[] }; page: number; question?: string };
 
 const DOUBLE_TAP_MS = 700;
 
@@ -27,6 +27,14 @@ export function attachmentOf(subject: ChatSubject): Attachment {
     return { manual: manualCardSchema.parse(subject.manual), manualSha256: subject.manual.sha256, page: subject.page };
 }
 
+/** A question about a part, or about one of the machine's own manuals, says which machine it is for. */
+function machineCardFor(subject: ChatSubject): Attachment {
+    const model = useFitmentStore.getState().fitment?.model;
+    if (!model) return {};
+    const isAboutIt = 'part' in subject || ('manual' in subject && subject.manual.modelIds?.includes(model.id));
+    return isAboutIt ? attachmentOf({ model }) : {};
+}
+
 const unlessDoubleTap = throttle((action: () => void) => action(), DOUBLE_TAP_MS, { trailing: false });
 
 /** Sends a card into the customer's conversation and opens it. Agents have no conversation of their own, and get nothing. */
@@ -39,7 +47,8 @@ export function useAskInChat(): ((subject: ChatSubject) => void) | undefined {
         const user = currentSession()?.user;
         if (user?.role !== 'customer') return;
         const text = ('manual' in subject && subject.question) || '';
-        const isQueued = await queueMessage({ channelId: user.id, text, ...attachmentOf(subject) });
+        const cards = { ...machineCardFor(subject), ...attachmentOf(subject) };
+        const isQueued = await queueMessage({ channelId: user.id, text, ...cards });
         if (isQueued) navigation.navigate('Ask');
     }
     return (subject) => unlessDoubleTap(() => whenSignedIn(() => void ask(subject)));

@@ -44,7 +44,7 @@ export function useMachineWork(): void {
     useEffect(() => {
         const parts = new Map(model?.parts.map((part) => [part.id, part]));
         useFitmentStore.setState({
-            fitment: model && { model: model.name, parts, isWhole: !isPartial || parts.size >= model.partCount }
+            fitment: model && { model, parts, isWhole: !isPartial || parts.size >= model.partCount }
         });
     }, [model, isPartial]);
 

@@ -11,7 +11,7 @@ import { confirmFit } from '../../services/machines/fit.service';
 import { type LastQuote, lastQuoteKey, type QuoteSubmission, quoteWrite } from '../../services/requests/quoteWrite';
 import type { QueuedWrite } from '../../services/writes/write';
 import { enqueueWrite } from '../../services/writes/writes.service';
-import { machineInHand } from '../../stores/machines.store';
+import { type MachineInHand, machineInHand } from '../../stores/machines.store';
 import { askToConfirm, showFailure } from '../../stores/overlays.store';
 import { offerPush } from '../usePushPermission';
 import { useUser } from '../useUser';
@@ -39,14 +39,15 @@ function useRecentQuote(listId: string): LastQuote | undefined {
     return waitMs > 0 ? quote : undefined;
 }
 
-/** The quote names the machine in hand, so whatever confirms it must show that machine. */
+/** `items` and `machine` are those that the user was shown when they confirmed. */
 export async function queueQuote(
     subject: Omit<QuoteSubmission, 'lines' | 'itemCount'>,
-    items: RequestedLine[]
+    items: RequestedLine[],
+    machine: MachineInHand | undefined
 ): Promise<void> {
     const lines = items.map(({ partId, quantity, note }) => ({ partId, quantity, note }));
-    const machine = pick(machineInHand(), 'manufacturer', 'model', 'serial');
-    await enqueueWrite(quoteWrite, { ...machine, ...subject, lines, itemCount: lines.length });
+    const equipment = pick(machine, 'manufacturer', 'model', 'serial');
+    await enqueueWrite(quoteWrite, { ...equipment, ...subject, lines, itemCount: lines.length });
     offerPush();
 }
 
@@ -61,7 +62,7 @@ export function useQuoteRequest({ id: listId, name, items }: PartsList): QuoteRe
         const lines = items.map(({ quantity, part }) => quotes.line(quantity, part.partNumber, part.active));
         const message = quotes.confirmMessage(name, lines) + (machine ? `\n\n${machines.quoteIsFor(machine)}` : '');
         if (await askToConfirm({ title: quotes.confirmTitle, message, confirmLabel: quotes.confirm })) {
-            await queueQuote({ listId, listName: name }, items);
+            await queueQuote({ listId, listName: name }, items, machine);
         }
     }
 

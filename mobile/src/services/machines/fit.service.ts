@@ -38,7 +38,7 @@ function isUnlisted({ parts, isWhole }: Fitment, { id }: PartSummary): boolean {
 
 export function verdictOn(fitment: Fitment | undefined, part: PartSummary): Verdict | undefined {
     if (!fitment) return undefined;
-    const { model } = fitment;
+    const model = fitment.model.name;
     const fitted = fitment.parts.get(part.id);
     if (fitted) return { model, fits: true, note: fitted.note };
     return isUnlisted(fitment, part) ? { model, fits: false, listed: listedInstead(fitment, part) } : undefined;
@@ -55,5 +55,9 @@ export async function confirmFit(parts: PartSummary[], confirmLabel: string): Pr
         copy.question(map(unlisted, 'partNumber')),
         listed.length > 0 && `${copy.listedInstead(listed)}.`
     ];
-    return askToConfirm({ title: copy.notListed(fitment.model), message: compact(sentences).join(' '), confirmLabel });
+    return askToConfirm({
+        title: copy.notListed(fitment.model.name),
+        message: compact(sentences).join(' '),
+        confirmLabel
+    });
 }

@@ -2,11 +2,11 @@ import type { ModelSummary } from '@contract/catalogue.contract';
 import { listMachines, type Machine, type MachineDetails } from '@contract/machines.contract';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import isEmpty from 'lodash/isEmpty';
-import pickBy from 'lodash/pickBy';
 
 import { newId } from '../../platform/ids';
 import { type MachineInHand, machineInHand, takeInHand } from '../../stores/machines.store';
 import { currentSession } from '../../stores/session.store';
+import { changedFields } from '../../utils/changedFields';
 import { callApi } from '../api.service';
 import type { RequestFailure } from '../apiClient';
 import { enqueueWrite } from '../writes/writes.service';
@@ -41,7 +41,7 @@ export async function keepMachine(inHand: MachineInHand, details: MachineDetails
 }
 
 export async function editMachine(machine: Machine, details: MachineDetails): Promise<void> {
-    const changes = pickBy(details, (value, field) => value !== machine[field as keyof MachineDetails]);
+    const changes = changedFields(details, machine);
     if (!isEmpty(changes)) await enqueueWrite(machineWrite, { type: 'change', machine, changes });
 }
 
