@@ -33,6 +33,16 @@ describe('dates', () => {
         expect(() => date.read(text, {})).toThrow('is not a date')
     );
 
+    test.each([
+        '0000-00-00',
+        '00.00.0000',
+        '0001-01-01T00:00:00',
+        '1/1/1753',
+        '1900-01-01 00:00:00.000',
+        '31.12.9999',
+        '1970-01-01'
+    ])('%s stands for no date', (text) => expect(date.read(text, {})).toBeUndefined());
+
     test('a count of days is named as one', () => expect(() => date.read('46471', {})).toThrow('count of days'));
 
     test('a date is read rightly or refused, never misread', () => {

@@ -43,6 +43,20 @@ describe('stock', () => {
         expect(dates).toEqual(['2099-05-01', null, null]);
     });
 
+    test("a warehouse's subtotal is not added to its bins", async () => {
+        await run('stock', [
+            'Part No,Warehouse,Bin,Qty',
+            ...['A1,Main,1,2', 'A1,Main,2,3', 'A1,Main,Total,5', 'A1,Van,1,1', 'A1,Total - Van,,1'],
+            ...['A2,Main Total,,5', 'A2,Van Total,,2', 'A3,Main Total,,5', 'A3,Van Total,,3', 'A3,Grand Total,,8']
+        ]);
+        expect(await quantities()).toEqual([6, 7, 8, 4, 4, 4]);
+    });
+
+    test.each(['source_code', 'Storage Location', 'Serial Number'])('%s tells equal rows apart', async (heading) => {
+        await run('stock', [`${heading},sku,quantity`, 'north,A1,1', 'south,A1,1']);
+        expect(await quantities()).toEqual([2, 4, 4, 4, 4, 4]);
+    });
+
     test('rows that disagree are refused together', async () => {
         const { reasons } = await run('stock', [STOCK, 'Norvale,A1,12', 'Norvale,A2,1', 'norvale,a1,0']);
         const both = saying('"12" on line 2, "0" on line 4');
@@ -64,6 +78,15 @@ describe('stock', () => {
         });
         expect(await quantities()).toEqual([4, 4, 4, 4, 4, 4]);
     });
+});
+
+test("a database's NULL is an empty cell, and a placeholder is no part number", async () => {
+    const { reasons } = await run('parts', [
+        'manufacturer,part_number,name,description,category',
+        ...['Brill,B1,Fan,NULL,\\N', 'NULL,B2,Fan,,', 'Brill,N/A,Labour,,']
+    ]);
+    expect(reasons).toEqual({ 3: 'manufacturer is empty.', 4: 'part_number is empty.' });
+    expect(await valuesOf(`select description, category from parts where name <> 'Valve'`)).toEqual(['', 'Other']);
 });
 
 describe('a complete file', () => {

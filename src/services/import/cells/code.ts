@@ -45,7 +45,7 @@ export function readCode(text: string, maxLength: number, context: CellContext):
 
 export const code = (maxLength: number): CellType => ({
     sqlType: 'text',
-    read: (text, context) => readCode(text, maxLength, context)
+    read: (text, context) => (isPlaceholder(text) ? undefined : readCode(text, maxLength, context))
 });
 
 /** The codes of a list as people type it: "OLD-1, OLD-2". */

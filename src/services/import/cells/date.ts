@@ -10,6 +10,8 @@ const TIME_OF_DAY = /(T|,?\s+)\d{1,2}:\d\d.*$/;
 const ORDINAL_ENDING = /(?<=\d)(st|nd|rd|th)\b/i;
 const COMPACT = /^(\d{4})(\d\d)(\d\d)$/;
 const DAY_COUNT = /^\d{5}([.,]\d+)?$/;
+// A system that cannot leave a date empty writes zeros, or the first or last day that it knows.
+const NO_DATE = /^[0\-/.:\s]+$|\b(0001|1753|1899|1900|9999)\b|^(19000101|99991231)$|^(1970-01-01|0?1[/.]0?1[/.]1970)/;
 const MAX_DATE_LENGTH = 60;
 
 function monthNumber(text: string): number {
@@ -42,7 +44,7 @@ function readingsOf(text: string, orders: readonly DateOrder[]): string[] {
 export const date: CellType = {
     sqlType: 'date',
     read(text, { dates }) {
-        if (isPlaceholder(text)) return undefined;
+        if (isPlaceholder(text) || NO_DATE.test(text)) return undefined;
         if (DAY_COUNT.test(text)) {
             throw new CellError(`${text} is a spreadsheet's count of days. Format the column as a date and save again`);
         }

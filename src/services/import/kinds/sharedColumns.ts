@@ -1,7 +1,7 @@
-import { code, readCode } from '../cells/code';
+import { code } from '../cells/code';
 import type { Column } from '../cells/column';
 import { fromHtml } from '../cells/html';
-import { isPlaceholder, label, yesOrNo } from '../cells/text';
+import { label, yesOrNo } from '../cells/text';
 
 export const manufacturer: Column = {
     ...fromHtml(label(120)),
@@ -27,8 +27,7 @@ export const partNumber: Column = {
 };
 
 export const stockCode: Column = {
-    sqlType: 'text',
-    read: (text, context) => (isPlaceholder(text) ? undefined : readCode(text, 100, context)),
+    ...code(100),
     headings: ['our code', 'stock no', 'internal reference'],
     looseHeadings: SUPPLIERS_NUMBERS
 };

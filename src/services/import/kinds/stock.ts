@@ -12,8 +12,10 @@ import type { ImportRun } from './kind';
 import { rowsAffected } from './merging';
 import { knownPart, manufacturer } from './sharedColumns';
 
-// Reports often follow a part's locations with their sum.
-const TOTAL_LOCATION = '^((sub|grand)[ -]?)?totals?:?$|^all( locations| warehouses)?$';
+// Reports often follow a part's locations with their sum, and a warehouse's bins with theirs, as in "Main Total".
+const TOTAL = '(((sub|grand)[ -]?)?totals?|gesamt|summe)';
+const SUM_OF_ALL = `^(${TOTAL}:?|all( locations| warehouses)?)$`;
+const ANY_SUM = `${SUM_OF_ALL}|^${TOTAL}[ :]| ${TOTAL}:?$`;
 
 /** Leaves one staged row for each part, with the sum of its locations and the first date that any expects more. */
 async function addUpLocations(db: Db): Promise<void> {
@@ -28,7 +30,11 @@ async function addUpLocations(db: Db): Promise<void> {
             returning *
         ), totals as (
             select min(line) as line, part_id, min(expected_date) as expected_date,
-                coalesce(sum(quantity) filter (where coalesce(location, '') !~* ${TOTAL_LOCATION}), max(quantity)) as total
+                coalesce(
+                    sum(quantity) filter (where coalesce(location, '') !~* ${ANY_SUM}),
+                    max(quantity) filter (where location ~* ${SUM_OF_ALL}),
+                    sum(quantity)
+                ) as total
             from locations group by part_id
         )
         insert into staged (line, part_id, expected_date, quantity)
@@ -64,7 +70,8 @@ export const stockKind = bulkKind({
             joinsColumns: true,
             headings: ['location', 'warehouse', 'whse', 'depot', 'branch', 'site', 'store', 'bin', 'batch', 'lot']
                 .flatMap((place) => [place, `${place} code`, `${place} name`, `${place} no`, `${place} id`])
-                .concat('stock location', 'bin location', 'lager', 'lagerort')
+                .concat('stock location', 'bin location', 'storage location', 'storage bin', 'sloc', 'plant')
+                .concat('source code', 'serial no', 'lager', 'lagerort', 'lagerplatz')
         }
     },
     identity: ['part_id', 'location'],

@@ -11,6 +11,8 @@ import type { SheetRow } from './sheet';
 const BATCH_ROWS = 5000;
 const BATCH_CHARACTERS = 2_000_000;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+// What databases write for an empty cell when a query is saved as a file.
+const DATABASE_NULLS = ['NULL', '\\N'];
 
 /** Values under our column names. Empty cells are left out. */
 export type RowValues = Record<string, CellValue | undefined>;
@@ -61,6 +63,11 @@ export function readConstants(columns: Columns, { set = {}, dates, decimal }: Im
     });
 }
 
+function cellAt(cells: string[], place: number): string {
+    const cell = cells[place] ?? '';
+    return DATABASE_NULLS.includes(cell) ? '' : cell;
+}
+
 function rowReader(
     { header, columns, constants }: RowLayout,
     context: CellContext
@@ -78,8 +85,8 @@ function rowReader(
         const { column, place, morePlaces } = field;
         const number = numbers?.[place];
         if (number !== undefined && column.readNumber) return column.readNumber(number, context);
-        let cell = cells[place] ?? '';
-        for (const next of morePlaces) cell += ` ${cells[next] ?? ''}`;
+        let cell = cellAt(cells, place);
+        for (const next of morePlaces) cell += ` ${cellAt(cells, next)}`;
         const text = tidy(cell);
         return text ? column.read(text, isWorkbook || cell.startsWith('="') ? markedAsText : context) : undefined;
     }
