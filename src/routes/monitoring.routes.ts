@@ -1,24 +1,38 @@
 import { createHash, timingSafeEqual } from 'node:crypto';
 
 import { type RequestHandler, Router } from 'express';
+import noop from 'lodash/noop';
 
 import { Refusal } from '../errors';
 import { createMetrics, type Metrics } from '../services/monitoring/metrics.service';
-import { recordEvent } from '../services/monitoring/vitals.service';
+import { forgetEvent, recordEvent } from '../services/monitoring/vitals.service';
 import type { ServerContext } from './route';
 
 const PROXY_NOTE_EVERY_MS = 60_000;
+const FORWARDED_RUN_OF_A_PROXY = 20;
+// Load balancers and Prometheus go round any proxy.
+const ASKED_DIRECTLY = ['/health', '/metrics'];
 const STATIC_AREA = /^\/(app|docs|files)(?=\/|$)/;
 
 const digestOf = (text: string): Buffer => createHash('sha256').update(text).digest();
 
-/** Tells `spares doctor` of a proxy that the settings do not know of. */
+/**
+ * Tells `spares doctor` of a proxy that the settings do not know of. Anyone can send the header, but only behind a
+ * proxy does everyone, so it takes a run of such requests, and one without it takes the note back.
+ */
 function noteUntrustedProxy({ database }: ServerContext): RequestHandler {
+    let forwardedInARow = 0;
     let notedAt = 0;
+    let isNoted = false;
     return (request, _response, next) => {
-        if (request.headers['x-forwarded-for'] && Date.now() - notedAt > PROXY_NOTE_EVERY_MS) {
-            notedAt = Date.now();
-            void recordEvent(database.system, 'untrusted_proxy').catch(() => undefined);
+        if (ASKED_DIRECTLY.includes(request.path)) return next();
+        forwardedInARow = request.headers['x-forwarded-for'] ? forwardedInARow + 1 : 0;
+        if (forwardedInARow >= FORWARDED_RUN_OF_A_PROXY && Date.now() - notedAt > PROXY_NOTE_EVERY_MS) {
+            [notedAt, isNoted] = [Date.now(), true];
+            recordEvent(database.system, 'untrusted_proxy').catch(noop);
+        } else if (forwardedInARow === 0 && isNoted) {
+            isNoted = false;
+            forgetEvent(database.system, 'untrusted_proxy').catch(noop);
         }
         next();
     };

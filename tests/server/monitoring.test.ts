@@ -26,6 +26,10 @@ async function problemsIn(findings: AsyncIterable<Finding>) {
     return problems;
 }
 
+async function forwardRequests(count: number) {
+    for (let sent = 0; sent < count; sent++) await server.guest.get('/manuals').set('X-Forwarded-For', '192.0.2.7');
+}
+
 test('metrics need their token, and are not served until one is set', async () => {
     await server.guest.get('/metrics').expect(401);
     await (await server.account('agent')).api.get('/metrics').expect(401);
@@ -54,18 +58,32 @@ test('metrics count requests by route, and tell the age of the stock feed once t
 
 test('the doctor names a proxy that is not trusted, a stalled feed and missing media', async () => {
     const { runtime } = server;
+    await forwardRequests(1);
     await seedManual(runtime, { title: 'Service manual', pages: ['Fault E42'] });
     expect(await problemsIn(checkAddress(runtime.settings, new URL(server.url)))).toEqual([]);
     expect(await problemsIn(checkRuntime(runtime))).toEqual([]);
 
     await server.db.deleteFrom('latestEvents').execute();
     await server.db.insertInto('latestEvents').values({ name: 'stock_import', happenedAt: '2020-01-01' }).execute();
-    await server.guest.get('/health').set('X-Forwarded-For', '192.0.2.7');
+    await forwardRequests(20);
     rmSync(path.join(runtime.publicDir, 'manuals'), { recursive: true });
     const expected = ['TRUSTED_PROXIES is 0', 'out of date', 'same DATA_DIR'].map((text) =>
         expect.stringContaining(text)
     );
     await eventually(async () => expect(await problemsIn(checkRuntime(runtime))).toEqual(expected));
+
+    // A request that came directly shows that the headers were made up.
+    await server.guest.get('/manuals');
+    await eventually(async () => expect(await problemsIn(checkRuntime(runtime))).toEqual(expected.slice(1)));
+});
+
+test('metrics and the doctor count the manuals that wait for recognition', async () => {
+    await server.db.deleteFrom('manuals').execute();
+    await seedManual(server.runtime, { title: 'Parts list', pages: ['One', 'Two'] });
+    expect(await scrape()).toMatch(/^spares_recognition_waiting 1$.*^spares_recognition_pages_waiting 2$/ms);
+    const findings = [];
+    for await (const finding of checkRuntime(server.runtime)) findings.push(finding);
+    expect(findings).toContainEqual({ level: 'warning', text: expect.stringContaining('1. Pages left: 2. No node') });
 });
 
 test('the doctor fails, and still makes its other checks, when the database is out of reach', async () => {

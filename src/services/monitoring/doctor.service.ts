@@ -35,7 +35,7 @@ function* checkVitals(vitals: Vitals, { TRUSTED_PROXIES }: Settings): Generator<
     const minutesOf = (seconds: number | null): number => Math.floor((seconds ?? Infinity) / 60);
     const proxyAge = minutesOf(vitals.untrustedProxyAgeSeconds);
     if (proxyAge < RECENT_PROXY_MINUTES) {
-        const seen = `A request came through a proxy ${proxyAge} min ago`;
+        const seen = `Requests came through a proxy ${proxyAge} min ago`;
         yield TRUSTED_PROXIES === 0
             ? problem(`${seen} ${UNTRUSTED_PROXY}`)
             : warning(`${seen} to a node whose TRUSTED_PROXIES was 0. Check that every node now has the setting.`);
@@ -51,6 +51,19 @@ function* checkVitals(vitals: Vitals, { TRUSTED_PROXIES }: Settings): Generator<
     }
     if (vitals.manualsFailed > 0) {
         yield warning(`Manuals that could not be read: ${vitals.manualsFailed}. The console shows each one's problem.`);
+    }
+}
+
+function* checkRecognition(vitals: Vitals): Generator<Finding> {
+    const { recognitionWaiting: manuals, recognitionPagesWaiting: pages, recognitionFailed: failed } = vitals;
+    if (manuals > 0) {
+        const backlog = `Manuals still to be read for drawings and scans: ${manuals}. Pages left: ${pages}.`;
+        yield vitals.isRecognising
+            ? ok(backlog)
+            : warning(`${backlog} No node is reading them. Check that one runs with RECOGNITION on.`);
+    }
+    if (failed > 0) {
+        yield warning(`Manuals not read for drawings and scans: ${failed}. The console's manual_readings says why.`);
     }
 }
 
@@ -80,7 +93,9 @@ async function* checkMedia({ database, publicDir }: Runtime): AsyncGenerator<Fin
 export async function* checkRuntime(runtime: Runtime): AsyncGenerator<Finding> {
     const { database, settings } = runtime;
     yield ok('The database answers, and its schema is up to date.');
-    yield* checkVitals(await readVitals(database.system), settings);
+    const vitals = await readVitals(database.system);
+    yield* checkVitals(vitals, settings);
+    yield* checkRecognition(vitals);
     yield* checkMedia(runtime);
     yield* await storeSupplierLogo(runtime).then(
         () => [],
@@ -94,7 +109,6 @@ export async function* checkRuntime(runtime: Runtime): AsyncGenerator<Finding> {
     }
 }
 
-/** The address is tried first, so that a node has seen a request through any proxy before its notes are read. */
 export async function* examineDeployment(settings: Settings, address?: URL): AsyncGenerator<Finding> {
     yield* checkAddress(settings, address);
     let runtime: Runtime | undefined;

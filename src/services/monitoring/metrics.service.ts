@@ -51,6 +51,9 @@ export function createMetrics({ database, publicDir }: Runtime): Metrics {
             ['stock_feed_age_seconds', 'Time since a stock import last took a row', vitals?.stockFeedAgeSeconds],
             ['manuals_waiting', 'Manuals whose PDF is still to be read', vitals?.manualsWaiting],
             ['manuals_failed', 'Manuals whose PDF could not be read', vitals?.manualsFailed],
+            ['recognition_waiting', 'Manuals still to be read for drawings and scans', vitals?.recognitionWaiting],
+            ['recognition_pages_waiting', 'Pages that those manuals have left', vitals?.recognitionPagesWaiting],
+            ['recognition_failed', 'Manuals whose drawings and scans could not be read', vitals?.recognitionFailed],
             ['disk_free_bytes', 'Free space on the media volume', await freeBytesAt(publicDir).catch(() => null)]
         ];
         // Made afresh, so that a figure that is unknown just now is absent and never stale.
