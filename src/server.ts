@@ -10,10 +10,11 @@ import { allJobs } from './jobs';
 import { startJobs } from './jobs/job';
 import { serveChat, socketOptions } from './routes/chat.socket';
 import { HeavyAnswers } from './routes/heavyAnswers';
-import type { ServerContext } from './routes/route';
+import { CALL_LIMITS, type ServerContext } from './routes/route';
 import type { Runtime } from './runtime';
 import { NodeCatalogue } from './services/catalogue/nodeCatalogue';
 import { startMissCounter } from './services/misses/missCounter';
+import { WorkQueue } from './work/workQueue';
 
 const SHUTDOWN_GRACE_MS = 5_000;
 
@@ -42,7 +43,8 @@ export async function startServer(runtime: Runtime): Promise<RunningServer> {
     const io = new Server(socketOptions);
     const catalogue = new NodeCatalogue(runtime);
     const misses = startMissCounter(runtime);
-    const context: ServerContext = { ...runtime, io, catalogue, misses, heavyAnswers: new HeavyAnswers() };
+    const calls = new WorkQueue(CALL_LIMITS);
+    const context: ServerContext = { ...runtime, io, calls, catalogue, misses, heavyAnswers: new HeavyAnswers() };
     const http = createServer(
         { keepAliveTimeout: KEEP_ALIVE_MS, headersTimeout: HEADERS_TIMEOUT_MS, requestTimeout: SLOWEST_REQUEST_MS },
         createApp(context)

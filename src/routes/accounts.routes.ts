@@ -26,8 +26,8 @@ function visitorOf({ asker, request, body }: Call<typeof login | typeof register
 }
 
 export const accountsRoutes: Route[] = [
-    route(register, (call) => registerCustomer(call.context, visitorOf(call), call.body)),
-    route(login, (call) => signIn(call.context, visitorOf(call), call.body)),
+    route(register, (call) => registerCustomer(call.context, visitorOf(call), call.body), { skipsQueue: true }),
+    route(login, (call) => signIn(call.context, visitorOf(call), call.body), { skipsQueue: true }),
     route(logout, ({ db, caller }) => endSession(db, caller.sessionId)),
     route(getAccount, ({ db, caller }) => findUser(db, caller.id)),
     route(updateAccount, ({ db, caller, body }) => updateUser(db, caller.id, body), {
@@ -37,7 +37,8 @@ export const accountsRoutes: Route[] = [
         ownTransactions: true
     }),
     route(changePassword, ({ context, asker, caller, body }) => changeOwnPassword(context, asker, caller, body), {
-        ownTransactions: true
+        ownTransactions: true,
+        skipsQueue: true
     }),
     route(
         issueCustomerResetCode,
@@ -46,5 +47,5 @@ export const accountsRoutes: Route[] = [
     ),
     route(listResetCodeRecords, ({ db, query }) => pageOfResetCodeRecords(db, query.page)),
     route(findDeletedAccounts, ({ context, body }) => missingAccounts(context.database.system, body.ids)),
-    route(resetPassword, (call) => redeemResetCode(call.context, visitorOf(call), call.body))
+    route(resetPassword, (call) => redeemResetCode(call.context, visitorOf(call), call.body), { skipsQueue: true })
 ];

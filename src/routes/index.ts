@@ -31,7 +31,9 @@ export const routesBySubject: Record<string, Route[]> = {
     Uploads: uploadsRoutes,
     Push: pushRoutes,
     Server: [
-        route(getHealth, ({ db, context }) => checkDatabase(db).then(() => context.catalogue.checkReady())),
+        route(getHealth, ({ db, context }) => checkDatabase(db).then(() => context.catalogue.checkReady()), {
+            skipsQueue: true
+        }),
         ...supplierRoutes,
         ...withdrawalsRoutes
     ]

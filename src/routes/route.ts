@@ -7,7 +7,7 @@ import { IDEMPOTENCY_HEADER } from '../../contract/common.contract';
 import type { Endpoint, ParsedInputOf, ResponseOf } from '../../contract/endpoint';
 import type { Db } from '../database/schema';
 import { notFound, parseOrRefuse, Refusal } from '../errors';
-import { askerOf, tokenOf } from '../middleware/asker';
+import { askerOf, requesterOf, tokenOf } from '../middleware/asker';
 import { withinSize } from '../middleware/bodyLimit.middleware';
 import { limitRate, type RateRule } from '../middleware/rateLimit.middleware';
 import type { Runtime } from '../runtime';
@@ -16,12 +16,13 @@ import type { NodeCatalogue } from '../services/catalogue/nodeCatalogue';
 import { applyOnce } from '../services/idempotency/idempotency.service';
 import type { MissCounter } from '../services/misses/missCounter';
 import type { JsonText } from '../work/jsonText';
-import type { Asker } from '../work/workQueue';
+import type { Asker, QueueLimits, WorkQueue } from '../work/workQueue';
 import type { HeavyAnswers } from './heavyAnswers';
 import { type FileReply, sendReply } from './sendReply';
 
 export interface ServerContext extends Runtime {
     io: Server;
+    calls: WorkQueue;
     heavyAnswers: HeavyAnswers;
     catalogue: NodeCatalogue;
     misses: MissCounter;
@@ -52,6 +53,8 @@ export interface RouteOptions<E extends Endpoint> {
     fingerprint?(call: Call<E>): unknown;
     /** For the rare route that manages its own transactions. It ignores Idempotency-Key, and its `db` is the guest's. */
     ownTransactions?: boolean;
+    /** For a route that waits in a queue of its own, or must never wait. Any other takes its turn in `calls`. */
+    skipsQueue?: boolean;
     /**
      * For a catalogue answer that can run to megabytes: it waits its turn, and its `db` is the guest's. `versionOf` is a
      * cheap value that changes whenever the answer would. With it the answer is made once, and a 304 costs nothing.
@@ -63,6 +66,9 @@ export interface Route {
     endpoint: Endpoint;
     handlers(context: ServerContext): RequestHandler[];
 }
+
+/** Fewer at once than the database has connections, so that a chat message never waits behind a flood of calls. */
+export const CALL_LIMITS: QueueLimits = { atOnce: 16, atOncePerOwner: 6, maxQueued: 5000, maxQueuedPerOwner: 500 };
 
 const MAX_JSON_BYTES = 100_000;
 
@@ -86,9 +92,10 @@ function parseInput({ params, query, body }: Endpoint, request: Request): object
     };
 }
 
-function requireAccess({ access }: Endpoint, { database }: ServerContext): RequestHandler {
+function requireAccess({ access }: Endpoint, { database, calls }: ServerContext): RequestHandler {
     return async (request, response, next) => {
-        const caller = await identifyCaller(database.guest, tokenOf(request));
+        const owner = requesterOf(request, response);
+        const caller = await calls.run({ owner }, () => identifyCaller(database.guest, tokenOf(request)));
         if (access === 'agent' && caller.role !== 'agent') {
             throw new Refusal(403, 'agents_only', "Only the supplier's team can do that.");
         }
@@ -108,6 +115,7 @@ export function route<E extends Endpoint>(
         replay,
         fingerprint,
         ownTransactions,
+        skipsQueue,
         heavy
     }: RouteOptions<E> = {}
 ): Route {
@@ -130,7 +138,7 @@ export function route<E extends Endpoint>(
     }
 
     async function answer(context: ServerContext, request: Request, response: Response): Promise<void> {
-        const { database, heavyAnswers } = context;
+        const { database, calls, heavyAnswers } = context;
         const { caller } = response.locals;
         const effects: (() => void)[] = [];
         const afterCommit = (effect: () => void): void => void effects.push(effect);
@@ -142,14 +150,20 @@ export function route<E extends Endpoint>(
             endpoint.access === 'public' && endpoint.method === 'get' ? 'no-cache' : 'no-store'
         );
 
+        // A write that has arrived, such as a sign-out, is carried out even if its caller has gone.
+        const waiter = endpoint.method === 'get' ? asker : { owner: asker.owner };
+        const inTurn = <T>(work: () => Promise<T>): Promise<T> => (skipsQueue ? work() : calls.run(waiter, work));
+
         if (heavy) {
-            const identity = heavy.versionOf && JSON.stringify([endpoint.path, input, await heavy.versionOf(call)]);
+            const { versionOf } = heavy;
+            const identity = versionOf && JSON.stringify([endpoint.path, input, await inTurn(() => versionOf(call))]);
             return heavyAnswers.send(request, response, { identity, asker, compute: () => handle(call) });
         }
-        const reply =
+        const reply = await inTurn(() =>
             caller && !ownTransactions
-                ? await database.asCaller(caller.id, (db) => handleOnce({ ...call, db }, caller.id))
-                : await handle(call);
+                ? database.asCaller(caller.id, (db) => handleOnce({ ...call, db }, caller.id))
+                : handle(call)
+        );
         effects.forEach((effect) => effect());
         sendReply(endpoint, request, response, reply);
     }

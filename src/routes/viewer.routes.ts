@@ -9,6 +9,6 @@ export const viewerRoutes: Route[] = [
             file: await pageImage(db, context.publicDir, { ...params, ...query }, asker.signal),
             cacheControl: 'public, max-age=31536000, immutable'
         }),
-        { rateRules: [{ name: 'page-images', limit: 600, windowMinutes: 1 }] }
+        { skipsQueue: true, rateRules: [{ name: 'page-images', limit: 600, windowMinutes: 1 }] }
     )
 ];

@@ -14,12 +14,14 @@ export interface Asker {
 
 export interface QueueLimits {
     atOnce: number;
+    /** One by default. */
+    atOncePerOwner?: number;
     /** Past either of these, work is refused at once. Work under way counts. */
     maxQueued?: number;
     maxQueuedPerOwner?: number;
 }
 
-/** All heavy work waits in one of these: a few at a time, one for each owner, and dropped if abandoned meanwhile. */
+/** All heavy work waits in one of these: a few at a time, owners in turn, and dropped if abandoned meanwhile. */
 export class WorkQueue {
     private readonly shared: PQueue;
     private readonly byOwner = new Map<string, PQueue>();
@@ -31,9 +33,10 @@ export class WorkQueue {
 
     async run<Result>({ owner, signal }: Asker, work: () => Promise<Result>): Promise<Result> {
         signal?.throwIfAborted();
-        const { maxQueued = Infinity, maxQueuedPerOwner = Infinity } = this.limits;
+        const { atOncePerOwner = 1, maxQueued = Infinity, maxQueuedPerOwner = Infinity } = this.limits;
         const own =
-            this.byOwner.get(owner) ?? new PQueue({ concurrency: 1 }).on('idle', () => this.byOwner.delete(owner));
+            this.byOwner.get(owner) ??
+            new PQueue({ concurrency: atOncePerOwner }).on('idle', () => this.byOwner.delete(owner));
         if (this.queued >= maxQueued || own.size + own.pending >= maxQueuedPerOwner) {
             throw new TooManyRequests(RETRY_AFTER_SECONDS, 'The server is busy. Try again shortly.');
         }

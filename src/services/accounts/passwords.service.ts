@@ -10,6 +10,7 @@ import { invalidField, OperatorError, SIGNED_OUT } from '../../errors';
 import type { Runtime } from '../../runtime';
 import type { Asker } from '../../work/workQueue';
 import { fewGuessesAt, guess, type Visitor } from './guesses.service';
+import { withAccountsHeld } from './holdAccounts';
 import { hashPassword, isPasswordOf } from './passwordHashes';
 import { type Caller, hashToken } from './sessions.service';
 import { admit } from './signIn.service';
@@ -54,7 +55,7 @@ export async function changeOwnPassword(
         return isRight ? hashPassword(change.password) : undefined;
     });
     if (!passwordHash) throw invalidField('currentPassword', 'That is not your current password.');
-    await system.transaction().execute((db) => replacePassword(db, caller.id, passwordHash, caller.sessionId));
+    await withAccountsHeld(system, (db) => replacePassword(db, caller.id, passwordHash, caller.sessionId));
 }
 
 /** A new code replaces the last. Only its hash is kept. */
@@ -97,7 +98,7 @@ export async function redeemResetCode(
         async () => {
             if (!(await holderOfCode(system))) return undefined;
             const passwordHash = await hashPassword(password);
-            return system.transaction().execute(async (db) => {
+            return withAccountsHeld(system, async (db) => {
                 const holder = await holderOfCode(db);
                 if (holder) await replacePassword(db, holder.userId, passwordHash, null);
                 return holder?.userId;

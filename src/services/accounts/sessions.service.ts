@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { Role } from '../../../contract/accounts.contract';
 import type { Db } from '../../database/schema';
 import { SIGNED_OUT } from '../../errors';
+import { withAccountsHeld } from './holdAccounts';
 
 export interface Caller {
     id: string;
@@ -39,5 +40,5 @@ export async function endSession(db: Db, sessionId: string): Promise<void> {
 
 /** These are the sessions that `session_caller` no longer accepts. Their push tokens go with them. */
 export async function removeLapsedSessions(system: Db): Promise<void> {
-    await sql`delete from sessions where has_lapsed(last_used_at)`.execute(system);
+    await withAccountsHeld(system, (db) => sql`delete from sessions where has_lapsed(last_used_at)`.execute(db));
 }

@@ -1,5 +1,6 @@
 // Finds a page of one revision in another, by its words. A wrong page is worse than none.
 import { setImmediate } from 'node:timers/promises';
+import { crc32 } from 'node:zlib';
 
 /** The share of their words that two pages must have in common to be the same page, edited. */
 const MIN_LIKENESS = 0.5;
@@ -10,34 +11,51 @@ const WORD = /[\p{L}\p{N}]+/gu;
 
 interface Page {
     number: number;
-    words: Set<string>;
+    /** Sorted checksums. As sets of strings, a long manual's words would take hundreds of megabytes. */
+    words: Uint32Array;
+    printsOwnNumber: boolean;
 }
 
 /** Headers and footers say nothing of which page this is, so their words are left out. */
 export async function pagesOf(texts: string[]): Promise<Page[]> {
-    const pages: Page[] = [];
-    const counts = new Map<string, number>();
+    const wordsByPage: Uint32Array[] = [];
+    const counts = new Map<number, number>();
     for (const text of texts) {
-        const words = new Set(text.toLowerCase().match(WORD));
+        const words = Uint32Array.from(new Set(text.toLowerCase().match(WORD)), (word) => crc32(word)).sort();
         for (const word of words) counts.set(word, (counts.get(word) ?? 0) + 1);
-        pages.push({ number: pages.length + 1, words });
+        wordsByPage.push(words);
         await setImmediate();
     }
-    for (const { words } of pages.length < MIN_PAGES_FOR_HEADERS ? [] : pages) {
-        for (const word of words) if ((counts.get(word) ?? 0) > pages.length / 2) words.delete(word);
+    const mostPages = texts.length < MIN_PAGES_FOR_HEADERS ? Infinity : texts.length / 2;
+    const pages: Page[] = [];
+    for (const printed of wordsByPage) {
+        const number = pages.length + 1;
+        const words = printed.filter((word) => (counts.get(word) ?? 0) <= mostPages);
+        pages.push({ number, words, printsOwnNumber: words.includes(crc32(`${number}`)) });
+        await setImmediate();
     }
     return pages;
+}
+
+function countCommon(a: Uint32Array, b: Uint32Array): number {
+    let common = 0;
+    for (let inA = 0, inB = 0; inA < a.length && inB < b.length;) {
+        const difference = (a[inA] as number) - (b[inB] as number);
+        if (difference === 0) common++;
+        if (difference <= 0) inA++;
+        if (difference >= 0) inB++;
+    }
+    return common;
 }
 
 /** From 0 to 1. A page's own number is no difference, and two pages with no other words are only just alike. */
 function likenessOf(a: Page | undefined, b: Page | undefined): number {
     if (!a || !b) return 0;
-    const isFolio = (word: string): boolean => a.number === b.number && word === `${a.number}`;
-    const common = [...a.words].filter((word) => b.words.has(word));
+    const common = countCommon(a.words, b.words);
     const ownNumber = (page: Page, other: Page): number =>
-        Number(page.words.has(`${page.number}`) && !other.words.has(`${page.number}`));
-    const shared = common.filter((word) => !isFolio(word)).length;
-    const all = shared + a.words.size + b.words.size - 2 * common.length - ownNumber(a, b) - ownNumber(b, a);
+        Number(page.printsOwnNumber && !other.words.includes(crc32(`${page.number}`)));
+    const shared = common - Number(a.number === b.number && a.printsOwnNumber && b.printsOwnNumber);
+    const all = shared + a.words.length + b.words.length - 2 * common - ownNumber(a, b) - ownNumber(b, a);
     return all === 0 ? MIN_LIKENESS : shared / all;
 }
 

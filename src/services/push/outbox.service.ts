@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { PushPlatform } from '../../../contract/push.contract';
 import type { Db } from '../../database/schema';
 import type { Runtime } from '../../runtime';
+import { withAccountsHeld } from '../accounts/holdAccounts';
 import type { OutgoingPush, PushSender } from './pushSender';
 
 const BATCH_SIZE = 100;
@@ -57,7 +58,7 @@ async function deliver({ database, logger }: Runtime, sender: PushSender, push: 
             .where('id', '=', push.id)
             .execute();
     } else if (outcome.result === 'dead_token') {
-        await system.deleteFrom('devices').where('id', '=', push.deviceId).execute();
+        await withAccountsHeld(system, (db) => db.deleteFrom('devices').where('id', '=', push.deviceId).execute());
     } else {
         await system.deleteFrom('pushOutbox').where('id', '=', push.id).execute();
     }
@@ -77,8 +78,5 @@ export async function sendDuePushes(
 }
 
 export async function dropExpiredPushes(system: Db): Promise<void> {
-    await system
-        .deleteFrom('pushOutbox')
-        .where('expiresAt', '<=', sql<string>`now()`)
-        .execute();
+    await withAccountsHeld(system, (db) => sql`delete from push_outbox where expires_at <= now()`.execute(db));
 }

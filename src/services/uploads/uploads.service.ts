@@ -12,6 +12,7 @@ import { notFound, Refusal } from '../../errors';
 import type { Runtime } from '../../runtime';
 import { TaskFailed, WorkerProcesses } from '../../work/workerProcesses';
 import type { Asker } from '../../work/workQueue';
+import { withAccountsHeld } from '../accounts/holdAccounts';
 import { writeWholeFile } from '../media/images.service';
 import type { PhotoOutcome } from './photoWorker';
 
@@ -80,7 +81,7 @@ export async function attachUpload(db: Db, url: string, customerId: string): Pro
 export async function removeDeadUploads(runtime: Runtime): Promise<void> {
     const { system } = runtime.database;
     const now = sql<string>`now()`;
-    await system.deleteFrom('uploads').where('expiresAt', '<', now).execute();
+    await withAccountsHeld(system, (db) => db.deleteFrom('uploads').where('expiresAt', '<', now).execute());
     const strays = await system.selectFrom('strayUploadFiles').select('id').where('removeAt', '<=', now).execute();
     for (const { id } of strays) {
         await rm(fileOf(runtime, id), { force: true });
