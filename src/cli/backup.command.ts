@@ -1,9 +1,10 @@
 import type { Command } from 'commander';
+import { sql } from 'kysely';
 
 import { mediaDirOf } from '../config/paths';
 import { readSettings } from '../config/settings';
 import { UsageError } from '../errors';
-import { backUp, type Installation, restore, settleRestored } from '../services/backup/backup.service';
+import { backUp, type Installation, restore } from '../services/backup/backup.service';
 import { withRuntime } from './lifecycle';
 
 function configuredInstallation(): Installation {
@@ -26,7 +27,7 @@ export function addBackupCommands(program: Command): void {
         .description('load a backup into an empty database and DATA_DIR')
         .action(async (folder: string) => {
             await restore(configuredInstallation(), folder);
-            await withRuntime(({ database }) => settleRestored(database.system));
+            await withRuntime(({ database }) => sql`vacuum (analyze)`.execute(database.system));
             console.log(
                 `Restored from ${folder}. Everyone has been signed out. ` +
                     'Accounts deleted and agents removed since the backup are back, so remove them again.'

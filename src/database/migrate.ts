@@ -8,6 +8,7 @@ import map from 'lodash/map';
 
 import { MIGRATIONS_DIR } from '../config/paths';
 import { OperatorError } from '../errors';
+import { settleIfRestored } from './restored';
 import type { Db } from './schema';
 
 const NUMBERED_FILE = /^\d+_.+\.sql$/;
@@ -69,5 +70,6 @@ export function migrate(system: Db): Promise<void> {
     return system.transaction().execute(async (db) => {
         await sql`select pg_advisory_xact_lock(hashtext('migrate'))`.execute(db);
         await applyDefinitions(db, await applyNumberedFiles(db));
+        await settleIfRestored(db);
     });
 }

@@ -1,3 +1,5 @@
+import get from 'lodash/get';
+
 import { isDatabaseOutage } from '../database/watchdog';
 import type { Runtime } from '../runtime';
 
@@ -31,6 +33,7 @@ async function startJob(runtime: Runtime, job: Job, stopping: AbortSignal): Prom
                 if (!stopping.aborted) await work?.run(stopping);
             })
             .catch((err: unknown) => {
+                if (stopping.aborted && get(err, 'name') === 'AbortError') return;
                 // An outage is logged once, by the store.
                 if (!isDatabaseOutage(err)) runtime.logger.error({ err, job: job.name }, 'A job failed');
             });

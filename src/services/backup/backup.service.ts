@@ -4,11 +4,10 @@ import { cp, mkdir, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-import { sql } from 'kysely';
 import get from 'lodash/get';
 import { Client } from 'pg';
 
-import type { Db } from '../../database/schema';
+import { RESTORE_MARK } from '../../database/restored';
 import { OperatorError } from '../../errors';
 import { isTemporary } from '../media/temporaryFiles';
 
@@ -19,7 +18,6 @@ export interface Installation {
 
 const DUMP = 'database.dump';
 const MEDIA = 'media';
-const NUMBERING_EPOCH = '2025-01-01';
 
 async function runPostgresTool(tool: string, databaseUrl: string, args: string[]): Promise<void> {
     // Anyone on the machine can read a command line, so the password goes by the environment.
@@ -34,11 +32,18 @@ async function runPostgresTool(tool: string, databaseUrl: string, args: string[]
     });
 }
 
-async function isEmptyDatabase(databaseUrl: string): Promise<boolean> {
+async function markEmptyDatabase(databaseUrl: string): Promise<void> {
     const client = new Client(databaseUrl);
     await client.connect();
-    const tables = await client.query(`select from pg_tables where schemaname = 'public'`).finally(() => client.end());
-    return tables.rowCount === 0;
+    try {
+        const tables = await client.query(`select from pg_tables where schemaname = 'public' and tablename <> $1`, [
+            RESTORE_MARK
+        ]);
+        if (tables.rowCount) throw new OperatorError('The database has tables. Restore into an empty one.');
+        await client.query(`create table if not exists ${RESTORE_MARK} ()`);
+    } finally {
+        await client.end();
+    }
 }
 
 /** Throws if pg_dump is missing, or too old for the database. */
@@ -79,27 +84,12 @@ export async function backUp({ databaseUrl, mediaDir }: Installation, folder: st
     await rename(unfinished, path.join(folder, DUMP));
 }
 
-/** Follow it with `settleRestored`. */
+/** Old tokens and references are dealt with when the database is next opened. */
 export async function restore({ databaseUrl, mediaDir }: Installation, folder: string): Promise<void> {
     const dump = path.join(folder, DUMP);
     const media = path.join(folder, MEDIA);
     if (![dump, media].every(existsSync)) throw new OperatorError(`${folder} holds no finished backup.`);
-    if (!(await isEmptyDatabase(databaseUrl)))
-        throw new OperatorError('The database has tables. Restore into an empty one.');
+    await markEmptyDatabase(databaseUrl);
     await copyMedia(media, mediaDir);
     await runPostgresTool('pg_restore', databaseUrl, ['--single-transaction', '--no-owner', '--no-comments', dump]);
-}
-
-/** A restored database cannot know which sessions ended or which numbers were issued after its backup was taken. */
-export async function settleRestored(system: Db): Promise<void> {
-    await system.transaction().execute(async (db) => {
-        await sql`select restart_catalogue_feed()`.execute(db);
-        await db.deleteFrom('sessions').execute();
-        await db.updateTable('credentials').set({ resetCodeHash: null, resetExpiresAt: null }).execute();
-        // Far fewer than one a second are issued, so the clock is ahead of them all, even after an earlier restore.
-        await sql`
-            select setval(counter, greatest(nextval(counter), extract(epoch from now() - ${NUMBERING_EPOCH}::timestamptz)::bigint))
-            from pg_get_serial_sequence('requests', 'number') counter`.execute(db);
-    });
-    await sql`vacuum (analyze)`.execute(system);
 }

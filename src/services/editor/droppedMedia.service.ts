@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { sql } from 'kysely';
 
+import { isDatabaseOutage } from '../../database/watchdog';
 import { OperatorError, Refusal } from '../../errors';
 import type { Runtime } from '../../runtime';
 import { storePictureFile } from '../import/pictures';
@@ -15,7 +16,7 @@ const ROWS_A_TURN = 20;
 interface DropColumn {
     table: 'manufacturers' | 'parts';
     column: string;
-    ingest(runtime: Runtime, id: string, name: string): Promise<unknown>;
+    ingest(runtime: Runtime, id: string, name: string, stopping: AbortSignal): Promise<unknown>;
 }
 
 async function storeDroppedPicture({ settings, publicDir }: Runtime, name: string): Promise<string> {
@@ -27,20 +28,23 @@ async function setLogo(runtime: Runtime, id: string, name: string): Promise<void
     await runtime.database.system.updateTable('manufacturers').set({ logoUrl }).where('id', '=', id).execute();
 }
 
-async function addImages(runtime: Runtime, id: string, names: string): Promise<void> {
+async function addImages(runtime: Runtime, id: string, names: string, stopping: AbortSignal): Promise<void> {
     const urls = new Set<string>();
-    for (const name of names.split('|')) urls.add(await storeDroppedPicture(runtime, name.trim()));
+    for (const name of names.split('|')) {
+        stopping.throwIfAborted();
+        urls.add(await storeDroppedPicture(runtime, name.trim()));
+    }
     await sql`update parts set image_urls = append_new(image_urls, ${[...urls]}) where id = ${id}`.execute(
         runtime.database.system
     );
 }
 
-async function setSpinSet(runtime: Runtime, id: string, name: string): Promise<void> {
+async function setSpinSet(runtime: Runtime, id: string, name: string, stopping: AbortSignal): Promise<void> {
     const folder = await findInDropFolder(runtime.settings, name);
     const entries = await readdir(folder, { withFileTypes: true }).catch(() => []);
     const links = entries.filter((entry) => entry.isSymbolicLink());
     for (const link of links) await findInDropFolder(runtime.settings, path.join(name, link.name));
-    await storeSpinSet(runtime, id, folder);
+    await storeSpinSet(runtime, id, folder, stopping);
 }
 
 const DROP_COLUMNS: DropColumn[] = [
@@ -58,15 +62,24 @@ function describeFailure({ settings, logger }: Runtime, name: string, error: unk
 }
 
 /** Gives the number of rows dealt with. */
-async function ingestColumn(runtime: Runtime, { table, column, ingest }: DropColumn): Promise<number> {
+async function ingestColumn(
+    runtime: Runtime,
+    { table, column, ingest }: DropColumn,
+    stopping: AbortSignal
+): Promise<number> {
     const { system } = runtime.database;
     const { rows } = await sql<{ id: string; name: string }>`
         select id, ${sql.ref(column)} as name from ${sql.table(table)}
         where ${sql.ref(column)} is not null limit ${ROWS_A_TURN}`.execute(system);
     for (const { id, name } of rows) {
-        const problem = await ingest(runtime, id, name).then(
+        stopping.throwIfAborted();
+        const problem = await ingest(runtime, id, name, stopping).then(
             () => null,
-            (error: unknown) => describeFailure(runtime, name, error)
+            (error: unknown) => {
+                // Neither is the file's fault, so its row is left for the next round.
+                if (stopping.aborted || isDatabaseOutage(error)) throw error;
+                return describeFailure(runtime, name, error);
+            }
         );
         await sql`
             update ${sql.table(table)}
@@ -79,6 +92,6 @@ async function ingestColumn(runtime: Runtime, { table, column, ingest }: DropCol
 /** Media is stored under its hash, so two nodes that take the same row at once arrive at the same result. */
 export async function ingestDroppedMedia(runtime: Runtime, stopping: AbortSignal): Promise<void> {
     for (const column of DROP_COLUMNS) {
-        while (!stopping.aborted && (await ingestColumn(runtime, column)) === ROWS_A_TURN);
+        while (!stopping.aborted && (await ingestColumn(runtime, column, stopping)) === ROWS_A_TURN);
     }
 }

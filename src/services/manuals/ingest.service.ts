@@ -39,7 +39,7 @@ export async function readRevision(
     const { sha256 } = await checksumsOf(file);
     if (sha256 === storedSha256 && existsSync(manualFileOf(publicDir, sha256))) return undefined;
     const { texts, ...stored } = await storePdf(publicDir, file, stopping);
-    const index = await indexOf(texts);
+    const index = await indexOf(texts, stopping);
     const updatedAt = new Date().toISOString();
     return { columns: { ...stored, pages: texts.length, hasText: index.terms.length > 0, updatedAt }, index };
 }

@@ -23,7 +23,7 @@ export interface ManualIndex {
     numbers: NumberEntry[];
 }
 
-async function numberIndexOf(texts: string[]): Promise<NumberEntry[]> {
+async function numberIndexOf(texts: string[], pause: () => Promise<void>): Promise<NumberEntry[]> {
     const entries = new Map<string, NumberEntry>();
     for (const [offset, text] of texts.entries()) {
         for (const { key, unless } of printedNumbersIn(text, offset + 1)) {
@@ -32,14 +32,15 @@ async function numberIndexOf(texts: string[]): Promise<NumberEntry[]> {
             if (entry.pages.at(-1) !== offset + 1) entry.pages.push(offset + 1);
             entries.set(reading, entry);
         }
-        await setImmediate();
+        await pause();
     }
     return [...entries.values()];
 }
 
 /** Requests get a turn between pages. */
-export async function indexOf(texts: string[]): Promise<ManualIndex> {
-    return { texts, terms: await wordIndexOf(texts, setImmediate), numbers: await numberIndexOf(texts) };
+export async function indexOf(texts: string[], stopping?: AbortSignal): Promise<ManualIndex> {
+    const pause = (): Promise<void> => setImmediate().then(() => stopping?.throwIfAborted());
+    return { texts, terms: await wordIndexOf(texts, pause), numbers: await numberIndexOf(texts, pause) };
 }
 
 async function replaceRows(
@@ -70,7 +71,7 @@ export async function replaceIndex(db: Db, manualId: string, { texts, terms, num
 }
 
 /** False when no manual is left. The slow part is outside the transaction, which the embedded database has one of. */
-async function reindexOne(db: Db): Promise<boolean> {
+async function reindexOne(db: Db, stopping: AbortSignal): Promise<boolean> {
     // At random, so that several nodes seldom take the same one.
     const { rows } = await sql<{ id: string; contentVersion: number; texts: string[] }>`
         select id, content_version, array(select text from manual_pages where manual_id = id order by page) as texts
@@ -80,7 +81,7 @@ async function reindexOne(db: Db): Promise<boolean> {
         ) outdated`.execute(db);
     if (!rows[0]) return false;
     const { id, contentVersion, texts } = rows[0];
-    const index = await indexOf(texts);
+    const index = await indexOf(texts, stopping);
     await db.transaction().execute(async (writer) => {
         const unchanged =
             await sql`select from manuals where id = ${id} and content_version = ${contentVersion} for no key update`.execute(
@@ -95,5 +96,5 @@ async function reindexOne(db: Db): Promise<boolean> {
 
 /** Indexes again the manuals that an earlier release indexed. Each is searched by its old index until its turn. */
 export async function reindexOutdatedManuals(db: Db, stopping: AbortSignal): Promise<void> {
-    while (!stopping.aborted && (await reindexOne(db)));
+    while (!stopping.aborted && (await reindexOne(db, stopping)));
 }

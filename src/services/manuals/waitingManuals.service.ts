@@ -1,6 +1,9 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { sql, type Updateable } from 'kysely';
 
 import type { Db, Schema } from '../../database/schema';
+import { isDatabaseOutage } from '../../database/watchdog';
 import { OperatorError } from '../../errors';
 import type { Runtime } from '../../runtime';
 import { findInDropFolder } from '../editor/dropFolder';
@@ -9,6 +12,7 @@ import { replaceIndex } from './manualIndex';
 
 // Longer than the PDF reader's own time limit, so only a node that died loses its claim.
 const CLAIM_LAPSES_AFTER = '15 minutes';
+const HAND_BACK_EVERY_MS = 1_000;
 
 interface Claim {
     id: string;
@@ -40,6 +44,18 @@ async function settle(db: Db, { id, readingSince }: Claim, columns: Updateable<S
     return numUpdatedRows > 0;
 }
 
+/** Waits out an outage, since the row would otherwise stay claimed long after it. */
+async function handBack(db: Db, claim: Claim, stopping: AbortSignal): Promise<boolean> {
+    for (;;) {
+        try {
+            return await settle(db, claim, { status: 'waiting' });
+        } catch (error) {
+            if (!isDatabaseOutage(error)) throw error;
+            await sleep(HAND_BACK_EVERY_MS, undefined, { signal: stopping });
+        }
+    }
+}
+
 async function readClaimed(
     { database, settings, publicDir }: Runtime,
     claim: Claim,
@@ -61,7 +77,7 @@ export async function readWaitingManuals(runtime: Runtime, stopping: AbortSignal
         if (!claim) return;
         await readClaimed(runtime, claim, stopping).catch((err: unknown) => {
             if (err instanceof OperatorError) return settle(db, claim, { status: 'failed', problem: err.message });
-            if (stopping.aborted) return settle(db, claim, { status: 'waiting' });
+            if (stopping.aborted || isDatabaseOutage(err)) return handBack(db, claim, stopping);
             runtime.logger.error({ err, manualId: claim.id }, 'A manual could not be stored');
             const problem =
                 "The server could not store it; see the server's log. Set the status to waiting to try again.";

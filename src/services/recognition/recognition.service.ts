@@ -4,6 +4,7 @@ import { existsSync } from 'node:fs';
 import { sql, type UpdateObject } from 'kysely';
 
 import type { Db, Schema } from '../../database/schema';
+import { isDatabaseOutage } from '../../database/watchdog';
 import type { Runtime } from '../../runtime';
 import { manualFileOf } from '../manuals/manualFiles';
 import { indexOf, replaceIndex } from '../manuals/manualIndex';
@@ -67,14 +68,19 @@ function commit(
 }
 
 /** Makes the recognised text searchable, and has the phones that hold the manual fetch what was found. */
-async function finish(db: Db, claim: Claim): Promise<void> {
+async function finish(db: Db, claim: Claim, stopping: AbortSignal): Promise<void> {
     const { manualId } = claim;
     const { rows } = await sql<{ text: string }>`
         select coalesce(scan.text, own.text) as text
         from manual_pages own left join manual_scans scan using (manual_id, page)
         where manual_id = ${manualId} and exists (select from manual_scans where manual_id = ${manualId})
         order by page`.execute(db);
-    const index = rows.length > 0 && (await indexOf(rows.map(({ text }) => text)));
+    const index =
+        rows.length > 0 &&
+        (await indexOf(
+            rows.map(({ text }) => text),
+            stopping
+        ));
     await commit(db, claim, { ...UNCLAIMED, status: 'done' }, async (writer) => {
         if (index) await replaceIndex(writer, manualId, index);
         await sql`
@@ -107,7 +113,7 @@ async function takeTurn(
         const store = (writer: Db): Promise<void> => storeFindings(writer, claim.manualId, findings);
         if (!(await commit(db, claim, { pagesRead, problem: pages.problem }, store))) return;
     }
-    await (pagesRead < claim.pages ? advance(db, claim, UNCLAIMED) : finish(db, claim));
+    await (pagesRead < claim.pages ? advance(db, claim, UNCLAIMED) : finish(db, claim, stopping));
 }
 
 export async function recogniseWaitingManuals(runtime: Runtime, stopping: AbortSignal): Promise<void> {
@@ -115,8 +121,9 @@ export async function recogniseWaitingManuals(runtime: Runtime, stopping: AbortS
     while (!stopping.aborted) {
         const claim = await claimNext(db);
         if (!claim) return;
-        const report = (err: unknown): void =>
-            runtime.logger.error({ err, manualId: claim.manualId }, 'Recognition failed');
+        const report = (err: unknown): void => {
+            if (!isDatabaseOutage(err)) runtime.logger.error({ err, manualId: claim.manualId }, 'Recognition failed');
+        };
         const renewing = setInterval(
             () => advance(db, claim, { claimedUntil: CLAIM_END }).catch(report),
             RENEW_CLAIM_MS
