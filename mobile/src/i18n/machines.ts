@@ -68,7 +68,7 @@ export const machines = {
     noteHint: 'Our team can see your machines, and these notes.',
     remove: 'Remove machine',
     removeTitle: (name: string): string => `Remove ${name}?`,
-    removeHint: 'It goes from all your devices. Its pictures and manuals stay until you delete them in Storage.',
+    removeHint: 'It goes from all your devices. Its pictures and manuals stay until you delete them.',
     removeConfirm: 'Remove',
     changeTo: (name: string): string => `Your change to ${name}`,
     waiting: 'Waiting to send',
