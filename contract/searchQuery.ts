@@ -74,9 +74,9 @@ export function typoFormsOf(word: string): string[] {
     return /^\D{4,24}$/.test(word) ? slipsOf(word, () => letters) : [];
 }
 
-/** "icemaker", "oring" and "spz1230" as two words. Two letters alone are too often a word by chance. */
+/** "icemaker", "oring", "4pole" and "r134a" as two words. Two letters alone are too often a word by chance. */
 export function splitFormsOf(word: string): string[][] {
-    const code = /^(\d+)([a-z]{1,3})$/.exec(word) ?? /^([a-z]{2,})(\d+)$/.exec(word);
+    const code = /^(\d+)([a-z]+)$/.exec(word) ?? /^([a-z]+)(\d+[a-z]?)$/.exec(word);
     if (code) return [code.slice(1)];
     if (!/^[a-z]{4,24}$/.test(word)) return [];
     return Array.from(word.slice(3), (_, at) => [word.slice(0, at + 1), word.slice(at + 1)]).filter(

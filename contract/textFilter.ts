@@ -1,5 +1,5 @@
 import { searchKey, wordsOf } from './searchKey';
-import { FILLER_WORDS, stemOf } from './searchQuery';
+import { FILLER_WORDS, stemOf, typoFormsOf } from './searchQuery';
 
 // What a plate adds to a maker's name.
 const COMPANY_WORDS = 'ab ag bv co company corp corporation gmbh inc kg limited llc ltd mfg plc sa sas spa srl'.split(
@@ -71,7 +71,7 @@ export function mentionOf(makerName: string, words: string[]): MakerMention | nu
 
 /**
  * The makers that a filter asks for, in their order: by a piece of the name or, failing that, as a plate names
- * them.
+ * them, or with one slip.
  */
 export function filterMakers<Maker extends { name: string }>(makers: Maker[], filter: string): Maker[] {
     const telling = makerWordsOf(filter).join('');
@@ -83,5 +83,11 @@ export function filterMakers<Maker extends { name: string }>(makers: Maker[], fi
     const words = wordsOf(filter);
     const lengths = makers.map(({ name }) => mentionOf(name, words)?.length ?? 0);
     const longest = Math.max(1, ...lengths);
-    return makers.filter(({ name }, place) => lengths[place] === longest || mentionOf(name, words)?.isWhole);
+    const named = makers.filter(({ name }, place) => lengths[place] === longest || mentionOf(name, words)?.isWhole);
+    if (named.length > 0) return named;
+    const meant = new Set(typoFormsOf(telling));
+    return makers.filter(({ name }) => {
+        const own = makerWordsOf(name);
+        return meant.has(own.join('')) || meant.has(own[0] ?? '');
+    });
 }

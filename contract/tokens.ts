@@ -10,10 +10,14 @@ const UNITS: [base: string, factor: number, spellings: string][] = [
     ['v', 0.001, 'mv|millivolt|millivolts'],
     ['a', 1, 'a|amp|amps|ampere|amperes'],
     ['a', 0.001, 'ma|milliamp|milliamps'],
+    ['va', 1, 'va'],
+    ['va', 1000, 'kva'],
     ['uf', 1, 'uf|ufd|mf|mfd|microfarad|microfarads|micro farad|мкф'],
     ['mm', 1, 'mm|millimetre|millimetres|millimeter|millimeters|мм'],
     ['mm', 10, 'cm|см'],
     ['mm', 1000, 'm|mtr|metre|metres|meter|meters'],
+    ['um', 1, 'um|micron|microns'],
+    ['sqmm', 1, 'mm2|sqmm'],
     ['in', 1, `in|ins|inch|inches|"|”|“|''|’’|′′`],
     ['ft', 1, 'ft'],
     ['c', 1, 'c|°c|° c|oc|degc|deg c|degree c|degrees c|celsius'],
@@ -22,14 +26,18 @@ const UNITS: [base: string, factor: number, spellings: string][] = [
     ['mbar', 1000, 'bar'],
     ['psi', 1, 'psi'],
     ['hz', 1, 'hz|hertz'],
-    ['hp', 1, 'hp|horsepower'],
+    ['hp', 1, 'hp|horsepower|horse power|horse'],
+    ['btu', 1, 'btu'],
     ['ph', 1, 'ph|phase'],
     ['rpm', 1, 'rpm'],
     ['ohm', 1, 'ohm|ohms|ω'],
-    ['ohm', 1000, 'k|kohm|kohms|k ohm|kω'],
+    ['ohm', 1000, 'k|kohm|kohms|k ohm|k ohms|kω'],
     ['l', 1, 'l|lt|ltr|litre|litres|liter|liters'],
     ['l', 0.001, 'ml'],
+    ['qt', 1, 'qt|quart|quarts'],
+    ['gal', 1, 'gal|gallon|gallons'],
     ['kg', 1, 'kg'],
+    ['lb', 1, 'lb|lbs'],
     ['oz', 1, 'oz|ounce|ounces']
 ];
 const UNIT_BY_SPELLING = new Map(
@@ -39,19 +47,29 @@ const LENGTH_UNITS = ['mm', 'in'];
 
 // Only the fractions that sizes come in, since 50/60 Hz and 12/24 V are two values each.
 const FRACTION = '(?:1/(?:[1-7]\\d|[2-9])|2/3|3/4|[357]/8|[1-6]?[13579]/(?:16|32|64))(?!\\d)';
-const NUMBER = `(?:\\d{1,2}[ -]{1,2})?${FRACTION}|(?:\\d+(?:[.,]\\d+)?|(?<![a-z0-9.])\\.\\d+)(?![.,]?\\d)`;
-const UNIT = [...UNIT_BY_SPELLING.keys()].sort((a, b) => b.length - a.length).join('|');
+// British lists write 1 1/2" as 1.1/2", and Italian ones as 1"1/2.
+const WHOLE_PART = '\\d{1,2}[ -]{1,2}|\\d[."](?=\\d/[248](?![.,]?\\d))';
+const NUMBER = `(?:${WHOLE_PART})?${FRACTION}|(?:\\d+(?:[.,]\\d+)?|(?<![a-z0-9.])\\.\\d+)(?![.,]?\\d)`;
+/** The source of a pattern for any unit. */
+export const UNIT = [...UNIT_BY_SPELLING.keys()].sort((a, b) => b.length - a.length).join('|');
 // Ø folds to "o", and M marks a thread. The "V" of "2 V-belts" is no unit.
 const VALUE = `(o ?|m)?(${NUMBER})(?:(?:[ -](?![a-z]-[a-z]))?(${UNIT}))?`;
-const SEPARATOR = ' ?[x×*] ?| by | to |[-/]';
-const END = `(?:(?<![${WORD_CHARACTERS}])|(?![${WORD_CHARACTERS}])|(?=bsp|npt|unf|unc|dia|od\\b|id\\b))`;
+const SEPARATOR = ' ?[x×*х] ?| by | to |[-/+]';
+// Ratings are often run together: 230V2700W.
+const NEXT_RATING = '(?<=[vwfz])(?=\\d{1,4}(?:[.,]\\d+)?(?:k?w|v|hz)\\b)';
+const END = `(?:(?<![${WORD_CHARACTERS}])|(?![${WORD_CHARACTERS}])|(?=bsp|npt|unf|unc|dia|od\\b|id\\b)|${NEXT_RATING})`;
 const SIZE = `${VALUE}(?:(?:${SEPARATOR})${VALUE}){0,3}`;
-// A pipe thread or a gastronorm size may touch its fraction: G1/2, GN1/1.
-const SIZE_LABEL = '(?:g|gn|r|rp)(?=\\d/\\d)';
+// A pipe thread or a gastronorm size may touch its fraction: G1/2, GN1/1. So may a fuse's speed its rating: T3.15A.
+const SIZE_LABEL = '(?:g|gn|r|rp)(?=\\d/\\d)|[tf](?=\\d+[.,]\\d+ ?a)';
 
 const TOKEN = new RegExp(`${SIZE}${END}|${SIZE_LABEL}|${WORD_PATTERN}`, 'g');
 const WHOLE_SIZE = new RegExp(`^${SIZE}$`);
 const VALUE_IN_SIZE = new RegExp(`${VALUE}(${SEPARATOR}|$)`, 'g');
+
+interface Unit {
+    base: string;
+    factor: number;
+}
 
 /** A word, or a size however many words it is written in. `start` and `end` are places in the folded text. */
 export interface Token {
@@ -66,7 +84,8 @@ export interface Size {
     numbers: string[];
     /** In the base unit: "2500w". Null when no unit is given. */
     values: string[] | null;
-    isLength: boolean;
+    /** Names often give it with no unit, as they do millimetres and inches but not metres. */
+    canOmitUnit: boolean;
 }
 
 /** `matchAll` would copy the pattern on every call, and these patterns are long. */
@@ -77,7 +96,7 @@ function matchesOf(pattern: RegExp, text: string): RegExpExecArray[] {
 }
 
 function amountOf(written: string, factor: number): number {
-    const fraction = /^(?:(\d+)[ -]+)?(\d+)\/(\d+)$/.exec(written);
+    const fraction = /^(?:(\d+)[ ."-]+)?(\d+)\/(\d+)$/.exec(written);
     if (fraction) return Number(fraction[1] ?? 0) + Number(fraction[2]) / Number(fraction[3]);
     // 1,500 W has a thousands comma, and 1,500 kW a decimal one.
     const hasThousands = factor === 1 && /^[1-9]\d{0,2},\d{3}$/.test(written);
@@ -101,26 +120,26 @@ function withPairs(terms: string[], separators: string[]): string[] {
 function readSize(token: string): Size | null {
     if (!WHOLE_SIZE.test(token)) return null;
     const [numbers, values, separators]: [string[], string[], string[]] = [[], [], []];
-    const bases = new Set<string>();
-    let unit: { base: string; factor: number } | undefined;
+    const units: Unit[] = [];
+    let unit: Unit | undefined;
     // From the right, since a unit is written once, at the end: 50-300 °C. "2 x 1.5 kW" counts two of them.
     for (const [, mark, written = '', spelling = '', after = ''] of matchesOf(VALUE_IN_SIZE, token).reverse()) {
-        const separator = /[x×*]|by/.test(after) ? 'x' : after;
+        const separator = /[x×*х]|by/.test(after) ? 'x' : after;
         const isCount = separator === 'x' && !LENGTH_UNITS.includes(unit?.base ?? '');
         unit = UNIT_BY_SPELLING.get(spelling) ?? (isCount ? undefined : unit);
         const amount = amountOf(written, unit?.factor ?? 1);
         const isThread = mark === 'm';
         const number =
-            (isThread ? mark : '') + (/[.,]/.test(written) ? rounded(amount) : written.replace(/[ -]+/, '+'));
+            (isThread ? mark : '') + (/[.,]\d+$/.test(written) ? rounded(amount) : written.replace(/[ ."-]+/, '+'));
         numbers.unshift(number);
         values.unshift(unit && !isThread ? rounded(amount * unit.factor) + unit.base : number);
         separators.unshift(separator);
-        if (unit) bases.add(unit.base);
+        if (unit) units.push(unit);
     }
     return {
         numbers: withPairs(numbers, separators),
-        values: bases.size > 0 ? withPairs(values, separators) : null,
-        isLength: LENGTH_UNITS.some((base) => bases.has(base))
+        values: units.length > 0 ? withPairs(values, separators) : null,
+        canOmitUnit: units.some(({ base, factor }) => LENGTH_UNITS.includes(base) && factor < 1000)
     };
 }
 
@@ -142,7 +161,11 @@ const withoutUnit = (number: string): string => `${number}?`;
 /** The terms under which a token of stored text is found. */
 export function termsOf(token: string): string[] {
     const size = sizeOf(token);
-    return size ? [...size.numbers, ...(size.values ?? size.numbers.map(withoutUnit))] : [token];
+    if (!size) return [token];
+    const terms = [...size.numbers, ...(size.values ?? size.numbers.map(withoutUnit))];
+    // 24VDC is also 24 V DC.
+    if (token.endsWith('vac') || token.endsWith('vdc')) terms.push(token.slice(-2));
+    return terms;
 }
 
 /**
@@ -152,7 +175,7 @@ export function termsOf(token: string): string[] {
 export function readingsOf(token: string): string[][] {
     const size = sizeOf(token);
     if (!size) return [[token]];
-    if (size.values) return size.isLength ? [size.values, size.numbers.map(withoutUnit)] : [size.values];
+    if (size.values) return size.canOmitUnit ? [size.values, size.numbers.map(withoutUnit)] : [size.values];
     const inInches = /[./]/.test(token) ? sizeOf(`${token}in`)?.values : null;
     return inInches ? [size.numbers, inInches] : [size.numbers];
 }

@@ -16,11 +16,11 @@ user interface, ui, hmi; keypad, touchpad, membrane switch, keyboard; display, r
 control panel, fascia, facia, console; escutcheon, bezel; overlay, decal, label, sticker
 timer, time clock, time switch, programmer; clock > timer; knob, dial; button, push button
 probe, sensor; thermistor, temperature sensor, temperature probe, temp sensor, temp probe, ntc
-rtd > pt100, pt1000; thermocouple, tc; thermopile, powerpile, pilot generator
+rtd > pt100, pt1000; thermocouple, tc, tcouple; thermopile, powerpile, pilot generator
 core probe, meat probe, food probe; thermometer, temperature gauge; gauge, gage; manometer, pressure gauge
 pressure switch, pressostat, pressurestat, pressure stat, pressuretrol; transducer, pressure sensor
 float switch, level switch, overfill switch, flood switch; turbidity sensor, soil sensor
-microswitch, micro switch, snap switch; reed switch, magnetic switch, proximity switch
+microswitch, micro switch, mswitch, snap switch; reed switch, magnetic switch, proximity switch
 interlock, door switch, safety switch; on off switch, mains switch, power switch
 isolator, disconnect switch; rotary switch, selector switch; potentiometer, rheostat; pot > potentiometer
 flow meter, flow sensor, flowmeter
@@ -29,6 +29,7 @@ flow meter, flow sensor, flowmeter
 const ELECTRICS = `
 cap, condensator > capacitor; contactor, contacter; contactor > power relay; ssr, solid state relay
 start relay, starter, start device, starting relay, ptc relay; overload, olp, motor protector
+1p, 1 pole, single pole; 2p, 2 pole, two pole, double pole; 3p, 3 pole, three pole, triple pole; 4p, 4 pole, four pole
 transformer, xfmr, trafo; tranny > transformer; psu, power supply; ballast, choke; led driver, led transformer
 inverter, vfd, vsd, variable speed drive; mcb, circuit breaker; rcd, gfci, gfi
 emi filter, rfi filter, mains filter, interference filter, noise filter, suppressor
@@ -78,6 +79,7 @@ fan wheel, blower wheel, fan impeller, blower impeller, squirrel cage; fan guard
 damper, baffle, air flap; diffuser, diffusor; ice maker, ice machine, icemaker
 ice bin, ice bucket, ice container; auger, worm; crisper, salad drawer, veg drawer, vegetable drawer, salad bin
 dairy, butter; door bin, door shelf, door rack, bottle shelf, bottle rack, door pocket; mullion, flipper
+134a > r134a; 404a > r404a; 407c > r407c; 410a > r410a; 448a > r448a; 449a > r449a; 452a > r452a; 600a > r600a
 cold room, walk in; strip curtain, door curtain
 `;
 
@@ -88,7 +90,7 @@ castor, caster; roller > wheel; wheel > roller, castor, caster; foot, leg
 levelling, leveling, leveler, leveller; levelling, leveling > adjustable
 kick plate, toe kick, plinth, kick panel, toe panel, kick strip; grille, grill, louvre, louver
 shelf, rack, grid; basket, rack, dishrack; cutlery, silverware, flatware; tine, prong
-runner, slide, rail, glide, track; lid, cover; tray, pan; gn, gastronorm, hotel pan; bin, container, bucket
+runner, slide, rail, glide, track; lid, cover; tray, pan; gn, gastro, gastronorm, hotel pan; bin, container, bucket
 worktop, countertop, table top; badge, nameplate, emblem, logo; trim, moulding, molding
 door glass, door window; gas strut, gas spring; closer, closure; stop, stopper; bumper, buffer
 insulation, lagging, insulator; splash guard, splash shield, splashback, backsplash; canopy, hood
@@ -116,6 +118,7 @@ fkm, viton; nitrile, nbr, buna; silicone, silicon; fibre, fiber; disc, disk; mou
 grey, gray; black, blk; white, wht; clear, transparent; colour, color; heavy duty, hd
 temperature, temp; control, ctrl, cntrl; switch, sw; valve, vlv; dispenser, disp; panel, pnl
 electric, electrical, elec; diameter, dia; high, hi; low, lo; double, dual, twin; coarse, course
+tooth, teeth; 2 speed, two speed; 2 way, two way; 3 way, three way
 `;
 
 export const TRADE_TERMS = [CONTROLS, ELECTRICS, GAS, WATER, COOLING, BODYWORK, OTHER_EQUIPMENT, DESCRIPTIONS].join('');

@@ -19,6 +19,10 @@ const STAGES: (readonly Form[])[][] = [
     [FORMS]
 ];
 
+// A phrase of the thesaurus names one thing, so for "ice bin" an ice bucket is before an "Ice bin button".
+const STAGES_TO_SYNONYMS = 3;
+const PHRASE_STAGES = [STAGES.slice(0, STAGES_TO_SYNONYMS).flat(), ...STAGES.slice(STAGES_TO_SYNONYMS)];
+
 function termIn(field: string, { word, isOpen }: KnownWord): string {
     return term(field + word) + (isOpen ? '*' : '');
 }
@@ -49,7 +53,7 @@ export function havingAll(slots: Slot[], scope: Scope, forms: readonly Form[] = 
 }
 
 /** Matches the parts that are the thing that a slot names. */
-function beingThing(slot: Slot, forms: readonly Form[]): string | null {
+export function beingThing(slot: Slot, forms: readonly Form[]): string | null {
     const lastWords = wordingsIn(forms, slot).flatMap(({ words }) => words.slice(-1));
     return either(lastWords.filter(({ heads }) => heads > 0).map((word) => termIn(FIELD.head, word)));
 }
@@ -63,7 +67,7 @@ export function tiersOf(slots: Slot[], scope: Scope): string[] {
     if (widest === null) return [];
     const subjects = slots.filter((slot) => slot.canBeSubject && beingThing(slot, FORMS) !== null);
     const tiers = new Set<string | null>([null]);
-    for (const stage of STAGES) {
+    for (const stage of slots.every(({ isInPhrase }) => isInPhrase) ? PHRASE_STAGES : STAGES) {
         if (tiers.has(widest)) break;
         const matches = stage
             .filter((forms) => slots.some(({ wordings }) => wordings.some(({ form }) => form === forms.at(-1))))

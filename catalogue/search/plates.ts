@@ -23,6 +23,8 @@ const MAX_SLIPPED_POINTERS = 2;
 export interface PlateMatch {
     id: number;
     makerId: number;
+    /** The name or code that was found. */
+    key: string;
     match: ModelMatch;
     score: number;
     /** Where on the plate it was found. */
@@ -68,7 +70,9 @@ export async function matchPlate(
     const sightings = await sightingsAt(db, plate, likelySpans(plate, pointers), makerId);
     for (const start of pointers) {
         const isAnyMaker = start === 0 && !plate.labelled.has(start);
-        const makerIds = makerId ? [Number(makerId)] : isAnyMaker ? [] : [...makers.keys()];
+        // With no label, what follows a maker's name can begin only that maker's models.
+        const pointing = [...makers].filter(([, { end }]) => end === start || plate.labelled.has(start));
+        const makerIds = makerId ? [Number(makerId)] : isAnyMaker ? [] : pointing.map(([id]) => id);
         sightings.push(...(await sightingsNear(db, plate, start, makerIds)));
     }
 

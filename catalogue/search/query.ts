@@ -1,30 +1,23 @@
 import { MODEL_LABEL, PART_LABEL, SERIAL_LABEL } from '../../contract/plates';
 import { foldText, searchKey } from '../../contract/searchKey';
 import { FILLER_WORDS } from '../../contract/searchQuery';
-import { sizeOf, tokensIn } from '../../contract/tokens';
+import { sizeOf, type Token, tokensIn } from '../../contract/tokens';
 import { canBeHead, mainClauseOf } from '../terms';
+import { isMeasure, withSizesAsPrinted } from './typedSizes';
 
 const MAX_QUERY_WORDS = 10;
 const MAX_RUN_WORDS = 6;
+const MIN_LISTED_LENGTH = 6;
 
-// A label counts only before a code, so that "type K" keeps its first word. A serial number says nothing of a part.
+// A label counts only before a code, so that "type K" keeps its first word. A serial number or a quantity says
+// nothing of a part.
 const BEFORE_CODE = '[ .:#]+(?=(?:[a-z]{1,4} )?\\S*\\d)';
 const LABEL = new RegExp(
     `(?:^|\\s)(?:(?:${PART_LABEL}|${MODEL_LABEL}|part|ref|sku|code|number|no)${BEFORE_CODE}|` +
-        `${SERIAL_LABEL}[ .:#]+\\S*\\d{4}\\S*)`,
+        `${SERIAL_LABEL}[ .:#]+\\S*\\d{4}\\S*|p/n(?=[a-z]{0,4}\\d)|(?:qty|quantity)[ .:]*\\d{1,3}(?!\\S))`,
     'g'
 );
 
-const SPOKEN_FRACTIONS: Record<string, string> = {
-    'three quarter': '3/4',
-    'three eighths': '3/8',
-    quarter: '1/4',
-    half: '1/2'
-};
-const SPOKEN_FRACTION = new RegExp(
-    `\\b(${Object.keys(SPOKEN_FRACTIONS).join('|')})(?=[ -](?:inch|hp|horsepower))`,
-    'g'
-);
 // Names give these as signs, which are not words: Ø200, 300°.
 const SPOKEN_SIGN = /^(dia|diam|diameter|deg|degrees?)$/;
 
@@ -53,21 +46,28 @@ export function withoutLabels(query: string): string {
 }
 
 function kindOf(text: string): QueryWord['kind'] {
-    const size = sizeOf(text);
-    if (!size) return 'word';
-    const isMeasure = size.values !== null || /[x×*]| by |^(\d+[ -]+)?\d{1,2}\/\d{1,2}$/.test(text);
-    return isMeasure && !/\d{5}/.test(text) ? 'measure' : 'number';
+    if (!sizeOf(text)) return 'word';
+    return isMeasure(text) ? 'measure' : 'number';
+}
+
+/** A slash between two long codes lists them: W10712394/W10195622. */
+function areJoined(before: Token | undefined, after: Token, folded: string): boolean {
+    if (!before) return false;
+    const gap = folded.slice(before.end, after.start);
+    return /^\)?\/$/.test(gap)
+        ? [before, after].some(({ text }) => text.length < MIN_LISTED_LENGTH)
+        : /^[-._]?$/.test(gap);
 }
 
 /** The words that a result must have. "Gasket for Hobart" asks for two. */
 export function readQuery(query: string): QueryWord[] {
-    const folded = query.replace(SPOKEN_FRACTION, (spoken) => SPOKEN_FRACTIONS[spoken] ?? spoken);
+    const folded = withSizesAsPrinted(query);
     const tokens = tokensIn(folded);
     const mainClause = mainClauseOf(tokens, folded);
     const words = tokens.map((token, place) => ({
         text: token.text,
         kind: kindOf(token.text),
-        isJoined: place > 0 && /^[-./_]?$/.test(folded.slice(tokens[place - 1]?.end, token.start)),
+        isJoined: areJoined(tokens[place - 1], token, folded),
         canBeSubject: place < mainClause.length && canBeHead(token)
     }));
     const telling = words.filter(

@@ -1,11 +1,8 @@
-import sortBy from 'lodash/sortBy';
-
 import { foldText, searchKey } from '../../contract/searchKey';
 import { MIN_FRAGMENT_LENGTH } from '../../contract/searchQuery';
 import type { Sql } from '../database';
 import { CODE } from '../schema';
-import { QUALIFIERS } from '../terms';
-import { havingAll, WHOLE_WORDS } from './expressions';
+import { addForPlate, addWithFewerWords } from './fewerWords';
 import { HitList } from './hitList';
 import {
     addBarcodes,
@@ -18,12 +15,10 @@ import {
 } from './numberSteps';
 import { countedWords, outside, type QueryWord, readQuery, type Run, runsOf, withoutLabels } from './query';
 import { type Slot, slotsFor, withTypos } from './wordForms';
-import { addModels, addWords, describedBy } from './wordSteps';
+import { addBeyondNames, addByWords, addWords, describedBy } from './wordSteps';
 
 // A number this long is no accident, whatever stands beside it. A shorter one may be a size or a model.
 const MIN_UNMISTAKABLE_LENGTH = 5;
-// A search for fewer words must keep one of this length.
-const MIN_TELLING_LENGTH = 3;
 
 /** A query, and what the catalogue has for its words and numbers. */
 export interface Question {
@@ -61,7 +56,9 @@ export async function readQuestion(list: HitList, typed: string): Promise<Questi
         slotsFor(list.db, countedWords(words))
     ]);
     const isHeld = (other: string): boolean => holders.some(({ heldKey }) => heldKey === other);
-    const hasMeasure = ({ from, to }: Run): boolean => words.slice(from, to).some(({ kind }) => kind === 'measure');
+    // The end of AB-120V only looks like a size.
+    const hasMeasure = ({ from, to }: Run): boolean =>
+        words.slice(from, to).some(({ kind, isJoined }) => kind === 'measure' && !isJoined);
     // The pieces of a number mean nothing apart.
     const pieces = isHeld(key) || isHeld(searchKey(typed)) ? [] : runs;
     const held = pieces.filter((run) => isHeld(run.key));
@@ -107,17 +104,6 @@ export async function addExactNumbers(
     for (const run of exactCodes) if (run.isUnmistakable) await addExact(list, holders, run.key, folded);
 }
 
-async function addBeyondNames(list: HitList, slots: Slot[]): Promise<void> {
-    await addWords(list, slots, 'maker', 'name');
-    await addModels(list, slots);
-    await addWords(list, slots, 'details', 'maker');
-}
-
-async function addByWords(list: HitList, slots: Slot[]): Promise<void> {
-    await addWords(list, slots, 'name');
-    await addBeyondNames(list, slots);
-}
-
 async function addAsTyped(list: HitList, question: Question): Promise<void> {
     const { typed, key, slots, codes, isMeasure } = question;
     // "12A" may begin a number, but 1/2 does not mean 12.
@@ -134,43 +120,12 @@ async function addAsTyped(list: HitList, question: Question): Promise<void> {
     if (!isMeasure) addLookAlikes?.();
 }
 
-/** Unknown words go first, the last typed first; then those that say least about what the thing is. */
-function weakestFirst(slots: Slot[]): Slot[] {
-    const subject = slots.filter((slot) => slot.canBeSubject && havingAll([slot], 'name', WHOLE_WORDS)).at(-1);
-    function strengthOf(slot: Slot): number {
-        if (slot.wordings.length === 0) return -slots.indexOf(slot);
-        if (QUALIFIERS.has(slot.text) || slot.text.length < MIN_TELLING_LENGTH) return 1;
-        if (!havingAll([slot], 'maker', WHOLE_WORDS)) return 2;
-        if (slot === subject) return 5;
-        return havingAll([slot], 'name', WHOLE_WORDS) ? 3 : 4;
-    }
-    // A size is never dropped, since that would offer other sizes.
-    return sortBy(
-        slots.filter(({ kind }) => kind === 'word'),
-        strengthOf
-    );
-}
-
-/** Searches without the weakest word that it can, or failing that without several. Gives the words left out. */
-async function addWithFewerWords(list: HitList, slots: Slot[]): Promise<string[]> {
-    const weakest = weakestFirst(slots);
-    const singly = weakest.map((slot) => [slot]);
-    const together = weakest.slice(2).map((_, place) => weakest.slice(0, place + 2));
-    const isOnlyMaker = (slot: Slot): boolean =>
-        !havingAll([slot], 'name', WHOLE_WORDS) && havingAll([slot], 'maker', ['literal']) !== null;
-    const isTelling = (slot: Slot): boolean =>
-        slot.kind === 'word' &&
-        slot.text.length >= MIN_TELLING_LENGTH &&
-        !QUALIFIERS.has(slot.text) &&
-        !isOnlyMaker(slot);
-    // The pieces of an unknown code are not words, though some of them may name a model.
-    const isOneCode = slots.slice(1).every(({ isJoined }) => isJoined) && slots.some(({ text }) => /\d/.test(text));
-    for (const dropped of [...singly.slice(0, -1), ...together, ...singly.slice(-1)]) {
-        const kept = slots.filter((slot) => !dropped.includes(slot));
-        if (kept.some(isTelling)) await (isOneCode ? addModels : addByWords)(list, kept);
-        if (!list.isEmpty) return slots.filter((slot) => dropped.includes(slot)).map(({ text }) => text);
-    }
-    return [];
+/** Words that the catalogue does not have say nothing against a slipped number: "need W10712384 asap". */
+async function addNearAmongStrays(list: HitList, codes: Run[], slots: Slot[]): Promise<void> {
+    const isStray = ({ text, wordings, isTradeTerm }: Slot): boolean =>
+        wordings.length === 0 && !isTradeTerm && !/\d/.test(text);
+    const shortest = codes.filter((run) => outside(run, slots).every(isStray)).at(-1);
+    if (shortest) await addNearNumbers(list, shortest.key);
 }
 
 async function addGuesses(list: HitList, question: Question): Promise<string[]> {
@@ -184,7 +139,9 @@ async function addGuesses(list: HitList, question: Question): Promise<string[]> 
     if (list.isEmpty) for (const addLookAlikes of await besideWords(list, codes, slots, addFragments)) addLookAlikes();
     if (list.isEmpty) for (const run of exactCodes) await addExact(list, holders, run.key, foldText(typed));
     if (list.isEmpty) await besideWords(list, codes, slots, addNearNumbers);
-    return list.isEmpty ? addWithFewerWords(list, slots) : [];
+    if (list.isEmpty) await addNearAmongStrays(list, codes, question.slots);
+    const besidePlate = list.isEmpty ? await addForPlate(list, typed, question.slots) : [];
+    return list.isEmpty ? addWithFewerWords(list, slots) : besidePlate;
 }
 
 /** Fills the list, best match first. Gives the words that it had to leave out. */

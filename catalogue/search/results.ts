@@ -37,7 +37,7 @@ interface PartCodes {
 function sightingOf(slot: Slot, tokens: string[], makerId: number): Sighting {
     const tokenWith = ({ word, isOpen, makerIds }: KnownWord): string | undefined =>
         tokens.find((token) =>
-            isOpen ? token.startsWith(word) : token === word || (/\d/.test(word) && termsOf(token).includes(word))
+            isOpen ? token.startsWith(word) : token === word || (/\d/.test(token) && termsOf(token).includes(word))
         ) ?? (makerIds.includes(makerId) ? word : undefined);
     const seen = slot.wordings.find(({ words }) => words.every(tokenWith));
     const wording =

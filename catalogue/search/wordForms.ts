@@ -35,6 +35,8 @@ export interface Wording {
 export interface Slot extends QueryWord {
     wordings: Wording[];
     isTradeTerm: boolean;
+    /** With its neighbours it is one term of the thesaurus. */
+    isInPhrase: boolean;
 }
 
 interface Guess {
@@ -85,6 +87,8 @@ function guessesFor(
     const joined = [...(canJoin(before) ? [before.text + text] : []), ...(canJoin(after) ? [text + after.text] : [])];
     return [
         ...guessed('literal', readingsOf(text)),
+        // 3M is a maker as well as a length.
+        ...guessed('literal', kind === 'measure' && /^\d+[a-z]$/.test(text) ? [[text]] : []),
         ...guessed('spelling', [
             ...alone([...pluralFormsOf(text), ...joined]),
             ...(kind === 'word' ? splitFormsOf(text) : [])
@@ -159,9 +163,25 @@ function wordingsOf(guesses: Guess[], known: Map<string, KnownWord>): Wording[] 
     return wordings;
 }
 
+/**
+ * What a last word of one letter may be going to be. It begins too many words to take them all, so these are the
+ * commonest. After a number it is a unit or the end of a code.
+ */
+async function completionsOfLastLetter(db: CatalogueDb, words: QueryWord[]): Promise<string[]> {
+    const [before, last] = [words.at(-2), words.at(-1)];
+    if (!before || !last || last.isJoined || !/^\D$/.test(last.text) || /\d$/.test(before.text)) return [];
+    const rows = await sql`
+        select word from vocabulary where word >= ${`${last.text}a`} and word < ${`${last.text}\uffff`} and names > 0
+        order by names desc, word limit ${MAX_COMPLETIONS}`.all<{ word: string }>(db);
+    // The T of "thermocouple type T" is not the beginning of either.
+    const isTyped = (word: string): boolean => words.slice(0, -1).some(({ text }) => word.startsWith(text));
+    return rows.map(({ word }) => word).filter((word) => !isTyped(word));
+}
+
 export async function slotsFor(db: CatalogueDb, typed: QueryWord[]): Promise<Slot[]> {
     const words = await withSynonyms(db, typed);
     const guesses = words.map((word, place) => guessesFor(word, words[place - 1], words[place + 1]));
+    guesses.at(-1)?.push(...guessed('beginning', alone(await completionsOfLastLetter(db, words))));
     const { known, between } = await lookUp(
         db,
         guesses.flat().flatMap((guess) => guess.words),
@@ -181,7 +201,12 @@ export async function slotsFor(db: CatalogueDb, typed: QueryWord[]): Promise<Slo
                 words: [{ word: word.text, names: 1, heads: 1, details: 1, makerIds, isOpen }]
             });
         }
-        return { ...word, wordings, isTradeTerm: word.ofWord.length + word.ofPhrases.length > 0 };
+        return {
+            ...word,
+            wordings,
+            isTradeTerm: word.ofWord.length + word.ofPhrases.length > 0,
+            isInPhrase: word.ofPhrases.length > 0
+        };
     });
 }
 

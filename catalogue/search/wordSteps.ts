@@ -96,7 +96,7 @@ async function modelsNamedIn({ db }: HitList, slots: Slot[], runs: Run[]): Promi
     });
 }
 
-async function addFitted(list: HitList, slots: Slot[], run: Run, ids: number[]): Promise<void> {
+export async function addFitted(list: HitList, slots: Slot[], run: Run, ids: number[]): Promise<void> {
     if (ids.length === 0 || list.room === 0) return;
     const reason: Reason = { kind: 'model', slots, model: { slots: slots.slice(run.from, run.to), ids } };
     const rest = outside(run, slots);
@@ -148,4 +148,15 @@ export async function addModels(list: HitList, slots: Slot[]): Promise<void> {
         await addFitted(list, slots, run, others);
         if (isNamed) return;
     }
+}
+
+export async function addBeyondNames(list: HitList, slots: Slot[]): Promise<void> {
+    await addWords(list, slots, 'maker', 'name');
+    await addModels(list, slots);
+    await addWords(list, slots, 'details', 'maker');
+}
+
+export async function addByWords(list: HitList, slots: Slot[]): Promise<void> {
+    await addWords(list, slots, 'name');
+    await addBeyondNames(list, slots);
 }

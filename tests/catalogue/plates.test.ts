@@ -8,6 +8,7 @@ const MODELS = {
     'Beverage Air': ['BB59', 'BB59-S'],
     Hobart: ['230', '12345', 'AM15', 'C-6'],
     'T&S Brass': ['B-0133'],
+    'CL Manufacturing': ['Divider'],
     Kenmore: ['2213229N414', '2213229N413'],
     Anthony: ['403 Series', 'Kinley XL (378110)']
 };
@@ -48,7 +49,7 @@ it.each([
     expect(`${manufacturer.name} ${name} ${match}`).toBe(expected);
 });
 
-it.each(['element 230 V', 'S/N 12345', 'door gasket'])('%j names no model', async (text) => {
+it.each(['element 230 V', 'S/N 12345', 'door gasket', 'Hobart CL-23'])('%j names no model', async (text) => {
     expect((await findNames(db, text)).models).toEqual([]);
 });
 
@@ -60,6 +61,10 @@ it.each([
 ])('%j is the maker %s, in search and in the list', async (text, name) => {
     expect((await findNames(db, text)).manufacturers).toMatchObject([{ name }]);
     expect(filterMakers(await readManufacturers(db), text)).toMatchObject([{ name }]);
+});
+
+it('finds a mistyped maker in the list', async () => {
+    expect(filterMakers(await readManufacturers(db), 'hobbart')).toMatchObject([{ name: 'Hobart' }]);
 });
 
 it.each([

@@ -47,7 +47,23 @@ const NAMES = [
     'Уплотнитель крышки',
     '门封条',
     'Θερμοστάτης',
-    'Dingbat holder'
+    'Dingbat holder',
+    'Nipple 1.1/4"',
+    'Fuse T3.15A',
+    'Fuse 15A',
+    'Relay 24VAC',
+    'Relay 24VDC',
+    'Boiler 230V2700W',
+    'Dual capacitor 45+7uF',
+    'Contactor 3 pole',
+    'Contactor 2P',
+    'Compressor R-134a',
+    'Compressor R404A 3ph',
+    'Thermocouple type K M9x1',
+    'Bowl 20 qt',
+    'Bulb E14',
+    'Ice bin button',
+    'Ice bucket'
 ];
 
 let db: CatalogueDb;
@@ -82,6 +98,8 @@ beforeAll(async () => {
             { partNumber: 'F-1', name: 'Operating thermostat 190 °C', fits: ['Crispa 100'] },
             { partNumber: 'F-2', name: 'Old drain spout', fits: ['Crispa 100'], active: false },
             ...['741', '746', '749'].map((digits) => ({ partNumber: `NV-${digits}`, name: 'Fan motor' })),
+            { partNumber: 'ZKT120V', name: 'Coil' },
+            { partNumber: 'HF-9', manufacturer: '3M', name: 'Cartridge' },
             { partNumber: 'ТЭН-100', name: 'Coil' },
             { partNumber: 'КЭН-100', name: 'Coil' },
             { partNumber: 'АВ-5501', name: 'Hinge kit', description: 'For gas oven doors' },
@@ -126,6 +144,27 @@ describe('sizes', () => {
         ['half inch valve', 'Gate valve 1/2" BSP'],
         ['530 by 325 shelf', 'Shelf 530x325mm'],
         ['stat 50 to 300 degrees', 'Thermostat 50-300°C'],
+        ['element1.5kw', 'Heating element 1.5kW'],
+        ['16ufcapacitor', 'Run capacitor 16µF 450V'],
+        ['valve1/2', 'Gate valve 1/2" BSP'],
+        ['screwm5x12', 'Screw M5x12'],
+        ['one and a half inch valve', 'Gate valve 1-1/2" BSP'],
+        ['inch and a quarter valve', 'Gate valve 1 1/4"'],
+        ['valve 1 and 1/2', 'Gate valve 1-1/2" BSP'],
+        ['valve 1"1/2', 'Gate valve 1-1/2" BSP'],
+        ['nipple 1 1/4', 'Nipple 1.1/4"'],
+        ['fuse 15a', 'Fuse 15A'],
+        ['fuse 3.15 amp', 'Fuse T3.15A'],
+        ['relay 24vdc', 'Relay 24VDC'],
+        ['relay 24 v ac', 'Relay 24VAC'],
+        ['2.7kw 230v', 'Boiler 230V2700W'],
+        ['45 mfd', 'Dual capacitor 45+7uF'],
+        ['contactor 3p', 'Contactor 3 pole'],
+        ['double pole contactor', 'Contactor 2P'],
+        ['r134a compressor', 'Compressor R-134a'],
+        ['three phase compressor', 'Compressor R404A 3ph'],
+        ['bowl 20 quart', 'Bowl 20 qt'],
+        ['shelf 530х325', 'Shelf 530x325mm'],
         ['motor 1/3hp', 'Motor, 1/3 HP'],
         ['stat 50–300 c', 'Thermostat 50-300°C']
     ])('"%s" finds only %s', async (q, name) => expect(await namesFor(q)).toEqual([name]));
@@ -138,7 +177,15 @@ describe('sizes', () => {
         'blade 250',
         'shelf 530x530',
         'screw m6x12',
-        'capacitor 450w'
+        'capacitor 450w',
+        'three-quarter inch valve',
+        'bulb e27',
+        'contactor e14',
+        'compressor r410a',
+        'bowl 30qt',
+        'element 2k2',
+        'thermocouple 1m',
+        'Crispa 100 thermostat 300c'
     ])('"%s" offers no other size', async (q) => expect(await namesFor(q)).toEqual([]));
 });
 
@@ -155,6 +202,9 @@ describe('words', () => {
         ['door gaskit', 'Door gasket', 'spelling door gasket'],
         ['seal', 'Pump seal', 'name'],
         ['wheel', 'Lower basket wheels', 'name_prefix'],
+        ['ice bin', 'Ice bucket', 'synonym ice bucket'],
+        ['3m cartridge', 'Cartridge', 'maker'],
+        ['fan m', 'Fan motor', 'name_prefix'],
         ['heat element', 'Heating element 1.5kW', 'name_prefix'],
         ['magnetic gasket', 'Door gasket', 'description magnetic'],
         ['fryer thermostat', 'Operating thermostat 190 °C', 'description fryer'],
@@ -183,14 +233,18 @@ describe('words', () => {
         ['black door gasket', 'Door gasket', ['black']],
         ['fryer drain pump', 'Large dishwasher drain pump with hose', ['fryer']],
         ['cheap shiny capacitor 5uf', 'Run capacitor 5uF 450V', ['cheap', 'shiny']],
+        ['thermocouple type t', 'Thermocouple type K M9x1', ['t']],
+        ['CM100-UK3/3N thermostat', 'Operating thermostat 190 °C', ['3n']],
+        ['Storebrand Model 2213229N414 S/N F1234567 120V 60Hz', 'Rack adjuster', ['120v', '60hz']],
         ['CM100-UK3/3N', 'Operating thermostat 190 °C', ['3n']]
     ])('"%s" gives %s, and says what it left out', async (q, name, ignoredWords) => {
         const results = await search(q);
         expect([results.items[0].name, results.ignoredWords]).toEqual([name, ignoredWords]);
     });
 
-    it.each(['norvale flibbertigibbet', 'FAN-ZX99817'])('does not widen "%s" into something else', async (q) =>
-        expect(await namesFor(q)).toEqual([])
+    it.each(['norvale flibbertigibbet', 'FAN-ZX99817', 'frymax 100 thermostat'])(
+        'does not widen "%s" into something else',
+        async (q) => expect(await namesFor(q)).toEqual([])
     );
 });
 
@@ -208,6 +262,10 @@ describe('numbers', () => {
         ['AP5965100', 'W10712394 near_number AP5956100'],
         ['whirlpool W10712384', 'W10712394 near_number'],
         ['W10712384 basket', 'W10712394 near_number'],
+        ['W10712394/W10712395', 'W10712394 number'],
+        ['ZKT120V fan', 'ZKT120V number'],
+        ['p/nW10712394', 'W10712394 number'],
+        ['need W10712384 asap qty 2', 'W10712394 near_number'],
         ['norvale NV-74g', 'NV-749 near_number'],
         ['AB-5501', 'АВ-5501 look_alike'],
         ['zk77012', 'W10712395 stock_code ZK-77012']
