@@ -17,8 +17,8 @@ const MIN_TELLING_LENGTH = 3;
 const MAX_SINGLE_DROPS = 4;
 // One rating beside a model may be the size of a part. With a label, a serial number or another, it is a plate.
 const MIN_SIGNS_OF_PLATE = 2;
-// E27, DN40, R404A and 6204ZZ are sizes by another name. "2x", "x2" and "2nd" only count.
-const SIZE_CODE = /^(?!x\d+$|\d+(?:x|st|nd|rd|th)$)[a-z]{0,3}\d{1,4}([a-z]+\d?)?$/;
+// E27, DN40, R404A and 6204ZZ are sizes by another name. "2x", "x2" and "2nd" only count, and 3N is a supply.
+const SIZE_CODE = /^(?!x\d+$|\d+(?:x|n|st|nd|rd|th)$)[a-z]{0,3}\d{1,4}([a-z]+\d?)?$/;
 
 const isOnlyMaker = (slot: Slot): boolean =>
     !havingAll([slot], 'name', WHOLE_WORDS) && havingAll([slot], 'maker', ['literal']) !== null;

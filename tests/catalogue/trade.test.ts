@@ -236,6 +236,7 @@ describe('words', () => {
         ['thermocouple type t', 'Thermocouple type K M9x1', ['t']],
         ['CM100-UK3/3N thermostat', 'Operating thermostat 190 °C', ['3n']],
         ['Storebrand Model 2213229N414 S/N F1234567 120V 60Hz', 'Rack adjuster', ['120v', '60hz']],
+        ['Crispa 100/3N', 'Operating thermostat 190 °C', ['3n']],
         ['CM100-UK3/3N', 'Operating thermostat 190 °C', ['3n']]
     ])('"%s" gives %s, and says what it left out', async (q, name, ignoredWords) => {
         const results = await search(q);
@@ -310,6 +311,6 @@ describe('with a model', () => {
     );
 
     it("counts a part that fits a maker's model as that maker's", async () => {
-        expect((await search('adjuster', { manufacturerId: '3' })).items).toMatchObject([{ partNumber: 'W10712394' }]);
+        expect((await search('adjuster', { manufacturerId: '4' })).items).toMatchObject([{ partNumber: 'W10712394' }]);
     });
 });
