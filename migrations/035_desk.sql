@@ -2,32 +2,14 @@
 create function loose_text(value text) returns text language sql immutable parallel safe
 return regexp_replace(fold_text(value) collate "C", '[[:space:][:punct:]\u00a0\u2000-\u206f]+', '', 'g');
 
-create function searchable_message(message chat_messages) returns text language plpgsql stable as $$
-begin
-    if num_nonnulls(message.part_id, message.model_id, message.manual_id, message.image_url) = 0 then
-        return loose_text(message.text);
-    end if;
-    return loose_text(concat(
-        message.text,
-        (select concat('Part', p.part_number, p.name, m.name)
-            from parts p join manufacturers m on m.id = p.manufacturer_id where p.id = message.part_id),
-        (select concat('Model', o.name, m.name)
-            from models o join manufacturers m on m.id = o.manufacturer_id where o.id = message.model_id),
-        (select concat(a.title, 'page' || message.page, m.name)
-            from manuals a join manufacturers m on m.id = a.manufacturer_id where a.id = message.manual_id),
-        message.serial,
-        case when message.image_url is not null then 'Photo' end
-    ));
-end $$;
-
 drop index chat_messages_fold_text_idx;
 alter table chat_messages add column serial text, add column manual_sha256 text, add column search_text text;
 -- A card sent before its manual last changed is of a revision that is no longer known.
 update chat_messages m set
-    search_text = searchable_message(m),
     manual_sha256 = (
         select case when m.created_at >= updated_at then sha256 else repeat('0', 64) end from manuals where id = m.manual_id
-    );
+    )
+where manual_id is not null;
 -- A short pending list, since the message that fills it waits while it is merged.
 create index on chat_messages using gin (search_text gin_trgm_ops) with (gin_pending_list_limit = 256);
 
