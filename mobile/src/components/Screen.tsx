@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { CONTENT_WIDTH, space } from '../constants/theme';
 import { themedStyles } from '../hooks/usePalette';
@@ -9,6 +8,7 @@ import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import type { Read } from '../hooks/useRead';
 import { useScreenInsets } from '../hooks/useScreenInsets';
 import { common } from '../i18n/common';
+import { FormScrollView } from '../platform/FormScrollView';
 import { host } from '../platform/host';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -85,7 +85,7 @@ export function Screen(props: ScreenProps): ReactElement {
                     </View>
                 )}
                 {scroll ? (
-                    <KeyboardAwareScrollView
+                    <FormScrollView
                         bottomOffset={space.xxl}
                         keyboardShouldPersistTaps="handled"
                         refreshControl={refreshControl}
@@ -93,7 +93,7 @@ export function Screen(props: ScreenProps): ReactElement {
                         tabIndex={0}
                     >
                         {children}
-                    </KeyboardAwareScrollView>
+                    </FormScrollView>
                 ) : (
                     <View style={[styles.fill, read?.isSearching && styles.outdated]}>{children}</View>
                 )}

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { radius, space } from '../../constants/theme';
 import { useBrand } from '../../hooks/useBrand';
 import { themedStyles } from '../../hooks/usePalette';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { common } from '../../i18n/common';
+import { FormScrollView } from '../../platform/FormScrollView';
 import { AppText } from '../AppText';
 import { BrandSurface } from '../BrandSurface';
 import { IconButton } from '../IconButton';
@@ -29,7 +29,7 @@ export function SignInCard({
     const { top, bottom } = useScreenInsets();
     return (
         <BrandSurface style={[styles.page, { paddingTop: top }]}>
-            <KeyboardAwareScrollView
+            <FormScrollView
                 bottomOffset={space.xxl * 2}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[styles.content, { paddingBottom: bottom + space.md }]}
@@ -62,7 +62,7 @@ export function SignInCard({
                         {children}
                     </Column>
                 </View>
-            </KeyboardAwareScrollView>
+            </FormScrollView>
         </BrandSurface>
     );
 }

@@ -19,22 +19,31 @@ import { QuotePartButton } from '../../components/requests/QuotePartButton';
 import { Screen } from '../../components/Screen';
 import { SpinPreview } from '../../components/spins/SpinPreview';
 import { sharePartNumber } from '../../hooks/catalogue/sharePartNumber';
-import { usePart } from '../../hooks/catalogue/usePart';
+import { type KnownPart, usePart } from '../../hooks/catalogue/usePart';
 import { parts } from '../../i18n/parts';
 import type { ScreenProps } from '../../navigation/params';
+
+/** What lies below the first screenful is drawn in the background, so that the top takes touches sooner. */
+function PartDetails({ part, isUnconfirmed }: { part: KnownPart; isUnconfirmed: boolean }): ReactElement | null {
+    const isTopDrawn = useDeferredValue(true, false);
+    if (!isTopDrawn) return null;
+    if (part.isSummary && isUnconfirmed)
+        return <Callout tone="quiet" icon="cloud-offline-outline" message={parts.detailsNotOnDevice} />;
+    if (part.isSummary) return <PartSkeleton />;
+    return (
+        <>
+            <PartFacts part={part} />
+            <PartManualMentions mentions={part.manualMentions} partNumber={part.partNumber} />
+            <CompatibleModels part={part} />
+        </>
+    );
+}
 
 export function PartScreen({ route }: ScreenProps<'Part'>): ReactElement {
     const read = usePart(route.params.id);
     const { data } = read;
-    // What lies below the first screenful is drawn in the background, so that the top takes touches sooner.
-    const showsDetails = useDeferredValue(true, false);
     const share = data && (
         <IconButton icon="share-outline" label={parts.share} onPress={() => void sharePartNumber(data)} />
-    );
-    const awaitedDetails = read.isUnconfirmed ? (
-        <Callout tone="quiet" icon="cloud-offline-outline" message={parts.detailsNotOnDevice} />
-    ) : (
-        <PartSkeleton />
     );
 
     return (
@@ -59,15 +68,7 @@ export function PartScreen({ route }: ScreenProps<'Part'>): ReactElement {
                         {part.active && <QuotePartButton part={part} />}
                         <ShowOnDrawing partId={part.id} isInManuals={part.manualMentions.length > 0} />
                         <SpinPreview part={part} />
-                        {!showsDetails ? null : part.isSummary ? (
-                            awaitedDetails
-                        ) : (
-                            <>
-                                <PartFacts part={part} />
-                                <PartManualMentions mentions={part.manualMentions} partNumber={part.partNumber} />
-                                <CompatibleModels part={part} />
-                            </>
-                        )}
+                        <PartDetails part={part} isUnconfirmed={read.isUnconfirmed} />
                     </>
                 )}
             </ReadView>
