@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type Ref, useDeferredValue } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, FlatList, type FlatListProps, type ScrollViewProps, StyleSheet, View } from 'react-native';
 
 import { space } from '../constants/theme';
 import { usePalette } from '../hooks/usePalette';
@@ -15,12 +15,15 @@ import { Column } from './Stack';
 const DRAW_DISTANCE = 300;
 // FlashList otherwise fills the view two rows at a time, laying it out after each pair.
 const DRAW_IN_ONE_PASS = { initialDrawBatchSize: 8 };
+const FIRST_SCREENFUL = 7;
+const SCREENFULS_MOUNTED = 5;
 
 type Paging = Pick<PagedRead<unknown>, 'more' | 'loadMore'>;
+type ListRead = { refresh(): Promise<unknown> } & Partial<Paging>;
 
 export interface CardListProps<Item> extends FlashListProps<Item> {
     /** Gives pull to refresh and, when paged, more rows at the end. */
-    read?: { refresh(): Promise<unknown> } & Partial<Paging>;
+    read?: ListRead;
     ListHeaderComponent?: ReactElement | null;
     ref?: Ref<FlashListRef<Item>>;
 }
@@ -44,25 +47,55 @@ function MoreRows({ more, loadMore }: Partial<Paging>): ReactElement | null {
     );
 }
 
+type CardListLook = Omit<ScrollViewProps, 'style'> & {
+    ItemSeparatorComponent: typeof Gap;
+    ListFooterComponent: ReactElement;
+    onEndReached: Paging['loadMore'] | undefined;
+    onEndReachedThreshold: number;
+};
+
+function useCardListLook(read: ListRead | undefined): CardListLook {
+    return {
+        ItemSeparatorComponent: Gap,
+        contentContainerStyle: styles.content,
+        ListFooterComponent: <MoreRows more={read?.more} loadMore={read?.loadMore} />,
+        keyboardShouldPersistTaps: 'handled',
+        keyboardDismissMode: 'on-drag',
+        refreshControl: usePullToRefresh(read?.refresh),
+        onEndReached: read?.loadMore,
+        onEndReachedThreshold: 2
+    };
+}
+
 /** A long list of cards, of which only those near the view are mounted. */
 export function CardList<Item>({ read, ...props }: CardListProps<Item>): ReactElement {
-    const refreshControl = usePullToRefresh(read?.refresh);
     // Rows out of sight are drawn in the background, after those in view.
     const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
     return (
         <FlashList
-            ItemSeparatorComponent={Gap}
-            contentContainerStyle={styles.content}
+            {...useCardListLook(read)}
             CellRendererComponent={ListCell}
             drawDistance={drawDistance}
             overrideProps={DRAW_IN_ONE_PASS}
-            ListFooterComponent={<MoreRows more={read?.more} loadMore={read?.loadMore} />}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
             maintainVisibleContentPosition={{ disabled: true }}
-            refreshControl={refreshControl}
-            onEndReached={read?.loadMore}
-            onEndReachedThreshold={2}
+            {...props}
+        />
+    );
+}
+
+/**
+ * The same for cards of plain text, which are too cheap to need recycling. Its first screenful is drawn along with the
+ * screen, where FlashList lays the page out three times before it shows a row.
+ */
+export function TextCardList<Item>({
+    read,
+    ...props
+}: FlatListProps<Item> & { read?: ListRead; ref?: Ref<FlatList<Item>> }): ReactElement {
+    return (
+        <FlatList
+            {...useCardListLook(read)}
+            initialNumToRender={FIRST_SCREENFUL}
+            windowSize={SCREENFULS_MOUNTED}
             {...props}
         />
     );

@@ -1,14 +1,13 @@
 import type { ModelSummary } from '@contract/catalogue.contract';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { type FlatList, StyleSheet, View } from 'react-native';
 
 import { space } from '../../constants/theme';
-import { useListJump } from '../../hooks/catalogue/useListJump';
 import type { ModelFilter, ModelsView } from '../../hooks/catalogue/useModels';
 import { catalogue } from '../../i18n/catalogue';
 import { AppText } from '../AppText';
 import { Callout } from '../Callout';
-import { CardList } from '../CardList';
+import { TextCardList } from '../CardList';
 import { SkeletonCards } from '../Skeleton';
 import { Column } from '../Stack';
 import { StateMessage } from '../StateMessage';
@@ -21,7 +20,8 @@ const renderModel = ({ item }: { item: ModelSummary }): ReactElement => <ModelCa
 export function ModelList({ view, filter }: { view: ModelsView; filter: ModelFilter }): ReactElement {
     const { read, manufacturer, nearest } = view;
     const { text, equipmentType } = filter;
-    const { list } = useListJump<ModelSummary>(`${equipmentType} ${text}`);
+    const list = useRef<FlatList<ModelSummary>>(null);
+    useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [equipmentType, text]);
 
     const otherWays = manufacturer && <OtherWaysToFind manufacturer={manufacturer} model={text.trim()} />;
     const aroundNearest = {
@@ -41,7 +41,7 @@ export function ModelList({ view, filter }: { view: ModelsView; filter: ModelFil
     };
 
     return (
-        <CardList
+        <TextCardList
             ref={list}
             read={read}
             data={read.data}
