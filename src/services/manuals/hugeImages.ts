@@ -1,5 +1,7 @@
+import clamp from 'lodash/clamp';
+
 /** A picture as pdf.js has decoded it. A stencil has no `kind`. */
-interface DecodedImage {
+export interface DecodedImage {
     width: number;
     height: number;
     data: Uint8Array | Uint8ClampedArray;
@@ -9,6 +11,7 @@ interface DecodedImage {
 // pdf.js's ImageKind.
 const ONE_BIT = 1;
 const RGB = 2;
+export const RGBA = 3;
 
 /** An A4 scan at 300 dpi is below this, and is left alone. */
 const MIN_HUGE_PIXELS = 10_000_000;
@@ -64,14 +67,23 @@ function averagesOf(image: DecodedImage, factor: number, columns: number, rows: 
     });
 }
 
+/** How many times smaller a picture can be on a page of so many pixels, and its sides then. */
+export function shrinkingOf(
+    { width, height }: Pick<DecodedImage, 'width' | 'height'>,
+    pagePixels: number
+): { factor: number; width: number; height: number } {
+    const surplus = width * height > MIN_HUGE_PIXELS ? (width * height) / pagePixels : 1;
+    const factor = clamp(Math.floor(Math.sqrt(surplus)), 1, MAX_FACTOR);
+    return { factor, width: Math.ceil(width / factor), height: Math.ceil(height / factor) };
+}
+
 /** Shrinks a picture that has many times the pixels of the page being drawn. Anything else is given back as it is. */
 export function shrinkIfHuge(value: unknown, pagePixels: number): unknown {
     const image = value as DecodedImage | null;
-    if (!image?.data || !(image.width * image.height > MIN_HUGE_PIXELS)) return value;
-    const factor = Math.min(Math.floor(Math.sqrt((image.width * image.height) / pagePixels)), MAX_FACTOR);
-    if (factor < 2) return value;
+    if (!image?.data) return value;
+    const { factor, width, height } = shrinkingOf(image, pagePixels);
+    if (factor === 1) return value;
 
-    const [width, height] = [Math.ceil(image.width / factor), Math.ceil(image.height / factor)];
     const smaller = { ...image, width, height };
     if (image.kind && image.kind !== ONE_BIT) return { ...smaller, data: averagesOf(image, factor, width, height) };
     const counts = inkCounts(image, factor, width, height);

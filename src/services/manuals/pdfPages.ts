@@ -7,6 +7,7 @@ import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf
 };
 
 import { shrinkIfHuge } from './hugeImages';
+import { decodeJpeg, ImageDecoder, isPassedJpeg } from './nativeJpegs';
 
 /** The part of pdf.js's own canvas factory that its types leave out. */
 interface CanvasFactory {
@@ -25,6 +26,7 @@ const READ_BYTES = 1024 * 1024;
 
 /** Reads only the parts of the file that are asked for. */
 export async function openPdf(file: string): Promise<PDFDocumentProxy> {
+    Object.assign(globalThis, { ImageDecoder });
     const { getDocument, VerbosityLevel } = await import('pdfjs-dist/legacy/build/pdf.mjs');
     return getDocument({
         url: pathToFileURL(file),
@@ -37,8 +39,20 @@ export async function openPdf(file: string): Promise<PDFDocumentProxy> {
         cMapUrl: `${PDFJS_DIR}/cmaps/`,
         iccUrl: `${PDFJS_DIR}/iccs/`,
         isEvalSupported: false,
+        isImageDecoderSupported: true,
         verbosity: VerbosityLevel.ERRORS
     }).promise;
+}
+
+/** In Node, pdf.js gives each picture a canvas of its full size: 560 MB for an A0 scan, and then copies of that. */
+function preparePictures(objects: PDFPageProxy['objs'], pagePixels: number): void {
+    const { resolve } = Object.getPrototypeOf(objects) as typeof objects;
+    objects.resolve = (id, value: unknown) => {
+        const give = (picture: unknown): void => resolve.call(objects, id, picture);
+        // pdf.js draws the page without a picture that is null.
+        if (isPassedJpeg(value)) decodeJpeg(value, pagePixels).then(give, () => give(null));
+        else give(shrinkIfHuge(value, pagePixels));
+    };
 }
 
 /** The upright page, at `scale` pixels to the point. */
@@ -48,9 +62,9 @@ export async function renderPixels(pdf: PDFDocumentProxy, page: PDFPageProxy, sc
     const height = Math.max(1, Math.round(viewport.height));
     const { canvas } = (pdf.canvasFactory as CanvasFactory).create(width, height);
 
-    // In Node, pdf.js gives each picture a canvas of its full size: 560 MB for an A0 scan, and then copies of that.
-    const { resolve } = Object.getPrototypeOf(page.objs) as PDFPageProxy['objs'];
-    page.objs.resolve = (id, value) => resolve.call(page.objs, id, shrinkIfHuge(value, width * height));
+    preparePictures(page.objs, width * height);
+    // These are kept for other pages, which may be drawn larger.
+    preparePictures(page.commonObjs, Infinity);
 
     await page.render({ canvas: canvas as never, viewport }).promise;
     page.cleanup();
