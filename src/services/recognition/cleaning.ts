@@ -1,12 +1,11 @@
 // Takes off a scan what would mislead its reading.
-import sortBy from 'lodash/sortBy';
-
 import { grown, heightOf, type Rect, widthOf } from './geometry';
 import type { PagePicture } from './ink';
 
-// These are shares of the page's longer side.
+// These are shares of the page's longer side. A page smaller than A4 counts as A4, since its print is no smaller.
 const MIN_RULE_LENGTH = 1 / 36;
 const MAX_RULE_THICKNESS = 1 / 520;
+const A4_POINTS = 842;
 
 /** The blurred edge of a rule is this much lighter than print. */
 const RULE_EDGE = 1.15;
@@ -22,35 +21,34 @@ function blankOut({ data, width, height }: PagePicture, places: Rect[]): void {
 }
 
 /** A table's rules read as letters, and hide the words beside them. A letter that crosses a rule keeps its stroke. */
-function eraseRules({ data, width, height, threshold }: PagePicture): void {
-    const side = Math.max(width, height);
+function eraseRules({ data, width, height, threshold, pixelsPerPoint }: PagePicture): void {
+    const side = Math.max(width, height, A4_POINTS * pixelsPerPoint);
     const [shortest, reach] = [MIN_RULE_LENGTH * side, Math.ceil(MAX_RULE_THICKNESS * side)];
     const paper = threshold * RULE_EDGE;
     const isInk = (place: number): boolean => (data[place] ?? 255) < paper;
 
     const rules: { start: number; end: number; along: number; across: number }[] = [];
-    function note(end: number, length: number, along: number, across: number): void {
-        const rule = { start: end - length * along, end, along, across };
-        // On a crooked scan, a rule goes on in the next line of pixels.
-        for (let step = 0; step < shortest; step++) {
-            if (isInk(rule.start - across) || isInk(rule.start + across)) rule.start -= along;
-            if (isInk(rule.end - across) || isInk(rule.end + across)) rule.end += along;
-        }
-        rules.push(rule);
-    }
-    const downward = new Uint32Array(width);
-    for (let y = 0, place = 0; y < height; y++) {
-        for (let x = 0, level = 0; x < width; x++, place++) {
-            const down = downward[x] ?? 0;
-            const goesOn = isInk(place);
-            if (!goesOn && level >= shortest) note(place, level, 1, width);
-            if (!goesOn && down >= shortest) note(place, down, width, 1);
-            level = goesOn ? level + 1 : 0;
-            downward[x] = goesOn ? down + 1 : 0;
+    /** Looks along one line of pixels. No rule is short enough to lie between two of the places that are tried. */
+    function findRules(first: number, length: number, along: number, across: number): void {
+        for (let tried = 0; tried < length; tried += Math.ceil(shortest)) {
+            if (!isInk(first + tried * along)) continue;
+            let from = tried;
+            while (from > 0 && isInk(first + (from - 1) * along)) from--;
+            while (tried < length && isInk(first + tried * along)) tried++;
+            if (tried - from < shortest || tried === length) continue;
+            const rule = { start: first + from * along, end: first + tried * along, along, across };
+            // On a crooked scan, a rule goes on in the next line of pixels.
+            for (let step = 0; step < shortest; step++) {
+                if (isInk(rule.start - across) || isInk(rule.start + across)) rule.start -= along;
+                if (isInk(rule.end - across) || isInk(rule.end + across)) rule.end += along;
+            }
+            rules.push(rule);
         }
     }
+    for (let y = 0; y < height; y++) findRules(y * width, width, 1, width);
+    for (let x = 0; x < width; x++) findRules(x, height, width, 1);
 
-    for (const { start, end, along, across } of sortBy(rules, 'along')) {
+    for (const { start, end, along, across } of rules) {
         for (let place = start; place < end; place += along) {
             const beside = Math.min(data[place - reach * across] ?? 255, data[place + reach * across] ?? 255);
             for (let step = -reach; step <= reach && beside >= paper; step++) data[place + step * across] = beside;

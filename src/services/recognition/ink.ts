@@ -82,20 +82,31 @@ function absorb(shape: Growing, part: Growing): void {
     part.joinedTo = shape;
 }
 
+function endOfInk(line: Uint8Array, place: number, threshold: number): number {
+    while (place < line.length && (line[place] as number) < threshold) place++;
+    return place;
+}
+
+function endOfPaper(line: Uint8Array, place: number, threshold: number): number {
+    while (place < line.length && (line[place] as number) >= threshold) place++;
+    return place;
+}
+
 /** Joins each line's runs of pixels to those above. Specks are dropped as they end, so a photograph costs no memory. */
 export function shapesOf({ data, width, height, threshold }: PagePicture, shade: Shade): Shape[] {
     const shapes = new Set<Shape>();
     const isDark = shade === 'dark';
     // Ink joins at corners, so paper must not, or it would leak through a thin line.
     const reach = Number(isDark);
+    const [skipOwn, skipOthers] = isDark ? [endOfInk, endOfPaper] : [endOfPaper, endOfInk];
+    const limit = Math.ceil(threshold);
     let above: Run[] = [];
     for (let y = 0; y <= height; y++) {
         const line = data.subarray(y * width, (y + 1) * width);
         const runs: Run[] = [];
         for (let end = 0, first = 0; ;) {
-            while (end < line.length && (line[end] as number) < threshold !== isDark) end++;
-            const start = end;
-            while (end < line.length && (line[end] as number) < threshold === isDark) end++;
+            const start = skipOthers(line, end, limit);
+            end = skipOwn(line, start, limit);
             if (start === end) break;
             const run = { start, end, shape: { left: start, right: end, top: y, bottom: y + 1, area: end - start } };
             while ((above[first]?.end ?? Infinity) + reach <= start) first++;

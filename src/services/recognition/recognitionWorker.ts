@@ -37,15 +37,22 @@ const pictures = new LRUCache<number, PagePicture>({ max: 4 });
 setFlagsFromString('--expose-gc');
 const collectGarbage = runInNewContext('gc') as () => void;
 
+/** Each pixel has its red in the lowest byte, then its green and its blue. */
+function greysOf(pixels: Int32Array): Uint8Array {
+    const greys = new Uint8Array(pixels.length);
+    for (let place = 0; place < pixels.length; place++) {
+        const pixel = pixels[place] as number;
+        greys[place] = (3 * (pixel & 255) + 4 * ((pixel >> 8) & 255) + ((pixel >> 16) & 255)) >> 3;
+    }
+    return greys;
+}
+
 async function drawInGrey(pdf: PDFDocumentProxy, number: number): Promise<PagePicture> {
     const page = await pdf.getPage(number);
     const size = page.getViewport({ scale: 1 });
     const pixelsPerPoint = Math.min(PIXELS_PER_POINT, Math.sqrt(MAX_PIXELS / (size.width * size.height)));
     const { data: colours, width, height } = await renderPixels(pdf, page, pixelsPerPoint);
-    const data = new Uint8Array(width * height);
-    for (let place = 0, red = 0; place < data.length; place++, red += 4) {
-        data[place] = (3 * (colours[red] ?? 0) + 4 * (colours[red + 1] ?? 0) + (colours[red + 2] ?? 0)) >> 3;
-    }
+    const data = greysOf(new Int32Array(colours.buffer, colours.byteOffset, width * height));
     return { data, width, height, pixelsPerPoint, threshold: thresholdOf(data) };
 }
 
