@@ -11,13 +11,18 @@ import {
     page,
     print,
     rowsFor,
+    SMALL,
+    smallPage,
     table
 } from '../support/partsManuals';
 import type { TestPage } from '../support/pdfs';
 import { serverForFile } from '../support/serverForFile';
 
 const server = serverForFile({ RECOGNITION: 'on' });
-const SIX: Figure = { labels: countTo(6) };
+const SIX: Figure = { labels: countTo(6), centre: [220, 170], radius: 80, pageSize: SMALL };
+const ON_SMALL_PAGE: Partial<Figure> = { centre: [220, 235], pageSize: SMALL };
+const UNDER_SIX = { top: 270 };
+const listOfSix = (series?: string) => table(rowsFor(SIX.labels, series), UNDER_SIX);
 
 async function diagramsOf(...pages: TestPage[]) {
     const { id } = await seedManual(server.runtime, { title: expect.getState().currentTestName as string, pages });
@@ -32,7 +37,7 @@ const pairings = (diagrams: Diagram[]) => diagrams.map(({ page, rows }) => `${pa
 
 test('a drawing has its title, rows, marks and parts, also those catalogued later, and its model lists it', async () => {
     const pump = await seedPart(server.db, { partNumber: 'NV-4111' });
-    const pages = ['Cover', page('4.2 Wash tank', figure(SIX), table(rowsFor(SIX.labels)))];
+    const pages = ['Cover', smallPage('4.2 Wash tank', figure(SIX), listOfSix())];
     const { id, sha256, modelIds } = await seedManual(server.runtime, { title: 'Tank', models: ['DW4000'], pages });
     await diagramsWhenRead(server.guest, id);
     const successor = await seedPart(server.db, { partNumber: 'NV-9000', replaces: ['NV 4112'] });
@@ -59,14 +64,35 @@ test('a drawing has its title, rows, marks and parts, also those catalogued late
         .expect(200, { items: [] });
 });
 
+test('a withdrawn manual takes its drawings with it, and brings them back without another reading', async () => {
+    const part = await seedPart(server.db, { partNumber: 'NV-7711' });
+    const pages = [smallPage('Boiler', figure(SIX), listOfSix('NV-77'))];
+    const { id, modelIds } = await seedManual(server.runtime, { title: 'Boiler', models: ['CM50'], pages });
+    const answer = await diagramsWhenRead(server.guest, id);
+    const lists = [`/models/${modelIds[0]}/drawings`, `/parts/${part.id}/drawings`];
+    const setActive = (active: boolean) =>
+        server.db.updateTable('manuals').set({ active }).where('id', '=', id).execute();
+
+    await setActive(false);
+    for (const kind of ['diagrams', 'scans']) await server.guest.get(`/manuals/${id}/${kind}`).expect(404);
+    for (const list of lists) await server.guest.get(list).expect(200, { items: [] });
+
+    await setActive(true);
+    await server.guest.get(`/manuals/${id}/diagrams`).expect(200, answer);
+    for (const list of lists) expect((await server.guest.get(list)).body.items).toMatchObject([{ title: 'Boiler' }]);
+});
+
 test.each<Figure>([
     { style: 'balloon', font: 'Helvetica', labels: ['1', '1a', '1b', ...countTo(12, 2)] },
-    { style: 'bare', font: 'Times-Roman', labels: countTo(12) },
-    { style: 'shelf', font: 'Courier-Bold', labels: countTo(110, 101) },
-    { style: 'disc', font: 'Helvetica-Bold', labels: countTo(11) }
+    { style: 'bare', font: 'Times-Roman', labels: countTo(12), ...ON_SMALL_PAGE },
+    { style: 'shelf', font: 'Courier-Bold', labels: countTo(110, 101), ...ON_SMALL_PAGE },
+    { style: 'disc', font: 'Helvetica-Bold', labels: countTo(11), ...ON_SMALL_PAGE }
 ])('callouts in a picture are marked: $style, in $font', async (drawn) => {
-    const picture = await asPicture({ draw: figure(drawn) });
-    const diagrams = await diagramsOf(page('Door', picture), page('Door parts', table(rowsFor(drawn.labels))));
+    const size = drawn.pageSize;
+    const diagrams = await diagramsOf(
+        { ...page('Door', await asPicture({ size, draw: figure(drawn) })), size },
+        smallPage('Door parts', table(rowsFor(drawn.labels), { top: 100 }))
+    );
     expect(diagrams).toMatchObject([{ page: 1, title: 'Door', tablePages: [2] }]);
     expectAllMarked(diagrams[0], drawn);
 });
@@ -91,21 +117,21 @@ test.each(['text', 'a picture'])('dimensions, page numbers, captions and notes i
 test('a numbered figure does not borrow the table on the next page', async () => {
     const key = table(
         SIX.labels.map((label) => [label, 'Control switch']),
-        { headings: ['Item', 'Description'] }
+        { ...UNDER_SIX, headings: ['Item', 'Description'] }
     );
     const diagrams = await diagramsOf(
-        page('Controls', figure(SIX)),
-        page('Door', figure(SIX), table(rowsFor(SIX.labels))),
-        page('Controls', figure(SIX), key),
-        page('Consumables', table(rowsFor(SIX.labels, 'NV-52')))
+        smallPage('Controls', figure(SIX)),
+        smallPage('Door', figure(SIX), listOfSix()),
+        smallPage('Controls', figure(SIX), key),
+        smallPage('Consumables', listOfSix('NV-52'))
     );
     expect(pairings(diagrams)).toEqual(['2: NV-4110']);
 });
 
 test('each drawing gets its own table, whether tables come after their drawings or before', async () => {
     const [drawing, first, second] = [
-        page('View', figure(SIX)),
-        ...['NV-41', 'NV-52'].map((series) => page('List', table(rowsFor(SIX.labels, series))))
+        smallPage('View', figure(SIX)),
+        ...['NV-41', 'NV-52'].map((series) => smallPage('List', listOfSix(series)))
     ];
     expect(pairings(await diagramsOf(drawing, first, drawing, second))).toEqual(['1: NV-4110', '3: NV-5210']);
     expect(pairings(await diagramsOf(first, drawing, second, drawing))).toEqual(['2: NV-4110', '4: NV-5210']);

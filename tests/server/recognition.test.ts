@@ -13,7 +13,17 @@ import { recogniseWaitingManuals } from '../../src/services/recognition/recognit
 import { seedPart } from '../support/catalogue';
 import { eventually } from '../support/eventually';
 import { seedManual } from '../support/manuals';
-import { asPicture, countTo, figure, judgeMarks, page, print, rowsFor, table } from '../support/partsManuals';
+import {
+    asPicture,
+    countTo,
+    figure,
+    judgeMarks,
+    page,
+    print,
+    rowsFor,
+    smallPage,
+    table
+} from '../support/partsManuals';
 import { makePdf } from '../support/pdfs';
 import { serverForFile } from '../support/serverForFile';
 
@@ -24,10 +34,15 @@ const server = serverForFile();
 beforeAll(async () => void (adminConsole = await startConsole(server.runtime)));
 
 const DRAWN = { labels: countTo(12) };
-const drawing = (series = 'NV-41') =>
-    page('Wash tank', figure(DRAWN), table(rowsFor(DRAWN.labels, series), { isRuled: true }));
+const FIVE = countTo(5);
+const drawing = () =>
+    smallPage(
+        'Wash tank',
+        figure({ labels: FIVE, centre: [220, 170], radius: 80 }),
+        table(rowsFor(FIVE), { top: 270 })
+    );
 const prose = (code: string) =>
-    page(
+    smallPage(
         `Fault ${code}: drain blocked`,
         print('Isolate the supply, remove the lower panel and clean the filter.', 72, 140, 12)
     );
@@ -45,11 +60,15 @@ async function edit(text: string, ...parameters: unknown[]) {
 const progressOf = async (id: string) => (await edit('select * from manual_readings where manual_id = $1', id))[0];
 
 test('scans are read whichever way up they are, under a stamp too, and the PDF is left as it was', async () => {
-    const stamp = print('Copy supplied by a dealer', 60, 815, 8);
+    const stamp = print('Copy supplied by a dealer', 60, 420, 8);
     const pictures = await Promise.all(
         [1, 90, 180, 270].map((degrees, index) => asPicture(prose(`E7${index}`), degrees))
     );
-    const pdf = await makePdf([...pictures.map((picture) => page('', picture, stamp)), prose('E99'), page('')]);
+    const pdf = await makePdf([
+        ...pictures.map((picture) => smallPage('', picture, stamp)),
+        prose('E99'),
+        smallPage('')
+    ]);
     const { id, sha256 } = await seedManual(server.runtime, { title: 'Old service manual', pages: pdf });
     expect(await shown(`/manuals/${id}/diagrams`)).toMatchObject({ pending: true, items: [] });
     expect(await progressOf(id)).toMatchObject({ status: 'waiting', pages_read: 0, pages: 6 });
@@ -65,13 +84,14 @@ test('scans are read whichever way up they are, under a stamp too, and the PDF i
         `${joinPageText(runsOfScan(upright))}Copy supplied by a dealer`
     );
     expect(upright.lines.flat().map(([word]) => word)).not.toContain('dealer');
-    // "Fault" starts 72 points from the right and the bottom of a page that is 595 by 842.
-    expect(upsideDown.lines[0][0].slice(0, 3)).toEqual(['Fault', expect.closeTo(877, -1), expect.closeTo(1294, -1)]);
+    // "Fault" starts 72 points from the right and the bottom, and places are thousandths of the page's 440 points.
+    expect(upsideDown.lines[0][0].slice(0, 3)).toEqual(['Fault', expect.closeTo(835, -1), expect.closeTo(836, -1)]);
 });
 
 test('a crooked scan of a parts page gets its links and marks, and phones are told', async () => {
     const part = await seedPart(server.db, { partNumber: 'NV-5213' });
-    const pages = [{ draw: await asPicture(drawing('NV-52'), 0.5) }];
+    const list = table(rowsFor(DRAWN.labels, 'NV-52'), { isRuled: true });
+    const pages = [{ draw: await asPicture(page('Wash tank', figure(DRAWN), list), 0.5) }];
     const before = await seedManual(server.runtime, { title: 'Old parts manual', pages });
     expect(before.hasText).toBe(false);
     await readAll();

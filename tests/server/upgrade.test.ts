@@ -4,6 +4,7 @@ import { gunzipSync } from 'node:zlib';
 
 import supertest from 'supertest';
 
+import { recogniseWaitingManuals } from '../../src/services/recognition/recognition.service';
 import { connectChat } from '../support/chatSockets';
 import { eventually } from '../support/eventually';
 import { expectCopyToEqual, followedCopy } from '../support/followedCopy';
@@ -48,6 +49,14 @@ test.each(before.answers)('$path still tells the $who all that version 1.1.0 did
 
 test('manuals, covers and photos are still served', async () => {
     for (const file of before.files) await accounts.customer.api.get(file).expect(200);
+});
+
+test('its manual is queued to be read for drawings and scans, and is still found afterwards', async () => {
+    const readings = server.db.selectFrom('manualReadings').select(['status', 'pagesRead', 'problem']);
+    expect(await readings.execute()).toEqual([{ status: 'waiting', pagesRead: 0, problem: null }]);
+    await recogniseWaitingManuals(server.runtime, new AbortController().signal);
+    expect(await readings.execute()).toEqual([{ status: 'done', pagesRead: 2, problem: null }]);
+    expect((await server.guest.get('/manual-pages?q=impeller')).body.items).toMatchObject([{ page: 1 }]);
 });
 
 test('its messages are found by the inbox search, and its answered requests keep their outcome', async () => {

@@ -1,18 +1,19 @@
 // Parts manuals in the layouts that makers use, with the true place of every callout.
-import assert from 'node:assert';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import sharp from 'sharp';
 import type supertest from 'supertest';
 
 import type { Diagram, ManualDiagrams } from '../../contract/diagrams.contract';
 import { renderPdfPage } from '../../src/services/manuals/pdfEngine';
-import { eventually } from './eventually';
 import { makePdf, type TestPage } from './pdfs';
 
 export const A4 = { width: 595.28, height: 841.89 };
+/** The time that reading takes grows with a page's area. */
+export const SMALL: TestPage['size'] = [440, 440];
 export const PART_NAMES = (
     'Door gasket,Drain pump,Heating element,Fan motor,Hinge pin,Safety thermostat,' +
     'Spray arm,Water valve,Control knob,Level probe,Shaft seal,Air filter'
@@ -26,6 +27,7 @@ export interface Figure {
     font?: string;
     centre?: [x: number, y: number];
     radius?: number;
+    pageSize?: TestPage['size'];
 }
 
 export const countTo = (last: number, first = 1) =>
@@ -93,12 +95,16 @@ export function page(heading: string, ...parts: Draw[]): TestPage {
     return { draw: (pdf) => [print(heading, 72, 60, 16), ...parts].forEach((draw) => draw(pdf)) };
 }
 
+export function smallPage(heading: string, ...parts: Draw[]): TestPage {
+    return { ...page(heading, ...parts), size: SMALL };
+}
+
 /** The page as a scanner would see it, turned clockwise by some degrees. */
-export async function photographOf(printed: TestPage, degrees = 0) {
+async function photographOf(printed: TestPage, width: number, degrees: number) {
     const folder = await mkdtemp(path.join(tmpdir(), 'spares-scan-'));
     try {
         await writeFile(path.join(folder, 'page.pdf'), await makePdf([printed]));
-        const picture = sharp(await renderPdfPage(path.join(folder, 'page.pdf'), 1, 1800));
+        const picture = sharp(await renderPdfPage(path.join(folder, 'page.pdf'), 1, width));
         return await picture.rotate(degrees, { background: 'white' }).greyscale().jpeg({ quality: 70 }).toBuffer();
     } finally {
         await rm(folder, { recursive: true });
@@ -107,26 +113,30 @@ export async function photographOf(printed: TestPage, degrees = 0) {
 
 /** The same drawing or text, as a picture that fills the page. */
 export async function asPicture(printed: TestPage, degrees = 0): Promise<Draw> {
-    const picture = await photographOf(printed, degrees);
-    return (pdf) => void pdf.image(picture, 0, 0, { fit: [A4.width, A4.height] });
+    const fit = printed.size ?? [A4.width, A4.height];
+    const picture = await photographOf(printed, Math.round((1800 * fit[0]) / A4.width), degrees);
+    return (pdf) => void pdf.image(picture, 0, 0, { fit });
 }
 
 /** A manual's diagrams, once the server has read it. */
 export async function diagramsWhenRead(guest: ReturnType<typeof supertest>, id: string): Promise<ManualDiagrams> {
-    const ask = () => guest.get(`/manuals/${id}/diagrams`);
-    await eventually(async () => assert(!(await ask()).body.pending), 110_000);
-    return (await ask().expect(200)).body;
+    for (;;) {
+        const { body } = await guest.get(`/manuals/${id}/diagrams`).expect(200);
+        if (!body.pending) return body;
+        // Asking more often would take the processor from the reading, which has a low priority.
+        await sleep(200);
+    }
 }
 
 /** The labels whose callout has a mark of that label on it, and those that are marked anywhere else. */
 export function judgeMarks({ rows }: Diagram, drawn: Figure) {
+    const [across, down] = drawn.pageSize ?? [A4.width, A4.height];
     const judged = { right: new Set<string>(), wrong: new Set<string>() };
     for (const { label, marks } of rows) {
         for (const { x, y, width, height } of marks) {
             const isOn = (place: number, from: number, size: number) => place > from && place < from + size;
             const isRight = calloutsOf(drawn).some(
-                (each) =>
-                    each.label === label && isOn(each.x / A4.width, x, width) && isOn(each.y / A4.height, y, height)
+                (each) => each.label === label && isOn(each.x / across, x, width) && isOn(each.y / down, y, height)
             );
             judged[isRight ? 'right' : 'wrong'].add(label);
         }

@@ -3,6 +3,8 @@ import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 
 export interface TestPage {
+    /** In points. */
+    size?: [width: number, height: number];
     text?: string;
     /** Printed at the top, and listed in the outline. */
     heading?: string;
@@ -17,7 +19,7 @@ export interface PdfOptions {
     layout?: 'landscape';
 }
 
-/** An A4 PDF. A string is a page of that text. The same pages always give the same bytes. */
+/** Pages are A4 unless they have a size. A string is a page of that text. The same pages always give the same bytes. */
 export function makePdf(pages: (string | TestPage)[], { password, layout }: PdfOptions = {}) {
     const pdf = new PDFDocument({
         size: 'A4',
@@ -28,7 +30,7 @@ export function makePdf(pages: (string | TestPage)[], { password, layout }: PdfO
         info: { CreationDate: new Date(0) }
     });
     // Every page exists before any is drawn, so that a link can lead forward.
-    pages.forEach(() => pdf.addPage());
+    pages.forEach((page) => pdf.addPage(typeof page === 'object' && page.size ? { size: page.size } : undefined));
     pages.forEach((page, index) => {
         const { text, heading, links = [], draw }: TestPage = typeof page === 'string' ? { text: page } : page;
         pdf.switchToPage(index);
