@@ -15,6 +15,12 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
         }
     }
 
+    // Real timers, files, SQLite and servers answer when they like, so React is told not to expect every update inside
+    // `act`. Testing Library still wraps each render and event in it.
+    handleTestEvent({ name }) {
+        if (name === 'test_start') this.global.IS_REACT_ACT_ENVIRONMENT = false;
+    }
+
     async teardown() {
         this.timers.forEach(clearTimeout);
         await super.teardown();
