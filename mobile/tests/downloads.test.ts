@@ -321,6 +321,22 @@ describe('a downloaded manual', () => {
         expect(reading.mock.calls).toEqual([[expect.stringContaining('/index/')]]);
     });
 
+    it('is renewed although the one before it fails, which the next round tries again', async () => {
+        const next = server.publish('2', 1_000);
+        const renewed = async () => (await searchDownloads([manual, next], 'e42', 20)).map((hit) => hit.manual.id);
+        for (const each of [manual, next]) {
+            await download(each);
+            server.republish(each, ['E42 No water']);
+        }
+        const fault = answerWith(500, 'text/plain', Buffer.from('Fault'));
+        installPhoneFetch(async (url, sent) => (url.endsWith('/1/text') ? fault : server.network(url, sent)));
+        await checkDownloads();
+        expect(await renewed()).toEqual(['2']);
+        installPhoneFetch(server.network);
+        await checkDownloads();
+        expect(await renewed()).toEqual(['1', '2']);
+    });
+
     it('that release 1.1.0 stored is indexed with no signal, keeps its bookmarks, and then gets new links', async () => {
         for (const [path, base64] of Object.entries(oldDevice.files)) {
             await deviceFiles.write(path.replace('.pdf/0', '.pdf'), new Uint8Array(Buffer.from(base64, 'base64')));

@@ -1,5 +1,6 @@
 import { expect, test } from '../support/journey';
 import { OVEN, seedOvens } from '../support/machines';
+import { seedManual } from '../support/manuals';
 
 test('with a machine in hand, search, Part and lists say what fits, and an unlisted part is queried', async ({
     server,
@@ -123,5 +124,40 @@ test('a machine kept offline reaches another device, and its serial reaches the 
     await app.button('Remove machine').click();
     await app.button('Remove').click();
     await expect.poll(() => sent('/machines')).toEqual([]);
+    await expect(app.text(/Grand Hotel/)).toHaveCount(0);
+});
+
+test('a kept machine gains a later manual but not a deleted one, and loses its name when removed elsewhere', async ({
+    server,
+    app
+}) => {
+    const { model } = await seedOvens(server.db);
+    const addManual = (title: string) =>
+        seedManual(server.runtime, { title, manufacturer: OVEN.manufacturer, models: [OVEN.model] });
+    await addManual('Service manual');
+    const account = await server.account();
+    await app.openAs(account, `models/${model.id}`);
+    await app.button('Make Primaplus 100 the machine in hand').click();
+    await app.button(/^Machine in hand/).click();
+    await app.button('Keep in My machines').click();
+    await app.field('Name or site').fill('Grand Hotel');
+    await app.button('Save').click();
+    await expect(app.text(/In hand · Grand Hotel/)).toBeVisible();
+    await app.open('manuals');
+    await app.button('Delete Service manual from this device').click();
+    await app.button('Delete').click();
+    await expect(app.button('Download Service manual')).toBeVisible();
+
+    await addManual('Gas conversion');
+    await app.page.clock.install({ time: Date.now() + 60_000 });
+    await app.open('manuals');
+    await expect(app.button('Delete Gas conversion from this device')).toBeVisible();
+    await expect(app.button('Download Service manual')).toBeVisible();
+
+    const [machine] = (await account.api.get('/machines')).body.items;
+    await account.api.delete(`/machines/${machine.id}`);
+    await app.page.clock.fastForward(60_000);
+    await app.open();
+    await expect(app.button(/^Machine in hand: Primaplus 100/)).toBeVisible();
     await expect(app.text(/Grand Hotel/)).toHaveCount(0);
 });

@@ -134,13 +134,12 @@ test('an agent filters the queue, sees the photos, and is told when a colleague 
     await app.checkScreen('handling-conflict');
 });
 
-test('an agent who saves again after a lost answer is not told that a colleague saved first', async ({
+test('an agent who takes, releases or saves again after a lost answer is not told that a colleague saved first', async ({
     server,
     app
 }) => {
     const { id } = await submitPartId(await server.account());
     await app.openAs(await server.account('agent'), `queue/${id}`);
-    await app.field('Note for the customer').fill('We are looking ');
     let saves = 0;
     app.expectConsoleError(/ERR_FAILED|status of 409/);
     await app.page.route(new RegExp(`requests/${id}`), async (route) => {
@@ -150,11 +149,15 @@ test('an agent who saves again after a lost answer is not told that a colleague 
         if (isSave) await route.fetch();
         return route.abort();
     });
-    await Promise.all([app.page.waitForEvent('requestfailed'), app.button('Save').click()]);
-    await expect(async () => {
-        if (saves === 1) await app.button('Save').click();
-        expect(saves).toBe(2);
-    }).toPass();
-    await expect(app.text('Request updated')).toBeVisible();
-    await expect(app.text(/A colleague saved/)).toBeHidden();
+    for (const action of ['Take this request', 'Give it back to the team', 'Save']) {
+        saves = 0;
+        if (action === 'Save') await app.field('Note for the customer').fill('We are looking ');
+        await Promise.all([app.page.waitForEvent('requestfailed'), app.button(action).click()]);
+        await expect(async () => {
+            if (saves === 1) await app.button(action).click();
+            expect(saves).toBe(2);
+        }).toPass();
+        await expect(app.text('Request updated')).toBeVisible();
+        await expect(app.text(/A colleague saved/)).toBeHidden();
+    }
 });

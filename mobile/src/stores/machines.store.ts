@@ -15,14 +15,14 @@ export type MachineInHand = Pick<Machine, 'modelId' | 'manufacturer' | 'model' |
 interface MachinesState {
     inHand: MachineInHand | null;
     takenAt: number;
-    /** Models whose pictures and manuals were fetched for a machine. Whatever is then deleted stays deleted. */
-    providedModelIds: string[];
+    /** For each model that was saved for a machine, the manuals that were queued. Whatever is then deleted stays deleted. */
+    providedManualIds: Record<string, string[] | undefined>;
 }
 
 export const useMachinesStore = createDeviceStore<MachinesState>('machines', {
     inHand: null,
     takenAt: 0,
-    providedModelIds: []
+    providedManualIds: {}
 });
 
 export function machineInHand({ inHand, takenAt } = useMachinesStore.getState()): MachineInHand | undefined {

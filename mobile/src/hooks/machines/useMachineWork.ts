@@ -2,10 +2,12 @@ import type { ModelDetail } from '@contract/catalogue.contract';
 import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
 import map from 'lodash/map';
+import pick from 'lodash/pick';
 import { useEffect } from 'react';
 
 import { modelRead } from '../../services/catalogue/reads';
 import { provideForOffline } from '../../services/machines/provision.service';
+import { useCopyStore } from '../../stores/catalogueCopy.store';
 import { useConnectionStore } from '../../stores/connection.store';
 import { useDownloadsStore } from '../../stores/downloads.store';
 import { machineInHand, takeInHand, useFitmentStore, useMachinesStore } from '../../stores/machines.store';
@@ -33,7 +35,8 @@ export function useOfflineProvision(modelId: string | null): {
 export function useMachineWork(): void {
     const inHand = useMachineInHand();
     const { data: model, isPartial } = useModelOf(inHand?.modelId);
-    const machines = useMachines().data;
+    const { data: machines, fetchedAt = 0 } = useMachines();
+    const catalogueAsOf = useCopyStore(({ status }) => status?.asOf);
     const { isOnline, isMetered } = useConnectionStore();
     const now = useNow();
 
@@ -53,11 +56,15 @@ export function useMachineWork(): void {
         const held = machineInHand();
         const current = machines?.find(({ id }) => id === held?.id);
         if (current && !isEqual(current, held)) useMachinesStore.setState({ inHand: current });
-    }, [machines]);
+        // The engineer may still be working on one that was removed elsewhere. A list older than the hold proves nothing.
+        if (held?.id && machines && !current && fetchedAt > useMachinesStore.getState().takenAt)
+            useMachinesStore.setState({ inHand: pick(held, 'modelId', 'manufacturer', 'model', 'serial') });
+    }, [machines, fetchedAt]);
 
+    // Also after each update of the catalogue, which may have brought a manual.
     const heldId = inHand?.id;
     useEffect(() => {
         const wanted = machines?.filter(({ id }) => !isMetered || id === heldId);
         if (isOnline) provideForOffline(compact(map(wanted, 'modelId')));
-    }, [machines, heldId, isOnline, isMetered]);
+    }, [machines, heldId, isOnline, isMetered, catalogueAsOf]);
 }

@@ -87,7 +87,9 @@ export function useRequestHandling(request: SupplierRequest): RequestHandling {
             if (get(failure, 'status') !== 409) throw failure;
             const latest = remember(await callApi(getRequest, { params }));
             // A save whose answer was lost is refused when it is repeated, although no colleague did anything.
-            const isSaved = latest.revision - 1 === ifRevision && isMatch(latest, change);
+            const { isHeld, ...answer } = change;
+            const isHeldAsAsked = isHeld === undefined || latest.assignee?.id === (isHeld ? agentId : undefined);
+            const isSaved = latest.revision - 1 === ifRevision && isHeldAsAsked && isMatch(latest, answer);
             setIsOvertaken(!isSaved);
             if (isSaved) return latest;
             throw failure;

@@ -18,9 +18,11 @@ export async function checkDownloads(signal?: AbortSignal): Promise<void> {
     for (const { id } of held) await noteCurrentRevision(id, current.get(id));
 
     for (const { id, sha256, contentVersion } of held) {
+        if (signal?.aborted) return;
         const manual = current.get(id);
         if (manual?.sha256 !== sha256) continue;
-        if (manual.contentVersion === contentVersion || (await fetchCompanions(manual, signal)))
+        // One that fails is still readable as it was, and is tried again in the next round.
+        if (manual.contentVersion === contentVersion || (await fetchCompanions(manual, signal).catch(() => false)))
             await renewCopy(manual);
     }
 }

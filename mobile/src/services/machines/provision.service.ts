@@ -1,3 +1,4 @@
+import map from 'lodash/map';
 import noop from 'lodash/noop';
 
 import { deviceFiles } from '../../platform/files';
@@ -9,18 +10,30 @@ import { saveModel } from '../catalogue/savedModels.service';
 import { queueDownloads } from '../downloads/downloadQueue';
 import { isShortOfSpace } from '../downloads/downloadStatus';
 
+function noteProvided(modelId: string, manualIds: string[]): void {
+    useMachinesStore.setState(({ providedManualIds: earlier }) => ({
+        providedManualIds: { ...earlier, [modelId]: [...(earlier[modelId] ?? []), ...manualIds] }
+    }));
+}
+
 async function provide(id: string, isWanted: () => boolean): Promise<void> {
-    if (!isWanted() || useMachinesStore.getState().providedModelIds.includes(id)) return;
-    await saveModel(id);
-    const manuals = (await modelRead(id).fromCopy(null))?.manuals ?? [];
+    if (!isWanted()) return;
+    const provided = useMachinesStore.getState().providedManualIds[id];
+    if (!provided) {
+        await saveModel(id);
+        if (isWanted()) noteProvided(id, []);
+    }
+    const listed = (await modelRead(id).fromCopy(null))?.manuals ?? [];
+    const manuals = listed.filter((manual) => !provided?.includes(manual.id));
+    if (manuals.length === 0) return;
     if (isShortOfSpace(manuals, await deviceFiles.freeBytes(), useDownloadsStore.getState()) || !isWanted()) return;
-    useMachinesStore.setState(({ providedModelIds }) => ({ providedModelIds: [...providedModelIds, id] }));
+    noteProvided(id, map(manuals, 'id'));
     await queueDownloads(manuals, { wifiOnly: true });
 }
 
 let providing = Promise.resolve();
 
-/** Saves each model with its pictures, one at a time, and queues its manuals for Wi-Fi. A failure waits for the next call. */
+/** Saves each model with its pictures, one at a time, and queues its new manuals for Wi-Fi. A failure waits for the next call. */
 export function provideForOffline(modelIds: string[]): void {
     const token = currentSession()?.token;
     const isWanted = (): boolean => currentSession()?.token === token;
