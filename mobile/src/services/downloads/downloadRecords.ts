@@ -13,6 +13,7 @@ import {
     noteReceived,
     useDownloadsStore
 } from '../../stores/downloads.store';
+import { dropIndex } from './downloadIndex';
 import { readRecords, removeRevision, writeCompanion } from './manualFolder';
 
 const { getState, setState } = useDownloadsStore;
@@ -79,6 +80,8 @@ export async function amendCopy(copy: LocalManual): Promise<void> {
 }
 
 export async function dropCopy({ manual }: LocalManual): Promise<void> {
+    // A folder cannot be removed while its index is being written, and this waits for that.
+    await dropIndex(manual);
     await removeRevision(manual);
     setState(({ copies }) => ({ copies: omit(copies, manual.id) }));
 }
