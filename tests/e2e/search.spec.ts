@@ -47,6 +47,7 @@ test('results say why they match, and filters narrow them', async ({ app, server
     await app.checkScreen('search-replaced');
     await searchFor(app, 'thermostst');
     await expect(app.text('Showing results for “thermostat”')).toBeVisible();
+    await expect(app.text('Matches “thermostat”')).toHaveCount(0);
     await app.checkScreen('search-corrected');
 
     await searchFor(app, 'door seal');

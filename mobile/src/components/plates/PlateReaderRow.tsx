@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { space } from '../../constants/theme';
 import { fetchFailureOf, fetchReaderIfWanted } from '../../hooks/plates/usePlateScan';
 import { plates as copy } from '../../i18n/plates';
 import { removeReader, sizeOfReader } from '../../services/plates/readerFiles.service';
@@ -31,7 +33,7 @@ export function PlateReaderRow(): ReactElement {
         <IconButton icon="download-outline" label={copy.fetchReader} onPress={download} />
     );
     return (
-        <Card flush>
+        <Card flush style={styles.card}>
             <ListRow
                 icon="scan-outline"
                 title={copy.reader}
@@ -41,3 +43,5 @@ export function PlateReaderRow(): ReactElement {
         </Card>
     );
 }
+
+const styles = StyleSheet.create({ card: { marginBottom: space.md } });

@@ -48,10 +48,14 @@ export interface FoundPartCardProps {
 export function FoundPartCard({ part, query, onPress }: FoundPartCardProps): ReactElement {
     const styles = useStyles();
     const { kind, detail } = part.match;
-    const reason = search.reasons[kind]?.(detail);
-    const terms = kind === 'spelling' || kind === 'synonym' ? `${detail ?? ''} ${query}` : query;
+    const isReworded = kind === 'spelling' || kind === 'synonym';
+    // A corrected query is stated once, above the list.
+    const reason = isReworded && detail === query ? null : search.reasons[kind]?.(detail);
+    const terms = isReworded ? `${detail ?? ''} ${query}` : query;
 
     function highlighted(text: string): ReactNode {
+        // The letters of a part number are not a word of its name or maker.
+        if ((kind === 'number' || kind === 'old_number') && text !== part.partNumber) return text;
         return highlightRuns(text, terms, text === part.partNumber).map((run, place) =>
             run.isMatch ? (
                 <Text key={place} testID="match" style={styles.match}>

@@ -64,6 +64,11 @@ export function FoundPartList({ read, query, leading, inset, empty, onPress }: F
         <Column gap="md" style={styles.leading}>
             {leading}
             <Section title={search.parts} />
+            {firstPage?.ignoredWords?.length ? (
+                <AppText variant="label" aria-live="polite">
+                    {search.ignored(firstPage.ignoredWords)}
+                </AppText>
+            ) : null}
         </Column>
     ) : null;
     const endOfResults = (
@@ -78,7 +83,8 @@ export function FoundPartList({ read, query, leading, inset, empty, onPress }: F
                     <Tag icon="phone-portrait-outline" tone="warning" text={search.fromDevice} />
                 </View>
             )}
-            <QueryReading {...firstPage} />
+            {/* Words are left out only for parts, so that is not said above results of another kind. */}
+            <QueryReading {...firstPage} {...(leading && { ignoredWords: [] })} />
             <ReadView read={read}>
                 {({ length }) =>
                     length === 0 ? (

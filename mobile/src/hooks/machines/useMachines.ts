@@ -13,6 +13,9 @@ import { type Read, useReadState } from '../useRead';
 import { useUser } from '../useUser';
 import { type QueuedWrite, useQueuedWrites } from '../useWrites';
 
+/** Anything shorter is in most serial numbers. */
+const MIN_QUERY_LENGTH = 4;
+
 export interface MachinesRead extends Read<Machine[]> {
     unsent: QueuedWrite<MachineEdit>[];
 }
@@ -39,6 +42,13 @@ export function machinesMatching(machines: Machine[], filter: string): Machine[]
     return machines.filter(({ name, manufacturer, model, serial, note }) =>
         matchesFilter(filter, [name, manufacturer, model, serial, note])
     );
+}
+
+/** For Search: the kept machines with that name, site or serial number. */
+export function useMachinesNamed(query: string): Machine[] {
+    const { data: machines = [] } = useMachines();
+    if (query.length < MIN_QUERY_LENGTH) return [];
+    return machines.filter(({ name, serial }) => matchesFilter(query, [name, serial]));
 }
 
 export async function removeAfterAsking(machine: Machine, onRemoved: () => void): Promise<void> {

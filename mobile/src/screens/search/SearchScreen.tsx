@@ -13,7 +13,7 @@ import { NoParts } from '../../components/search/NoParts';
 import { SearchBox } from '../../components/search/SearchBox';
 import { SearchFilterRow } from '../../components/search/SearchFilterRow';
 import { SearchStart } from '../../components/search/SearchStart';
-import { useMachineInHand } from '../../hooks/machines/useMachines';
+import { useMachineInHand, useMachinesNamed } from '../../hooks/machines/useMachines';
 import { type SearchFilters, usePartSearch } from '../../hooks/search/useFoundParts';
 import { useOtherResults } from '../../hooks/search/useOtherResults';
 import { useSearchHistory } from '../../hooks/search/useSearchHistory';
@@ -33,6 +33,8 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
     const inManuals = manuals.length + pages.length > 0 && (
         <ManualResults manuals={manuals} pages={pages} query={query} />
     );
+    const machines = useMachinesNamed(query);
+    const arePartsAside = first !== 'parts' || machines.length > 0;
     const hiddenNumbers = firstPage?.hiddenByFilters?.map(({ partNumber }) => partNumber) ?? [];
 
     const scanButton = text === '' && (
@@ -54,12 +56,12 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
         />
     );
     const empty = (
-        <NoParts query={query} isPartial={isPartial} isFiltered={isFiltered} isAside={first !== 'parts'}>
+        <NoParts query={query} isPartial={isPartial} isFiltered={isFiltered} isAside={arePartsAside}>
             {isFiltered && <Button title={search.clearFilters} onPress={() => setFilters({})} />}
             <Button
                 title={search.askToIdentify}
                 icon="camera-outline"
-                look={isFiltered || first !== 'parts' ? 'secondary' : 'primary'}
+                look={isFiltered || arePartsAside ? 'secondary' : 'primary'}
                 onPress={() => navigation.navigate('PartsId', { description: query })}
             />
         </NoParts>
@@ -71,7 +73,7 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
             <SearchFilterRow filters={filters} onChange={setFilters} />
             {query ? (
                 <>
-                    <MatchingMachines query={query} />
+                    <MatchingMachines found={machines} />
                     {first !== 'names' && <NameStrip {...names} />}
                     {hiddenNumbers.length > 0 && (
                         <HiddenByFilters
