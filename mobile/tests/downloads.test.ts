@@ -334,7 +334,7 @@ describe('a downloaded manual', () => {
         expect(await renewed()).toEqual(['2']);
         installPhoneFetch(server.network);
         await checkDownloads();
-        expect(await renewed()).toEqual(['1', '2']);
+        expect((await renewed()).sort()).toEqual(['1', '2']);
     });
 
     it('that release 1.1.0 stored is indexed with no signal, keeps its bookmarks, and then gets new links', async () => {

@@ -27,8 +27,9 @@ async function provide(id: string, isWanted: () => boolean): Promise<void> {
     const manuals = listed.filter((manual) => !provided?.includes(manual.id));
     if (manuals.length === 0) return;
     if (isShortOfSpace(manuals, await deviceFiles.freeBytes(), useDownloadsStore.getState()) || !isWanted()) return;
-    noteProvided(id, map(manuals, 'id'));
     await queueDownloads(manuals, { wifiOnly: true });
+    // Only now, or closing the app in between would leave them unfetched for good.
+    if (isWanted()) noteProvided(id, map(manuals, 'id'));
 }
 
 let providing = Promise.resolve();
