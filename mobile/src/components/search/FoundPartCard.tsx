@@ -5,6 +5,7 @@ import { StyleSheet, Text } from 'react-native';
 import type { Tone } from '../../constants/theme';
 import { themedStyles } from '../../hooks/usePalette';
 import { search } from '../../i18n/search';
+import { useFitmentStore } from '../../stores/machines.store';
 import { highlightRuns } from '../../utils/highlights';
 import { AppText } from '../AppText';
 import { PartCard } from '../catalogue/PartCard';
@@ -49,8 +50,10 @@ export function FoundPartCard({ part, query, onPress }: FoundPartCardProps): Rea
     const styles = useStyles();
     const { kind, detail } = part.match;
     const isReworded = kind === 'spelling' || kind === 'synonym';
-    // A corrected query is stated once, above the list.
-    const reason = isReworded && detail === query ? null : search.reasons[kind]?.(detail);
+    const verdictModel = useFitmentStore(({ fitment }) => fitment?.parts.has(part.id) && fitment.model.name);
+    // A corrected query is stated above the list, and the machine in hand in the card's verdict.
+    const isAlreadySaid = isReworded ? detail === query : kind === 'model' && detail === verdictModel;
+    const reason = isAlreadySaid ? null : search.reasons[kind]?.(detail);
     const terms = isReworded ? `${detail ?? ''} ${query}` : query;
 
     function highlighted(text: string): ReactNode {
