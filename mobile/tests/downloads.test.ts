@@ -272,7 +272,7 @@ describe('a downloaded manual', () => {
             spies.push(jest.spyOn(Paths, 'document', 'get').mockReturnValue(moved));
         });
         await expectReadable();
-        await openCopy(state().copies[1]).share();
+        await Promise.all([openCopy(state().copies[1]).share(), jest.advanceTimersByTimeAsync(5_000)]);
         expect(Sharing.shareAsync).toHaveBeenCalledWith(
             expect.stringMatching(/container\/manuals\/.*\/norvale-oven-1\.pdf$/),
             expect.objectContaining({ mimeType: 'application/pdf' })
