@@ -3,8 +3,6 @@ const { availableParallelism } = require('node:os');
 module.exports = {
     roots: ['<rootDir>/tests'],
     testMatch: ['<rootDir>/tests/{server,contract,catalogue}/**/*.test.ts'],
-    testEnvironment: '<rootDir>/tests/support/environment.js',
-    setupFiles: ['<rootDir>/tests/support/sharePglite.ts'],
     transform: { '\\.tsx?$': ['@swc/jest', { module: { type: 'commonjs', ignoreDynamic: true } }] },
     moduleNameMapper: { '^@(catalogue|contract)/(.*)$': '<rootDir>/$1/$2' },
     // Jest would leave one core idle, which is half of a small machine.
