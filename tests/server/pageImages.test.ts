@@ -40,12 +40,18 @@ test.each([
 });
 
 test('a JPEG keeps its colour, also one that has lost its end', async () => {
-    const whole = await sharp({ create: { width: 600, height: 850, channels: 3, background: '#c81e3c' } }).jpeg().toBuffer();
-    const pages = [whole, whole.subarray(0, -40)].map((jpeg) => ({ draw: (pdf: PDFKit.PDFDocument) => void pdf.image(jpeg, 0, 0) }));
+    const whole = await sharp({ create: { width: 600, height: 850, channels: 3, background: '#c81e3c' } })
+        .jpeg()
+        .toBuffer();
+    const pages = [whole, whole.subarray(0, -40)].map((jpeg) => ({
+        draw: (pdf: PDFKit.PDFDocument) => void pdf.image(jpeg, 0, 0)
+    }));
     const photographs = await seedManual(server.runtime, { title: 'Photographs', pages });
     for (const page of [1, 2]) {
         const { channels } = await sharp((await getPage(photographs, page).expect(200)).body).stats();
-        expect(channels.slice(0, 3).map(({ mean }) => mean)).toEqual([200, 30, 60].map((shade) => expect.closeTo(shade, -1)));
+        expect(channels.slice(0, 3).map(({ mean }) => mean)).toEqual(
+            [200, 30, 60].map((shade) => expect.closeTo(shade, -1))
+        );
     }
 });
 

@@ -5,6 +5,7 @@ import { Asset } from 'expo-asset';
 import workerSource from '../../generated/catalogueWorker.txt';
 import { textOfAsset } from './assetText';
 import type * as Native from './catalogueCopy';
+import { CopyNotLoaded } from './copyNotLoaded';
 
 type Ask = (...question: unknown[]) => Promise<never>;
 
@@ -36,7 +37,7 @@ export const askCopy: typeof Native.askCopy = async (...question) => {
     started ??= startWorker().catch((error: unknown) => {
         // Its files did not arrive, and may next time.
         started = undefined;
-        throw error;
+        throw new CopyNotLoaded(String(error));
     });
     return (await started)(...question);
 };

@@ -4,6 +4,7 @@ import { listManuals, type Manual, type ManualPageHit, MAX_MANUAL_QUERY_LENGTH }
 import { namesRead } from '../../services/catalogue/reads';
 import { likeliestKind, type ResultKind } from '../../utils/likeliestKind';
 import { useCatalogueRead } from '../catalogue/useCatalogueRead';
+import { useMachinesNamed } from '../machines/useMachines';
 import { usePageHits } from '../manuals/usePageHits';
 import { useRead } from '../useRead';
 import type { PartSearch } from './useFoundParts';
@@ -37,6 +38,8 @@ export function useOtherResults(parts: PartSearch, isFiltered: boolean): OtherRe
 
     const namesSomething = first === 'names' && (models.length === 0 || models[0]?.match !== 'partial');
     const isFound = (hasParts && !firstPage.ignoredWords?.length) || namesSomething || first === 'pages';
-    useMissReport('search', query, parts, isFound || isFiltered);
+    // The names of an engineer's sites are theirs, and are no gap in the catalogue.
+    const namesMachine = useMachinesNamed(query).length > 0;
+    useMissReport('search', query, parts, isFound || isFiltered || namesMachine);
     return { manufacturers, models, manuals, pages, first };
 }

@@ -13,6 +13,7 @@ import once from 'lodash/once';
 import type { z } from 'zod';
 
 import { askCopy } from '../../platform/catalogueCopy';
+import { CopyNotLoaded } from '../../platform/copyNotLoaded';
 import type { CopyStatus } from '../../platform/copyOperations';
 import { reportCrash } from '../../platform/crashReports';
 import { useCopyStore } from '../../stores/catalogueCopy.store';
@@ -57,8 +58,12 @@ export async function writeToCopy(records: Answer, askedAt: number): Promise<voi
     announceCopyChange();
 }
 
+const reportOnce = once(reportCrash);
+
 /** When the copy fails, as on a full disk, screens work from the server and hide the fault. Once is enough to hear of it. */
-export const reportCopyFailure = once(reportCrash);
+export function reportCopyFailure(error: unknown): void {
+    if (!(error instanceof CopyNotLoaded)) reportOnce(error);
+}
 
 /** Writes an answer's parts, models and makers to the copy. `callApi` does so by itself; call it for what comes by socket. */
 export function keepAnswer(answer: unknown, askedAt = Date.now()): void {
