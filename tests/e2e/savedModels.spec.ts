@@ -93,8 +93,11 @@ test('a saved model counts as renewed only once it has every picture, and can be
     await lostPicture;
     await expect(rowOf(app, 'Steamer 61')).toContainText('updated 2 h ago');
 
-    await app.page.clock.fastForward('02:00:00');
-    await expect(rowOf(app, 'Steamer 61')).toContainText('updated just now');
+    // A jump of the clock can come before the failed renewal has ended, and then starts no new one.
+    await expect(async () => {
+        await app.page.clock.fastForward('02:00:00');
+        await expect(rowOf(app, 'Steamer 61')).toContainText('updated just now', { timeout: 5_000 });
+    }).toPass({ timeout: 30_000 });
     await app.checkScreen('saved-models');
     await server.stop();
     await rowOf(app, 'Steamer 61').click();

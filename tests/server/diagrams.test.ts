@@ -153,7 +153,7 @@ test('a table may run on to the next page, and items may count on into the next 
 });
 
 test('two drawings on a page, each beside its table, keep their own items', async () => {
-    const [upper, lower] = [220, 560].map((y): Figure => ({ ...SIX, centre: [440, y], radius: 90 }));
+    const [upper, lower] = [220, 560].map((y): Figure => ({ labels: SIX.labels, centre: [440, y], radius: 90 }));
     const diagrams = await diagramsOf(
         page(
             'Valves',
