@@ -67,6 +67,6 @@ export const catalogueRoutes: Route[] = [
     ),
     route(getPartStock, ({ db, params }) => stockOfPart(db, params.id)),
     route(listStock, async ({ db, query }) => ({ items: await stockOfParts(db, query.ids), nextPage: null })),
-    route(getFeedPage, async ({ db, query }) => new JsonText((await readFeed(db, query)).json), { heavy: {} }),
+    route(getFeedPage, async ({ db, query }) => new JsonText(...(await readFeed(db, query)).json), { heavy: {} }),
     route(getCatalogueSize, ({ db, query }) => estimateCopySize(db, query.makers), { heavy: untilCatalogueChanges })
 ];

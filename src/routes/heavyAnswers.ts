@@ -1,11 +1,11 @@
 import { createHash } from 'node:crypto';
-import { promisify } from 'node:util';
-import { createGunzip, gzip } from 'node:zlib';
+import { Readable } from 'node:stream';
+import { createGunzip, createGzip } from 'node:zlib';
 
 import type { Request, Response } from 'express';
 import { LRUCache } from 'lru-cache';
 
-import { jsonOf } from '../work/jsonText';
+import { jsonPiecesOf } from '../work/jsonText';
 import { SharedWork } from '../work/sharedWork';
 import { type Asker, WorkQueue } from '../work/workQueue';
 
@@ -18,8 +18,13 @@ export interface HeavyAnswer {
     compute(): Promise<unknown>;
 }
 
+/** Other requests get a turn between the pieces. */
 async function pack(compute: HeavyAnswer['compute']): Promise<Buffer> {
-    return promisify(gzip)(jsonOf(await compute()));
+    return Buffer.concat(
+        await Readable.from(jsonPiecesOf(await compute()))
+            .pipe(createGzip())
+            .toArray()
+    );
 }
 
 /** Answers that can run to megabytes. Each is made in turn and kept compressed, so a repeat costs nothing. */

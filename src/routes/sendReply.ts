@@ -3,7 +3,7 @@ import { gzipSync } from 'node:zlib';
 import type { Request, Response } from 'express';
 
 import type { Endpoint } from '../../contract/endpoint';
-import { jsonOf } from '../work/jsonText';
+import { jsonPiecesOf } from '../work/jsonText';
 
 /** The answer of an endpoint that `produces` a file. Ranges and revalidation are handled for it. */
 export interface FileReply {
@@ -15,7 +15,7 @@ export interface FileReply {
 const PACKED_AT_ONCE = { minBytes: 1024, maxBytes: 32_768 };
 
 function sendJson(request: Request, response: Response, reply: unknown): void {
-    const body = Buffer.from(jsonOf(reply));
+    const body = Buffer.from(jsonPiecesOf(reply).join(''));
     const isSmall = body.length >= PACKED_AT_ONCE.minBytes && body.length <= PACKED_AT_ONCE.maxBytes;
     response.setHeader('Content-Type', 'application/json; charset=utf-8');
     if (isSmall && request.acceptsEncodings('gzip')) response.set('Content-Encoding', 'gzip').send(gzipSync(body));

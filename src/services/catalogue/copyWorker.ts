@@ -20,7 +20,7 @@ const tasks = {
         return (await copy.prepareCopy(db())) ? (await copy.copyState(db())).cursor : null;
     },
 
-    apply: (page: string): Promise<void> => copy.applyPage(db(), JSON.parse(page) as FeedPage),
+    apply: (page: string[]): Promise<void> => copy.applyPage(db(), JSON.parse(page.join('')) as FeedPage),
 
     /** Gives JSON text, which crosses between threads far faster than objects do. */
     async read(name: ReadName, input: unknown[]): Promise<string> {

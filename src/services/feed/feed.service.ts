@@ -19,8 +19,8 @@ export interface FeedRequest {
 }
 
 export interface FeedAnswer extends Pick<FeedPage, 'cursor' | 'more' | 'afresh'> {
-    /** The contract's FeedPage. Its rows come from PostgreSQL as text and are never parsed here. */
-    json: string;
+    /** The contract's FeedPage, in pieces. Its rows come from PostgreSQL as text and are never parsed here. */
+    json: string[];
     /** What `latestMark` gives for as long as nothing more changes. */
     mark: string;
 }
@@ -57,18 +57,20 @@ async function progressOf(db: Db, { kinds, after }: Walk): Promise<number> {
     return rows[0]?.share ?? 1;
 }
 
-function rowFields(rows: PageRows): string {
+function rowFields(rows: PageRows): string[] {
     const sent = (kind: RowKind): FeedRow[] => (rows[kind] ?? []).filter(({ json, isOutside }) => json && !isOutside);
     const idsWhere = (kind: RowKind, test: (row: FeedRow) => unknown): string[] =>
         (rows[kind] ?? []).filter(test).map(({ id }) => id);
 
-    const lists = ROW_KINDS.map((kind) => {
-        const withParts = kind === 'stock' ? sent('parts').map(({ stock }) => stock) : [];
-        return `"${kind}":[${[...new Set([...withParts, ...sent(kind).map(({ json }) => json)])]}]`;
+    const lists = ROW_KINDS.flatMap((kind) => {
+        const own = sent(kind).map(({ json }) => json);
+        const texts = kind === 'stock' ? [...new Set([...sent('parts').map(({ stock }) => stock), ...own])] : own;
+        const pieces = chunk(texts, ROWS_PER_READ).map((some, place) => (place > 0 ? ',' : '') + some.join());
+        return [`"${kind}":[`, ...pieces, '],'];
     });
     const deleted = FEED_KINDS.map((kind) => `"${kind}":[${idsWhere(kind, ({ json }) => !json)}]`);
     const outside = idsWhere('parts', ({ json, isOutside }) => json && isOutside);
-    return `${lists},"deleted":{${deleted}},"outside":[${outside}]`;
+    return [...lists, `"deleted":{${deleted}},"outside":[${outside}]`];
 }
 
 async function pageInSnapshot(db: Db, request: FeedRequest, asOf: string): Promise<FeedAnswer> {
@@ -94,7 +96,7 @@ async function pageInSnapshot(db: Db, request: FeedRequest, asOf: string): Promi
     const cursor = writeCursor(more ? next : { ...next, confirmedPosition: head.position });
     const progress = rest && !rest.through ? await progressOf(db, rest) : null;
     const heading = { cursor, more, afresh: !resumed, progress, asOf };
-    const json = `${JSON.stringify(heading).slice(0, -1)},${rowFields(rows)},"confirmed":${confirmed}}`;
+    const json = [`${JSON.stringify(heading).slice(0, -1)},`, ...rowFields(rows), `,"confirmed":${confirmed}}`];
     return { ...heading, json, mark: head.mark };
 }
 
