@@ -44,6 +44,7 @@ const UNIT_BY_SPELLING = new Map(
     UNITS.flatMap(([base, factor, spellings]) => spellings.split('|').map((it) => [it, { base, factor }] as const))
 );
 const LENGTH_UNITS = ['mm', 'in'];
+const SUPPLY_VOLTAGES = [12, 24, 110, 115, 120, 208, 220, 230, 240, 380, 400, 415, 460];
 
 // Only the fractions that sizes come in, since 50/60 Hz and 12/24 V are two values each.
 const FRACTION = '(?:1/(?:[1-7]\\d|[2-9])|2/3|3/4|[357]/8|[1-6]?[13579]/(?:16|32|64))(?!\\d)';
@@ -52,9 +53,12 @@ const WHOLE_PART = '\\d{1,2}[ -]{1,2}|\\d[."](?=\\d/[248](?![.,]?\\d))';
 const NUMBER = `(?:${WHOLE_PART})?${FRACTION}|(?:\\d+(?:[.,]\\d+)?|(?<![a-z0-9.])\\.\\d+)(?![.,]?\\d)`;
 /** The source of a pattern for any unit. */
 export const UNIT = [...UNIT_BY_SPELLING.keys()].sort((a, b) => b.length - a.length).join('|');
+const DEGREES = UNITS.flatMap(([base, , spellings]) => (base === 'c' || base === 'f' ? spellings : [])).join('|');
+// Only a temperature has a sign. After a word or a number it is a dash: STAT-90C, 50 -300 °C.
+const SIGN = `(?=[-+][\\d.,]{1,5}(?:(?:(?: to |/)[-+]?| ?\\+)[\\d.,]{1,5})? ?(?:${DEGREES})\\b)(?<!\\d (?=-)|[^\\s(/])[-+]`;
 // Ø folds to "o", and M marks a thread. The "V" of "2 V-belts" is no unit.
-const VALUE = `(o ?|m)?(${NUMBER})(?:(?:[ -](?![a-z]-[a-z]))?(${UNIT}))?`;
-const SEPARATOR = ' ?[x×*х] ?| by | to |[-/+]';
+const VALUE = `(o ?|m|${SIGN})?(${NUMBER})(?:(?:[ -](?![a-z]-[a-z]))?(${UNIT}))?`;
+const SEPARATOR = ' ?[x×*х] ?| by | to |[-/+]| (?=\\+)';
 // Ratings are often run together: 230V2700W.
 const NEXT_RATING = '(?<=[vwfz])(?=\\d{1,4}(?:[.,]\\d+)?(?:k?w|v|hz)\\b)';
 const END = `(?:(?<![${WORD_CHARACTERS}])|(?![${WORD_CHARACTERS}])|(?=bsp|npt|unf|unc|dia|od\\b|id\\b)|${NEXT_RATING})`;
@@ -84,6 +88,8 @@ export interface Size {
     numbers: string[];
     /** In the base unit: "2500w". Null when no unit is given. */
     values: string[] | null;
+    /** The supply voltages within a range: "230v" for 220-240 V. */
+    covered: string[];
     /** Names often give it with no unit, as they do millimetres and inches but not metres. */
     canOmitUnit: boolean;
 }
@@ -117,6 +123,14 @@ function withPairs(terms: string[], separators: string[]): string[] {
     return [...terms, ...pairs];
 }
 
+function voltagesWithin(values: string[], separators: string[]): string[] {
+    return separators.flatMap((separator, place) => {
+        const [low = NaN, high = NaN] = values.slice(place).map((value) => Number(/^(\d+)v$/.exec(value)?.[1]));
+        const isRange = separator === '-' || separator === ' to ';
+        return SUPPLY_VOLTAGES.filter((volts) => isRange && low < volts && volts < high).map((volts) => `${volts}v`);
+    });
+}
+
 function readSize(token: string): Size | null {
     if (!WHOLE_SIZE.test(token)) return null;
     const [numbers, values, separators]: [string[], string[], string[]] = [[], [], []];
@@ -132,13 +146,15 @@ function readSize(token: string): Size | null {
         const number =
             (isThread ? mark : '') + (/[.,]\d+$/.test(written) ? rounded(amount) : written.replace(/[ ."-]+/, '+'));
         numbers.unshift(number);
-        values.unshift(unit && !isThread ? rounded(amount * unit.factor) + unit.base : number);
+        const sign = mark === '-' ? 'below' : '';
+        values.unshift(unit && !isThread ? rounded(amount * unit.factor) + unit.base + sign : number);
         separators.unshift(separator);
         if (unit) units.push(unit);
     }
     return {
         numbers: withPairs(numbers, separators),
         values: units.length > 0 ? withPairs(values, separators) : null,
+        covered: voltagesWithin(values, separators),
         canOmitUnit: units.some(({ base, factor }) => LENGTH_UNITS.includes(base) && factor < 1000)
     };
 }
@@ -162,7 +178,7 @@ const withoutUnit = (number: string): string => `${number}?`;
 export function termsOf(token: string): string[] {
     const size = sizeOf(token);
     if (!size) return [token];
-    const terms = [...size.numbers, ...(size.values ?? size.numbers.map(withoutUnit))];
+    const terms = [...size.numbers, ...(size.values ?? size.numbers.map(withoutUnit)), ...size.covered];
     // 24VDC is also 24 V DC.
     if (token.endsWith('vac') || token.endsWith('vdc')) terms.push(token.slice(-2));
     return terms;

@@ -8,6 +8,7 @@ import { isMeasure, withSizesAsPrinted } from './typedSizes';
 const MAX_QUERY_WORDS = 10;
 const MAX_RUN_WORDS = 6;
 const MIN_LISTED_LENGTH = 6;
+const LONG_CODE = /\d{5}/;
 
 // A label counts only before a code, so that "type K" keeps its first word. A serial number or a quantity says
 // nothing of a part.
@@ -50,9 +51,10 @@ function kindOf(text: string): QueryWord['kind'] {
     return isMeasure(text) ? 'measure' : 'number';
 }
 
-/** A slash between two long codes lists them: W10712394/W10195622. */
+/** A slash between two long codes lists them, and a word after one is no part of it: W10712394-basket. */
 function areJoined(before: Token | undefined, after: Token, folded: string): boolean {
     if (!before) return false;
+    if (LONG_CODE.test(before.text) && /^[a-z]{4,}$/.test(after.text)) return false;
     const gap = folded.slice(before.end, after.start);
     return /^\)?\/$/.test(gap)
         ? [before, after].some(({ text }) => text.length < MIN_LISTED_LENGTH)

@@ -63,7 +63,13 @@ const NAMES = [
     'Bowl 20 qt',
     'Bulb E14',
     'Ice bin button',
-    'Ice bucket'
+    'Ice bucket',
+    'Dial -18 °C',
+    'Dial 18°C',
+    'Gauge -40 +20°C',
+    'CUTOUT-90C',
+    'Buzzer 220-240V',
+    'Buzzer 110/400V'
 ];
 
 let db: CatalogueDb;
@@ -166,6 +172,16 @@ describe('sizes', () => {
         ['bowl 20 quart', 'Bowl 20 qt'],
         ['shelf 530х325', 'Shelf 530x325mm'],
         ['motor 1/3hp', 'Motor, 1/3 HP'],
+        ['dial -18c', 'Dial -18 °C'],
+        ['dial −18 °C', 'Dial -18 °C'],
+        ['dial 18c', 'Dial 18°C'],
+        ['dial +18c', 'Dial 18°C'],
+        ['gauge -40c', 'Gauge -40 +20°C'],
+        ['gauge -40/+20 c', 'Gauge -40 +20°C'],
+        ['gauge -40 to 20c', 'Gauge -40 +20°C'],
+        ['cutout 90c', 'CUTOUT-90C'],
+        ['buzzer 230v', 'Buzzer 220-240V'],
+        ['stat 50 -300 c', 'Thermostat 50-300°C'],
         ['stat 50–300 c', 'Thermostat 50-300°C']
     ])('"%s" finds only %s', async (q, name) => expect(await namesFor(q)).toEqual([name]));
 
@@ -183,6 +199,9 @@ describe('sizes', () => {
         'contactor e14',
         'compressor r410a',
         'bowl 30qt',
+        'gauge 40c',
+        'cutout -90c',
+        'buzzer 208v',
         'element 2k2',
         'thermocouple 1m',
         'Crispa 100 thermostat 300c'
@@ -254,6 +273,7 @@ describe('numbers', () => {
         ['P/N W10712394', 'W10712394 number'],
         ['part no.W10712394', 'W10712394 number'],
         ['W10712394 basket', 'W10712394 number'],
+        ['W10712394-basket', 'W10712394 number'],
         ['PN: G-7', 'G-7 number'],
         ['NV-749 blower', 'NV-749 number'],
         ['do you by any chance have one or two of these in stock: NV 749?', 'NV-749 number'],
