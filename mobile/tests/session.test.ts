@@ -1,14 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { expireSession, keepSession, restoreSession } from '../src/services/session.service';
+import { dropSession, expireSession, keepSession, restoreSession } from '../src/services/session.service';
 import { currentSession, useSessionStore } from '../src/stores/session.store';
-
-const mockKeychain = new Map<string, string>();
-jest.mock('expo-secure-store', () => ({
-    getItemAsync: async (key: string) => mockKeychain.get(key) ?? null,
-    setItemAsync: async (key: string, value: string) => void mockKeychain.set(key, value),
-    deleteItemAsync: async (key: string) => void mockKeychain.delete(key)
-}));
+import { keychain } from './support/nativeKeychain';
 
 const session = { token: 'first', user: { id: 'engineer' } } as any;
 
@@ -29,7 +23,7 @@ test('a reinstall, which keeps the iOS keychain, starts as a guest', async () =>
     await AsyncStorage.clear();
     await restart();
     expect(currentSession()).toBeNull();
-    expect(mockKeychain.size).toBe(0);
+    expect(keychain.items.size).toBe(0);
 });
 
 test('a late refusal of an old token leaves the new session alone', async () => {
@@ -37,4 +31,26 @@ test('a late refusal of an old token leaves the new session alone', async () => 
     await expireSession('first');
     await restart();
     expect(currentSession()?.token).toBe('second');
+});
+
+describe('while the keystore is failing', () => {
+    async function whileFailing(work: () => Promise<unknown>) {
+        await keepSession(session);
+        keychain.isFailing = true;
+        await work().finally(() => (keychain.isFailing = false));
+        await restart();
+    }
+
+    test('signing out still removes the token', async () => {
+        await whileFailing(() => dropSession(session.token));
+        expect([currentSession(), keychain.items.size]).toEqual([null, 0]);
+    });
+
+    test("a sign-in that cannot be kept does not inherit the last user's token", async () => {
+        await whileFailing(async () => {
+            await expect(restart()).rejects.toThrow();
+            await expect(keepSession({ token: 'other', user: { id: 'colleague' } } as any)).rejects.toThrow();
+        });
+        expect(currentSession()).toBeNull();
+    });
 });

@@ -63,8 +63,8 @@ export async function refreshAccount(): Promise<void> {
 }
 
 export async function signOut(session: Session): Promise<void> {
-    await revokeLater(session.token);
-    await leaveDevice(session);
+    // A keystore that fails must not keep anyone signed in.
+    await revokeLater(session.token).finally(() => leaveDevice(session));
     await revokeWaitingTokens();
 }
 

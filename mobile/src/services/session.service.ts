@@ -14,6 +14,8 @@ export async function restoreSession(): Promise<void> {
 }
 
 export async function keepSession(session: Session): Promise<void> {
+    // A token that could not be read at the start is still there, and must never be taken for this user's.
+    if (currentSession()?.user.id !== session.user.id) await tokenVault.clear('token');
     await AsyncStorage.setItem(USER_KEY, JSON.stringify(session.user));
     await tokenVault.write('token', session.token);
     useSessionStore.setState({ session, hasExpired: false });
@@ -22,7 +24,8 @@ export async function keepSession(session: Session): Promise<void> {
 export async function dropSession(token: string, { hasExpired = false } = {}): Promise<void> {
     // A late answer to an old token, or another browser tab's, must not end a newer session.
     if (currentSession()?.token === token) useSessionStore.setState({ session: null, hasExpired });
-    if ((await tokenVault.read('token')) !== token) return;
+    // Android's keystore can fail a read, and the token must go even then.
+    if ((await tokenVault.read('token').catch(() => token)) !== token) return;
     await tokenVault.clear('token');
     await AsyncStorage.removeItem(USER_KEY);
 }

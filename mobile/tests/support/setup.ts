@@ -10,15 +10,11 @@ jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({}));
 // These libraries' own JavaScript runs, over our fakes of their native halves.
 jest.mock('@react-native-community/netinfo/lib/commonjs/internal/nativeModule', () => require('./nativeNetInfo'));
 jest.mock('react-native/Libraries/Modal/Modal', () => require('./nativeModals'));
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-    const sized = (height: number) => () => ({ x: 0, y: 0, width: 360, height });
-    return {
-        ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-        measureParentSize: sized(700),
-        measureFirstChildLayout: sized(700),
-        measureItemLayout: sized(100)
-    };
-});
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    ...require('./nativeListSizes').listSizes
+}));
+jest.mock('expo-secure-store/build/ExpoSecureStore', () => require('./nativeKeychain'));
 jest.mock('expo-constants', () => ({
     ...jest.requireActual('expo-constants'),
     __esModule: true,
