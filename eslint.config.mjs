@@ -35,14 +35,16 @@ export default defineConfig(
     },
     {
         files: [
-            '{contract,recognition,src,mobile/src,mobile/viewer,mobile/worker,mobile/plateReader}/**/*.{ts,tsx}',
+            '{catalogue,contract,recognition,src,mobile/src,mobile/viewer,mobile/worker,mobile/plateReader}/**/*.{ts,tsx}',
             'mobile/*.{ts,tsx}'
         ],
         rules: {
             '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
-            '@typescript-eslint/no-non-null-assertion': 'error'
+            '@typescript-eslint/no-non-null-assertion': 'error',
+            'no-console': ['error', { allow: ['error'] }]
         }
     },
+    { files: ['src/cli/**'], rules: { 'no-console': 'off' } },
     { files: ['**/*.js', 'mobile/tests/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
     { files: ['{tests,bench,mobile/tests}/**'], rules: { '@typescript-eslint/no-explicit-any': 'off' } },
     {

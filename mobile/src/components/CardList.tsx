@@ -1,4 +1,3 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type Ref, useDeferredValue } from 'react';
 import { ActivityIndicator, FlatList, type FlatListProps, type ScrollViewProps, StyleSheet, View } from 'react-native';
 
@@ -9,7 +8,7 @@ import type { PagedRead } from '../hooks/useRead';
 import { common } from '../i18n/common';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { ListCell } from './ListCell';
+import { RecyclingList, type RecyclingListProps } from './RecyclingList';
 import { Column } from './Stack';
 
 const DRAW_DISTANCE = 300;
@@ -21,11 +20,10 @@ const SCREENFULS_MOUNTED = 5;
 type Paging = Pick<PagedRead<unknown>, 'more' | 'loadMore'>;
 type ListRead = { refresh(): Promise<unknown> } & Partial<Paging>;
 
-export interface CardListProps<Item> extends FlashListProps<Item> {
+export interface CardListProps<Item> extends RecyclingListProps<Item> {
     /** Gives pull to refresh and, when paged, more rows at the end. */
     read?: ListRead;
     ListHeaderComponent?: ReactElement | null;
-    ref?: Ref<FlashListRef<Item>>;
 }
 
 function Gap(): ReactElement {
@@ -72,9 +70,8 @@ export function CardList<Item>({ read, ...props }: CardListProps<Item>): ReactEl
     // Rows out of sight are drawn in the background, after those in view.
     const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
     return (
-        <FlashList
+        <RecyclingList
             {...useCardListLook(read)}
-            CellRendererComponent={ListCell}
             drawDistance={drawDistance}
             overrideProps={DRAW_IN_ONE_PASS}
             maintainVisibleContentPosition={{ disabled: true }}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -12,8 +11,8 @@ import { common } from '../../i18n/common';
 import { AppText } from '../AppText';
 import { CountBadge } from '../CountBadge';
 import { IconButton } from '../IconButton';
-import { ListCell } from '../ListCell';
 import { PhotoViewer } from '../photos/PhotoViewer';
+import { RecyclingList } from '../RecyclingList';
 import { Touchable } from '../Touchable';
 import { TimelineRowView } from './TimelineRowView';
 
@@ -45,9 +44,8 @@ export function MessageList({
 
     return (
         <View style={styles.fill} onLayout={onResize}>
-            <FlashList
+            <RecyclingList
                 {...listProps}
-                CellRendererComponent={ListCell}
                 role="log"
                 aria-label={chat.conversation}
                 aria-live="off"

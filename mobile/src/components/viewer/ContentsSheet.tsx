@@ -1,5 +1,4 @@
 import type { OutlineEntry } from '@contract/viewerMessages';
-import { FlashList } from '@shopify/flash-list';
 import maxBy from 'lodash/maxBy';
 import { type ReactElement, useState } from 'react';
 import { ActivityIndicator, ScrollView } from 'react-native';
@@ -13,7 +12,7 @@ import { AppText } from '../AppText';
 import { Chip, ChipRow } from '../Chip';
 import { IconButton } from '../IconButton';
 import { ListRow, type ListRowProps } from '../ListRow';
-import { ListCell } from '../ListCell';
+import { RecyclingList } from '../RecyclingList';
 import { Sheet } from '../Sheet';
 import { Row } from '../Stack';
 import { StateMessage } from '../StateMessage';
@@ -67,8 +66,7 @@ function OutlineList({ reader, onPick }: ListProps): ReactElement {
     const current = sectionAt(outline, page);
     const currentIndex = current ? outline.indexOf(current) : 0;
     return (
-        <FlashList
-            CellRendererComponent={ListCell}
+        <RecyclingList
             data={outline}
             initialScrollIndex={currentIndex > ENTRIES_IN_VIEW ? currentIndex - 2 : undefined}
             contentContainerStyle={styles.list}

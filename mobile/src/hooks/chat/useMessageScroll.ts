@@ -78,14 +78,6 @@ export function useMessageScroll(
         const { pin } = top.current;
         if (!pin || isAtLatest || Date.now() > pin.until) return;
         const layout = ref.current?.getLayout(rows.findIndex(({ key }) => key === pin.key));
-        console.log(
-            'PIN',
-            layout?.y,
-            pin.offset,
-            ref.current?.getAbsoluteLastScrollOffset(),
-            ref.current?.getScrollableNode().scrollTop,
-            pin.until - Date.now()
-        );
         if (layout) ref.current?.scrollToOffset({ offset: layout.y + pin.offset, animated: false });
     }
 

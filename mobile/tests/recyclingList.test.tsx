@@ -1,8 +1,9 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { createRef } from 'react';
+import { Text, View } from 'react-native';
 
 import { CardList } from '../src/components/CardList';
-import { ListCell } from '../src/components/ListCell';
+import { ListCell } from '../src/components/RecyclingList';
 
 const listOf = (data: string[]) => <CardList data={data} renderItem={({ item }) => <Text>{item}</Text>} />;
 
@@ -17,4 +18,23 @@ test("a row's size that is reported after the list has become shorter is ignored
     expect(() => unguarded(event)).toThrow('index out of bounds');
     act(() => reportLate(event));
     expect(screen.getByText('a')).toBeVisible();
+});
+
+test('what stands above a list does not move its rows, so no heading sticks before it reaches the top', async () => {
+    const list = createRef<any>();
+    render(
+        <View>
+            <Text>Filter</Text>
+            <Text>Chips</Text>
+            <CardList
+                ref={list}
+                data={['A', 'Alto', 'B', 'Buffalo']}
+                stickyHeaderIndices={[0, 2]}
+                renderItem={({ item, target }) => <Text testID={target}>{item}</Text>}
+            />
+        </View>
+    );
+    await screen.findByText('Buffalo');
+    expect(list.current.getFirstItemOffset()).toBe(0);
+    expect(await screen.findByTestId('StickyHeader')).toHaveTextContent('A');
 });
