@@ -104,20 +104,20 @@ function smoothed(values: Float32Array, width: number): Float32Array {
 
 /** Gives each neighbourhood the same brightness and contrast, so that print under glare or grease stands out too. */
 export function withEvenLight({ data, width, height }: Planes): Planes {
-    const even = new Float32Array(data.length);
-    for (let start = 0; start < data.length; start += width * height) {
-        const plane = data.subarray(start, start + width * height);
-        const detail = smoothed(plane, width).map((mean, place) => (plane[place] ?? 0) - mean);
-        const variances = smoothed(
-            detail.map((value) => value ** 2),
-            width
-        );
-        even.set(
-            detail.map((value, place) =>
-                Math.max(-1, Math.min(1, (value * EVEN_SPREAD) / (LEAST_SPREAD + Math.sqrt(variances[place] ?? 0))))
-            ),
-            start
-        );
+    const area = width * height;
+    const [even, squares] = [new Float32Array(data.length), new Float32Array(area)];
+    for (let start = 0; start < data.length; start += area) {
+        const plane = data.subarray(start, start + area);
+        const detail = smoothed(plane, width);
+        for (let place = 0; place < area; place++) {
+            const difference = (detail[place] = (plane[place] ?? 0) - (detail[place] ?? 0));
+            squares[place] = difference * difference;
+        }
+        const variances = smoothed(squares, width);
+        for (let place = 0; place < area; place++) {
+            const spread = LEAST_SPREAD + Math.sqrt(variances[place] ?? 0);
+            even[start + place] = Math.max(-1, Math.min(1, ((detail[place] ?? 0) * EVEN_SPREAD) / spread));
+        }
     }
     return { data: even, width, height };
 }

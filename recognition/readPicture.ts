@@ -15,6 +15,7 @@ const MARGIN_IN_LINES = 4;
 const TURNER_WIDTH = 192;
 const TURNER_HEIGHT = 48;
 const VOTING_LINES = 12;
+const DECISIVE_LEAD = 2.5;
 
 const MIN_CONFIDENCE = 0.5;
 const SURE_CONFIDENCE = 0.85;
@@ -69,6 +70,7 @@ async function isUpsideDown(turner: Model, picture: Pixels, boxes: Box[]): Promi
         const planes = withFullContrast(planesOf(picture, middle, TURNER_WIDTH, TURNER_HEIGHT));
         const [upright = 0, turned = 0] = await turner(planes);
         vote += turned - upright;
+        if (Math.abs(vote) > DECISIVE_LEAD) break;
     }
     return vote > 0;
 }

@@ -18,7 +18,7 @@ const zipped = (file) => gzipSync(readFileSync(new URL(import.meta.resolve(file)
 const worker = await bundle('mobile/plateReader/worker.ts');
 const files = {
     page: Buffer.from(await bundle('mobile/plateReader/page.ts', { WORKER_SCRIPT: JSON.stringify(worker) })),
-    runtime: zipped('onnxruntime-web/ort-wasm-simd-threaded.wasm'),
+    runtime: zipped('@tensorflow/tfjs-backend-wasm/dist/tfjs-backend-wasm-simd.wasm'),
     finder: readFileSync(models.detectionPath),
     turner: readFileSync(models.dictionaryPath.replace('ppocr_keys_v1.txt', 'ch_ppocr_mobile_v2.0_cls_infer.onnx')),
     alphabet: readFileSync(models.dictionaryPath),

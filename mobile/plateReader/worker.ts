@@ -1,8 +1,7 @@
 import type { FilePiece, PlateReading, ReaderMessage } from '@contract/plateReader.contract';
-import * as onnx from 'onnxruntime-web/wasm';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 
-import { loadModel } from '../../recognition/model';
+import { loadModel, startRuntime } from '../../recognition/model';
 import type { Model } from '../../recognition/pixels';
 import { namesItsMachine, plateOf } from '../../recognition/plateFields';
 import { lineReader } from '../../recognition/readLine';
@@ -29,11 +28,11 @@ function unzipped(file: FilePiece['file']): Promise<ArrayBuffer> {
 }
 
 async function modelIn(file: FilePiece['file']): Promise<Model> {
-    return loadModel(onnx, new Uint8Array(await new Response(streamOf(file).body).arrayBuffer()));
+    return loadModel(new Uint8Array(await new Response(streamOf(file).body).arrayBuffer()));
 }
 
 async function load(): Promise<TextModels> {
-    Object.assign(onnx.env.wasm, { numThreads: 1, wasmBinary: await unzipped('runtime') });
+    await startRuntime(new Uint8Array(await unzipped('runtime')));
     const [finder, turner] = [await modelIn('finder'), await modelIn('turner')];
     const alphabet = await new Response(streamOf('alphabet').body).text();
     const readLine = lineReader(await modelIn('lineReader'), alphabet, PLATE_CHARACTERS);

@@ -16,8 +16,9 @@ export const WHILE_READING = { timeout: 60_000 };
 
 export const NO_CAMERA = { args: ['--use-fake-device-for-media-stream', '--deny-permission-prompts'] };
 
-export async function scanPicture(app: BrowserApp, buffer: Buffer) {
+export async function scanPicture(app: BrowserApp, buffer: Buffer, choosingMs = 0) {
     const chooser = app.page.waitForEvent('filechooser');
     await app.button('Scan a picture').click();
+    await app.page.waitForTimeout(choosingMs);
     await (await chooser).setFiles({ name: 'label.png', mimeType: 'image/png', buffer });
 }

@@ -122,6 +122,7 @@ export function useScanner(): Scanner {
     }
 
     async function scanPicture(): Promise<void> {
+        plate.warmUp();
         const [uri] = await pickFromGallery(1);
         if (!uri) return;
         const code = await codeInPicture(uri);
