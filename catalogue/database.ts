@@ -71,6 +71,11 @@ export async function replaceRows(db: CatalogueDb, table: string, rows: unknown[
     if (rows.length > 0) await sql`insert or replace into ${new Sql(table)} ${selectRows(rows)}`.run(db);
 }
 
+/** By SQLite's own words, since the bindings have no code in common. */
+export function isDamage(error: unknown): boolean {
+    return /disk image is malformed|file is not a database|malformed database schema|fts5: corrupt/.test(String(error));
+}
+
 const lastWrites = new WeakMap<CatalogueDb, Promise<unknown>>();
 
 /** Writers share one connection, so they take turns. */

@@ -56,7 +56,7 @@ function alphabetOf(text: string): string {
 }
 
 /** Everything one slip away: a character missed, added, changed, or swapped with the next. */
-function slipsOf(text: string, alphabetAt: (at: number) => string): string[] {
+function slipsOf(text: string, alphabetAt: (at: number) => Iterable<string>): string[] {
     const slips = new Set<string>();
     for (let at = 0; at <= text.length; at++) {
         const [before, after, rest] = [text.slice(0, at), text.slice(at), text.slice(at + 1)];
@@ -84,15 +84,11 @@ export function splitFormsOf(word: string): string[][] {
     );
 }
 
-/**
- * What a part number with one wrong character may have been, as search keys. The `likely` ones are far fewer: they
- * have no new letter between two digits.
- */
-export function nearNumbersOf(key: string, extent: 'likely' | 'all' = 'all'): string[] {
-    if (!/^(?=.*\d).{5,20}$/.test(key)) return [];
-    const characters = alphabetOf(key) + DIGITS;
-    const isAmongDigits = (at: number): boolean => /^\d\d$/.test(key.charAt(at - 1) + key.charAt(at));
-    return slipsOf(key, (at) =>
-        extent === 'likely' && isAmongDigits(at) && at < key.length - 1 ? DIGITS : characters
-    );
+export const canSlip = (key: string): boolean => /^(?=.*\d).{5,20}$/.test(key);
+
+/** What a part number with one wrong character may have been, as search keys. `canHave` narrows each place's choice. */
+export function nearNumbersOf(key: string, canHave = (_at: number, _character: string): boolean => true): string[] {
+    if (!canSlip(key)) return [];
+    const characters = [...(alphabetOf(key) + DIGITS)];
+    return slipsOf(key, (at) => characters.filter((character) => canHave(at, character)));
 }

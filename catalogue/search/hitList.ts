@@ -75,7 +75,8 @@ export class HitList {
     /** A withdrawn part is found only by its exact number or barcode. */
     get isCandidate(): Sql {
         const isOffered = this.filters.partIds ? sql`true` : sql`p.active`;
-        return sql`${isOffered} and p.id not in ${anyOf([...this.listed])} and ${this.passesFilters}`;
+        const isNew = this.isEmpty ? sql`true` : sql`p.id not in ${anyOf([...this.listed])}`;
+        return sql`${isOffered} and ${isNew} and ${this.passesFilters}`;
     }
 
     get fits(): Sql {

@@ -2,13 +2,7 @@ import sortBy from 'lodash/sortBy';
 
 import { barcodeKeysOf } from '../../contract/barcode';
 import { foldText, searchKey } from '../../contract/searchKey';
-import {
-    lookAlikeKey,
-    lookAlikesOf,
-    MIN_FRAGMENT_LENGTH,
-    MIN_QUERY_LENGTH,
-    nearNumbersOf
-} from '../../contract/searchQuery';
+import { lookAlikeKey, lookAlikesOf, MIN_FRAGMENT_LENGTH, MIN_QUERY_LENGTH } from '../../contract/searchQuery';
 import { anyOf, type Sql, sql } from '../database';
 import { type ChainLink, chainFrom, LINK_COLUMNS } from '../read/successors';
 import { CODE } from '../schema';
@@ -17,11 +11,8 @@ import type { HitList } from './hitList';
 
 // The steps that find parts by a number. `also` is a further condition over `parts p`.
 
-const ANY_PART = sql`true`;
-const CODED_PARTS = sql`codes c cross join parts p on p.id = c.part_id`;
-
-// Pairs that are often misread, likeliest first, though too unlike to count as the same character.
-const EASY_SLIPS = ['g9', 'g6', 'q9', 'q0', 'd0', 'z2', 't7', 'a4', 'b6', 'uv'];
+export const ANY_PART = sql`true`;
+export const CODED_PARTS = sql`codes c cross join parts p on p.id = c.part_id`;
 
 const hasDigit = (key: string): boolean => /\d/.test(key);
 
@@ -150,35 +141,4 @@ export async function addFragments(list: HitList, key: string, also = ANY_PART):
             kind: 'look_alike',
             isKey: (other) => lookAlikeKey(other).includes(lookAlikeKey(key))
         });
-}
-
-function easySlipsOf(key: string): string[] {
-    return key
-        .split('')
-        .flatMap((character, at) =>
-            EASY_SLIPS.filter((pair) => pair.includes(character)).map(
-                (pair) => key.slice(0, at) + pair.replace(character, '') + key.slice(at + 1)
-            )
-        );
-}
-
-async function addSlips(list: HitList, key: string, slips: string[], also: Sql): Promise<void> {
-    await list.take(
-        sql`
-            select p.id from json_each(${slips}) slip cross join ${CODED_PARTS}
-            where c.kind in (${CODE.number}, ${CODE.oldNumber}) and c.key = slip.value
-                and ${list.isCandidate} and ${also}
-            group by p.id
-            order by min(nullif(instr(${easySlipsOf(key)}, json_quote(c.key)), 0)) nulls last,
-                min(c.kind), not ${list.fits}, min(c.key), p.id`,
-        { kind: 'near_number', isKey: (other) => slips.includes(other) }
-    );
-}
-
-/** Numbers and old numbers that are one slip away. Unlikely slips are tried only if no likely one finds a part. */
-export async function addNearNumbers(list: HitList, key: string, also = ANY_PART): Promise<void> {
-    const likely = nearNumbersOf(key, 'likely');
-    if (likely.length === 0) return;
-    await addSlips(list, key, [...likely, ...easySlipsOf(key)], also);
-    if (list.isEmpty) await addSlips(list, key, nearNumbersOf(key), also);
 }

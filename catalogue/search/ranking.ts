@@ -4,15 +4,8 @@ import type { Sql } from '../database';
 import { CODE } from '../schema';
 import { addForPlate, addWithFewerWords } from './fewerWords';
 import { HitList } from './hitList';
-import {
-    addBarcodes,
-    addBeginnings,
-    addExact,
-    addFragments,
-    addNearNumbers,
-    type Holder,
-    holdersOf
-} from './numberSteps';
+import { addNearNumbers } from './nearNumbers';
+import { addBarcodes, addBeginnings, addExact, addFragments, type Holder, holdersOf } from './numberSteps';
 import { countedWords, outside, type QueryWord, readQuery, type Run, runsOf, withoutLabels } from './query';
 import { type Slot, slotsFor, withTypos } from './wordForms';
 import { addBeyondNames, addByWords, addWords, describedBy } from './wordSteps';

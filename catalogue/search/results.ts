@@ -1,6 +1,5 @@
-import memoize from 'lodash/memoize';
-
 import type { PartSummary } from '../../contract/parts.contract';
+import { remembering } from '../../contract/remembering';
 import type { FoundPart } from '../../contract/search.contract';
 import { searchKey } from '../../contract/searchKey';
 import { pluralFormsOf } from '../../contract/searchQuery';
@@ -58,8 +57,12 @@ function sightingOf(slot: Slot, tokens: string[], makerId: number): Sighting {
     };
 }
 
-function explainWords({ kind, model }: Reason, slots: Slot[], part: PartSummary): Explanation {
-    const tokens = tokensOf(part.name);
+// Neighbouring results often have the same name.
+const tokensOfName = remembering(tokensOf);
+
+function explain({ kind, model, slots, oldNumber }: Reason, part: PartSummary): Explanation {
+    if (!slots) return { match: { kind, detail: oldNumber ?? null }, reworded: null };
+    const tokens = tokensOfName(part.name);
     const sightings = slots.map((slot): Sighting =>
         model?.slots.includes(slot)
             ? { form: 'literal', text: slot.text }
@@ -132,31 +135,21 @@ export async function resultsOf(
                 summaries.map(({ id }) => id)
             )
         );
-    // Neighbouring results often have the same name.
-    const explainerFor = memoize((reason: Reason) =>
-        memoize(
-            (part: PartSummary): Explanation =>
-                reason.slots
-                    ? explainWords(reason, reason.slots, part)
-                    : { match: { kind: reason.kind, detail: reason.oldNumber ?? null }, reworded: null },
-            ({ name, manufacturer }) => `${manufacturer.id} ${name}`
-        )
-    );
 
     const items: FoundPart[] = [];
     let correctedQuery: string | null = null;
     for (const { id, reason } of hits) {
         const part = parts.get(id);
         if (!part) continue;
-        const { match, reworded } = explainerFor(reason)(part);
+        const { match, reworded } = explain(reason, part);
         const successors = part.active ? [] : await successorsOf(db, part.id);
         if (items.length === 0) correctedQuery = reworded;
-        items.push({
-            ...part,
+        const findings = {
             match: { kind: match.kind, detail: details.get(id) ?? match.detail },
             ...(fitting && { fits: fitting.has(id) }),
             replacedBy: successors.map((successor) => ({ id: String(successor.id), partNumber: successor.number }))
-        });
+        };
+        items.push(Object.assign(part, findings));
     }
     return { items, correctedQuery };
 }

@@ -48,7 +48,7 @@ async function takeTiers(list: HitList, tiers: (string | null)[], reason: Reason
 
     // A tier that cannot fill the page is read to its end. Knowing how few there are in all spares most of them.
     const widest = await firstOf(expressions.slice(-1), list.room);
-    if (widest.length > 1 || widest.length === list.room)
+    if (expressions.length > 1 && (widest.length > 1 || widest.length === list.room))
         list.add(await firstOf(expressions.slice(0, -1), widest.length), reason);
     list.add(widest, reason);
 }
@@ -64,13 +64,13 @@ export async function addWords(list: HitList, slots: Slot[], scope: Scope, narro
 }
 
 /** Matches the models that have each word of a run, or begin as it does. A size counts only as a whole name: 500A. */
-function namingModel(run: Run, slots: Slot[]): string | null {
+function namingModel(run: Run, slots: Slot[], canBegin = true): string | null {
     const own = slots.slice(run.from, run.to);
     const texts = own.map(({ text }) => text);
     if (own.every(({ kind, text }) => kind !== 'word' && /\D/.test(text)))
         return /^m?[\d-]+[a-z]?$/.test(texts.join(' ')) ? term(run.key) : null;
     const words = wordsOf(texts.join(' '));
-    const asKey = term(run.key) + (run.key.length >= MIN_FRAGMENT_LENGTH ? '*' : '');
+    const asKey = term(run.key) + (canBegin && run.key.length >= MIN_FRAGMENT_LENGTH ? '*' : '');
     return words.length > 1 ? either([every(words.map(term)), asKey]) : asKey;
 }
 
@@ -80,8 +80,8 @@ interface NamedModels {
     groups: [whole: number[], others: number[]];
 }
 
-async function modelsNamedIn({ db }: HitList, slots: Slot[], runs: Run[]): Promise<NamedModels[]> {
-    const asked = runs.map((run) => [namingModel(run, slots), plateShapeOf(run.key), run.key]);
+async function modelsNamedIn({ db }: HitList, slots: Slot[], runs: Run[], canBegin: boolean): Promise<NamedModels[]> {
+    const asked = runs.map((run) => [namingModel(run, slots, canBegin), plateShapeOf(run.key), run.key]);
     // Without json(), newer versions of SQLite take a subquery's result for plain text.
     const found = await sql`
         select json_group_array(json_array(
@@ -123,11 +123,8 @@ export async function addFitted(list: HitList, slots: Slot[], run: Run, ids: num
     }
 }
 
-/**
- * Parts that fit a model which some of the words name, and have the other words. Once a run is a model's whole name and
- * finds parts, no other is tried.
- */
-export async function addModels(list: HitList, slots: Slot[]): Promise<void> {
+/** Once a run is a model's whole name and finds parts, no other is tried. */
+async function addNamedModels(list: HitList, slots: Slot[], canBegin: boolean): Promise<void> {
     if (list.room === 0) return;
     const unknown = slots.filter(({ wordings }) => wordings.length === 0);
     const runs = runsOf(slots).filter(
@@ -137,7 +134,7 @@ export async function addModels(list: HitList, slots: Slot[]): Promise<void> {
             namingModel(run, slots)
     );
     if (runs.length === 0) return;
-    const named = await modelsNamedIn(list, slots, runs);
+    const named = await modelsNamedIn(list, slots, runs, canBegin);
     for (const {
         run,
         groups: [whole, others]
@@ -148,6 +145,13 @@ export async function addModels(list: HitList, slots: Slot[]): Promise<void> {
         await addFitted(list, slots, run, others);
         if (isNamed) return;
     }
+}
+
+/** Parts that fit a model which some of the words name, and have the other words. */
+export async function addModels(list: HitList, slots: Slot[]): Promise<void> {
+    // "Optima" is a range of models before it is the beginning of Optimax.
+    if (slots.length === 1 && !/\d/.test(slots[0]?.text ?? '')) await addNamedModels(list, slots, false);
+    await addNamedModels(list, slots, true);
 }
 
 export async function addBeyondNames(list: HitList, slots: Slot[]): Promise<void> {

@@ -1,4 +1,4 @@
-import Database from 'libsql';
+import { DatabaseSync } from '@photostructure/sqlite';
 
 import type { CatalogueDb, SqlValue } from '../../catalogue';
 import { remembering } from '../../contract/remembering';
@@ -12,17 +12,18 @@ export interface SqliteFile extends CatalogueDb {
 
 /** A connection for a catalogue copy. Every call blocks its thread, so a server makes them in a worker. */
 export function openSqlite(file: string): SqliteFile {
-    const connection = new Database(file);
+    const connection = new DatabaseSync(file);
     // Readers do not wait for the writer. A power cut may lose the last pages, which the feed then sends again.
     connection.exec(
-        'pragma busy_timeout = 10000; pragma journal_mode = wal; pragma synchronous = normal; pragma cache_size = -32000'
+        'pragma busy_timeout = 10000; pragma journal_mode = wal; pragma synchronous = normal; pragma cache_size = -8000'
     );
     // Each page of a build touches the same index pages, so checkpoints come every 40 MB instead of every 4.
     connection.exec('pragma wal_autocheckpoint = 10000');
     const prepared = remembering((statement) => connection.prepare(statement));
     return {
         batchSize: BATCH_SIZE,
-        query: async <Row>(statement: string, parameters: SqlValue[]) => prepared(statement).all(parameters) as Row[],
+        query: async <Row>(statement: string, parameters: SqlValue[]) =>
+            prepared(statement).all(...parameters) as Row[],
         close: () => void connection.close()
     };
 }

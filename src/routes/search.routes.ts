@@ -2,15 +2,19 @@ import { reportMisses } from '../../contract/misses.contract';
 import { findPartsByCode, searchModelParts, searchNames, searchParts } from '../../contract/search.contract';
 import { notFound } from '../errors';
 import { countMisses } from '../services/misses/misses.service';
+import { JsonText } from '../work/jsonText';
 import { route, type Route } from './route';
+
+// JSON escapes a quotation mark inside text, so only the answer's own fields can match.
+const FOUND_TOO_LITTLE = /"items":\[\]|"ignoredWords":/;
 
 export const searchRoutes: Route[] = [
     route(searchParts, async ({ context, asker, query }) => {
-        const results = await context.catalogue.read('findParts', query);
-        const hasEveryWord = results.items.length > 0 && !results.ignoredWords?.length;
+        const results = await context.catalogue.readText('findParts', query);
+        const hasEveryWord = !FOUND_TOO_LITTLE.test(results);
         const isNarrowed = query.page > 1 || query.inStock === true || query.manufacturerId !== undefined;
         context.misses.note(asker.owner, { kind: 'search', text: query.q }, hasEveryWord || isNarrowed);
-        return results;
+        return new JsonText(results);
     }),
     route(searchNames, async ({ context, asker, query }) => {
         const names = await context.catalogue.read('findNames', query.q);

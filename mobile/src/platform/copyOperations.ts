@@ -1,5 +1,5 @@
 // All that the app asks of its copy of the catalogue. It runs beside SQLite: in the app on a phone, in a worker in a browser.
-import { anyOf, Sql, sql } from '@catalogue/database';
+import { anyOf, isDamage, Sql, sql } from '@catalogue/database';
 import * as catalogue from '@catalogue/index';
 import type { Answer, CatalogueDb, CopyState, Holding } from '@catalogue/index';
 import { FEED_KINDS, type FeedPage } from '@contract/feed.contract';
@@ -14,7 +14,6 @@ const SETTINGS = [
     'journal_size_limit = 1000000',
     'cache_size = -16000'
 ];
-const DAMAGED = /disk image is malformed|file is not a database/;
 
 export interface CopyFile {
     db: CatalogueDb;
@@ -124,7 +123,7 @@ export function serveCopy(open: () => Promise<CopyFile>): AskCopy {
         const operation = operations[name] as Operation<unknown[], OutputOf<typeof name>>;
         const run = async (): ReturnType<typeof operation> => operation((db ??= await prepared()), ...input);
         const turn = lastTurn.then(run).catch(async (error: unknown) => {
-            if (DAMAGED.test(String(error))) await discard();
+            if (isDamage(error)) await discard();
             throw error;
         });
         lastTurn = turn.catch(noop);

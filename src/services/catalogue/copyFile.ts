@@ -5,7 +5,6 @@ import path from 'node:path';
 import { Worker } from 'node:worker_threads';
 
 import { tryLock } from 'fs-native-extensions';
-import get from 'lodash/get';
 import times from 'lodash/times';
 import PQueue from 'p-queue';
 
@@ -42,10 +41,6 @@ class CopyThread {
         await this.worker?.terminate();
         delete this.worker;
     }
-}
-
-export function isDamage(error: unknown): boolean {
-    return /^SQLITE_(CORRUPT|NOTADB)/.test(String(get(error, 'code')));
 }
 
 /** The SQLite file that holds a node's copy of the catalogue, and the threads that work on it. */

@@ -17,6 +17,8 @@ const db = (): SqliteFile => (connection ??= openSqlite(workerData as string));
 const tasks = {
     /** Gives the stored cursor, or null if the copy is empty or of another version. */
     async prepare(): Promise<string | null> {
+        // Only the writer prepares, and only writing gains from a large cache.
+        await db().query('pragma cache_size = -32000', []);
         return (await copy.prepareCopy(db())) ? (await copy.copyState(db())).cursor : null;
     },
 
