@@ -14,6 +14,7 @@ import {
     type Remark,
     type Tally
 } from '../services/import/import.types';
+import { lowerPriority } from '../work/lowPriority';
 import { stopRequested, withRuntime } from './lifecycle';
 
 const CLEAR_LINE = '\r\x1b[K';
@@ -75,6 +76,8 @@ function stopSignalFor(kind: ImportKind): AbortSignal | undefined {
 }
 
 async function runImport(kind: ImportKind, file: string, options: ImportOptions): Promise<void> {
+    // It often runs beside a node, whose chat and search come first.
+    lowerPriority(process.pid);
     // It draws only on a terminal, so a scheduler's log stays clean.
     const bar = new SingleBar({ format: '{step} [{bar}] {percentage}%', clearOnComplete: true, linewrap: null });
     const summary = await withRuntime((runtime) => {

@@ -4,9 +4,6 @@ import { Command, CommanderError } from 'commander';
 
 import { OperatorError, Refusal } from '../errors';
 
-// Files, compression, bcrypt and sharp share these threads. With Node's own four, the slow ones leave no room.
-process.env.UV_THREADPOOL_SIZE ??= '8';
-
 type AddCommands = (program: Command) => void;
 
 // Only the named command is loaded, so that a stock import every few minutes does not wait for the server's code.

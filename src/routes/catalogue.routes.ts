@@ -19,6 +19,9 @@ import { route, type Route, type ServerContext } from './route';
 
 const untilCatalogueChanges = { versionOf: ({ context }: { context: ServerContext }) => context.catalogue.version() };
 
+// A page says when it was read, so it is shared for no longer than this.
+const FEED_PAGE_LIFE_MS = 60_000;
+
 /** A model can have thousands of parts, so its answer is never parsed here. */
 function foundModel(json: string): JsonText {
     if (json === 'null') throw notFound('model');
@@ -67,6 +70,8 @@ export const catalogueRoutes: Route[] = [
     ),
     route(getPartStock, ({ db, params }) => stockOfPart(db, params.id)),
     route(listStock, async ({ db, query }) => ({ items: await stockOfParts(db, query.ids), nextPage: null })),
-    route(getFeedPage, async ({ db, query }) => new JsonText(...(await readFeed(db, query)).json), { heavy: {} }),
+    route(getFeedPage, async ({ db, query }) => new JsonText(...(await readFeed(db, query)).json), {
+        heavy: { ...untilCatalogueChanges, keptForMs: FEED_PAGE_LIFE_MS }
+    }),
     route(getCatalogueSize, ({ db, query }) => estimateCopySize(db, query.makers), { heavy: untilCatalogueChanges })
 ];

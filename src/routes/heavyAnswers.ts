@@ -14,6 +14,7 @@ const MAX_KEPT_BYTES = 48_000_000;
 export interface HeavyAnswer {
     /** Names the content: two calls with one identity have the same answer. Without it, nothing is kept. */
     identity?: string;
+    keptForMs?: number;
     asker: Asker;
     compute(): Promise<unknown>;
 }
@@ -37,10 +38,11 @@ export class HeavyAnswers {
         sizeCalculation: (packed) => packed.buffer.byteLength
     });
 
-    async send(request: Request, response: Response, { identity, asker, compute }: HeavyAnswer): Promise<void> {
+    async send(request: Request, response: Response, answer: HeavyAnswer): Promise<void> {
+        const { identity, asker, compute } = answer;
         const tag = identity && `W/"${createHash('sha1').update(identity).digest('base64url')}"`;
         if (tag && request.get('If-None-Match') === tag) return void response.set('ETag', tag).status(304).end();
-        const packed = await (tag ? this.keptOrMade(tag, asker, compute) : this.queue.run(asker, () => pack(compute)));
+        const packed = await (tag ? this.keptOrMade(tag, answer) : this.queue.run(asker, () => pack(compute)));
 
         if (tag) response.set('ETag', tag);
         response.type('json').vary('Accept-Encoding');
@@ -48,10 +50,13 @@ export class HeavyAnswers {
         else createGunzip().end(packed).pipe(response);
     }
 
-    private async keptOrMade(tag: string, { owner, signal }: Asker, compute: HeavyAnswer['compute']): Promise<Buffer> {
+    private async keptOrMade(
+        tag: string,
+        { asker: { owner, signal }, keptForMs, compute }: HeavyAnswer
+    ): Promise<Buffer> {
         const make = async (): Promise<Buffer> => {
             const packed = this.kept.get(tag) ?? (await pack(compute));
-            this.kept.set(tag, packed);
+            this.kept.set(tag, packed, { ttl: keptForMs });
             return packed;
         };
         return (

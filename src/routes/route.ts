@@ -59,7 +59,7 @@ export interface RouteOptions<E extends Endpoint> {
      * For a catalogue answer that can run to megabytes: it waits its turn, and its `db` is the guest's. `versionOf` is a
      * cheap value that changes whenever the answer would. With it the answer is made once, and a 304 costs nothing.
      */
-    heavy?: { versionOf?(call: Call<E>): Promise<unknown> };
+    heavy?: { versionOf?(call: Call<E>): Promise<unknown>; keptForMs?: number };
 }
 
 export interface Route {
@@ -155,9 +155,10 @@ export function route<E extends Endpoint>(
         const inTurn = <T>(work: () => Promise<T>): Promise<T> => (skipsQueue ? work() : calls.run(waiter, work));
 
         if (heavy) {
-            const { versionOf } = heavy;
-            const identity = versionOf && JSON.stringify([endpoint.path, input, await inTurn(() => versionOf(call))]);
-            return heavyAnswers.send(request, response, { identity, asker, compute: () => handle(call) });
+            const { versionOf, keptForMs } = heavy;
+            const version = versionOf && (await inTurn(() => versionOf(call)));
+            const identity = version === undefined ? undefined : JSON.stringify([endpoint.path, input, version]);
+            return heavyAnswers.send(request, response, { identity, keptForMs, asker, compute: () => handle(call) });
         }
         const reply = await inTurn(() =>
             caller && !ownTransactions

@@ -1,6 +1,7 @@
 import { type ChildProcess, fork } from 'node:child_process';
 import { once } from 'node:events';
 
+import { lowerPriority, useOnlySpareTime } from './lowPriority';
 import type { TaskOutcome } from './serveTasks';
 import { type Asker, type QueueLimits, WorkQueue } from './workQueue';
 
@@ -11,6 +12,10 @@ export interface ProcessLimits extends QueueLimits {
     timeLimitMs: number;
     /** For one process. */
     maxMegabytes: number;
+    /** How long a process waits for another task. */
+    idleMs?: number;
+    /** Nobody waits for its tasks. */
+    isUnhurried?: boolean;
 }
 
 /** The task itself failed. `name` is that of the worker's error, or `OverLimit` when it was stopped at a limit. */
@@ -49,7 +54,7 @@ export class WorkerProcesses<Task extends object> {
                 child.kill('SIGKILL');
                 throw error;
             });
-            const timer = setTimeout(() => child.kill('SIGKILL'), IDLE_MS).unref();
+            const timer = setTimeout(() => child.kill('SIGKILL'), this.limits.idleMs ?? IDLE_MS).unref();
             this.idle.set(child, { lastOwner: asker.owner, timer });
             if ('failure' in outcome) throw new TaskFailed(outcome.failure.name, outcome.failure.message);
             return outcome.value as Value;
@@ -72,6 +77,8 @@ export class WorkerProcesses<Task extends object> {
             serialization: 'advanced',
             stdio: ['ignore', 'ignore', 'inherit', 'ipc']
         });
+        if (child.pid) lowerPriority(child.pid);
+        if (child.pid && this.limits.isUnhurried) useOnlySpareTime(child.pid);
         living.add(child);
         child.once('exit', () => {
             living.delete(child);

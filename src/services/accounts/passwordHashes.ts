@@ -1,26 +1,27 @@
 import { availableParallelism } from 'node:os';
 
-import bcrypt from 'bcrypt';
-
+import { WorkerProcesses } from '../../work/workerProcesses';
 import { WorkQueue } from '../../work/workQueue';
+import type { PasswordTask } from './passwordWorker';
 
-const BCRYPT_COST = 12;
 const MAX_AT_ONCE = 2;
+const atOnce = Math.min(MAX_AT_ONCE, Math.ceil(availableParallelism() / 2));
 
-// Checked when the address is unknown, so that the answer takes as long either way.
-const UNMATCHABLE_HASH = `${bcrypt.genSaltSync(BCRYPT_COST)}${'.'.repeat(31)}`;
+/** A request hashes only in its turn here. */
+export const passwordWork = new WorkQueue({ atOnce, maxQueued: 500, maxQueuedPerOwner: 50 });
 
-/** A request hashes only in its turn here. bcrypt shares its threads with files and compression. */
-export const passwordWork = new WorkQueue({
-    atOnce: Math.min(MAX_AT_ONCE, Math.ceil(availableParallelism() / 2)),
-    maxQueued: 500,
-    maxQueuedPerOwner: 50
+const hashers = new WorkerProcesses<PasswordTask>(require.resolve('./passwordWorker'), {
+    atOnce,
+    atOncePerOwner: atOnce,
+    timeLimitMs: 60_000,
+    maxMegabytes: 300
 });
+const IN_TURN = { owner: 'passwords' };
 
 export function hashPassword(password: string): Promise<string> {
-    return bcrypt.hash(password, BCRYPT_COST);
+    return hashers.run(IN_TURN, { kind: 'hash', password });
 }
 
-export function isPasswordOf(password: string, hash = UNMATCHABLE_HASH): Promise<boolean> {
-    return bcrypt.compare(password, hash);
+export function isPasswordOf(password: string, hash?: string): Promise<boolean> {
+    return hashers.run(IN_TURN, { kind: 'check', password, hash });
 }

@@ -1,13 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import some from 'lodash/some';
+
+import { isDamage } from '../../../catalogue/database';
 import { isDatabaseOutage } from '../../database/watchdog';
 import { Refusal } from '../../errors';
 import type { Runtime } from '../../runtime';
-import { CHANGE_CHANNEL, latestMark } from '../feed/changeLog.service';
+import { CHANGE_CHANNEL, hasOnlyStockChangedSince, latestMark } from '../feed/changeLog.service';
 import { readFeed } from '../feed/feed.service';
-import { CopyFile, isDamage } from './copyFile';
+import { CopyFile } from './copyFile';
 import type { ReadInput, ReadName, ReadResult } from './copyWorker';
 import { withCurrentStock } from './stock.service';
 
@@ -60,18 +62,22 @@ export class NodeCatalogue {
         const markBefore = this.mark;
         const [json, mark] = await Promise.all([this.readFile(name, input), latestMark(guest)]);
         if (mark === markBefore) return json;
-        return (await this.waitForChanges()) ? this.readFile(name, input) : withCurrentStock(guest, json);
+        // A stock file changes only the figures in an answer, unless that leaves out what is not in stock.
+        const isWorthWaiting = some(input, 'inStock') || !(await hasOnlyStockChangedSince(guest, markBefore as string));
+        return isWorthWaiting && (await this.waitForChanges())
+            ? this.readFile(name, input)
+            : withCurrentStock(guest, json);
     }
 
     async read<Name extends ReadName>(name: Name, ...input: ReadInput<Name>): Promise<ReadResult<Name>> {
         return JSON.parse(await this.readText(name, ...input)) as ReadResult<Name>;
     }
 
-    /** The same only for as long as every read would give the same answer. */
-    async version(): Promise<string> {
+    /** The same only for as long as every read would give the same answer. There is none while the copy is behind. */
+    async version(): Promise<string | undefined> {
         const isCurrent =
             (await latestMark(this.runtime.database.guest)) === this.mark || (await this.waitForChanges());
-        return (isCurrent && this.mark) || randomUUID();
+        return isCurrent ? this.mark : undefined;
     }
 
     async close(): Promise<void> {

@@ -24,6 +24,16 @@ export async function latestMark(db: Db): Promise<string | null> {
     return rows[0]?.mark ?? null;
 }
 
+export async function hasOnlyStockChangedSince(db: Db, mark: string): Promise<boolean> {
+    const { rows } = await sql`
+        select from (select position from catalogue_changes where mark = ${mark} order by position desc limit 1) marked
+        where not exists (
+            select from catalogue_changes
+            where (position > marked.position or position is null) and kind not in ('stock', 'confirmation')
+        )`.execute(db);
+    return rows.length > 0;
+}
+
 export function headOfLog(db: Db): Promise<LogEntry> {
     return db
         .selectFrom('catalogueChanges')

@@ -1,14 +1,17 @@
 import { sql } from 'kysely';
 import chunk from 'lodash/chunk';
+import compact from 'lodash/compact';
+import map from 'lodash/map';
+import sumBy from 'lodash/sumBy';
 
 import { FEED_KINDS, type FeedPage } from '../../../contract/feed.contract';
 import type { Db } from '../../database/schema';
 import { canResume, headOfLog, latestMark, walkAfter } from './changeLog.service';
 import { confirmationsFor } from './confirmations.service';
 import { type Cursor, readCursor, ROW_KINDS, type RowKind, scopeOf, type Walk, writeCursor } from './feedCursor';
-import { changedIds, everyId, type FeedRow, feedRows, idsAfter } from './feedRows';
+import { changedIds, everyId, type FeedBatch, feedBatch, idsAfter } from './feedRows';
 
-const MAX_PAGE_CHARACTERS = 1_000_000;
+const MAX_PAGE_BYTES = 1_000_000;
 const MAX_ROWS_OF_A_KIND = 10_000;
 // Parts with long descriptions fill a page early, and little is then read in vain.
 const ROWS_PER_READ = 500;
@@ -25,23 +28,22 @@ export interface FeedAnswer extends Pick<FeedPage, 'cursor' | 'more' | 'afresh'>
     mark: string;
 }
 
-type PageRows = Partial<Record<RowKind, FeedRow[]>>;
+type PageRows = Partial<Record<RowKind, FeedBatch[]>>;
 
 /** Takes a page's worth of a walk, and gives what is left of it. */
 async function takeRows(db: Db, from: string, walk: Walk, makers?: string[]): Promise<{ rows: PageRows; rest?: Walk }> {
     const rows: PageRows = {};
-    let room = MAX_PAGE_CHARACTERS;
+    let room = MAX_PAGE_BYTES;
     for (const [place, kind] of walk.kinds.entries()) {
         const source = walk.through ? changedIds(kind, from, walk.through) : everyId(kind, makers);
         const ids = await idsAfter(db, source, place === 0 ? walk.after : '0', MAX_ROWS_OF_A_KIND);
-        const taken: FeedRow[] = (rows[kind] = []);
-        for (const batch of chunk(ids, ROWS_PER_READ)) {
-            for (const row of await feedRows(db, kind, batch, walk.through ? makers : undefined)) {
-                taken.push(row);
-                room -= (row.json?.length ?? 0) + (row.stock?.length ?? 0);
-                if (room <= 0 || taken.length === MAX_ROWS_OF_A_KIND) {
-                    return { rows, rest: { ...walk, kinds: walk.kinds.slice(place), after: row.id } };
-                }
+        const taken: FeedBatch[] = (rows[kind] = []);
+        for (const some of chunk(ids, ROWS_PER_READ)) {
+            const batch = await feedBatch(db, kind, some, room, walk.through ? makers : undefined);
+            taken.push(batch);
+            room -= batch.bytes;
+            if (room <= 0 || sumBy(taken, 'count') === MAX_ROWS_OF_A_KIND) {
+                return { rows, rest: { ...walk, kinds: walk.kinds.slice(place), after: batch.lastId } };
             }
         }
     }
@@ -58,19 +60,14 @@ async function progressOf(db: Db, { kinds, after }: Walk): Promise<number> {
 }
 
 function rowFields(rows: PageRows): string[] {
-    const sent = (kind: RowKind): FeedRow[] => (rows[kind] ?? []).filter(({ json, isOutside }) => json && !isOutside);
-    const idsWhere = (kind: RowKind, test: (row: FeedRow) => unknown): string[] =>
-        (rows[kind] ?? []).filter(test).map(({ id }) => id);
-
+    const textsOf = (kind: RowKind, field: 'sent' | 'stock' | 'deleted' | 'outside'): string[] =>
+        compact(map(rows[kind], field));
     const lists = ROW_KINDS.flatMap((kind) => {
-        const own = sent(kind).map(({ json }) => json);
-        const texts = kind === 'stock' ? [...new Set([...sent('parts').map(({ stock }) => stock), ...own])] : own;
-        const pieces = chunk(texts, ROWS_PER_READ).map((some, place) => (place > 0 ? ',' : '') + some.join());
-        return [`"${kind}":[`, ...pieces, '],'];
+        const texts = [...(kind === 'stock' ? textsOf('parts', 'stock') : []), ...textsOf(kind, 'sent')];
+        return [`"${kind}":[`, ...texts.map((text, place) => (place > 0 ? ',' : '') + text), '],'];
     });
-    const deleted = FEED_KINDS.map((kind) => `"${kind}":[${idsWhere(kind, ({ json }) => !json)}]`);
-    const outside = idsWhere('parts', ({ json, isOutside }) => json && isOutside);
-    return [...lists, `"deleted":{${deleted}},"outside":[${outside}]`];
+    const deleted = FEED_KINDS.map((kind) => `"${kind}":[${textsOf(kind, 'deleted')}]`);
+    return [...lists, `"deleted":{${deleted}},"outside":[${textsOf('parts', 'outside')}]`];
 }
 
 async function pageInSnapshot(db: Db, request: FeedRequest, asOf: string): Promise<FeedAnswer> {

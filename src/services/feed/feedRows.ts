@@ -6,15 +6,17 @@ import type { RowKind } from './feedCursor';
 
 type Sql = RawBuilder<unknown>;
 
-/** One record, as the JSON text that the page will hold. */
-export interface FeedRow {
-    id: string;
-    /** Null when the record has been deleted. */
-    json: string | null;
-    /** A part's stock row. */
-    stock?: string;
-    /** For a part or its stock, when it is not the chosen makers'. */
-    isOutside?: boolean;
+/** Some records of one kind. Each text is a stretch of a JSON list, or null if that would be empty. */
+export interface FeedBatch {
+    count: number;
+    lastId: string;
+    bytes: number;
+    sent: string | null;
+    /** The stock rows of the parts that are sent. */
+    stock: string | null;
+    deleted: string | null;
+    /** The ids of parts that are not the chosen makers'. */
+    outside: string | null;
 }
 
 /** The ids of the parts that those makers make, or that fit their models. */
@@ -73,26 +75,42 @@ const TUPLES = {
     stock: stockTuple
 };
 
-async function manualRows(db: Db, ids: string[]): Promise<FeedRow[]> {
+async function manualTexts(db: Db, ids: string[]): Promise<Sql> {
     const listed = await db
         .selectFrom('manualSummaries')
         .selectAll()
         .where('id', '=', sql<string>`any(${ids})`)
         .execute();
-    const texts = new Map(listed.map((manual) => [manual.id, JSON.stringify(omit(manual, 'manufacturer', 'models'))]));
-    return ids.map((id) => ({ id, json: texts.get(id) ?? null }));
+    const texts = listed.map((manual) => [manual.id, JSON.stringify(omit(manual, 'manufacturer', 'models'))]);
+    return sql`${JSON.stringify(Object.fromEntries(texts))}::jsonb ->> wanted.id::text`;
 }
 
-/** The present state of the records, in order of id. */
-export async function feedRows(db: Db, kind: RowKind, ids: string[], makers?: string[]): Promise<FeedRow[]> {
-    if (kind === 'manuals') return manualRows(db, ids);
-    const columns = [sql`id`, sql`${TUPLES[kind]} as json`];
-    if (kind === 'parts') columns.push(sql`${stockTuple} as stock`);
-    if (makers && (kind === 'parts' || kind === 'stock')) {
-        columns.push(
-            sql`(select id from (${partsOfMakers(makers)}) chosen where id = wanted.id) is null as is_outside`
-        );
-    }
-    const wanted = sql`unnest(${ids}::bigint[]) as wanted (id)`;
-    return (await sql<FeedRow>`select ${sql.join(columns)} from ${wanted} order by id`.execute(db)).rows;
+/** The present state of the records, in order of id, until they have filled `room` bytes. */
+export async function feedBatch(
+    db: Db,
+    kind: RowKind,
+    ids: string[],
+    room: number,
+    makers?: string[]
+): Promise<FeedBatch> {
+    const isChosen =
+        makers && (kind === 'parts' || kind === 'stock')
+            ? sql`(select id from (${partsOfMakers(makers)}) chosen where id = wanted.id) is not null`
+            : sql`true`;
+    const { rows } = await sql<FeedBatch>`
+        with records as materialized (
+            select id, ${kind === 'manuals' ? await manualTexts(db, ids) : TUPLES[kind]} as tuple,
+                ${kind === 'parts' ? stockTuple : sql`null::text`} as stock, ${isChosen} as is_chosen
+            from unnest(${`{${ids.join()}}`}::bigint[]) as wanted (id) order by id
+        ), measured as (
+            select *, sum(size) over (order by id) - size as start
+            from records, lateral (select octet_length(concat(tuple, stock)) as size) sized
+        )
+        select count(*)::integer, max(id) as last_id, sum(size)::integer as bytes,
+            string_agg(tuple, ',') filter (where is_chosen) as sent,
+            string_agg(stock, ',') filter (where is_chosen) as stock,
+            string_agg(id::text, ',') filter (where tuple is null) as deleted,
+            string_agg(id::text, ',') filter (where tuple is not null and not is_chosen) as outside
+        from measured where start < ${room}`.execute(db);
+    return rows[0] as FeedBatch;
 }

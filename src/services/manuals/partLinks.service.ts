@@ -8,9 +8,6 @@ import { jsonWithRevision } from './manuals.service';
 
 const MAX_MENTIONS = 20;
 
-/** Over `manual_numbers n`: the catalogue has no better reading of the same print. */
-const IS_BEST_READING = sql`not exists (select from unnest(n.unless) rival, parts_printed_as(n.manual_id, rival))`;
-
 export function linksOfManual(db: Db, id: string): Promise<JsonText> {
     return jsonWithRevision(
         db,
@@ -26,7 +23,7 @@ export function linksOfManual(db: Db, id: string): Promise<JsonText> {
             ), printed as (
                 select n.key, array_agg(distinct page order by page) as pages
                 from catalogued n, unnest(n.pages) page
-                where ${IS_BEST_READING}
+                where not exists (select from rival_readings(n.manual_id, n.unless))
                 group by n.key
             )
             select coalesce(json_agg(link order by link.key), '[]') from (
@@ -44,29 +41,8 @@ export function linksOfManual(db: Db, id: string): Promise<JsonText> {
 /** The manuals that print a part's number or one that it replaces, the newest first. */
 export async function manualMentionsOf(db: Db, partId: string): Promise<ManualMention[]> {
     const { rows } = await sql<Manual & { printedOn: number[]; printedNumbers: string[] }>`
-        with recursive known_as as (
-            select part_number as number, number_key as key, manufacturer_id from parts where id = ${partId}
-            union
-            select r.old_number, r.old_key, p.manufacturer_id
-            from known_as later
-            join parts p on p.number_key = later.key and p.manufacturer_id = later.manufacturer_id
-            join part_replacements r on r.part_id = p.id
-        ), printed as (
-            select n.manual_id, n.pages, known_as.number
-            from known_as
-            join manual_numbers n on n.key = any(array[replace(grouped_key(number), ' ', ''), grouped_key(number)])
-            where exists (select from parts_printed_as(n.manual_id, n.key) where part_id = ${partId})
-                and ${IS_BEST_READING}
-        ), places as (
-            select distinct on (manual_id, page) manual_id, page, number
-            from printed, unnest(pages) page
-            order by manual_id, page, number <> (select part_number from parts where id = ${partId}), number
-        ), mentions as (
-            select manual_id, array_agg(page order by page) as printed_on, array_agg(number order by page) as printed_numbers
-            from places group by manual_id
-        )
         select summary.*, printed_on, printed_numbers
-        from mentions join manual_summaries summary on summary.id = manual_id
+        from mentions_of_part(${partId}) join manual_summaries summary on summary.id = manual_id
         order by manual_id desc limit ${MAX_MENTIONS}`.execute(db);
     return rows.map(({ printedOn, printedNumbers, ...manual }) => ({
         manual,

@@ -15,7 +15,9 @@ const workerFile = require.resolve('./pdfWorker');
 const forImports = new WorkerProcesses<PdfTask>(workerFile, {
     atOnce: 1,
     timeLimitMs: 10 * 60_000,
-    maxMegabytes: 3000
+    maxMegabytes: 3000,
+    // It may hold a great deal, and no reader waits for it to start again.
+    idleMs: 5_000
 });
 const forReaders = new WorkerProcesses<PdfTask>(workerFile, {
     atOnce: 2,

@@ -15,7 +15,8 @@ const PAGES_KEPT = 24;
 const worker = new WorkerProcesses<RecognitionTask>(require.resolve('./recognitionWorker'), {
     atOnce: 1,
     timeLimitMs: 10 * 60_000,
-    maxMegabytes: 700
+    maxMegabytes: 700,
+    isUnhurried: true
 });
 
 /** A stored PDF's pages, each read in the worker when it is first asked for. A page that fails counts as blank. */
