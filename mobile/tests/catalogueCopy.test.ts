@@ -147,9 +147,11 @@ test('a poll that cannot be stored is still shown, until a later one can', async
         await waitFor(async () => expect(await latestOf('1')).toMatchObject({ active, stock: { quantity } }));
     }
     await followFeed();
+    const reports = jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
     file().connection.exec('pragma query_only = true');
     await poll(2, false).finally(() => file().connection.exec('pragma query_only = false'));
     await poll(3, true);
+    expect(reports.mock.calls).toEqual([[expect.objectContaining({ code: 'SQLITE_READONLY' })]]);
 });
 
 test('where the copy does not outlast a restart, recent parts are fetched again', async () => {

@@ -1,9 +1,10 @@
 import type { ModelSummary } from '@contract/catalogue.contract';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { type FlatList, StyleSheet, View } from 'react-native';
 
 import { space } from '../../constants/theme';
 import type { ModelFilter, ModelsView } from '../../hooks/catalogue/useModels';
+import { useBackToTop } from '../../hooks/useBackToTop';
 import { catalogue } from '../../i18n/catalogue';
 import { AppText } from '../AppText';
 import { Callout } from '../Callout';
@@ -21,7 +22,7 @@ export function ModelList({ view, filter }: { view: ModelsView; filter: ModelFil
     const { read, manufacturer, nearest } = view;
     const { text, equipmentType } = filter;
     const list = useRef<FlatList<ModelSummary>>(null);
-    useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [equipmentType, text]);
+    useBackToTop(list, `${equipmentType} ${text}`);
 
     const otherWays = manufacturer && <OtherWaysToFind manufacturer={manufacturer} model={text.trim()} />;
     const aroundNearest = {

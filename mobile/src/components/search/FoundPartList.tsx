@@ -1,10 +1,11 @@
 import { type FoundPart, MAX_SEARCH_PAGES, SEARCH_PAGE_SIZE } from '@contract/search.contract';
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { type ReactElement, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { space } from '../../constants/theme';
 import type { FoundPartsRead } from '../../hooks/search/useFoundParts';
+import { useBackToTop } from '../../hooks/useBackToTop';
 import { search } from '../../i18n/search';
 import { AppText } from '../AppText';
 import { CardList } from '../CardList';
@@ -37,8 +38,7 @@ export interface FoundPartListProps {
 export function FoundPartList({ read, query, leading, inset, empty, onPress }: FoundPartListProps): ReactElement {
     const list = useRef<FlashListRef<Row>>(null);
     const { data: parts, firstPage } = read;
-    const firstId = parts?.[0]?.id;
-    useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query, firstId]);
+    useBackToTop(list, `${parts?.[0]?.id} ${query}`);
 
     const hasInset = Boolean(inset);
     const rows = useMemo(

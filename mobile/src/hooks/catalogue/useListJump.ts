@@ -1,5 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type RefObject, useCallback, useEffect, useRef } from 'react';
+import { type RefObject, useCallback, useRef } from 'react';
+
+import { useBackToTop } from '../useBackToTop';
 
 export interface ListJump<Row> {
     list: RefObject<FlashListRef<Row> | null>;
@@ -21,6 +23,6 @@ export function useListJump<Row>(filterKey: string): ListJump<Row> {
             if (wanted.current === index) await list.current?.scrollToIndex({ index, animated: false, viewOffset: 1 });
         });
     }, []);
-    useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
+    useBackToTop(list, filterKey);
     return { list, jumpTo };
 }
