@@ -12,6 +12,7 @@ import { expectCopyToEqual, type FollowedCopy, followedCopy } from '../support/f
 import { importPath, writeInput } from '../support/imports';
 import { seedManual } from '../support/manuals';
 import { serverForFile } from '../support/serverForFile';
+import { runsOutOf } from '../support/testDatabase';
 
 const ROUNDS = 15;
 const MAKERS = ['Norvale', 'Acme', 'Kälte Brandt'];
@@ -98,7 +99,7 @@ beforeAll(async () => {
     await seedManual(server.runtime, { title: 'Service manual', models: ['MX 1'] });
 });
 
-test.each([1, 2, 3])(
+test.each(range(1, runsOutOf(3) + 1))(
     'after random changes and cut connections, every copy equals the database (seed %i)',
     async (seed) => {
         const random = new SeededRandom(seed);

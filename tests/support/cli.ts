@@ -4,7 +4,7 @@ import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { PACKAGE_ROOT } from '../../src/config/paths';
+import { PACKAGE_ROOT, TYPESCRIPT_LOADER } from '../../src/config/paths';
 
 const ENTRY_POINTS = { source: 'src/cli/main.ts', built: 'dist/src/cli/main.js' };
 type Form = keyof typeof ENTRY_POINTS;
@@ -18,7 +18,10 @@ export function spawnSpares(
 ) {
     const main = path.join(PACKAGE_ROOT, ENTRY_POINTS[form]);
     const env = { PATH: process.env.PATH, ...environment };
-    const loaders = [...(form === 'source' ? ['tsx/cjs'] : []), ...preload].flatMap((module) => ['--require', module]);
+    const loaders = [...(form === 'source' ? [TYPESCRIPT_LOADER] : []), ...preload].flatMap((module) => [
+        '--require',
+        module
+    ]);
     return spawn(process.execPath, [...loaders, main, ...args], { cwd: PACKAGE_ROOT, env });
 }
 

@@ -1,10 +1,11 @@
 import { test as base, expect } from '@playwright/test';
 
+import { TYPESCRIPT_LOADER } from '../../src/config/paths';
 import { BrowserApp, type LaunchOptions } from './browserApp';
 import { startTestServer, type TestServer } from './testServer';
 
 // The server's workers are TypeScript here, and inherit this.
-process.execArgv.push('--require', 'tsx/cjs');
+process.execArgv.push('--require', TYPESCRIPT_LOADER);
 
 interface Fixtures {
     /** Set with `test.use`. */

@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { existsSync, mkdirSync, mkdtempSync, readdirSync, readFileSync } from 'node:fs';
-import { cp, rename, rm } from 'node:fs/promises';
+import { cpSync, existsSync, mkdirSync, mkdtempSync, readdirSync, readFileSync } from 'node:fs';
+import { rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -20,6 +20,9 @@ export const schemaVersion = createHash('sha256')
     .digest('hex')
     .slice(0, 16);
 
+/** The embedded database is slow, so a long property test takes only the first third of its runs there. */
+export const runsOutOf = (runs: number) => (process.env.TEST_POSTGRES_URL ? runs : Math.ceil(runs / 3));
+
 const migrateAt = (environment: NodeJS.ProcessEnv) => withRuntime(async () => undefined, readSettings(environment));
 
 async function copyEmbeddedTemplate(dataDir: string) {
@@ -32,7 +35,7 @@ async function copyEmbeddedTemplate(dataDir: string) {
         // Another worker may have got there first.
         await rename(draft, template).catch(() => rm(draft, { recursive: true }));
     }
-    await cp(template, dataDir, { recursive: true });
+    cpSync(template, dataDir, { recursive: true });
 }
 
 function copyPostgresTemplate(adminUrl: string, name: string) {

@@ -11,7 +11,7 @@ const NodeWebSocket = require('ws');
 /** The server, in a process of its own, and the ways by which the app's calls reach it. */
 export async function startRealServer() {
     const script = path.join(__dirname, '../../../tests/support/furnishedServer.ts');
-    const child = fork(script, { execArgv: ['--require', 'tsx/cjs'] });
+    const child = fork(script, { execArgv: ['--require', require.resolve('../../../scripts/load-typescript.js')] });
     const exited = once(child, 'exit');
     const [furnished] = await Promise.race([once(child, 'message'), exited]);
     if (!furnished?.url) throw new Error('The server did not start');

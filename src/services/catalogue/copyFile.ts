@@ -8,6 +8,7 @@ import { tryLock } from 'fs-native-extensions';
 import times from 'lodash/times';
 import PQueue from 'p-queue';
 
+import { TYPESCRIPT_LOADER } from '../../config/paths';
 import type { CopyTasks, Outcome, ReadName } from './copyWorker';
 
 // One more than the heavy answers that are made at once, so that a search never waits behind them.
@@ -16,7 +17,7 @@ const READER_THREADS = 3;
 const THREAD_MEMORY = { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 16 };
 const THREAD_FILE = require.resolve('./copyWorker');
 // Tests run the source, and Node 20 does not hand a process's loader on to its threads.
-const THREAD_FLAGS = THREAD_FILE.endsWith('.ts') ? ['--require', 'tsx/cjs'] : [];
+const THREAD_FLAGS = THREAD_FILE.endsWith('.ts') ? ['--require', TYPESCRIPT_LOADER] : [];
 
 /** A thread that starts when it is first needed, and again if it dies. */
 class CopyThread {
