@@ -1,3 +1,5 @@
+import { runInThisContext } from 'node:vm';
+
 import fc from 'fast-check';
 
 import { openSqlite } from '../../src/database/sqlite';
@@ -41,8 +43,11 @@ const QUERIES = [
     'NORVALE Mod. C0MBI 61 S/N E61-0042 230V 50Hz'
 ];
 
+afterEach(() => jest.restoreAllMocks());
+
 test('Hermes fills, searches and reads text exactly as Node does', async () => {
-    jest.spyOn(Date, 'now').mockReturnValue(STOCK_TAKEN_AT);
+    // The catalogue's code runs outside Jest's sandbox, by Node's own clock.
+    jest.spyOn(runInThisContext('Date'), 'now').mockReturnValue(STOCK_TAKEN_AT);
     const pieces = fc.constantFrom(...[...NAMES, ...PAGES, ...QUERIES].join(' ').split(/(?<=[\s.-])/));
     const shuffled = fc.sample(fc.string({ unit: pieces, minLength: 1, maxLength: 6 }), { seed: 1, numRuns: 30 });
     const parts = NAMES.map((name, place) => ({
@@ -67,7 +72,7 @@ test('Hermes fills, searches and reads text exactly as Node does', async () => {
     });
     expect(inNode.searches[0].parts.items[0].name).toBe('Door gasket');
 
-    const input = { workload, answers: await Promise.all(answers), now: Date.now() };
+    const input = { workload, answers: await Promise.all(answers), now: STOCK_TAKEN_AT };
     const inHermes = await runInHermes(require.resolve('../support/sharedLogicInHermes'), { input });
     expect(inHermes.failure).toBeUndefined();
     expect(inHermes).toEqual(JSON.parse(asJson(inNode)));

@@ -308,6 +308,13 @@ describe('numbers', () => {
 });
 
 describe('with a model', () => {
+    it('takes a word for a range of models before the beginning of a longer name', async () => {
+        const models = ['Optimax 1', 'Optima 2000 XL'].map((name) => ({ manufacturer: 'Norvale', name }));
+        const parts = models.map(({ name }, place) => ({ partNumber: `R-${place}`, name: 'Coil', fits: [name] }));
+        const { items } = await findParts(await copyOf({ models, parts }), { q: 'optima' });
+        expect(items.map(({ match }) => match.detail)).toEqual(['Optima 2000 XL', 'Optimax 1']);
+    });
+
     it('puts what fits first among equal matches only', async () => {
         const { items } = await search('thermostat', { modelId: '2' });
         expect(items.map(({ fits }) => fits)).toEqual([true, false, false, false]);

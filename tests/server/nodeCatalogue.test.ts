@@ -47,6 +47,32 @@ test('while the copy is behind, answers still carry the present stock', async ()
     await eventually(async () => expect(await found('LAG-1')).toMatchObject([{ name: 'Renamed' }]));
 });
 
+test('a change of stock alone shows at once, also in a search for what is in stock', async () => {
+    const { id } = await seedPart(server.db, { partNumber: 'RESTOCK-7', quantity: 0 });
+    const restock = (quantity: number) =>
+        server.db.updateTable('stock').set({ quantity }).where('partId', '=', id).execute();
+    await found('RESTOCK-7');
+
+    await restock(9);
+    const { body } = await server.guest.get('/search').query({ q: 'RESTOCK-7', inStock: true });
+    expect(body.items).toMatchObject([{ stock: { quantity: 9 } }]);
+    await whileCopyIsStuck(async () => {
+        await restock(3);
+        expect(await found('RESTOCK-7')).toMatchObject([{ stock: { quantity: 3 } }]);
+    });
+    await eventually(async () =>
+        expect(await inCopy(`select quantity from stock where part_id = ${id}`)).toEqual([{ quantity: 3 }])
+    );
+});
+
+test('phones share a page of the feed until the catalogue changes', async () => {
+    const pageFor = async () => (await (await server.account()).api.get('/catalogue/feed').expect(200)).body;
+    const first = await pageFor();
+    expect(await pageFor()).toEqual(first);
+    await seedPart(server.db, { partNumber: 'NEW-77' });
+    expect((await pageFor()).parts).toHaveLength(first.parts.length + 1);
+});
+
 test('a restart keeps the copy, and the node is healthy only once it has caught up', async () => {
     await server.stop();
     await inCopy('create table kept (id)');

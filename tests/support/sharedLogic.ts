@@ -1,4 +1,7 @@
 // Puts the logic that the server and the app share through its paces, in whichever engine loads this file.
+import isMap from 'lodash/isMap';
+import isSet from 'lodash/isSet';
+
 import * as catalogue from '../../catalogue';
 import { aliasKeysOf } from '../../catalogue/modelKeys';
 import { readName } from '../../catalogue/terms';
@@ -63,4 +66,4 @@ export async function exercise({ page, texts, queries }: Workload, answer: catal
 
 /** JSON that keeps the contents of sets and maps. */
 export const asJson = (result: unknown) =>
-    JSON.stringify(result, (_, value) => (value instanceof Set || value instanceof Map ? [...value] : value));
+    JSON.stringify(result, (_, value) => (isSet(value) || isMap(value) ? [...value] : value));
