@@ -64,6 +64,14 @@ describe('stock', () => {
         expect(await quantities()).toEqual([4, 1, 4, 4, 4, 4]);
     });
 
+    test('a report that names a part only beside its first location does not give it that one quantity', async () => {
+        const lines = ['Norvale,A1,0,Main', ',,5,Van', 'Norvale,A2,2,Main', ',,7,Grand total'];
+        expect(await run('stock', [`${STOCK},location`, ...lines])).toMatchObject({
+            reasons: { 2: saying('Line 3 of the same part') }
+        });
+        expect(await quantities()).toEqual([4, 2, 4, 4, 4, 4]);
+    });
+
     test('a part is never given the sum of only some of its locations', async () => {
         const lines = [
             'Norvale,A1,1.200,Main',

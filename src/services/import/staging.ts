@@ -17,6 +17,8 @@ export interface StagingPlan {
     makerColumn?: MakerColumn;
     /** Takes rows whose part is not in the catalogue yet. A stock code is then a value to store, and names no part. */
     addsParts?: boolean;
+    /** Whether a refused row may be more of the part on the line above. */
+    mayContinue?(row: ImportRow): boolean;
 }
 
 export async function createStaging(db: Db, { columns }: StagingPlan): Promise<void> {
@@ -77,4 +79,8 @@ export async function noteRefusedParts(
     if (!plan.makerColumn || rows.length === 0) return;
     await sql`insert into remarks (line, part_id)
         select line, unnest(part_ids) from (${partsNamedBy(rows, plan, given)}) named`.execute(db);
+    const above = rows.filter((row) => plan.mayContinue?.(row)).map(({ line }) => line - 1);
+    if (above.length === 0) return;
+    await sql`insert into remarks (line, part_id)
+        select line + 1, part_id from staged join unnest(${above}::integer[]) line using (line)`.execute(db);
 }

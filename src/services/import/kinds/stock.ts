@@ -80,6 +80,9 @@ export const stockKind = bulkKind({
         advice: 'If they are separate locations, name the column that tells them apart with --map THEIRS=location.'
     },
     makerColumn: 'manufacturer',
+    // A grouped report names a part only beside the first of its locations.
+    mayContinue: ({ part_number: number, stock_code: code, location }) =>
+        !number && !code && Boolean(location) && !new RegExp(ANY_SUM, 'i').test(String(location)),
     queue: 'feed',
     canBeComplete: true,
     async merge(db, file) {
