@@ -25,7 +25,8 @@ export const QUALIFIERS = new Set(
     (
         'assembly assy asm asy asmy kit set pack pair unit complete replacement spare part genuine oem new only ' +
         'left right lh rh hand side upper lower top bottom front rear middle inner outer small large long short ' +
-        'black white grey gray red blue green clear silver chrome stainless steel brass bsp npt ac dc'
+        'black white grey gray red blue green clear silver chrome stainless steel brass bsp npt ac dc ' +
+        'aluminium aluminum epdm nbr viton ptfe pvc ptc ntc'
     ).split(' ')
 );
 

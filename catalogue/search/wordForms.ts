@@ -1,7 +1,7 @@
 import { wordsOf } from '../../contract/searchKey';
 import { FILLER_WORDS, pluralFormsOf, splitFormsOf, typoFormsOf } from '../../contract/searchQuery';
 import { termKey, tradeSynonymsOf } from '../../contract/thesaurus';
-import { readingsOf } from '../../contract/tokens';
+import { readingsOf, sizeOf } from '../../contract/tokens';
 import { anyOf, type CatalogueDb, sql } from '../database';
 import { DIMENSION_PAIR } from '../terms';
 import { type QueryWord, runsOf } from './query';
@@ -211,14 +211,15 @@ export async function slotsFor(db: CatalogueDb, typed: QueryWord[]): Promise<Slo
 }
 
 /**
- * The slots with what each unknown word may have been, or each word if all are known. A term of the trade is never
- * taken for a mistake. Null if that adds nothing.
+ * The slots with what each unknown word may have been, or each word if all are known. A term of the trade or a unit
+ * is never taken for a mistake. Null if that adds nothing.
  */
 export async function withTypos(db: CatalogueDb, slots: Slot[]): Promise<Slot[] | null> {
     const isUnknown = ({ wordings }: Slot): boolean =>
         wordings.every(({ form, words }) => form === 'spelling' && words.length > 1);
     const suspects = slots.some(isUnknown) ? slots.filter(isUnknown) : slots;
-    const forms = slots.map((slot) => (suspects.includes(slot) && !slot.isTradeTerm ? typoFormsOf(slot.text) : []));
+    const isMeant = ({ text, isTradeTerm }: Slot): boolean => isTradeTerm || sizeOf(`1${text}`) !== null;
+    const forms = slots.map((slot) => (suspects.includes(slot) && !isMeant(slot) ? typoFormsOf(slot.text) : []));
     if (forms.every(({ length }) => length === 0)) return null;
     const { known } = await lookUp(db, forms.flat(), []);
     if (known.size === 0) return null;

@@ -68,6 +68,9 @@ const NAMES = [
     'Dial 18°C',
     'Gauge -40 +20°C',
     'CUTOUT-90C',
+    'Temperature probe PT1000',
+    'Temperature sensor PTC 990, 2 m lead',
+    'Bar handle',
     'Buzzer 220-240V',
     'Buzzer 110/400V'
 ];
@@ -220,6 +223,7 @@ describe('words', () => {
         ['whatsits', 'Dingbat holder', 'synonym dingbat holder'],
         ['door gaskit', 'Door gasket', 'spelling door gasket'],
         ['seal', 'Pump seal', 'name'],
+        ['temperature sensor', 'Temperature sensor PTC 990, 2 m lead', 'name'],
         ['wheel', 'Lower basket wheels', 'name_prefix'],
         ['ice bin', 'Ice bucket', 'synonym ice bucket'],
         ['3m cartridge', 'Cartridge', 'maker'],
@@ -262,7 +266,7 @@ describe('words', () => {
         expect([results.items[0].name, results.ignoredWords]).toEqual([name, ignoredWords]);
     });
 
-    it.each(['norvale flibbertigibbet', 'FAN-ZX99817', 'frymax 100 thermostat'])(
+    it.each(['norvale flibbertigibbet', 'FAN-ZX99817', 'frymax 100 thermostat', 'mbar'])(
         'does not widen "%s" into something else',
         async (q) => expect(await namesFor(q)).toEqual([])
     );
