@@ -5,10 +5,10 @@ export const home = {
     scan: 'Scan',
     browse: { title: 'Browse manufacturers', hint: 'Pick the make and model to see its parts' },
     partsId: { title: 'Parts ID', hint: 'Send us photos' },
-    lists: { title: 'My lists', hint: 'For van and site' },
+    lists: { title: 'My Lists', hint: 'For van and site' },
     manuals: { title: 'Manuals', hint: 'Free, and offline' },
     chat: { title: 'Chat', hint: 'Ask our team' },
-    requests: { title: 'My requests', hint: 'Quotes and Parts ID' },
+    requests: { title: 'My Requests', hint: 'Quotes and Parts ID' },
     inbox: { title: 'Inbox', hint: 'Customer chats' },
     requestQueue: { title: 'Request queue', hint: 'Quotes and Parts ID' }
 };

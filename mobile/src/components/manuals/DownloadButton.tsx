@@ -24,6 +24,7 @@ function actionOf({ title }: Manual, { status, start, pause, remove }: ManualDow
 }
 
 /** The next thing to do with a manual's download: start, pause, resume, retry, update or delete. */
-export function DownloadButton({ manual }: { manual: Manual }): ReactElement {
-    return <IconButton {...actionOf(manual, useDownload(manual))} />;
+export function DownloadButton({ manual }: { manual: Manual }): ReactElement | null {
+    const download = useDownload(manual);
+    return download.isLoaded ? <IconButton {...actionOf(manual, download)} /> : null;
 }

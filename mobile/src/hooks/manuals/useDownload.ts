@@ -11,6 +11,8 @@ import { formatBytes } from '../../utils/format';
 import { useStartDownloads } from './useStartDownloads';
 
 export interface ManualDownload {
+    /** Until the device's records have been read, the status means nothing. */
+    isLoaded: boolean;
     status: DownloadStatus;
     /** The revision of it that can be read offline. */
     copy: LocalManual | undefined;
@@ -43,6 +45,7 @@ export function useDownload(manual: Manual): ManualDownload {
     const startDownloads = useStartDownloads();
     const { wifiOnly, ...state } = useDownloadsStore(
         useShallow((all) => ({
+            isLoaded: all.isLoaded,
             status: downloadStatusOf(manual, all, connection),
             copy: all.copies[manual.id],
             fault: all.downloads[manual.id]?.fault,
@@ -62,5 +65,5 @@ export function useDownload(manual: Manual): ManualDownload {
 }
 
 export function useStillToDownload(manuals: Manual[]): Manual[] {
-    return useDownloadsStore(useShallow((state) => stillToDownload(manuals, state)));
+    return useDownloadsStore(useShallow((state) => (state.isLoaded ? stillToDownload(manuals, state) : [])));
 }
