@@ -1,5 +1,5 @@
 // Runs a PP-OCR model on TensorFlow.js. ONNX's own runtime is as fast, but its WebAssembly is 35 times the size, and
-// starting it takes three times as long as reading a plate.
+// starting it takes longer than reading a plate.
 import { setWasmPaths } from '@tensorflow/tfjs-backend-wasm';
 import * as tf from '@tensorflow/tfjs-core';
 import { onnx } from 'onnx-proto';
