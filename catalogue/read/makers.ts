@@ -2,11 +2,16 @@ import type { Manufacturer } from '../../contract/catalogue.contract';
 import { type CatalogueDb, type Sql, sql } from '../database';
 
 /** By name. A maker that the copy knows only as a part's or model's is left out. */
-export function makersWhere(db: CatalogueDb, condition: Sql): Promise<Manufacturer[]> {
-    return sql`
-        select cast(id as text) as id, name, logo_url as logoUrl, sector, model_count as modelCount,
-            manual_count as manualCount
-        from makers k where model_count is not null and ${condition} order by sort_key, name`.all(db);
+export async function makersWhere(db: CatalogueDb, condition: Sql): Promise<Manufacturer[]> {
+    const found = await sql`
+        select json_group_array(json_object(
+            'id', cast(id as text), 'name', name, 'logoUrl', logo_url, 'sector', sector, 'modelCount', model_count,
+            'manualCount', manual_count
+        )) as makers
+        from (
+            select * from makers k where model_count is not null and ${condition} order by sort_key, name
+        )`.first<{ makers: string }>(db);
+    return JSON.parse(found?.makers ?? '[]') as Manufacturer[];
 }
 
 export function readManufacturers(db: CatalogueDb): Promise<Manufacturer[]> {

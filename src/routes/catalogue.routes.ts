@@ -29,10 +29,9 @@ function foundModel(json: string): JsonText {
 }
 
 export const catalogueRoutes: Route[] = [
-    route(listManufacturers, async ({ context }) => ({
-        items: await context.catalogue.read('readManufacturers'),
-        nextPage: null
-    })),
+    route(listManufacturers, async ({ context }) => {
+        return new JsonText('{"items":', await context.catalogue.readText('readManufacturers'), ',"nextPage":null}');
+    }),
     route(listModels, async ({ context, asker, params, query }) => {
         const page = await context.catalogue.read('readModels', params.id, query);
         if (!page) throw notFound('manufacturer');
