@@ -36,6 +36,16 @@ test('a lost acknowledgement leads to a new connection and one message', async (
     await eventually(() => expect(agent.heard('message:new').map(({ text }) => text)).toEqual(['Hello', 'Once']));
 });
 
+test('a connection that is accepted and then closed is tried again without waiting for its timeout', async () => {
+    const { phone, link } = await startedConversation();
+    phone.chat.link.socket.io.timeout(false);
+    link.hangUpOn(1);
+    link.cut();
+    await eventually(() => expect(phone.chat.store.getState().isConnected).toBe(false));
+    await phone.write({ text: 'Through' });
+    await eventually(() => expect([phone.texts(), phone.unsent]).toEqual([['Hello', 'Through'], []]));
+});
+
 test('a text does not overtake the slow photo before it', async () => {
     let finishUpload = (_url: string) => {};
     const slowUpload = () => new Promise<string>((resolve) => (finishUpload = resolve));

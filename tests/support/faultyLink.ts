@@ -5,6 +5,7 @@ import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 export async function startFaultyLink(serverUrl: string) {
     const connections = new Set<{ client: Socket; server: Socket }>();
     let isDown = false;
+    let hangUpsLeft = 0;
 
     const listener = createServer({ noDelay: true }, (client) => {
         if (isDown) return void client.destroy();
@@ -12,6 +13,13 @@ export async function startFaultyLink(serverUrl: string) {
         const connection = { client, server };
         connections.add(connection);
         client.pipe(server).pipe(client);
+        if (hangUpsLeft > 0) {
+            hangUpsLeft--;
+            server
+                .unpipe(client)
+                .once('data', (answer) => client.end(`${String(answer).split('\r\n\r\n')[0]}\r\n\r\n`));
+            server.resume();
+        }
         for (const end of [client, server]) {
             end.on('error', () => undefined).on('close', () => {
                 connections.delete(connection);
@@ -29,6 +37,8 @@ export async function startFaultyLink(serverUrl: string) {
         cut,
         /** The server still hears the open connections, but its answers vanish. New ones work. */
         loseAnswers: () => connections.forEach(({ client, server }) => server.unpipe(client).resume()),
+        /** The next connections get the headers of their answer, and are then closed. */
+        hangUpOn: (count: number) => void (hangUpsLeft = count),
         setDown(down: boolean) {
             isDown = down;
             if (down) cut();

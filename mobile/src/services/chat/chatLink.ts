@@ -29,6 +29,9 @@ export class ChatLink {
             reconnectionDelayMax: 10_000,
             ...options.socketOptions
         });
+        this.watchAttempt();
+        // The event comes just before its attempt begins.
+        this.socket.io.on('reconnect_attempt', () => queueMicrotask(() => this.watchAttempt()));
         this.socket.on('disconnect', () => this.rejoinIfAbandoned());
         this.socket.on('connect_error', (error) => {
             if (get(error, 'data.code') === 'signed_out') options.onSignedOut();
@@ -38,7 +41,7 @@ export class ChatLink {
 
     /** Skips what is left of the wait between attempts. */
     connectNow(): void {
-        if (!this.socket.connected && !this.isClosed) this.socket.disconnect().connect();
+        if (!this.socket.connected && !this.isClosed) this.connectAfresh();
     }
 
     async send(event: SendEvent): Promise<Message> {
@@ -64,17 +67,33 @@ export class ChatLink {
         const timeoutMs = this.options.acknowledgementTimeoutMs ?? ACKNOWLEDGEMENT_TIMEOUT_MS;
         const answer = await emit(this.socket.timeout(timeoutMs)).catch((error: unknown) => {
             // A dead connection looks open for most of a minute. Silence is the first sign of one.
-            if (this.socket.connected && this.socket.id === connection) this.socket.disconnect().connect();
+            if (this.socket.connected && this.socket.id === connection) this.connectAfresh();
             throw error;
         });
         if ('error' in answer) throw Object.assign(new Error(answer.error.message), { status: answer.error.status });
         return answer;
     }
 
+    private connectAfresh(): void {
+        this.socket.disconnect().connect();
+        this.watchAttempt();
+    }
+
+    // A proxy may accept the connection and then hang up. Socket.IO misses that, and would wait out its 20 s timeout.
+    private watchAttempt(): void {
+        const { engine } = this.socket.io;
+        const onClose = (reason: string): void => {
+            if (reason !== 'transport close') return;
+            this.socket.disconnect();
+            this.rejoinIfAbandoned();
+        };
+        engine.once('close', onClose).once('open', () => engine.off('close', onClose));
+    }
+
     // Socket.IO gives up by itself when it is the server that refused or closed the connection.
     private rejoinIfAbandoned(): void {
         clearTimeout(this.rejoinTimer);
         if (this.socket.active || this.isClosed) return;
-        this.rejoinTimer = setTimeout(() => this.socket.connect(), REJOIN_DELAY_MS * (1 + Math.random()));
+        this.rejoinTimer = setTimeout(() => this.connectNow(), REJOIN_DELAY_MS * (1 + Math.random()));
     }
 }
