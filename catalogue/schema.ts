@@ -1,7 +1,7 @@
 import { type CatalogueDb, inTransaction, Sql, sql } from './database';
 
 /** Raise it when the tables change, or the terms that any text is indexed under. */
-export const COPY_VERSION = 3;
+export const COPY_VERSION = 4;
 
 /** What a row of `codes` is to its part. */
 export const CODE = { number: 0, oldNumber: 1, stockCode: 2, barcode: 3 } as const;

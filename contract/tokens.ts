@@ -69,6 +69,7 @@ const SIZE_LABEL = '(?:g|gn|r|rp)(?=\\d/\\d)|[tf](?=\\d+[.,]\\d+ ?a)';
 const TOKEN = new RegExp(`${SIZE}${END}|${SIZE_LABEL}|${WORD_PATTERN}`, 'g');
 const WHOLE_SIZE = new RegExp(`^${SIZE}$`);
 const VALUE_IN_SIZE = new RegExp(`${VALUE}(${SEPARATOR}|$)`, 'g');
+const UNIT_AS_POINT = /^(\d{1,2})(kw?|uf?)(\d{1,2})$/;
 
 interface Unit {
     base: string;
@@ -174,10 +175,16 @@ export function tokensOf(text: string): string[] {
 
 const withoutUnit = (number: string): string => `${number}?`;
 
+/** Electricians write the unit in place of the point: 1kW5, 4k7, 2u5. Such a word may also be a code. */
+function withPoint(word: string): string[] {
+    const [, whole, unit, decimals] = UNIT_AS_POINT.exec(word) ?? [];
+    return unit ? [`${whole}.${decimals}${unit === 'u' ? 'uf' : unit}`] : [];
+}
+
 /** The terms under which a token of stored text is found. */
 export function termsOf(token: string): string[] {
     const size = sizeOf(token);
-    if (!size) return [token];
+    if (!size) return [token, ...withPoint(token).flatMap(termsOf)];
     const terms = [...size.numbers, ...(size.values ?? size.numbers.map(withoutUnit)), ...size.covered];
     // 24VDC is also 24 V DC.
     if (token.endsWith('vac') || token.endsWith('vdc')) terms.push(token.slice(-2));
@@ -190,7 +197,9 @@ export function termsOf(token: string): string[] {
  */
 export function readingsOf(token: string): string[][] {
     const size = sizeOf(token);
-    if (!size) return [[token]];
+    if (!size) return [[token], ...withPoint(token).flatMap(readingsOf)];
+    // A probe's 10k is ohms, and an element's 3k is watts.
+    if (size.values && /\d ?k$/.test(token)) return [size.values, ...readingsOf(`${token}w`)];
     if (size.values) return size.canOmitUnit ? [size.values, size.numbers.map(withoutUnit)] : [size.values];
     const inInches = /[./]/.test(token) ? sizeOf(`${token}in`)?.values : null;
     return inInches ? [size.numbers, inInches] : [size.numbers];

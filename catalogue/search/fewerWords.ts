@@ -42,8 +42,10 @@ function weakestFirst(slots: Slot[]): Slot[] {
         if (slot.wordings.length === 0) return -slots.indexOf(slot);
         if (QUALIFIERS.has(slot.text) || slot.text.length < MIN_TELLING_LENGTH) return 1;
         if (!havingAll([slot], 'maker', WHOLE_WORDS)) return 2;
-        if (slot === subject) return 5;
-        return havingAll([slot], 'name', WHOLE_WORDS) ? 3 : 4;
+        if (slot === subject) return 6;
+        if (!havingAll([slot], 'name', WHOLE_WORDS)) return 5;
+        // In "drain pump for dishwasher", the drain says more than the dishwasher.
+        return slot.canBeSubject ? 4 : 3;
     }
     return sortBy(slots, strengthOf);
 }

@@ -19,6 +19,15 @@ const LABEL = new RegExp(
     'g'
 );
 
+const COUNTS = [
+    /^\d{1,3} ?(off|pcs?|pieces?) | \d{1,3} ?(off|pcs?|pieces?)$/,
+    /^\d{1,3} ?[x×*] ?(?=[a-z]|\d{5})/,
+    // After a word or a long code. After a length it is another dimension: "5 mm x 20".
+    /(?<=[a-z]{2} |\d{5}[a-z]? ?)(?<!\d ?([mc]m|in|inch) )[x×*] ?\d{1,2}$/,
+    // A small number before a plural: "2 door hinges".
+    /^([2-9]|1[02]) (?=([a-z-]+ )*[a-z]{2,}[^su]s\b)/
+];
+
 // Names give these as signs, which are not words: Ø200, 300°.
 const SPOKEN_SIGN = /^(dia|diam|diameter|deg|degrees?)$/;
 
@@ -44,6 +53,13 @@ export interface Run {
 export function withoutLabels(query: string): string {
     const folded = foldText(query).replace(/\s+/g, ' ');
     return folded.replace(LABEL, ' ').trim() || folded.trim();
+}
+
+/** How many are wanted, and the query without that. It may be a size or a code instead, so it is only a guess. */
+export function countIn(query: string): { count: string; rest: string } | null {
+    const text = withoutLabels(query);
+    const pattern = COUNTS.find((count) => count.test(text));
+    return pattern ? { count: pattern.exec(text)?.[0].trim() ?? '', rest: text.replace(pattern, '').trim() } : null;
 }
 
 function kindOf(text: string): QueryWord['kind'] {

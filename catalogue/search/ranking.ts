@@ -6,7 +6,7 @@ import { addForPlate, addWithFewerWords } from './fewerWords';
 import { HitList } from './hitList';
 import { addNearNumbers } from './nearNumbers';
 import { addBarcodes, addBeginnings, addExact, addFragments, type Holder, holdersOf } from './numberSteps';
-import { countedWords, outside, type QueryWord, readQuery, type Run, runsOf, withoutLabels } from './query';
+import { countedWords, countIn, outside, type QueryWord, readQuery, type Run, runsOf, withoutLabels } from './query';
 import { type Slot, slotsFor, withTypos } from './wordForms';
 import { addBeyondNames, addByWords, addWords, describedBy } from './wordSteps';
 
@@ -133,6 +133,11 @@ async function addGuesses(list: HitList, question: Question): Promise<string[]> 
     if (list.isEmpty) for (const run of exactCodes) await addExact(list, holders, run.key, foldText(typed));
     if (list.isEmpty) await besideWords(list, codes, slots, addNearNumbers);
     if (list.isEmpty) await addNearAmongStrays(list, codes, question.slots);
+    const counted = list.isEmpty && countIn(typed);
+    if (counted) {
+        const ignoredWords = await rankParts(list, await readQuestion(list, counted.rest));
+        if (!list.isEmpty) return [counted.count, ...ignoredWords];
+    }
     const besidePlate = list.isEmpty ? await addForPlate(list, typed, question.slots) : [];
     return list.isEmpty ? addWithFewerWords(list, slots) : besidePlate;
 }

@@ -72,7 +72,8 @@ const NAMES = [
     'Temperature sensor PTC 990, 2 m lead',
     'Bar handle',
     'Buzzer 220-240V',
-    'Buzzer 110/400V'
+    'Buzzer 110/400V',
+    'Resistor 4k7'
 ];
 
 let db: CatalogueDb;
@@ -185,7 +186,13 @@ describe('sizes', () => {
         ['cutout 90c', 'CUTOUT-90C'],
         ['buzzer 230v', 'Buzzer 220-240V'],
         ['stat 50 -300 c', 'Thermostat 50-300°C'],
-        ['stat 50–300 c', 'Thermostat 50-300°C']
+        ['stat 50–300 c', 'Thermostat 50-300°C'],
+        ['element 1k5', 'Heating element 1.5kW'],
+        ['2kW5 element', 'Heating element 2,5 kW'],
+        ['element 3k', 'Heating element 3000W'],
+        ['capacitor 2u5', 'Run capacitor 2.5uF 450V'],
+        ['resistor 4.7k', 'Resistor 4k7'],
+        ['resistor 4K7', 'Resistor 4k7']
     ])('"%s" finds only %s', async (q, name) => expect(await namesFor(q)).toEqual([name]));
 
     it.each([
@@ -207,6 +214,11 @@ describe('sizes', () => {
         'buzzer 208v',
         'element 2k2',
         'thermocouple 1m',
+        '6 capacitor',
+        '250 fan blades',
+        '2 x capacitor 6uf',
+        'screw m5 x 20',
+        'valve 12 mm x 20',
         'Crispa 100 thermostat 300c'
     ])('"%s" offers no other size', async (q) => expect(await namesFor(q)).toEqual([]));
 });
@@ -256,6 +268,14 @@ describe('words', () => {
         ['black door gasket', 'Door gasket', ['black']],
         ['fryer drain pump', 'Large dishwasher drain pump with hose', ['fryer']],
         ['cheap shiny capacitor 5uf', 'Run capacitor 5uF 450V', ['cheap', 'shiny']],
+        ['drain pump for freezers bucket', 'Large dishwasher drain pump with hose', ['freezers', 'bucket']],
+        ['4 door gaskets', 'Door gasket', ['4']],
+        ['3 x capacitor 16uf', 'Run capacitor 16µF 450V', ['3 x']],
+        ['capacitor 16uf x2', 'Run capacitor 16µF 450V', ['x2']],
+        ['2 off fan motor', 'Fan motor', ['2 off']],
+        ['screw m5x12 10 pcs', 'Screw M5x12', ['10 pcs']],
+        ['W10712394x2', 'Rack adjuster', ['x2']],
+        ['2xW10712394', 'Rack adjuster', ['2x']],
         ['thermocouple type t', 'Thermocouple type K M9x1', ['t']],
         ['CM100-UK3/3N thermostat', 'Operating thermostat 190 °C', ['3n']],
         ['Storebrand Model 2213229N414 S/N F1234567 120V 60Hz', 'Rack adjuster', ['120v', '60hz']],
