@@ -55,6 +55,8 @@ describe('the verdict', () => {
 
     test.each([
         [part('Drain pump with hose, 60 Hz'), ['Drain Pump Assembly', 'Wash pump 230 V']],
+        [part('PUMP-WASH'), ['Wash pump 230 V', 'Drain Pump Assembly']],
+        [part('Filters, pack of 2'), ['Pump filter']],
         [part('Handle', 'Doors'), ['Hinge']],
         [part('Handle'), []]
     ])('names the listed parts of the same kind as %j', (unlisted, names) => {

@@ -36,7 +36,7 @@ export interface ModelPartsProps {
 
 const FittedPartCard = memo(function FittedPartCard({ part }: { part: FittedPart }): ReactElement {
     return (
-        <PartCard withoutFit part={part} style={styles.row}>
+        <PartCard fit="none" part={part} style={styles.row}>
             {part.note && <FitmentNote note={part.note} />}
         </PartCard>
     );

@@ -19,16 +19,11 @@ export interface PartLineProps {
     renderText?(text: string): ReactNode;
     /** Beneath the name: a fitment note, or why a search found it. */
     children?: ReactNode;
-    /** For a model's own parts, where a verdict on each would say nothing. */
-    withoutFit?: boolean;
+    /** `none` among a model's own parts, and `brief` where the parts that are listed instead are shown beneath. */
+    fit?: 'none' | 'brief';
 }
 
-function PictureAndText({
-    part: listed,
-    renderText = (text) => text,
-    children,
-    withoutFit
-}: PartLineProps): ReactElement {
+function PictureAndText({ part: listed, renderText = (text) => text, children, fit }: PartLineProps): ReactElement {
     const part = useCurrentPart(listed);
     const ink = part.active ? 'text' : 'quiet';
     return (
@@ -49,7 +44,7 @@ function PictureAndText({
                         {children}
                     </Column>
                 )}
-                {!withoutFit && <FitVerdict part={part} />}
+                {fit !== 'none' && <FitVerdict part={part} isBrief={fit === 'brief'} />}
                 <Row gap="xs" wrap style={styles.beneath}>
                     <StockChip part={part} />
                     {part.spinSetId && <Tag icon="sync" tone="brand" text="360°" />}

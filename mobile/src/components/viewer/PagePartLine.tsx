@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { drawingsCopy } from '../../i18n/drawings';
 import type { PagePart } from '../../utils/pageParts';
 import { AppText } from '../AppText';
-import { PartLine } from '../catalogue/PartCard';
+import { PartLine, type PartLineProps } from '../catalogue/PartCard';
 import { Column, Row } from '../Stack';
 import { Tag } from '../Tag';
 import { ItemBadge } from './ItemBadge';
 
 /** A part as a manual names it. The manual's own words are kept, since they may say which serial numbers it suits. */
-export function PagePartLine({ entry }: { entry: PagePart }): ReactElement {
+export function PagePartLine({ entry, fit }: { entry: PagePart } & Pick<PartLineProps, 'fit'>): ReactElement {
     const { part, replaces, row } = entry;
     const saysMore = row && (!part || searchKey(row.description) !== searchKey(part.name));
     return (
@@ -19,7 +19,7 @@ export function PagePartLine({ entry }: { entry: PagePart }): ReactElement {
                 <ItemBadge entry={entry} />
                 <Column gap="xs" grow>
                     {part ? (
-                        <PartLine part={part}>
+                        <PartLine part={part} fit={fit}>
                             {replaces && (
                                 <Tag icon="swap-horizontal" tone="info" text={drawingsCopy.replaces(replaces)} />
                             )}

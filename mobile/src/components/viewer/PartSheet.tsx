@@ -70,7 +70,7 @@ export function PartSheet({ manual, entries, onClose }: PartSheetProps): ReactEl
             {entries.map((entry, index) => (
                 <Card key={index}>
                     <Column gap="md">
-                        <PagePartLine entry={entry} />
+                        <PagePartLine entry={entry} fit="brief" />
                         {actionsOf(entry, index)}
                     </Column>
                 </Card>

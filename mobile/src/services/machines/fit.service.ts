@@ -1,34 +1,31 @@
+import { readName } from '@catalogue/terms';
 import type { FittedPart } from '@contract/catalogue.contract';
 import type { PartSummary } from '@contract/parts.contract';
+import { remembering } from '@contract/remembering';
+import { stemOf } from '@contract/searchQuery';
 import compact from 'lodash/compact';
-import intersection from 'lodash/intersection';
+import intersectionBy from 'lodash/intersectionBy';
 import map from 'lodash/map';
-import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
-import words from 'lodash/words';
 
 import { fit as copy } from '../../i18n/machines';
 import { type Fitment, useFitmentStore } from '../../stores/machines.store';
 import { askToConfirm } from '../../stores/overlays.store';
 
 const UNSORTED_CATEGORY = 'Other';
-const SAYS_NO_KIND = /\d|^(.{1,2}|assembly|assy|asm|kit|set|unit|complete|left|right|upper|lower|white|black)$/;
 
 export type Verdict = { model: string } & ({ fits: true; note: string | null } | { fits: false; listed: FittedPart[] });
 
-/** The words before any qualifier. The last says what the part is: "Inner door gasket, silicone" is a gasket. */
-const kindWordsOf = memoize((name: string) =>
-    words(name.toLowerCase().split(/[,(]| - | with | for /)[0], /[^\s/-]+/g).filter((word) => !SAYS_NO_KIND.test(word))
-);
+const readOnce = remembering(readName);
 
 /** The listed parts that are the same kind of thing, or else of the same category. The most alike come first. */
 function listedInstead({ parts }: Fitment, { name, category }: PartSummary): FittedPart[] {
-    const wanted = kindWordsOf(name);
+    const shared = (other: FittedPart, words: 'heads' | 'terms'): number =>
+        intersectionBy(readOnce(name)[words], readOnce(other.name)[words], stemOf).length;
     const supplied = [...parts.values()].filter(({ active }) => active);
-    const sameKind = supplied.filter((other) => wanted.length > 0 && kindWordsOf(other.name).at(-1) === wanted.at(-1));
-    const likeness = (other: FittedPart): number => intersection(wanted, kindWordsOf(other.name)).length;
+    const sameKind = supplied.filter((other) => shared(other, 'heads') > 0);
     const isRelated = (other: FittedPart): boolean => other.category === category && category !== UNSORTED_CATEGORY;
-    return sortBy(sameKind.length > 0 ? sameKind : supplied.filter(isRelated), (other) => -likeness(other));
+    return sortBy(sameKind.length > 0 ? sameKind : supplied.filter(isRelated), (other) => -shared(other, 'terms'));
 }
 
 /** A model with no fitment gives no verdict, since nothing is known either way. */
