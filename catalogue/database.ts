@@ -25,6 +25,11 @@ export class Sql {
         return (await this.all<Row>(db))[0];
     }
 
+    /** For a statement that selects one JSON value, as `json`. That crosses from SQLite much faster than rows do. */
+    async json<Value>(db: CatalogueDb): Promise<Value> {
+        return JSON.parse((await this.all<{ json: string }>(db))[0]?.json ?? 'null') as Value;
+    }
+
     /** For a statement that selects `id`. */
     async ids(db: CatalogueDb): Promise<number[]> {
         return (await this.all<{ id: number }>(db)).map(({ id }) => id);

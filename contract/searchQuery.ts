@@ -55,14 +55,19 @@ function alphabetOf(text: string): string {
     return OTHER_ALPHABETS.find((letters) => [...text].some((letter) => letters.includes(letter))) ?? LATIN;
 }
 
-/** Everything one slip away: a character missed, added, changed, or swapped with the next. */
-function slipsOf(text: string, alphabetAt: (at: number) => Iterable<string>): string[] {
+/**
+ * Everything one slip away: a character missed, added, changed, or swapped with the next. `alphabetAt` gives the
+ * characters that may belong at a place, or null if no slip can be there.
+ */
+export function slipsOf(text: string, alphabetAt: (at: number) => Iterable<string> | null): string[] {
     const slips = new Set<string>();
     for (let at = 0; at <= text.length; at++) {
+        const alphabet = alphabetAt(at);
+        if (alphabet === null) continue;
         const [before, after, rest] = [text.slice(0, at), text.slice(at), text.slice(at + 1)];
         slips.add(before + rest);
         slips.add(before + after.slice(1, 2) + after.slice(0, 1) + after.slice(2));
-        for (const character of alphabetAt(at)) slips.add(before + character + after).add(before + character + rest);
+        for (const character of alphabet) slips.add(before + character + after).add(before + character + rest);
     }
     slips.delete(text);
     return [...slips];
@@ -86,9 +91,11 @@ export function splitFormsOf(word: string): string[][] {
 
 export const canSlip = (key: string): boolean => /^(?=.*\d).{5,20}$/.test(key);
 
-/** What a part number with one wrong character may have been, as search keys. `canHave` narrows each place's choice. */
-export function nearNumbersOf(key: string, canHave = (_at: number, _character: string): boolean => true): string[] {
-    if (!canSlip(key)) return [];
-    const characters = [...(alphabetOf(key) + DIGITS)];
-    return slipsOf(key, (at) => characters.filter((character) => canHave(at, character)));
+/** The characters that a slip in this number may have hidden. */
+export const charactersFor = (key: string): string[] => [...(alphabetOf(key) + DIGITS)];
+
+/** What a part number with one wrong character may have been, as search keys. */
+export function nearNumbersOf(key: string): string[] {
+    const characters = charactersFor(key);
+    return canSlip(key) ? slipsOf(key, () => characters) : [];
 }

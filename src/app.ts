@@ -12,7 +12,7 @@ import { dataHeaders, pageHeaders } from './middleware/security.middleware';
 import { traceRequests } from './middleware/trace.middleware';
 import { allRoutes } from './routes';
 import { docsRouter } from './routes/docs.routes';
-import { monitoringRouter } from './routes/monitoring.routes';
+import { addMonitoring } from './routes/monitoring.routes';
 import type { ServerContext } from './routes/route';
 import { webAppRouter } from './routes/webApp.routes';
 
@@ -21,7 +21,7 @@ export function createApp(context: ServerContext): Express {
     const app = express();
     app.set('trust proxy', settings.TRUSTED_PROXIES);
     app.use(traceRequests(logger), compression());
-    app.use(monitoringRouter(context));
+    addMonitoring(app, context);
 
     app.get('/', (_request, response) => response.redirect('/app/'));
     const crashReportOrigins = settings.EXPO_PUBLIC_SENTRY_DSN ? [new URL(settings.EXPO_PUBLIC_SENTRY_DSN).origin] : [];

@@ -2,16 +2,15 @@ import type { Manufacturer } from '../../contract/catalogue.contract';
 import { type CatalogueDb, type Sql, sql } from '../database';
 
 /** By name. A maker that the copy knows only as a part's or model's is left out. */
-export async function makersWhere(db: CatalogueDb, condition: Sql): Promise<Manufacturer[]> {
-    const found = await sql`
+export function makersWhere(db: CatalogueDb, condition: Sql): Promise<Manufacturer[]> {
+    return sql`
         select json_group_array(json_object(
             'id', cast(id as text), 'name', name, 'logoUrl', logo_url, 'sector', sector, 'modelCount', model_count,
             'manualCount', manual_count
-        )) as makers
+        )) as json
         from (
             select * from makers k where model_count is not null and ${condition} order by sort_key, name
-        )`.first<{ makers: string }>(db);
-    return JSON.parse(found?.makers ?? '[]') as Manufacturer[];
+        )`.json(db);
 }
 
 export function readManufacturers(db: CatalogueDb): Promise<Manufacturer[]> {

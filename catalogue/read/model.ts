@@ -19,14 +19,13 @@ interface FittedModelRecord {
 }
 
 /** The parts listed for a model, or those of the given parts that are. */
-export async function readFits(db: CatalogueDb, modelId: string | number, partIds?: string[]): Promise<Fit[]> {
-    const found = await sql`
-        select json_group_array(json_array(p.id, p.notes->>${`$."${modelId}"`})) as fits
+export function readFits(db: CatalogueDb, modelId: string | number, partIds?: string[]): Promise<Fit[]> {
+    return sql`
+        select json_group_array(json_array(p.id, p.notes->>${`$."${modelId}"`})) as json
         from fitment cross join parts p on p.id = part_id
-        where model_id = ${modelId} and ${partIds ? sql`part_id in ${anyOf(partIds.map(Number))}` : sql`true`}`.first<{
-        fits: string;
-    }>(db);
-    return JSON.parse(found?.fits ?? '[]') as Fit[];
+        where model_id = ${modelId} and ${partIds ? sql`part_id in ${anyOf(partIds.map(Number))}` : sql`true`}`.json(
+        db
+    );
 }
 
 export async function listedModel(db: CatalogueDb, id: string | number): Promise<FittedModelRecord | null> {

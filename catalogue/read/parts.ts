@@ -63,15 +63,14 @@ function summaryOf(row: SummaryRow): PartSummary {
 /** In the order of the ids. Those that the copy lacks are left out. */
 export async function readParts(db: CatalogueDb, ids: (string | number)[]): Promise<PartSummary[]> {
     if (ids.length === 0) return [];
-    // One value crosses from SQLite much faster than many.
-    const found = await sql`
+    const rows = await sql`
         select json_group_array(json_array(
             p.id, p.number, p.name, p.category, p.maker_id, k.name, p.images->>0, p.spin_set_id, p.active,
             s.quantity, s.expected_date, strftime('%Y-%m-%dT%H:%M:%fZ', s.updated_at / 1000.0, 'unixepoch')
-        )) as parts
+        )) as json
         from json_each(${ids.map(Number)}) asked
         cross join parts p on p.id = asked.value
         cross join stock s on s.part_id = p.id
-        left join makers k on k.id = p.maker_id`.first<{ parts: string }>(db);
-    return (JSON.parse(found?.parts ?? '[]') as SummaryRow[]).map(summaryOf);
+        left join makers k on k.id = p.maker_id`.json<SummaryRow[]>(db);
+    return rows.map(summaryOf);
 }

@@ -1,5 +1,7 @@
-import { canSlip, nearNumbersOf } from '../../contract/searchQuery';
-import { type Sql, sql } from '../database';
+import range from 'lodash/range';
+
+import { canSlip, charactersFor, MIN_FRAGMENT_LENGTH, slipsOf } from '../../contract/searchQuery';
+import { type CatalogueDb, sql } from '../database';
 import { CODE } from '../schema';
 import { holdingFragment } from '../terms';
 import type { HitList } from './hitList';
@@ -11,9 +13,6 @@ const EASY_SLIPS = ['g9', 'g6', 'q9', 'q0', 'd0', 'z2', 't7', 'a4', 'b6', 'uv'];
 // Nearly any character may stand this early in a number, so these places give most of the slips.
 const HEAD_LENGTH = 3;
 
-/** For each beginning of a key, the first and last code that goes on from it. */
-type Ends = [first: string | null, last: string | null][];
-
 function easySlipsOf(key: string): string[] {
     return key
         .split('')
@@ -24,38 +23,41 @@ function easySlipsOf(key: string): string[] {
         );
 }
 
-/** The slips that a number might be, and those that an old number might. The indexes rule out most of them unseen. */
-async function possibleSlipsOf({ db }: HitList, key: string): Promise<string[][]> {
-    const beginnings = Array.from({ length: key.length + 1 }, (_, length) => key.slice(0, length));
-    function endsOf(kind: number): Sql {
-        const begun = sql`codes c where c.kind = ${kind} and c.key > b.value and c.key < b.value || ${'\uffff'}`;
-        return sql`json((
-            select json_group_array(json_array((select min(c.key) from ${begun}), (select max(c.key) from ${begun})))
-            from json_each(${beginnings}) b
-        ))`;
+/** How much of a key is as it was meant. A slip leaves the rest whole, so it lies within any end that no number holds. */
+async function soundLengthOf(db: CatalogueDb, key: string): Promise<number> {
+    for (const start of new Set([key.length - MIN_FRAGMENT_LENGTH, ...range(HEAD_LENGTH, 0)])) {
+        const end = holdingFragment(key.slice(start));
+        if (end && !(await sql`select 1 from part_fragments(${end}) limit 1`.first(db))) return start;
     }
-    // A slip in the head leaves the rest whole, so some number must hold that.
-    const rest = holdingFragment(key.slice(HEAD_LENGTH));
-    const found = await sql`
-        select json_array(${endsOf(CODE.number)}, ${endsOf(CODE.oldNumber)}) as ends,
-            ${rest ? sql`exists (select 1 from part_fragments(${rest}))` : 1} as mayBeInHead`.first<{
-        ends: string;
-        mayBeInHead: number;
-    }>(db);
-    const earliest = found?.mayBeInHead ? 0 : HEAD_LENGTH;
-    return (JSON.parse(found?.ends ?? '[]') as Ends[]).map((ends) =>
-        nearNumbersOf(key, (at, character) => {
-            const [first, last] = ends[at] ?? [];
-            return at >= earliest && !!first && !!last && first.charAt(at) <= character && character <= last.charAt(at);
-        })
-    );
+    return 0;
+}
+
+/** The slips that a code of one kind might be. The index rules out most of them unseen. */
+async function possibleSlipsOf(db: CatalogueDb, kind: number, key: string, soundLength: number): Promise<string[]> {
+    // The last sound character may still have been swapped with the next.
+    const earliest = Math.max(soundLength - 1, 0);
+    const beginnings = range(earliest, key.length + 1).map((length) => key.slice(0, length));
+    const begun = sql`codes c where c.kind = ${kind} and c.key >= b.value and c.key < b.value || char(65535)`;
+    // For as long as some code begins as the key does: the first and the last that do.
+    const ranges = await sql`
+        select json_group_array(json_array((select min(c.key) from ${begun}), (select max(c.key) from ${begun}))) as json
+        from json_each(${beginnings}) b`.json<[first: string | null, last: string | null][]>(db);
+    const characters = charactersFor(key);
+    return slipsOf(key, (at) => {
+        const [first, last] = ranges[at - earliest] ?? [];
+        if (!first || !last) return null;
+        return at < soundLength ? [] : characters.filter((it) => first.charAt(at) <= it && it <= last.charAt(at));
+    });
 }
 
 /** Numbers and old numbers that are one slip away. */
 export async function addNearNumbers(list: HitList, key: string, also = ANY_PART): Promise<void> {
     if (!canSlip(key) || list.room === 0) return;
     // A list's place is its kind of code.
-    const slips = await possibleSlipsOf(list, key);
+    const slips: string[][] = [];
+    const soundLength = await soundLengthOf(list.db, key);
+    for (const kind of [CODE.number, CODE.oldNumber])
+        slips.push(await possibleSlipsOf(list.db, kind, key, soundLength));
     await list.take(
         sql`
             select p.id from json_each(${slips}) kind cross join json_each(kind.value) slip cross join ${CODED_PARTS}

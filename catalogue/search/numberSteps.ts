@@ -1,13 +1,14 @@
 import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 
 import { barcodeKeysOf } from '../../contract/barcode';
 import { foldText, searchKey } from '../../contract/searchKey';
 import { lookAlikeKey, lookAlikesOf, MIN_FRAGMENT_LENGTH, MIN_QUERY_LENGTH } from '../../contract/searchQuery';
-import { anyOf, type Sql, sql } from '../database';
+import { selectPairs, type Sql, sql } from '../database';
 import { type ChainLink, chainFrom, LINK_COLUMNS } from '../read/successors';
 import { CODE } from '../schema';
 import { holdingFragment } from '../terms';
-import type { HitList } from './hitList';
+import type { HitList, Reason } from './hitList';
 
 // The steps that find parts by a number. `also` is a further condition over `parts p`.
 
@@ -16,25 +17,42 @@ export const CODED_PARTS = sql`codes c cross join parts p on p.id = c.part_id`;
 
 const hasDigit = (key: string): boolean => /\d/.test(key);
 
-/** A part that has a key as its number, as an old number or as its stock code. */
+/** A part that has a key as one of its codes. */
 export interface Holder extends ChainLink {
     kind: number;
     heldKey: string;
     replaces: string;
 }
 
-export function holdersOf({ db }: HitList, keys: string[]): Promise<Holder[]> {
+/** The parts that have one of the keys as a number, old number or stock code, or what was scanned as a barcode. */
+export function holdersOf({ db }: HitList, keys: string[], scanned: string): Promise<Holder[]> {
+    const wanted = barcodeKeysOf(scanned).map((key): [string, number] => [key, CODE.barcode]);
+    for (const key of new Set(keys)) wanted.push([key, CODE.number], [key, CODE.oldNumber], [key, CODE.stockCode]);
     return sql`
-        select ${LINK_COLUMNS}, c.kind, c.key as heldKey, p.replaces from ${CODED_PARTS}
-        where c.kind in (${CODE.number}, ${CODE.oldNumber}, ${CODE.stockCode}) and c.key in ${anyOf(keys)}`.all(db);
+        select ${LINK_COLUMNS}, c.kind, c.key as heldKey, p.replaces
+        from (${selectPairs(wanted)}) wanted cross join ${CODED_PARTS}
+        where c.kind = wanted.value and c.key = wanted.key`.all(db);
 }
 
-/** Selects the parts that pass, by their standing and then with those that fit first. */
-function byStanding(list: HitList, standings: [id: number, standing: number][], also: Sql): Sql {
-    return sql`
-        select p.id from json_each(${standings}) ranked cross join parts p on p.id = ranked.value->>0
-        where ${list.passesFilters} and ${also} order by ranked.value->>1, not ${list.fits}, p.id`;
+/** Adds the parts that pass, by their standing and then with those that fit first. */
+async function addByStanding<Part extends ChainLink>(
+    list: HitList,
+    parts: Part[],
+    standingOf: (part: Part) => number,
+    reason: Reason,
+    also: Sql
+): Promise<void> {
+    if (parts.length === 0) return;
+    const standings = uniqBy(parts, 'id').map((part) => [part.id, standingOf(part)]);
+    await list.take(
+        sql`
+            select p.id from json_each(${standings}) ranked cross join parts p on p.id = ranked.value->>0
+            where ${list.passesFilters} and ${also} order by ranked.value->>1, not ${list.fits}, p.id`,
+        reason
+    );
 }
+
+const suppliedFirst = ({ active }: ChainLink): number => (active ? 0 : 1);
 
 /** Parts with that number, the literal spelling first; then those that replace it; then those with that stock code. */
 export async function addExact(
@@ -44,54 +62,29 @@ export async function addExact(
     typed: string,
     also = ANY_PART
 ): Promise<void> {
-    const [numbered = [], replacing = [], coded = []] = [CODE.number, CODE.oldNumber, CODE.stockCode].map((kind) =>
-        holders.filter((holder) => holder.kind === kind && holder.heldKey === key)
-    );
-    if (numbered.length > 0) {
-        const standingOf = ({ number, active }: Holder): number =>
-            (` ${typed} `.includes(` ${foldText(number)} `) ? 0 : 2) + (active ? 0 : 1);
-        await list.take(
-            byStanding(
-                list,
-                numbered.map((part) => [part.id, standingOf(part)]),
-                also
-            ),
-            { kind: 'number' }
-        );
-    }
+    const holding = (kind: number): Holder[] => holders.filter((it) => it.kind === kind && it.heldKey === key);
+    const literalFirst = (part: Holder): number =>
+        (` ${typed} `.includes(` ${foldText(part.number)} `) ? 0 : 2) + suppliedFirst(part);
+    await addByStanding(list, holding(CODE.number), literalFirst, { kind: 'number' }, also);
+    const replacing = holding(CODE.oldNumber);
     if (replacing.length > 0) {
         const spellings = replacing.flatMap(({ replaces }) => JSON.parse(replaces) as string[]);
         const [oldNumber] = sortBy(spellings.filter((old) => searchKey(old) === key));
         const chain = (await chainFrom(list.db, replacing)).filter(({ active }) => active || list.filters.partIds);
-        await list.take(
-            byStanding(
-                list,
-                chain.map(({ id, isCurrent }) => [id, isCurrent ? 0 : 1]),
-                also
-            ),
-            { kind: 'old_number', oldNumber }
+        await addByStanding(
+            list,
+            chain,
+            ({ isCurrent }) => (isCurrent ? 0 : 1),
+            { kind: 'old_number', oldNumber },
+            also
         );
     }
-    if (coded.length > 0) {
-        await list.take(
-            byStanding(
-                list,
-                coded.map(({ id, active }) => [id, active ? 0 : 1]),
-                also
-            ),
-            { kind: 'stock_code' }
-        );
-    }
+    await addByStanding(list, holding(CODE.stockCode), suppliedFirst, { kind: 'stock_code' }, also);
 }
 
-export function addBarcodes(list: HitList, scanned: string): Promise<void> {
-    return list.take(
-        sql`
-            select distinct p.id from ${CODED_PARTS}
-            where c.kind = ${CODE.barcode} and c.key in ${anyOf(barcodeKeysOf(scanned))} and ${list.passesFilters}
-            order by not p.active, not ${list.fits}, p.id`,
-        { kind: 'barcode' }
-    );
+export function addBarcodes(list: HitList, holders: Holder[]): Promise<void> {
+    const barcoded = holders.filter(({ kind }) => kind === CODE.barcode);
+    return addByStanding(list, barcoded, suppliedFirst, { kind: 'barcode' }, ANY_PART);
 }
 
 /** Codes of one kind that begin with the key. For any but a part's own number, a few letters would be chance. */

@@ -31,7 +31,7 @@ async function hiddenFrom(list: HitList, question: Question): Promise<Hit[]> {
     if (!list.filters.manufacturerId && !list.filters.inStock) return [];
     const exact = new HitList(list.db, {}, SEARCH_PAGE_SIZE);
     await addExactNumbers(exact, question);
-    await addBarcodes(exact, question.typed);
+    await addBarcodes(exact, question.holders);
     if (exact.isEmpty) return [];
     const passing = await sql`
         select p.id from parts p where p.id in ${anyOf(exact.hits.map(({ id }) => id))} and ${list.passesFilters}`.ids(
@@ -60,11 +60,10 @@ export async function findParts(
 /** Answers `GET /parts?barcode=`: parts with that barcode or, failing that, that number, old number or stock code. */
 export async function findByCode(db: CatalogueDb, scanned: string, page = 1): Promise<FoundParts> {
     const list = new HitList(db, {}, hitsUpTo(page));
-    await addBarcodes(list, scanned);
-    for (const text of new Set([foldText(contentOf(scanned)), withoutLabels(contentOf(scanned))])) {
-        const key = searchKey(text);
-        if (key && list.isEmpty) await addExact(list, await holdersOf(list, [key]), key, text);
-    }
+    const texts = [foldText(contentOf(scanned)), withoutLabels(contentOf(scanned))].filter(searchKey);
+    const holders = await holdersOf(list, texts.map(searchKey), scanned);
+    await addBarcodes(list, holders);
+    for (const text of texts) if (list.isEmpty) await addExact(list, holders, searchKey(text), text);
     const { items, nextPage } = await pageOf(list, page);
     return { items, nextPage };
 }

@@ -45,10 +45,11 @@ export async function readQuestion(list: HitList, typed: string): Promise<Questi
     const words = readQuery(text);
     const runs = codesIn(words);
     const [holders, slots] = await Promise.all([
-        holdersOf(list, [searchKey(typed), key, ...runs.map((run) => run.key)]),
+        holdersOf(list, [searchKey(typed), key, ...runs.map((run) => run.key)], typed),
         slotsFor(list.db, countedWords(words))
     ]);
-    const isHeld = (other: string): boolean => holders.some(({ heldKey }) => heldKey === other);
+    const isHeld = (other: string): boolean =>
+        holders.some(({ kind, heldKey }) => heldKey === other && kind !== CODE.barcode);
     // The end of AB-120V only looks like a size.
     const hasMeasure = ({ from, to }: Run): boolean =>
         words.slice(from, to).some(({ kind, isJoined }) => kind === 'measure' && !isJoined);
@@ -103,7 +104,7 @@ async function addAsTyped(list: HitList, question: Question): Promise<void> {
     const canBegin = !isMeasure || /^[\w-]+$/.test(typed);
     await addExactNumbers(list, question);
     if (canBegin) await addBeginnings(list, key, CODE.number);
-    await addBarcodes(list, typed);
+    await addBarcodes(list, question.holders);
     if (canBegin) for (const kind of [CODE.oldNumber, CODE.stockCode]) await addBeginnings(list, key, kind);
     await addWords(list, slots, 'name');
     if (list.room === 0) return;

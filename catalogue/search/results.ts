@@ -1,10 +1,12 @@
+import map from 'lodash/map';
+
 import type { PartSummary } from '../../contract/parts.contract';
 import { remembering } from '../../contract/remembering';
 import type { FoundPart } from '../../contract/search.contract';
 import { searchKey } from '../../contract/searchKey';
 import { pluralFormsOf } from '../../contract/searchQuery';
 import { termsOf, tokensOf } from '../../contract/tokens';
-import { anyOf, type CatalogueDb, sql } from '../database';
+import { type CatalogueDb, sql } from '../database';
 import { readFits } from '../read/model';
 import { readParts } from '../read/parts';
 import { successorsOf } from '../read/successors';
@@ -26,14 +28,13 @@ interface Sighting {
     isInDetails?: boolean;
 }
 
-interface PartCodes {
-    id: number;
-    stockCode: string | null;
-    replaces: string;
-    models: string;
-}
+type Detail = [partId: number, detail: string | null | undefined];
 
-function sightingOf(slot: Slot, tokens: string[], makerId: number): Sighting {
+// Neighbouring results often have the same name.
+const tokensOfName = remembering(tokensOf);
+
+function sightingOf(slot: Slot, { name, manufacturer }: PartSummary): Sighting {
+    const [tokens, makerId] = [tokensOfName(name), Number(manufacturer.id)];
     const tokenWith = ({ word, isOpen, makerIds }: KnownWord): string | undefined =>
         tokens.find((token) =>
             isOpen ? token.startsWith(word) : token === word || (/\d/.test(token) && termsOf(token).includes(word))
@@ -57,16 +58,10 @@ function sightingOf(slot: Slot, tokens: string[], makerId: number): Sighting {
     };
 }
 
-// Neighbouring results often have the same name.
-const tokensOfName = remembering(tokensOf);
-
 function explain({ kind, model, slots, oldNumber }: Reason, part: PartSummary): Explanation {
     if (!slots) return { match: { kind, detail: oldNumber ?? null }, reworded: null };
-    const tokens = tokensOfName(part.name);
     const sightings = slots.map((slot): Sighting =>
-        model?.slots.includes(slot)
-            ? { form: 'literal', text: slot.text }
-            : sightingOf(slot, tokens, Number(part.manufacturer.id))
+        model?.slots.includes(slot) ? { form: 'literal', text: slot.text } : sightingOf(slot, part)
     );
     const has = (...forms: Form[]): boolean => sightings.some(({ form }) => forms.includes(form));
     // Both halves of "micro switch" become "microswitch".
@@ -81,37 +76,39 @@ function explain({ kind, model, slots, oldNumber }: Reason, part: PartSummary): 
     return { match: { kind: kind === 'name' && has('beginning') ? 'name_prefix' : kind, detail: null }, reworded };
 }
 
-/** For each hit that needs one, by part id: the old number, stock code or model that matched. */
-async function detailsOf(
-    db: CatalogueDb,
-    hits: Hit[],
-    parts: Map<number, PartSummary>
-): Promise<Map<number, string | null>> {
-    const needy = hits.filter(
-        ({ id, reason: { kind, model, isKey } }) =>
-            model || kind === 'stock_code' || (isKey && !isKey(searchKey(parts.get(id)?.partNumber ?? '')))
-    );
-    if (needy.length === 0) return new Map();
-    const rows = await sql`
-        select id, stock_code as stockCode, replaces, models from parts
-        where id in ${anyOf(needy.map(({ id }) => id))}`.all<PartCodes>(db);
-    const reasons = new Map(needy.map(({ id, reason }) => [id, reason]));
-    const modelIds = rows.map(({ id, models }) => {
-        const fitted = new Set(JSON.parse(models) as number[]);
-        return reasons.get(id)?.model?.ids.find((modelId) => fitted.has(modelId)) ?? null;
+/** By part id: the first of the named models that it fits. */
+async function modelNamesOf(db: CatalogueDb, hits: Hit[]): Promise<Detail[]> {
+    const named = hits.filter(({ reason }) => reason.model);
+    if (named.length === 0) return [];
+    const fitted = await sql`
+        select json_group_array(json(models)) as json
+        from json_each(${map(named, 'id')}) hit left join parts on parts.id = hit.value`.json<(number[] | null)[]>(db);
+    const modelIds = named.map(({ reason }, place) => {
+        const own = new Set(fitted[place]);
+        return reason.model?.ids.find((id) => own.has(id));
     });
-    const models = await sql`select id, name from models where id in ${anyOf(modelIds)}`.all<{
-        id: number;
-        name: string;
-    }>(db);
+    const names = await sql`
+        select json_group_array((select name from models where id = model.value)) as json
+        from json_each(${modelIds}) model`.json<(string | null)[]>(db);
+    return named.map(({ id }, place) => [id, names[place]]);
+}
 
-    function detailOf({ id, stockCode, replaces }: PartCodes, place: number): string | null | undefined {
-        const { kind, isKey } = reasons.get(id) ?? {};
-        if (kind === 'stock_code') return stockCode;
-        if (kind === 'model') return models.find((model) => model.id === modelIds[place])?.name;
-        return (JSON.parse(replaces) as string[]).sort().find((old) => isKey?.(searchKey(old)));
-    }
-    return new Map(rows.map((row, place) => [row.id, detailOf(row, place) ?? null]));
+/** By part id: the stock code or old number that matched, where its own number did not. */
+async function codesOf(db: CatalogueDb, hits: Hit[], parts: Map<number, PartSummary>): Promise<Detail[]> {
+    const coded = hits.filter(
+        ({ id, reason: { kind, isKey } }) =>
+            kind === 'stock_code' || (isKey && !isKey(searchKey(parts.get(id)?.partNumber ?? '')))
+    );
+    if (coded.length === 0) return [];
+    const codes = await sql`
+        select json_group_array(json_array(stock_code, json(replaces))) as json
+        from json_each(${map(coded, 'id')}) hit left join parts on parts.id = hit.value`.json<
+        [stockCode: string | null, replaces: string[] | null][]
+    >(db);
+    return coded.map(({ id, reason: { kind, isKey } }, place) => {
+        const [stockCode, replaces] = codes[place] ?? [];
+        return [id, kind === 'stock_code' ? stockCode : replaces?.sort().find((old) => isKey?.(searchKey(old)))];
+    });
 }
 
 /** `correctedQuery` is what the query was taken to mean, when even the first result words it otherwise. */
@@ -125,7 +122,7 @@ export async function resultsOf(
         hits.map(({ id }) => id)
     );
     const parts = new Map(summaries.map((part) => [Number(part.id), part]));
-    const details = await detailsOf(db, hits, parts);
+    const details = new Map([...(await modelNamesOf(db, hits)), ...(await codesOf(db, hits, parts))]);
     const fitting =
         modelId &&
         new Map(

@@ -1,8 +1,11 @@
+import map from 'lodash/map';
+import uniq from 'lodash/uniq';
+
 import { wordsOf } from '../../contract/searchKey';
 import { FILLER_WORDS, pluralFormsOf, splitFormsOf, typoFormsOf } from '../../contract/searchQuery';
 import { termKey, tradeSynonymsOf } from '../../contract/thesaurus';
 import { readingsOf, sizeOf } from '../../contract/tokens';
-import { anyOf, type CatalogueDb, sql } from '../database';
+import { type CatalogueDb, sql } from '../database';
 import { DIMENSION_PAIR } from '../terms';
 import { type QueryWord, runsOf } from './query';
 
@@ -56,7 +59,7 @@ interface Synonyms {
 async function withSynonyms(db: CatalogueDb, words: QueryWord[]): Promise<(QueryWord & Synonyms)[]> {
     const phrases = runsOf(words).map((run) => ({ ...run, key: termKey(run.key) }));
     const added = await sql`
-        select key, terms from synonyms where key in ${anyOf(phrases.map(({ key }) => key))}`.all<{
+        select s.key, terms from json_each(${uniq(map(phrases, 'key'))}) asked cross join synonyms s on s.key = asked.value`.all<{
         key: string;
         terms: string;
     }>(db);
@@ -108,6 +111,8 @@ function completionBoundsOf({ text, kind }: QueryWord): [string, string] {
     return [kind === 'number' ? `${text}\`` : text, `${text}\uffff`];
 }
 
+type Row = [place: number | null, word: string, names: number, heads: number, details: number, makerId: number | null];
+
 /** Looks words up, and finds those between each pair of bounds, which are listed by the pair's place. */
 async function lookUp(
     db: CatalogueDb,
@@ -115,32 +120,23 @@ async function lookUp(
     bounds: [string, string][]
 ): Promise<{ known: Map<string, KnownWord>; between: string[][] }> {
     const isBetween = sql`word > bound.value->>0 and word < bound.value->>1`;
-    const found = await sql`
-        with asked as materialized (select value as word from json_each(${[...new Set(words)]})),
-            bound as materialized (select key as place, value from json_each(${bounds}))
-        select json_group_array(json_array(place, word, names, heads, details, maker_id)) as words from (
+    const [asked, bound] = [sql`json_each(${[...new Set(words)]}) asked`, sql`json_each(${bounds}) bound`];
+    const rows = await sql`
+        select json_group_array(json_array(place, word, names, heads, details, maker_id)) as json from (
             select null as place, word, names, heads, details, null as maker_id
-            from asked cross join vocabulary using (word)
+            from ${asked} cross join vocabulary on word = asked.value
             union all
-            select null, word, 0, 0, 0, maker_id from asked cross join maker_words using (word)
+            select null, word, 0, 0, 0, maker_id from ${asked} cross join maker_words on word = asked.value
             union all
-            select place, word, names, heads, details, null from bound cross join vocabulary
+            select bound.key, word, names, heads, details, null from ${bound} cross join vocabulary
             where word in (select word from vocabulary where ${isBetween} order by word limit ${MAX_COMPLETIONS + 1})
             union all
-            select place, word, 0, 0, 0, maker_id from bound cross join maker_words where ${isBetween}
-        )`.first<{ words: string }>(db);
+            select bound.key, word, 0, 0, 0, maker_id from ${bound} cross join maker_words where ${isBetween}
+        )`.json<Row[]>(db);
 
-    type Row = [
-        place: number | null,
-        word: string,
-        names: number,
-        heads: number,
-        details: number,
-        makerId: number | null
-    ];
     const known = new Map<string, KnownWord>();
     const between = bounds.map(() => new Set<string>());
-    for (const [place, word, names, heads, details, makerId] of JSON.parse(found?.words ?? '[]') as Row[]) {
+    for (const [place, word, names, heads, details, makerId] of rows) {
         const entry = known.get(word) ?? { word, names, heads, details, makerIds: [] };
         if (makerId === null) Object.assign(entry, { names, heads, details });
         else entry.makerIds.push(makerId);

@@ -83,13 +83,12 @@ interface NamedModels {
 async function modelsNamedIn({ db }: HitList, slots: Slot[], runs: Run[], canBegin: boolean): Promise<NamedModels[]> {
     const asked = runs.map((run) => [namingModel(run, slots, canBegin), plateShapeOf(run.key), run.key]);
     // Without json(), newer versions of SQLite take a subquery's result for plain text.
-    const found = await sql`
+    const ids = await sql`
         select json_group_array(json_array(
             json((select json_group_array(model_id) from model_keys where shape = c1 and key = c2 and not is_alias)),
             json((select json_group_array(${idOf(sql`rowid`)}) from model_words(c0)))
-        )) as ids
-        from (${selectRows(asked)})`.first<{ ids: string }>(db);
-    const ids = JSON.parse(found?.ids ?? '[]') as NamedModels['groups'][];
+        )) as json
+        from (${selectRows(asked)})`.json<NamedModels['groups'][]>(db);
     return runs.map((run, place) => {
         const [whole, all] = ids[place] ?? [[], []];
         return { run, groups: [whole, difference(all, whole)] };

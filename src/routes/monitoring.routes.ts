@@ -1,6 +1,6 @@
 import { createHash, timingSafeEqual } from 'node:crypto';
 
-import { type RequestHandler, Router } from 'express';
+import type { Express, RequestHandler } from 'express';
 import noop from 'lodash/noop';
 
 import { Refusal } from '../errors';
@@ -51,14 +51,14 @@ function timeRequests({ requests }: Metrics): RequestHandler {
     };
 }
 
-export function monitoringRouter(context: ServerContext): Router {
+/** On the app itself, since leaving a router of their own would cost every request a turn of the event loop. */
+export function addMonitoring(app: Express, context: ServerContext): void {
     const { TRUSTED_PROXIES, METRICS_TOKEN } = context.settings;
-    const router = Router();
-    if (TRUSTED_PROXIES === 0) router.use(noteUntrustedProxy(context));
-    if (!METRICS_TOKEN) return router;
+    if (TRUSTED_PROXIES === 0) app.use(noteUntrustedProxy(context));
+    if (!METRICS_TOKEN) return;
 
     const metrics = createMetrics(context);
-    return router.use(timeRequests(metrics)).get('/metrics', async (request, response) => {
+    app.use(timeRequests(metrics)).get('/metrics', async (request, response) => {
         if (!timingSafeEqual(digestOf(request.headers.authorization ?? ''), digestOf(`Bearer ${METRICS_TOKEN}`))) {
             throw new Refusal(401, 'wrong_token', 'Send METRICS_TOKEN as the bearer token.');
         }

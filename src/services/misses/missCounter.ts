@@ -40,7 +40,7 @@ export function startMissCounter({ database, logger }: Runtime): MissCounter {
         const text = sought.text.toLowerCase();
         const attempts = unsettled.get(asker) ?? [];
         unsettled.set(asker, attempts);
-        const [same] = remove(attempts, { text });
+        const [same] = remove(attempts, (last) => last.text === text);
         if (sought.kind !== 'code')
             remove(attempts, (last) => text.startsWith(last.text) || last.text.startsWith(text));
         attempts.push({
