@@ -1,4 +1,6 @@
 // Finds the separate shapes on a page's picture, and the rows of them that could be print.
+import isEqual from 'lodash/isEqual';
+
 import type { Pixels } from '../../../recognition/pixels';
 import { heightOf, type Rect, rectAround, widthOf } from './geometry';
 
@@ -55,6 +57,20 @@ export function shareShaded(picture: PagePicture, shade: Shade, { left, top, rig
         }
     }
     return shaded / (all || 1);
+}
+
+/** Moves each edge of a rectangle outwards, a step at a time, until it cuts through nothing that is drawn. */
+export function grownClearOfInk(picture: PagePicture, rect: Rect, step: number): Rect {
+    const { left, top, right, bottom } = rect;
+    const stepOver = (edge: Partial<Rect>): number =>
+        shareShaded(picture, 'dark', { ...rect, ...edge }) > 0 ? step : 0;
+    const wider = {
+        left: left - stepOver({ right: left + 1 }),
+        top: top - stepOver({ bottom: top + 1 }),
+        right: right + stepOver({ left: right - 1 }),
+        bottom: bottom + stepOver({ top: bottom - 1 })
+    };
+    return isEqual(wider, rect) ? rect : grownClearOfInk(picture, wider, step);
 }
 
 interface Growing extends Shape {

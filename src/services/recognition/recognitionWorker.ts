@@ -13,7 +13,7 @@ import type { PageLayout } from '../diagrams/pageLayout';
 import { openPdf, renderPixels } from '../manuals/pdfPages';
 import { unloadProseReader } from './engines';
 import { grown, type Rect, scaled } from './geometry';
-import { type PagePicture, thresholdOf } from './ink';
+import { grownClearOfInk, type PagePicture, thresholdOf } from './ink';
 import { readPage } from './pageReading';
 
 export type PageWork =
@@ -28,7 +28,7 @@ const MAX_PIXELS = 9_000_000;
 /** With both models loaded, there may be too little of the worker's memory left to draw in. */
 const MAX_BYTES_BEFORE_DRAWING = 470_000_000;
 /** Thin lines fade as a drawing shrinks, so they are darkened. */
-const THUMBNAIL = { side: 320, marginShare: 0.04, contrast: 1.6 };
+const THUMBNAIL = { side: 320, marginShare: 0.04, stepShare: 0.015, contrast: 1.6 };
 
 let opened: { file: string; pdf: PDFDocumentProxy } | undefined;
 /** A page is looked at again once the table after it has been read. */
@@ -69,8 +69,11 @@ async function pictureOf(pdf: PDFDocumentProxy, number: number): Promise<PagePic
     return picture;
 }
 
-function thumbnailOf({ data, width, height, pixelsPerPoint }: PagePicture, area: Rect, angle: number): Promise<Buffer> {
-    const wanted = grown(scaled(area, pixelsPerPoint), width * THUMBNAIL.marginShare);
+/** `area` spans the callouts, and the drawing may reach beyond them. */
+function thumbnailOf(picture: PagePicture, area: Rect, angle: number): Promise<Buffer> {
+    const { data, width, height, pixelsPerPoint } = picture;
+    const spanned = grown(scaled(area, pixelsPerPoint), width * THUMBNAIL.marginShare);
+    const wanted = grownClearOfInk(picture, spanned, Math.max(width, height) * THUMBNAIL.stepShare);
     const [left, top] = [Math.max(0, Math.floor(wanted.left)), Math.max(0, Math.floor(wanted.top))];
     const [right, bottom] = [Math.min(width, Math.ceil(wanted.right)), Math.min(height, Math.ceil(wanted.bottom))];
     return sharp(data, { raw: { width, height, channels: 1 } })
