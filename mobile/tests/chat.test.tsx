@@ -14,8 +14,11 @@ import { useSessionStore } from '../src/stores/session.store';
 
 // A suspended phone's socket hears nothing, so this one never connects.
 jest.mock('socket.io-client', () => {
-    const socket = { connected: false, on: () => socket, connect: () => socket, disconnect: () => socket };
-    return { io: () => socket };
+    const { io } = jest.requireActual('socket.io-client');
+    class Unanswered extends jest.requireActual('engine.io-client').WebSocket {
+        doOpen() {}
+    }
+    return { io: (url: string, options: object) => io(url, { ...options, transports: [Unanswered] }) };
 });
 jest.mock('expo-notifications', () => ({
     ...jest.requireActual('expo-notifications'),
