@@ -1,7 +1,7 @@
 import { recogniseWaitingManuals } from '../../src/services/recognition/recognition.service';
 import type { BrowserApp } from '../support/browserApp';
 import { coldStartOffline, openWithCatalogue } from '../support/browsing';
-import { seedPart } from '../support/catalogue';
+import { seedModel, seedPart } from '../support/catalogue';
 import { expect, test } from '../support/journey';
 import { seedManual } from '../support/manuals';
 import { A4, asPicture, countTo, figure, page, print, rowsFor, table } from '../support/partsManuals';
@@ -77,6 +77,22 @@ test('a drawing leads to its parts, and a part to its drawing', async ({ app, se
         await sheetOf(app).getByRole('button', { name: 'Ask in chat' }).first().click();
         await expect(app.text(/^Can you supply NV-521[34] \(/)).toBeVisible();
     });
+});
+
+test("a callout's part that is not listed for the machine in hand offers the one that is", async ({ app, server }) => {
+    const { manual } = await seedDishwasher(server);
+    await seedPart(server.db, { partNumber: 'NV-9000', name: 'ELEMENT-TANK 6 kW', fits: ['DW6000'] });
+    const machine = await seedModel(server.db, 'Norvale', 'DW6000');
+    await readManuals(server);
+    const viewer = new ViewerPage(app);
+    await app.openAs(await server.account(), `models/${machine.id}`);
+    await app.button('Make DW6000 the machine in hand').click();
+    await app.open(`manuals/${manual.id}`);
+    await viewer.drawn(1);
+    await viewer.sheet(1).getByLabel('Item 3,').tap();
+    await expect(sheetOf(app)).toContainText(/NV-4112.*Not listed for DW6000.*NV-9000.*Fits DW6000/);
+    await expect(sheetOf(app).getByText(/NV-9000/)).toHaveCount(1);
+    await app.checkScreen('drawing-not-listed');
 });
 
 test('a part that two neighbouring callouts share opens one list picker', async ({ app, server }) => {
