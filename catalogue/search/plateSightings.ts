@@ -109,7 +109,11 @@ export async function sightingsOfSlips(
         const value = plate.key.slice(start, end);
         const shapes = /\d/.test(value) ? nearNumbersOf(plateShapeOf(value)) : [];
         if (shapes.length === 0) continue;
-        for (const model of await keysShaped(db, shapes, makerId)) sightings.push({ model, start, end, match: 'slip' });
+        // With look-alikes as well as a slip, "2 door" would pass for 2000.
+        const isMostlyRead = ({ key }: ModelKey): boolean =>
+            2 * [...key].filter((it) => value.includes(it)).length > key.length;
+        for (const model of (await keysShaped(db, shapes, makerId)).filter(isMostlyRead))
+            sightings.push({ model, start, end, match: 'slip' });
     }
     return sightings;
 }

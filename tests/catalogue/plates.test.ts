@@ -6,7 +6,7 @@ const MODELS = {
     Hatco: ['C-6', 'C-61', 'CWB', 'CWB-5'],
     'CMA Dish Machines': ['AH', 'AH-2'],
     'Beverage Air': ['BB59', 'BB59-S'],
-    Hobart: ['230', '12345', 'AM15', 'C-6'],
+    Hobart: ['230', '12345', 'AM15', 'C-6', '2000'],
     'T&S Brass': ['B-0133'],
     'CL Manufacturing': ['Divider'],
     Kenmore: ['2213229N414', '2213229N413'],
@@ -49,9 +49,12 @@ it.each([
     expect(`${manufacturer.name} ${name} ${match}`).toBe(expected);
 });
 
-it.each(['element 230 V', 'S/N 12345', 'door gasket', 'Hobart CL-23'])('%j names no model', async (text) => {
-    expect((await findNames(db, text)).models).toEqual([]);
-});
+it.each(['element 230 V', 'S/N 12345', 'door gasket', '2 door hinges', 'Hobart CL-23'])(
+    '%j names no model',
+    async (text) => {
+        expect((await findNames(db, text)).models).toEqual([]);
+    }
+);
 
 it.each([
     ['Hobart GmbH', 'Hobart'],
