@@ -1,14 +1,18 @@
+import { MODELS_PER_PAGE } from '../../catalogue/read/modelLists';
 import {
     coldStartOffline,
     enterCode,
+    holdCalls,
     openWithCatalogue,
     recordCalls,
     rowOf,
+    scrollAround,
     searchFor,
     shownResults
 } from '../support/browsing';
 import { seedModel, seedPart } from '../support/catalogue';
 import { expect, test } from '../support/journey';
+import { seedManyModels } from '../support/manyModels';
 import { listOf } from '../support/requests';
 
 test.beforeEach(async ({ server: { db } }) => {
@@ -123,4 +127,25 @@ test('the first tab asks the server only for stock, and a second works from the 
     await expect(app.text('Drain pump')).toBeVisible();
     await app.open('downloads');
     await expect(app.text('Not kept in this tab')).toBeVisible();
+});
+
+test('a list that waits for its next page gets it from the catalogue that arrives meanwhile', async ({
+    server,
+    app
+}) => {
+    const makerId = await seedManyModels(server.db, 'Large', MODELS_PER_PAGE + 5);
+    const releaseFeed = await holdCalls(app, /^\/catalogue\/feed/);
+    const hanging: string[] = [];
+    await app.context.route(/\/models\?.*page=(?!1\b)/, (route) => void hanging.push(route.request().url()));
+    await app.openAs(await server.account(), `manufacturers/${makerId}`);
+    const rows = app.page.getByTestId('model-row');
+    const more = app.page.getByRole('progressbar');
+    await expect(async () => {
+        await scrollAround(rows.first(), 2_500);
+        await expect(more).toBeInViewport({ timeout: 100 });
+        expect(hanging).not.toEqual([]);
+    }).toPass();
+
+    releaseFeed();
+    await expect(more).toBeHidden();
 });

@@ -4,8 +4,9 @@ import { keepPreviousData, type QueryObserverBaseResult, useInfiniteQuery, useQu
 import { useEffect, useMemo, useState } from 'react';
 
 import type { RequestFailure } from '../services/apiClient';
-import { pagesOptions, readOptions, type ReadSettings } from '../services/reads.service';
+import { pagesKey, pagesOptions, readOptions, type ReadSettings } from '../services/reads.service';
 import { useIsOnline } from './useIsOnline';
+import { useLoadMore } from './useLoadMore';
 import { useUser } from './useUser';
 
 // With the pause in typing, the device has answered within 2.5 s.
@@ -128,10 +129,11 @@ export function usePagedRead<E extends Endpoint>(
     const read = useReadState(query, items, options.fallback);
     const isOnline = useIsOnline();
     const hasMore = query.hasNextPage && !read.isStandIn;
+    const loadMore = useLoadMore(pagesKey(endpoint, input), query, hasMore);
     return {
         ...read,
         firstPage: read.data === items ? pages?.[0] : undefined,
         more: !hasMore ? 'none' : isOnline && !query.isFetchNextPageError ? 'available' : 'unavailable',
-        loadMore: () => void (hasMore && !query.isFetchingNextPage && query.fetchNextPage())
+        loadMore
     };
 }

@@ -8,6 +8,7 @@ import { refreshWatchedStock } from '../../services/catalogue/liveStock.service'
 import { useCopyStore } from '../../stores/catalogueCopy.store';
 import { useDebounced } from '../useDebounced';
 import { useIsOnline } from '../useIsOnline';
+import { useLoadMore } from '../useLoadMore';
 import { briefly, type PagedRead, type Read, useIsSearching, useReadState } from '../useRead';
 import { useUser } from '../useUser';
 
@@ -74,6 +75,7 @@ export function useCatalogueRead<Answer>(
     const isFromDevice = own !== undefined && !showsServer;
     const isPartial = isFromDevice && coverage !== 'whole';
     const hasMore = own !== undefined && source.hasNextPage;
+    const loadMore = useLoadMore(read.key, source, hasMore);
     const asOf = useCopyStore.getState().status?.asOf;
     const isStuck = source.isFetchNextPageError || (showsServer && !isOnline);
 
@@ -91,7 +93,7 @@ export function useCatalogueRead<Answer>(
         isUnconfirmed: own !== undefined && isOutOfReach,
         fetchedAt: showsServer ? server.dataUpdatedAt : asOf && !isPartial ? Date.parse(asOf) : undefined,
         more: !hasMore ? 'none' : isStuck ? 'unavailable' : 'available',
-        loadMore: () => void (hasMore && !source.isFetchingNextPage && source.fetchNextPage()),
+        loadMore,
         refresh() {
             refreshWatchedStock();
             return briefly(Promise.all([followFeed(), asksServer && server.refetch()]));
