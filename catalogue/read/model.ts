@@ -20,12 +20,11 @@ interface FittedModelRecord {
 
 /** The parts listed for a model, or those of the given parts that are. */
 export function readFits(db: CatalogueDb, modelId: string | number, partIds?: string[]): Promise<Fit[]> {
+    const isAsked = partIds ? sql`part_id in ${anyOf(partIds.map(Number))}` : sql`true`;
     return sql`
         select json_group_array(json_array(p.id, p.notes->>${`$."${modelId}"`})) as json
         from fitment cross join parts p on p.id = part_id
-        where model_id = ${modelId} and ${partIds ? sql`part_id in ${anyOf(partIds.map(Number))}` : sql`true`}`.json(
-        db
-    );
+        where model_id = ${modelId} and ${isAsked}`.json(db);
 }
 
 export async function listedModel(db: CatalogueDb, id: string | number): Promise<FittedModelRecord | null> {

@@ -1,6 +1,6 @@
 import { MODEL_LABEL, PART_LABEL, SERIAL_LABEL } from '../../contract/plates';
 import { foldText, searchKey } from '../../contract/searchKey';
-import { FILLER_WORDS } from '../../contract/searchQuery';
+import { FILLER_WORDS, isSearchable } from '../../contract/searchQuery';
 import { sizeOf, type Token, tokensIn } from '../../contract/tokens';
 import { canBeHead, mainClauseOf } from '../terms';
 import { isMeasure, withSizesAsPrinted } from './typedSizes';
@@ -59,7 +59,10 @@ export function withoutLabels(query: string): string {
 export function countIn(query: string): { count: string; rest: string } | null {
     const text = withoutLabels(query);
     const pattern = COUNTS.find((count) => count.test(text));
-    return pattern ? { count: pattern.exec(text)?.[0].trim() ?? '', rest: text.replace(pattern, '').trim() } : null;
+    if (!pattern) return null;
+    const rest = text.replace(pattern, '').trim();
+    const leavesQuery = isSearchable(rest) && !COUNTS.some((count) => count.test(rest));
+    return leavesQuery ? { count: pattern.exec(text)?.[0].trim() ?? '', rest } : null;
 }
 
 function kindOf(text: string): QueryWord['kind'] {

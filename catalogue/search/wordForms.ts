@@ -59,10 +59,8 @@ interface Synonyms {
 async function withSynonyms(db: CatalogueDb, words: QueryWord[]): Promise<(QueryWord & Synonyms)[]> {
     const phrases = runsOf(words).map((run) => ({ ...run, key: termKey(run.key) }));
     const added = await sql`
-        select s.key, terms from json_each(${uniq(map(phrases, 'key'))}) asked cross join synonyms s on s.key = asked.value`.all<{
-        key: string;
-        terms: string;
-    }>(db);
+        select s.key, terms from json_each(${uniq(map(phrases, 'key'))}) asked
+        cross join synonyms s on s.key = asked.value`.all<{ key: string; terms: string }>(db);
     const termsFor = (key: string): string[] => [
         ...tradeSynonymsOf(key),
         ...added.filter((row) => row.key === key).flatMap(({ terms }) => JSON.parse(terms) as string[])

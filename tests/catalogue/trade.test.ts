@@ -286,10 +286,14 @@ describe('words', () => {
         expect([results.items[0].name, results.ignoredWords]).toEqual([name, ignoredWords]);
     });
 
-    it.each(['norvale flibbertigibbet', 'FAN-ZX99817', 'frymax 100 thermostat', 'mbar'])(
-        'does not widen "%s" into something else',
-        async (q) => expect(await namesFor(q)).toEqual([])
-    );
+    it.each([
+        'norvale flibbertigibbet',
+        'FAN-ZX99817',
+        'frymax 100 thermostat',
+        'mbar',
+        '2 off %',
+        '2 off 3 off 4 castors'
+    ])('does not widen "%s" into something else', async (q) => expect(await namesFor(q)).toEqual([]));
 });
 
 describe('numbers', () => {
